@@ -1,0 +1,95 @@
+"""The declarative base, the engine and the per-request transaction."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_SIZE = 10
+# Below the app's 15 s request timeout, so that an overloaded server answers 503 before the client aborts.
+POOL_TIMEOUT_SECONDS = 10
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            float: Double,
+            datetime: DateTime(timezone=True),
+            # VARCHAR instead of a native enum type, so that a new member needs no migration.
+            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=get_enum_values),
+        },
+    )
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_engine_url(database_url),
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        # Bound parameters hold emails and coordinates, which must not reach the logs.
+        hide_parameters=True,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    """Yield a session factory on a new engine, and close its connections on exit."""
+    engine = create_database_engine(database_url)
+    try:
+        yield create_session_factory(engine)
+    finally:
+        await engine.dispose()
+
+
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    session_factory: SessionFactory = connection.app.state.session_factory
+    return session_factory
+
+
+SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+async def get_session(session_factory: SessionFactoryDep) -> AsyncIterator[AsyncSession]:
+    """Commit when the route returns; roll back when it raises."""
+    async with session_factory() as session:
+        yield session
+        await session.commit()
+
+
+# scope="function" commits before the response is sent. With the default scope a client could receive 201 for a
+# transaction that then fails, and would drop the report from its queue.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

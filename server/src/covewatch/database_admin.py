@@ -1,0 +1,89 @@
+"""Creates, drops and migrates databases, and explains the usual set-up failures in one line."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+from sqlalchemy import make_url
+
+from covewatch.database import CONNECT_TIMEOUT_SECONDS
+from covewatch.errors import ConfigurationError
+
+MAINTENANCE_DATABASE_NAME = "postgres"
+REQUIRED_EXTENSIONS = ("postgis", "pg_trgm")
+
+
+def get_database_name(database_url: str) -> str:
+    database_name = make_url(database_url).database
+    if not database_name:
+        raise ConfigurationError("DATABASE_URL must end with a database name, as in postgresql://host/covewatch")
+    return database_name
+
+
+@contextmanager
+def open_connection(database_url: str, *, database_name: str | None = None) -> Iterator[psycopg.Connection]:
+    """Yield an autocommit connection. `database_name` overrides the database in `database_url`."""
+    try:
+        connection = psycopg.connect(
+            database_url, dbname=database_name, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+        )
+    except psycopg.OperationalError as error:
+        reason = str(error).splitlines()[0].rpartition("failed: ")[2]
+        raise ConfigurationError(
+            f"Cannot connect to PostgreSQL ({reason}). Start the server or correct DATABASE_URL."
+        ) from error
+    with connection:
+        yield connection
+
+
+def create_database_if_absent(database_url: str) -> None:
+    database_name = get_database_name(database_url)
+    with open_connection(database_url, database_name=MAINTENANCE_DATABASE_NAME) as connection:
+        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
+            return
+        statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+        try:
+            connection.execute(statement.format(sql.Identifier(database_name)))
+        except psycopg.errors.InsufficientPrivilege as error:
+            role = connection.info.user
+            raise ConfigurationError(
+                f'Role "{role}" cannot create database "{database_name}". '
+                f'As a superuser, run: ALTER ROLE "{role}" CREATEDB'
+            ) from error
+
+
+def drop_database(database_url: str) -> None:
+    statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+    with open_connection(database_url, database_name=MAINTENANCE_DATABASE_NAME) as connection:
+        connection.execute(statement.format(sql.Identifier(get_database_name(database_url))))
+
+
+def create_extensions(database_url: str) -> None:
+    with open_connection(database_url) as connection:
+        for extension in REQUIRED_EXTENSIONS:
+            try:
+                connection.execute(sql.SQL("CREATE EXTENSION IF NOT EXISTS {}").format(sql.Identifier(extension)))
+            except (psycopg.errors.FeatureNotSupported, psycopg.errors.UndefinedFile) as error:
+                major_version = connection.info.server_version // 10_000
+                raise ConfigurationError(
+                    f"PostgreSQL has no {extension} extension. Install it on the database server "
+                    f"(PostGIS on Debian: apt install postgresql-{major_version}-postgis-3)."
+                ) from error
+            except psycopg.errors.InsufficientPrivilege as error:
+                raise ConfigurationError(
+                    f'Role "{connection.info.user}" cannot create the {extension} extension. As a superuser in '
+                    f'database "{connection.info.dbname}", run: CREATE EXTENSION {extension}'
+                ) from error
+
+
+def build_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "covewatch:migrations")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")

@@ -1,0 +1,57 @@
+"""Base classes and field types shared by every feature's request and response schemas."""
+
+import re
+from datetime import UTC, datetime
+from typing import Annotated
+
+from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
+from pydantic.alias_generators import to_camel
+from pydantic.json_schema import SkipJsonSchema
+from pydantic_core import PydanticCustomError
+
+# PostgreSQL text cannot hold NUL, and UTF-8 cannot encode a lone surrogate.
+UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
+
+
+class ApiModel(BaseModel):
+    """snake_case in Python, camelCase in JSON. Response fields have no default, so OpenAPI marks them required."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+    )
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+    field_errors: dict[str, str] | SkipJsonSchema[None] = None
+
+
+def normalize_text(value: object) -> object:
+    """Trim a string and reject characters that cannot be stored. Other types are left to the field's own check."""
+    if not isinstance(value, str):
+        return value
+    if UNSTORABLE_CHARACTER_PATTERN.search(value):
+        raise PydanticCustomError("unstorable_character", "text contains a NUL character or a lone surrogate")
+    return value.strip()
+
+
+def normalize_timestamp(value: datetime) -> datetime:
+    if not MIN_TIMESTAMP <= value <= MAX_TIMESTAMP:
+        raise PydanticCustomError("datetime_range", "timestamp is outside the supported range")
+    return value.astimezone(UTC)
+
+
+# Every string that a client sends needs this validator. List it after the length constraints, as in
+# `Annotated[str, Field(max_length=280), NORMALIZED_TEXT]`, so that they apply to the trimmed text.
+NORMALIZED_TEXT = BeforeValidator(normalize_text)
+
+Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
+Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
+Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]

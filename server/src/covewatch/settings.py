@@ -1,0 +1,66 @@
+"""Configuration from environment variables. `.env.example` lists them."""
+
+from pathlib import Path
+from typing import Literal, TypeVar
+
+from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from covewatch.errors import ConfigurationError
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore", frozen=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """Settings of the commands that only need the database."""
+
+    database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_scheme(cls, database_url: str) -> str:
+        if not database_url.startswith(("postgresql://", "postgres://")):
+            raise ValueError("must start with postgresql://")
+        return database_url
+
+
+class Settings(DatabaseSettings):
+    """Settings of the API."""
+
+    jwt_secret: SecretStr = Field(min_length=32)
+    data_directory: Path = Path("data")
+    host: str = "127.0.0.1"
+    port: int = Field(default=8000, ge=1, le=65535)
+    worker_count: int = Field(default=1, ge=1)
+    sign_in_requests_per_address_per_hour: int = Field(default=60, ge=1)
+
+
+class SmtpSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
+
+    host: str
+    port: int = Field(default=587, ge=1, le=65535)
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    sender: str
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment, or raise one `ConfigurationError` that names each bad variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config.get("env_prefix", "")
+        problems = [
+            f"{prefix}{str(detail['loc'][0]).upper()} "
+            + ("is not set" if detail["type"] == "missing" else f"is invalid ({detail['msg']})")
+            for detail in error.errors()
+        ]
+        # The ValidationError is not chained because it contains the values, including secrets.
+        raise ConfigurationError("; ".join(problems)) from None
