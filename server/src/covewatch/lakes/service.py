@@ -1,0 +1,110 @@
+import math
+from typing import Annotated
+from uuid import UUID
+
+from geoalchemy2.shape import to_shape
+from pydantic import BaseModel, Field
+from shapely.geometry import mapping
+from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from covewatch.lakes import schemas
+from covewatch.lakes.errors import LakeNotFoundError
+from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary, LakeSubdivision
+from covewatch.lakes.search import build_name_match
+from covewatch.pagination import DEFAULT_PAGE_SIZE, decode_cursor, split_page
+
+MAX_CURSOR_OFFSET = 10_000_000
+
+
+class LakeCursor(BaseModel):
+    """An offset instead of a sort key, because the order depends on the query and lakes rarely change."""
+
+    offset: Annotated[int, Field(ge=0, le=MAX_CURSOR_OFFSET)]
+
+
+async def list_lakes(
+    session: AsyncSession,
+    *,
+    query: str = "",
+    bounds: schemas.Bounds | None = None,
+    origin: schemas.Position | None = None,
+    page_size: int = DEFAULT_PAGE_SIZE,
+    cursor: str | None = None,
+) -> schemas.LakePage:
+    statement = select(Lake)
+    if query:
+        name_match = build_name_match(query)
+        statement = statement.where(name_match.condition)
+        if name_match.score is not None:
+            statement = statement.order_by(name_match.score.desc())
+        if origin is not None:
+            statement = statement.order_by(_build_distance_sort_key(origin))
+    if bounds is None:
+        statement = statement.order_by(Lake.supported.desc())
+    else:
+        statement = statement.where(_build_intersection_condition(bounds))
+
+    offset = decode_cursor(cursor, LakeCursor).offset if cursor else 0
+    statement = statement.order_by(Lake.area_acres.desc(), Lake.id).offset(offset).limit(page_size + 1)
+    lakes, next_cursor = split_page(
+        (await session.scalars(statement)).all(),
+        page_size=page_size,
+        get_sort_key=lambda _lake: LakeCursor(offset=offset + page_size),
+    )
+    return schemas.LakePage(items=[_serialize_lake(lake) for lake in lakes], next_cursor=next_cursor)
+
+
+async def get_lake(session: AsyncSession, *, lake_id: UUID) -> schemas.Lake:
+    lake = await session.get(Lake, lake_id)
+    if lake is None:
+        raise LakeNotFoundError
+    return _serialize_lake(lake)
+
+
+async def get_lake_boundary(session: AsyncSession, *, lake_id: UUID) -> schemas.LakeBoundary:
+    statement = (
+        select(Lake.boundary_version, LakeBoundary.tolerance_meters, LakeBoundary.simplified_geometry)
+        .join_from(Lake, LakeBoundary)
+        .where(Lake.id == lake_id)
+    )
+    row = (await session.execute(statement)).one_or_none()
+    if row is None:
+        raise LakeNotFoundError
+    version, tolerance_meters, geometry = row
+    return schemas.LakeBoundary(
+        version=version,
+        tolerance_meters=tolerance_meters,
+        geometry=schemas.MultiPolygon.model_validate(mapping(to_shape(geometry))),
+    )
+
+
+def _build_distance_sort_key(origin: schemas.Position) -> ColumnElement[float]:
+    """Return the squared equirectangular distance, which orders nearby lakes correctly at the cost of arithmetic."""
+    lat_difference = Lake.centroid_lat - origin.lat
+    lng_difference = (Lake.centroid_lng - origin.lng) * math.cos(math.radians(origin.lat))
+    return lat_difference * lat_difference + lng_difference * lng_difference
+
+
+def _build_intersection_condition(bounds: schemas.Bounds) -> ColumnElement[bool]:
+    crosses_antimeridian = bounds.west > bounds.east
+    lng_ranges = [(bounds.west, 180.0), (-180.0, bounds.east)] if crosses_antimeridian else [(bounds.west, bounds.east)]
+    boxes = [func.ST_MakeEnvelope(west, bounds.south, east, bounds.north, WGS84_SRID) for west, east in lng_ranges]
+    return exists().where(
+        LakeSubdivision.lake_id == Lake.id, or_(*(func.ST_Intersects(LakeSubdivision.geometry, box) for box in boxes))
+    )
+
+
+def _serialize_lake(lake: Lake) -> schemas.Lake:
+    return schemas.Lake(
+        id=lake.id,
+        name=lake.name,
+        region=lake.region,
+        time_zone=lake.time_zone,
+        centroid=schemas.Position(lat=lake.centroid_lat, lng=lake.centroid_lng),
+        bounds=schemas.Bounds.model_validate(lake),
+        area_acres=lake.area_acres,
+        supported=lake.supported,
+        boundary_version=lake.boundary_version,
+        source=lake.source,
+    )
