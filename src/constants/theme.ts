@@ -1,0 +1,89 @@
+const lightColors = {
+  border: '#DDE4EB',
+  canvas: '#F3F6F9',
+  controlBorder: '#B6C3D0',
+  danger: '#C92A2A',
+  dangerTint: '#FDECEC',
+  mapLand: '#EEF0E8',
+  mapShoreline: '#5B8DB3',
+  mapWater: '#E3F1FB',
+  onDanger: '#FFFFFF',
+  onPrimary: '#FFFFFF',
+  onReport: '#FFFFFF',
+  primary: '#0B66A3',
+  primaryTint: '#E3F0F9',
+  report: '#CF4A0A',
+  scrim: 'rgba(13, 27, 42, 0.5)',
+  success: '#0F6249',
+  successTint: '#DDF3EA',
+  surface: '#FFFFFF',
+  text: '#14283C',
+  textMuted: '#54657A',
+  warning: '#6B4000',
+  warningTint: '#FFF1CC'
+}
+
+export type ColorName = keyof typeof lightColors
+
+export type Theme = {
+  colors: Record<ColorName, string>
+  name: 'light' | 'dark'
+}
+
+export const LIGHT_THEME: Theme = { colors: lightColors, name: 'light' }
+
+export const DARK_THEME: Theme = {
+  colors: {
+    border: '#2B4157',
+    canvas: '#0D1B2A',
+    controlBorder: '#47617B',
+    danger: '#FF8C8C',
+    dangerTint: '#43202A',
+    mapLand: '#1B2530',
+    mapShoreline: '#4A7FA8',
+    mapWater: '#0B2034',
+    onDanger: '#0D1B2A',
+    onPrimary: '#0D1B2A',
+    onReport: '#FFFFFF',
+    primary: '#6DB8EE',
+    primaryTint: '#1C3D5A',
+    report: '#CF4A0A',
+    scrim: 'rgba(0, 0, 0, 0.6)',
+    success: '#7FD9B4',
+    successTint: '#123A2E',
+    surface: '#172B3F',
+    text: '#EEF4FA',
+    textMuted: '#A9BBCD',
+    warning: '#FFD683',
+    warningTint: '#3D2F0E'
+  },
+  name: 'dark'
+}
+
+export const FONT_FAMILY = {
+  bold: 'Barlow_700Bold',
+  figure: 'BarlowSemiCondensed_600SemiBold',
+  medium: 'Barlow_500Medium',
+  semibold: 'Barlow_600SemiBold'
+}
+
+export const TYPOGRAPHY = {
+  body: { fontFamily: FONT_FAMILY.medium, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: FONT_FAMILY.semibold, fontSize: 16, lineHeight: 22 },
+  button: { fontFamily: FONT_FAMILY.semibold, fontSize: 17, lineHeight: 22 },
+  caption: { fontFamily: FONT_FAMILY.medium, fontSize: 14, lineHeight: 19 },
+  captionStrong: { fontFamily: FONT_FAMILY.semibold, fontSize: 14, lineHeight: 19 },
+  display: { fontFamily: FONT_FAMILY.bold, fontSize: 34, lineHeight: 40 },
+  figure: { fontFamily: FONT_FAMILY.figure, fontSize: 20, lineHeight: 26 },
+  figureLarge: { fontFamily: FONT_FAMILY.figure, fontSize: 28, lineHeight: 34 },
+  heading: { fontFamily: FONT_FAMILY.bold, fontSize: 20, lineHeight: 26 },
+  title: { fontFamily: FONT_FAMILY.bold, fontSize: 26, lineHeight: 32 }
+}
+
+export const SPACING = { lg: 16, md: 12, sm: 8, xl: 24, xs: 4, xxl: 32 }
+
+export const RADIUS = { card: 12, control: 8, sheet: 16 }
+
+export const TOUCH_TARGET_SIZE = 48
+
+export const FLOATING_SHADOW = '0 2px 8px rgba(13, 27, 42, 0.22)'

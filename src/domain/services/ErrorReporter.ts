@@ -1,0 +1,3 @@
+export type ErrorReporter = {
+  captureError: (error: unknown) => void
+}

@@ -1,0 +1,8 @@
+export type PhotoSource = 'camera' | 'gallery'
+
+/** `uri` is a temporary, upright JPEG without metadata. */
+export type PhotoPickResult = { status: 'picked'; uri: string } | { status: 'canceled' } | { status: 'denied' }
+
+export type PhotoPicker = {
+  pickPhoto: (source: PhotoSource) => Promise<PhotoPickResult>
+}

@@ -1,0 +1,5 @@
+export type TokenStorage = {
+  deleteToken: () => Promise<void>
+  getToken: () => string | null
+  setToken: (token: string) => void
+}

@@ -1,0 +1,56 @@
+import type { Theme } from '@constants/theme'
+import type { Bounds, Position } from '@domain/entities/Position'
+import type { MultiPolygon } from 'geojson'
+import type { Ref } from 'react'
+import type { ImageRequireSource } from 'react-native'
+
+/** `zoom` is the Web Mercator level at which the world is 256 × 2^zoom points wide. */
+export type MapCamera = { center: Position; zoom: number }
+
+/** `bounds` covers the part of the map inside its padding. */
+export type MapViewport = { bounds: Bounds; zoom: number }
+
+export type MapPadding = { bottom: number; top: number }
+
+/** A square PNG; `size` is its side in points. */
+export type MarkerImage = { size: number; source: ImageRequireSource }
+
+/** The image is centered on `position`. */
+export type MapMarker = {
+  accessibilityLabel: string
+  id: string
+  image: MarkerImage
+  isDraggable?: boolean
+  position: Position
+  zIndex: number
+}
+
+export type WaterPolygon = { geometry: MultiPolygon; id: string }
+
+export type MapViewHandle = {
+  /** Centers on `center` inside the padding; keeps the zoom when `zoom` is omitted. Safe before the map is ready. */
+  moveCamera: (center: Position, zoom?: number) => void
+}
+
+/** The map fills its parent, is always north-up and never tilts. */
+export type MapViewProps = {
+  accuracyCircle?: { center: Position; radiusMeters: number }
+  initialCamera: MapCamera
+  /** False for a preview inside a list, which takes no gestures. */
+  isInteractive?: boolean
+  isSatellite: boolean
+  markers: MapMarker[]
+  onLongPress?: (position: Position) => void
+  onMarkerDragEnd?: (position: Position) => void
+  onMarkerPress?: (markerId: string) => void
+  /** Called when the user drags the map, never for `moveCamera`. */
+  onPan?: () => void
+  onPress?: (position: Position) => void
+  /** Called once the map is ready and after each camera movement ends. */
+  onViewportChange?: (viewport: MapViewport) => void
+  padding?: MapPadding
+  ref?: Ref<MapViewHandle>
+  testID: string
+  theme: Theme
+  waterPolygons: WaterPolygon[]
+}
