@@ -1,0 +1,3 @@
+// Defined by NetworkEnvironment.js.
+declare const nodeFetch: typeof fetch
+declare const NodeWebSocket: typeof WebSocket
