@@ -1,0 +1,21 @@
+import type { SvgPath } from '@/types/artwork'
+import Svg, { G, Path } from 'react-native-svg'
+
+type ArtworkProps = {
+  paths: SvgPath[]
+  size: number
+  viewBoxSize: number
+}
+
+/** A square, decorative drawing that screen readers skip. */
+export function Artwork({ paths, size, viewBoxSize }: ArtworkProps) {
+  return (
+    <Svg aria-hidden height={size} viewBox={`0 0 ${viewBoxSize} ${viewBoxSize}`} width={size}>
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        {paths.map(path => (
+          <Path key={`${path.d} ${path.stroke}`} {...path} />
+        ))}
+      </G>
+    </Svg>
+  )
+}

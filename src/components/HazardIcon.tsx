@@ -1,0 +1,13 @@
+import { getHazardPinPaths, HAZARD_VIEW_BOX_SIZE } from '@constants/hazardGlyphs'
+import type { HazardAppearance, HazardType } from '@domain/entities/Hazard'
+import { Artwork } from './Artwork'
+
+type HazardIconProps = {
+  appearance?: HazardAppearance
+  size: number
+  type: HazardType
+}
+
+export function HazardIcon({ appearance = 'active', size, type }: HazardIconProps) {
+  return <Artwork paths={getHazardPinPaths(type, appearance)} size={size} viewBoxSize={HAZARD_VIEW_BOX_SIZE} />
+}
