@@ -7,14 +7,23 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from covewatch.accounts.router import router as accounts_router
+from covewatch.auth.address_limit import create_address_limiter
+from covewatch.auth.router import router as auth_router
+from covewatch.body_limit import BodyLimitMiddleware
 from covewatch.database import open_session_factory
 from covewatch.error_handlers import register_error_handlers
+from covewatch.events.listener import run_revision_listener
+from covewatch.events.router import router as events_router
+from covewatch.hazards.router import router as hazards_router
 from covewatch.health.router import router as health_router
+from covewatch.lakes.router import router as lakes_router
+from covewatch.logs import AccessLogMiddleware
+from covewatch.moderation.router import router as moderation_router
 from covewatch.providers import Providers
-from covewatch.schemas import ErrorResponse
+from covewatch.schemas import API_PREFIX, ErrorResponse
 from covewatch.settings import Settings
 
-API_PREFIX = "/v1"
 # On a page of hazards, higher levels cost several times the CPU for a few percent of the size.
 GZIP_LEVEL = 2
 
@@ -22,7 +31,11 @@ GZIP_LEVEL = 2
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    async with open_session_factory(settings.database_url) as session_factory:
+    async with (
+        open_session_factory(settings.database_url) as session_factory,
+        run_revision_listener(settings.database_url) as broadcaster,
+    ):
+        app.state.broadcaster = broadcaster
         app.state.session_factory = session_factory
         yield
 
@@ -45,7 +58,11 @@ def create_unconfigured_app() -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(AccessLogMiddleware)
     app.include_router(health_router)
+    for router in (auth_router, accounts_router, lakes_router, hazards_router, events_router, moderation_router):
+        app.include_router(router, prefix=API_PREFIX)
     return app
 
 
@@ -53,4 +70,5 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app = create_unconfigured_app()
     app.state.settings = settings
     app.state.providers = providers
+    app.state.address_limiter = create_address_limiter(requests_per_minute=settings.sign_in_requests_per_minute)
     return app

@@ -1,19 +1,34 @@
 """The `covewatch` command."""
 
+import asyncio
 import sys
 
 import typer
 
-from covewatch.database_admin import migrate_database
+from covewatch.accounts.emails import normalize_email
+from covewatch.accounts.service import grant_moderator_role
+from covewatch.database import open_session_factory
+from covewatch.database_admin import check_database_is_migrated, migrate_database
 from covewatch.errors import CovewatchError
-from covewatch.settings import DatabaseSettings, load_settings
+from covewatch.serving import run_server
+from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
 
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app = typer.Typer(
+    help="Run and administer a Covewatch server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
 
 
-@app.callback()
-def describe_commands() -> None:
-    """Run and administer a Covewatch server."""
+@app.command("serve")
+def serve_api() -> None:
+    """Serve the API on HOST and PORT."""
+    settings = load_settings(Settings)
+    # Each worker loads these again. Loading them here reports a missing variable once, before any worker starts.
+    load_settings(SmtpSettings)
+    check_database_is_migrated(settings.database_url)
+    run_server("covewatch.serving:create_production_app", settings)
 
 
 @app.command("migrate")
@@ -21,6 +36,24 @@ def run_migrations() -> None:
     """Bring the schema of the database in DATABASE_URL up to date."""
     migrate_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database is up to date.")
+
+
+@app.command("grant-moderator")
+def grant_moderator(email: str) -> None:
+    """Give the moderator role to the account of EMAIL."""
+    try:
+        normalized_email = normalize_email(email)
+    except ValueError as error:
+        raise CovewatchError(f"EMAIL must be an email address, got {email!r}") from error
+    database_url = load_settings(DatabaseSettings).database_url
+    check_database_is_migrated(database_url)
+
+    async def update_role() -> None:
+        async with open_session_factory(database_url) as session_factory, session_factory.begin() as session:
+            await grant_moderator_role(session, email=normalized_email)
+
+    asyncio.run(update_role())
+    typer.echo(f"{normalized_email} is a moderator.")
 
 
 def main() -> None:

@@ -10,7 +10,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.orm import DeclarativeBase, declared_attr, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
@@ -44,6 +44,12 @@ class Base(DeclarativeBase):
         },
     )
 
+    @declared_attr.directive
+    @classmethod
+    def __mapper_args__(cls) -> dict[str, bool]:
+        # Fetch generated columns with RETURNING on UPDATE too: an async session cannot load them lazily.
+        return {"eager_defaults": True}
+
 
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
@@ -55,6 +61,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
         # Bound parameters hold emails and coordinates, which must not reach the logs.
         hide_parameters=True,
+        pool_pre_ping=True,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -6,6 +6,7 @@ from contextlib import contextmanager
 import psycopg
 from alembic import command
 from alembic.config import Config
+from alembic.script import ScriptDirectory
 from psycopg import sql
 from sqlalchemy import make_url
 
@@ -87,3 +88,16 @@ def build_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(build_alembic_config(database_url), "head")
+
+
+def check_database_is_migrated(database_url: str) -> None:
+    """Raise `ConfigurationError` if a migration is pending. A newer schema passes, which allows rolling deployments."""
+    with open_connection(database_url) as connection:
+        try:
+            applied_revisions = {row[0] for row in connection.execute("SELECT version_num FROM alembic_version")}
+        except psycopg.errors.UndefinedTable:
+            applied_revisions = set()
+    scripts = ScriptDirectory.from_config(build_alembic_config(database_url)).walk_revisions()
+    outdated_revisions = {script.revision for script in scripts if not script.is_head}
+    if not applied_revisions or applied_revisions & outdated_revisions:
+        raise ConfigurationError("The database schema is out of date. Run: covewatch migrate")

@@ -10,6 +10,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from covewatch.body_limit import BodyLimitError
 from covewatch.errors import ApiError, InvalidInputError, NotFoundError, ServiceUnavailableError
 from covewatch.schemas import ErrorResponse
 from covewatch.validation_messages import build_field_errors
@@ -26,6 +27,10 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         return build_error_response(error)
+
+    @app.exception_handler(BodyLimitError)
+    async def handle_body_limit_error(_request: Request, error: BodyLimitError) -> JSONResponse:
+        return build_error_response(error.api_error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:

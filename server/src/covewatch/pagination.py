@@ -3,11 +3,12 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from typing import Generic, TypeVar
+from uuid import UUID
 
 from pydantic import BaseModel
 
 from covewatch.errors import InvalidInputError
-from covewatch.schemas import ApiModel
+from covewatch.schemas import ApiModel, Timestamp
 
 DEFAULT_PAGE_SIZE = 50
 
@@ -20,6 +21,13 @@ class Page(ApiModel, Generic[ItemT]):
 
     items: list[ItemT]
     next_cursor: str | None
+
+
+class TimestampCursor(BaseModel):
+    """The sort key of a list in time order. `id` breaks ties."""
+
+    timestamp: Timestamp
+    id: UUID
 
 
 class InvalidCursorError(InvalidInputError):

@@ -9,6 +9,8 @@ from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 from pydantic_core import PydanticCustomError
 
+API_PREFIX = "/v1"
+
 # PostgreSQL text cannot hold NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)

@@ -34,7 +34,7 @@ class Settings(DatabaseSettings):
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=1, le=65535)
     worker_count: int = Field(default=1, ge=1)
-    sign_in_requests_per_address_per_hour: int = Field(default=60, ge=1)
+    sign_in_requests_per_minute: int = Field(default=10, ge=1)
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -45,7 +45,9 @@ class SmtpSettings(EnvironmentSettings):
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr | None = None
-    sender: str
+    sender: str = Field(pattern="@")
+    # Below the app's 15 s request timeout, so that the user sees why no code arrived.
+    timeout_seconds: float = Field(default=10, gt=0)
 
 
 SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)

@@ -1,0 +1,30 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from covewatch.accounts import service
+from covewatch.accounts.deletion import delete_account
+from covewatch.accounts.schemas import User, UserUpdate
+from covewatch.auth.dependencies import UserDep
+from covewatch.database import SessionDep
+from covewatch.dependencies import NowDep
+
+router = APIRouter(tags=["account"])
+
+
+@router.get("/me")
+async def get_current_user(user: UserDep) -> User:
+    return User.model_validate(user)
+
+
+@router.patch("/me")
+async def update_current_user(body: UserUpdate, user: UserDep, session: SessionDep, now: NowDep) -> User:
+    """`acceptedSafetyAt` is stored once, and capped at the server's time."""
+    await service.update_user(session, user=user, changes=body, now=now)
+    return User.model_validate(user)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+async def delete_current_user(user: UserDep, session: SessionDep, now: NowDep) -> None:
+    """The user's hazards and votes stay on the map without an author."""
+    await delete_account(session, user_id=user.id, now=now)

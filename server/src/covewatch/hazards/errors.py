@@ -1,0 +1,31 @@
+from covewatch.errors import ConflictError, ForbiddenError, GoneError, InvalidInputError, NotFoundError
+
+
+class HazardNotFoundError(NotFoundError):
+    code = "hazard_not_found"
+    message = "This hazard isn't on the map."
+
+
+class HazardDeletedError(GoneError):
+    code = "hazard_deleted"
+    message = "This hazard has been deleted."
+
+
+class HazardNotOnWaterError(InvalidInputError):
+    code = "hazard_not_on_water"
+    message = "Place the hazard on the water"
+
+
+class HazardIdConflictError(ConflictError):
+    code = "client_id_conflict"
+    message = "This report was already sent from another account."
+
+
+class NotHazardAuthorError(ForbiddenError):
+    code = "not_hazard_author"
+    message = "Only the boater who reported this hazard can change it."
+
+
+class OwnHazardVoteError(ForbiddenError):
+    code = "own_hazard_vote"
+    message = "You can't confirm, mark gone or flag your own report."

@@ -1,0 +1,101 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, composite, mapped_column
+
+from covewatch.accounts.models import User
+from covewatch.database import Base
+from covewatch.lakes.models import Lake
+from covewatch.moderation.rules import ModerationState
+
+STATUS_EXPRESSION = "CASE WHEN hidden_at IS NOT NULL THEN 'hidden' WHEN is_gone THEN 'gone' ELSE 'active' END"
+
+
+class HazardType(StrEnum):
+    STUMP = "stump"
+    ROCK = "rock"
+    SHALLOW = "shallow"
+    DEBRIS = "debris"
+    OTHER = "other"
+
+
+class HazardStatus(StrEnum):
+    ACTIVE = "active"
+    GONE = "gone"
+    HIDDEN = "hidden"
+
+
+class VoteKind(StrEnum):
+    CONFIRM = "confirm"
+    GONE = "gone"
+    FLAG = "flag"
+
+
+class Hazard(Base):
+    __tablename__ = "hazards"
+    __table_args__ = (
+        UniqueConstraint("lake_id", "revision"),
+        Index(None, "author_id", "created_at", "id"),
+        Index(None, "flagged_at", postgresql_where=text("flagged_at IS NOT NULL")),
+        Index(None, "hidden_at", "id", postgresql_where=text("hidden_at IS NOT NULL")),
+    )
+
+    # The `clientId` of the report.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    lake_id: Mapped[UUID] = mapped_column(ForeignKey(Lake.id))
+    # Every write takes a new value from `revisions.py`.
+    revision: Mapped[int] = mapped_column(BigInteger)
+    # NULL for an imported hazard, which has a `source`, and after the author's account is deleted.
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
+    source: Mapped[str | None]
+
+    type: Mapped[HazardType]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    note: Mapped[str | None]
+    depth_ft: Mapped[float | None]
+    photo_id: Mapped[UUID | None]
+    # SHA-256 of the uploaded file, which identifies a replayed upload.
+    photo_checksum: Mapped[str | None]
+
+    confirm_count: Mapped[int] = mapped_column(server_default="0")
+    gone_count: Mapped[int] = mapped_column(server_default="0")
+    is_gone: Mapped[bool] = mapped_column(server_default="false")
+    last_confirmed_at: Mapped[datetime | None]
+
+    flag_count: Mapped[int] = mapped_column(server_default="0")
+    flagged_at: Mapped[datetime | None]
+    hidden_at: Mapped[datetime | None]
+    is_auto_hidden: Mapped[bool] = mapped_column(server_default="false")
+    moderation_state: Mapped[ModerationState] = composite("flag_count", "flagged_at", "hidden_at", "is_auto_hidden")
+
+    # Derived, so that a vote cannot unhide a hazard and a restored hazard has the status that its votes give it.
+    status: Mapped[HazardStatus] = mapped_column(Computed(STATUS_EXPRESSION, persisted=True))
+
+    observed_at: Mapped[datetime]
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+
+
+class HazardTombstone(Base):
+    """Records that a hazard left a lake. It was moved if its row still exists, and deleted otherwise."""
+
+    __tablename__ = "hazard_tombstones"
+    __table_args__ = (UniqueConstraint("lake_id", "revision"),)
+
+    hazard_id: Mapped[UUID] = mapped_column(primary_key=True)
+    lake_id: Mapped[UUID] = mapped_column(ForeignKey(Lake.id, ondelete="CASCADE"), primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+
+
+class HazardVote(Base):
+    __tablename__ = "hazard_votes"
+    __table_args__ = (UniqueConstraint("hazard_id", "user_id", "kind"),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    hazard_id: Mapped[UUID] = mapped_column(ForeignKey(Hazard.id, ondelete="CASCADE"))
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"), index=True)
+    kind: Mapped[VoteKind]
+    created_at: Mapped[datetime]

@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from sqlalchemy import select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from covewatch.accounts.models import User
+from covewatch.hazards import schemas
+from covewatch.hazards.models import Hazard, HazardVote, VoteKind
+from covewatch.lakes.models import Lake
+from covewatch.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, decode_cursor, split_page
+
+# Lists select these columns, because loading ORM entities takes about twice as long.
+HAZARD_COLUMNS = [Hazard.__table__.columns[field_name] for field_name in schemas.Hazard.model_fields]
+
+
+async def build_hazard_detail(session: AsyncSession, *, hazard: Hazard, viewer: User | None) -> schemas.HazardDetail:
+    result = await session.execute(
+        select(Lake.name, User.display_name)
+        .outerjoin_from(Lake, User, User.id == hazard.author_id)
+        .where(Lake.id == hazard.lake_id)
+    )
+    lake_name, author_name = result.one()
+    return schemas.HazardDetail(
+        **dict(schemas.Hazard.model_validate(hazard)),
+        lake_name=lake_name,
+        author_name=author_name,
+        my_votes=await _list_vote_kinds(session, hazard_id=hazard.id, user_id=viewer.id) if viewer else [],
+    )
+
+
+async def list_own_hazards(session: AsyncSession, *, author_id: UUID, cursor: str | None) -> schemas.OwnHazardPage:
+    statement = (
+        select(*HAZARD_COLUMNS, Lake.name.label("lake_name"))
+        .join_from(Hazard, Lake)
+        .where(Hazard.author_id == author_id)
+        .order_by(Hazard.created_at.desc(), Hazard.id.desc())
+        .limit(DEFAULT_PAGE_SIZE + 1)
+    )
+    if cursor is not None:
+        last_key = decode_cursor(cursor, TimestampCursor)
+        statement = statement.where(tuple_(Hazard.created_at, Hazard.id) < (last_key.timestamp, last_key.id))
+
+    rows, next_cursor = split_page(
+        (await session.execute(statement)).all(),
+        page_size=DEFAULT_PAGE_SIZE,
+        get_sort_key=lambda row: TimestampCursor(timestamp=row.created_at, id=row.id),
+    )
+    return schemas.OwnHazardPage(items=[schemas.OwnHazard.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+
+async def _list_vote_kinds(session: AsyncSession, *, hazard_id: UUID, user_id: UUID) -> list[VoteKind]:
+    statement = select(HazardVote.kind).filter_by(hazard_id=hazard_id, user_id=user_id).order_by(HazardVote.id)
+    return list(await session.scalars(statement))

@@ -1,0 +1,131 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, BackgroundTasks, Query, Response, UploadFile
+
+from covewatch.auth.dependencies import OptionalUserDep, UserDep
+from covewatch.database import SessionDep
+from covewatch.dependencies import NowDep, ProvidersDep
+from covewatch.hazards import access, photos, queries, service, sync, votes
+from covewatch.hazards.schemas import (
+    Hazard,
+    HazardCreate,
+    HazardDelta,
+    HazardDetail,
+    HazardUpdate,
+    OwnHazardPage,
+    VoteCreate,
+    VoteResult,
+)
+from covewatch.moderation.alerts import build_auto_hide_alerts, send_alerts
+from covewatch.photos.errors import PhotoNotFoundError
+from covewatch.photos.http import JPEG_RESPONSE_SPEC, PhotoStorageDep, build_photo_response
+from covewatch.photos.storage import PhotoSize
+
+router = APIRouter(tags=["hazards"])
+
+
+@router.get("/lakes/{lake_id}/hazards")
+async def get_hazard_delta(
+    lake_id: UUID,
+    session: SessionDep,
+    since_revision: Annotated[int, Query(alias="sinceRevision", ge=0)] = 0,
+    cursor: str | None = None,
+) -> HazardDelta:
+    """Reload the lake from revision 0 when `syncEpoch` changes or `revision` is below `sinceRevision`."""
+    return await sync.get_hazard_delta(session, lake_id=lake_id, since_revision=since_revision, cursor=cursor)
+
+
+@router.get("/me/hazards")
+async def list_own_hazards(user: UserDep, session: SessionDep, cursor: str | None = None) -> OwnHazardPage:
+    """Newest first, including hidden hazards."""
+    return await queries.list_own_hazards(session, author_id=user.id, cursor=cursor)
+
+
+@router.post(
+    "/hazards",
+    status_code=HTTPStatus.CREATED,
+    responses={HTTPStatus.OK: {"model": Hazard, "description": "A replay of an earlier `clientId`"}},
+)
+async def create_hazard(
+    body: HazardCreate, response: Response, user: UserDep, session: SessionDep, now: NowDep
+) -> Hazard:
+    hazard, is_created = await service.create_hazard(session, author_id=user.id, report=body, now=now)
+    if not is_created:
+        response.status_code = HTTPStatus.OK
+    return Hazard.model_validate(hazard)
+
+
+@router.get("/hazards/{hazard_id}")
+async def get_hazard(hazard_id: UUID, viewer: OptionalUserDep, session: SessionDep) -> HazardDetail:
+    """The token is optional. A hidden hazard is a 404 except for its author and moderators."""
+    hazard = await access.get_visible_hazard(session, hazard_id=hazard_id, viewer=viewer)
+    return await queries.build_hazard_detail(session, hazard=hazard, viewer=viewer)
+
+
+@router.patch("/hazards/{hazard_id}")
+async def update_hazard(hazard_id: UUID, body: HazardUpdate, user: UserDep, session: SessionDep, now: NowDep) -> Hazard:
+    hazard = await service.update_hazard(session, hazard_id=hazard_id, author_id=user.id, changes=body, now=now)
+    return Hazard.model_validate(hazard)
+
+
+@router.delete("/hazards/{hazard_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_hazard(hazard_id: UUID, user: UserDep, session: SessionDep, storage: PhotoStorageDep) -> None:
+    await service.delete_hazard(session, storage=storage, hazard_id=hazard_id, author_id=user.id)
+
+
+@router.post("/hazards/{hazard_id}/votes")
+async def create_hazard_vote(
+    hazard_id: UUID,
+    body: VoteCreate,
+    background_tasks: BackgroundTasks,
+    user: UserDep,
+    session: SessionDep,
+    providers: ProvidersDep,
+    now: NowDep,
+) -> VoteResult:
+    """A repeated vote succeeds and changes nothing."""
+    outcome = await votes.cast_vote(session, hazard_id=hazard_id, user_id=user.id, kind=body.kind, now=now)
+    detail = await queries.build_hazard_detail(session, hazard=outcome.hazard, viewer=user)
+    if outcome.has_triggered_auto_hide:
+        item_description = f"A hazard ({detail.type}) on {detail.lake_name}"
+        alerts = await build_auto_hide_alerts(session, item_description=item_description)
+        background_tasks.add_task(send_alerts, providers.mail_sender, alerts)
+    return VoteResult(hazard=detail if outcome.hazard.hidden_at is None else None)
+
+
+@router.put("/hazards/{hazard_id}/photo")
+async def upload_hazard_photo(
+    hazard_id: UUID, file: UploadFile, user: UserDep, session: SessionDep, storage: PhotoStorageDep, now: NowDep
+) -> Hazard:
+    """Replaces the photo with a JPEG or PNG. Sending the same file again changes nothing."""
+    hazard = await photos.attach_photo(
+        session, storage=storage, hazard_id=hazard_id, author_id=user.id, upload=await file.read(), now=now
+    )
+    return Hazard.model_validate(hazard)
+
+
+@router.delete("/hazards/{hazard_id}/photo")
+async def delete_hazard_photo(
+    hazard_id: UUID, user: UserDep, session: SessionDep, storage: PhotoStorageDep, now: NowDep
+) -> Hazard:
+    hazard = await photos.remove_photo(session, storage=storage, hazard_id=hazard_id, author_id=user.id, now=now)
+    return Hazard.model_validate(hazard)
+
+
+@router.get("/hazards/{hazard_id}/photo", response_class=Response, responses={HTTPStatus.OK: JPEG_RESPONSE_SPEC})
+async def get_hazard_photo(
+    hazard_id: UUID,
+    viewer: OptionalUserDep,
+    session: SessionDep,
+    storage: PhotoStorageDep,
+    size: PhotoSize = PhotoSize.FULL,
+    version: UUID | None = None,
+) -> Response:
+    """Serves the current photo. The token is needed only while the hazard is hidden."""
+    hazard = await access.get_visible_hazard(session, hazard_id=hazard_id, viewer=viewer)
+    if hazard.photo_id is None:
+        raise PhotoNotFoundError
+    jpeg = await storage.read_photo(hazard.photo_id, size)
+    return build_photo_response(jpeg, is_cacheable=hazard.hidden_at is None and version == hazard.photo_id)

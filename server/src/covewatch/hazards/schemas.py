@@ -1,0 +1,102 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, computed_field
+from pydantic.json_schema import SkipJsonSchema
+
+from covewatch.hazards.models import HazardStatus, HazardType, VoteKind
+from covewatch.hazards.rules import MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT
+from covewatch.pagination import Page
+from covewatch.photos.storage import PhotoSize
+from covewatch.schemas import API_PREFIX, NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
+
+Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), NORMALIZED_TEXT]
+DepthFt = Annotated[float, Field(ge=MIN_DEPTH_FT, le=MAX_DEPTH_FT, description="Negative above the surface.")]
+
+
+class HazardCreate(ApiModel):
+    client_id: UUID
+    type: HazardType
+    lat: Latitude
+    lng: Longitude
+    note: Note | None = None
+    depth_ft: DepthFt | None = None
+    observed_at: Timestamp | None = None
+
+
+class HazardUpdate(ApiModel):
+    """An omitted field keeps its value. `null` clears `note` and `depthFt`."""
+
+    type: HazardType | SkipJsonSchema[None] = None
+    lat: Latitude | SkipJsonSchema[None] = None
+    lng: Longitude | SkipJsonSchema[None] = None
+    note: Note | None = None
+    depth_ft: DepthFt | None = None
+
+
+class VoteCreate(ApiModel):
+    kind: VoteKind
+
+
+class Hazard(ApiModel):
+    id: UUID
+    lake_id: UUID
+    author_id: UUID | None
+    type: HazardType
+    lat: float
+    lng: float
+    note: str | None
+    depth_ft: float | None
+    status: HazardStatus
+    confirm_count: int
+    gone_count: int
+    flag_count: int
+    source: str | None
+    observed_at: datetime
+    last_confirmed_at: datetime | None
+    created_at: datetime
+    updated_at: datetime
+    revision: int
+    photo_id: UUID | None = Field(exclude=True)
+
+    @computed_field
+    def client_id(self) -> UUID:
+        return self.id
+
+    @computed_field
+    def photo_url(self) -> str | None:
+        return self._build_photo_url(PhotoSize.FULL)
+
+    @computed_field
+    def thumbnail_url(self) -> str | None:
+        return self._build_photo_url(PhotoSize.THUMBNAIL)
+
+    def _build_photo_url(self, size: PhotoSize) -> str | None:
+        if self.photo_id is None:
+            return None
+        return f"{API_PREFIX}/hazards/{self.id}/photo?size={size}&version={self.photo_id}"
+
+
+class OwnHazard(Hazard):
+    lake_name: str
+
+
+class OwnHazardPage(Page[OwnHazard]):
+    pass
+
+
+class HazardDetail(Hazard):
+    lake_name: str
+    author_name: str | None
+    my_votes: list[VoteKind]
+
+
+class VoteResult(ApiModel):
+    hazard: HazardDetail | None = Field(description="`null` while the hazard is hidden.")
+
+
+class HazardDelta(Page[Hazard]):
+    removed_ids: list[UUID] = Field(description="Hazards that were hidden, deleted or moved to another lake.")
+    revision: int = Field(description="The revision up to which this page is complete.")
+    sync_epoch: str = Field(description="Revisions are comparable only within one epoch.")

@@ -1,0 +1,42 @@
+"""Runs an app under uvicorn. `covewatch serve` and the dev entry differ only in the factory that they name."""
+
+import logging
+import logging.config
+
+import uvicorn
+from fastapi import FastAPI
+
+from covewatch.app import create_app
+from covewatch.logs import LOGGING_CONFIG
+from covewatch.mail.smtp import SmtpMailSender
+from covewatch.providers import Providers, SystemClock
+from covewatch.settings import Settings, SmtpSettings, load_settings
+
+logger = logging.getLogger(__name__)
+
+# Clients send nothing on the events socket.
+MAX_WEBSOCKET_MESSAGE_BYTES = 1024
+SHUTDOWN_TIMEOUT_SECONDS = 15
+
+
+def create_production_app() -> FastAPI:
+    providers = Providers(clock=SystemClock(), mail_sender=SmtpMailSender(load_settings(SmtpSettings)))
+    return create_app(load_settings(Settings), providers)
+
+
+def run_server(app_factory_path: str, settings: Settings) -> None:
+    """Serve until interrupted. Each worker imports and calls `app_factory_path`, given as `module:function`."""
+    logging.config.dictConfig(LOGGING_CONFIG)
+    logger.info("Starting the API on http://%s:%d", settings.host, settings.port)
+    uvicorn.run(
+        app_factory_path,
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=settings.worker_count,
+        log_config=LOGGING_CONFIG,
+        access_log=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
