@@ -1,6 +1,5 @@
 """Disposable databases for tests and benchmarks."""
 
-import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
@@ -8,13 +7,13 @@ from uuid import uuid4
 from sqlalchemy import make_url
 
 from covewatch.database_admin import create_database_if_absent, drop_database, migrate_database
-
-DEFAULT_DATABASE_URL = "postgresql://postgres@localhost:5432/covewatch"
+from covewatch.settings import load_settings
+from dev.settings import DevSettings
 
 
 def build_unique_database_url(name_prefix: str) -> str:
     """Return the URL of a database that does not exist yet, on the server in DATABASE_URL."""
-    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    server_url = make_url(load_settings(DevSettings).database_url)
     return server_url.set(database=f"{name_prefix}_{uuid4().hex[:12]}").render_as_string(hide_password=False)
 
 

@@ -1,0 +1,54 @@
+"""Routes that exist only in the dev entry."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Request
+
+from covewatch.accounts.models import UserRole
+from covewatch.accounts.schemas import Email
+from covewatch.accounts.service import get_or_create_user
+from covewatch.auth.sessions import create_session_token
+from covewatch.database import SessionDep
+from covewatch.dependencies import NowDep, SettingsDep
+from covewatch.errors import InvalidInputError
+from covewatch.mail.sender import MailMessage
+from covewatch.schemas import ApiModel
+from dev.mail import ConsoleMailSender
+
+TEST_EMAIL_SUFFIX = "@example.com"
+DISPLAY_NAMES_BY_ROLE = {UserRole.USER: "Test boater", UserRole.MODERATOR: "Test moderator"}
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+
+
+class DevSessionCreate(ApiModel):
+    email: Email
+    role: UserRole | None = None
+
+
+class DevSession(ApiModel):
+    token: str
+
+
+class Mailbox(ApiModel):
+    items: list[MailMessage]
+
+
+@router.post("/sessions")
+async def create_dev_session(
+    body: DevSessionCreate, session: SessionDep, settings: SettingsDep, now: NowDep
+) -> DevSession:
+    """Signs in a test user without a code. An omitted `role` keeps the user's current one."""
+    if not body.email.endswith(TEST_EMAIL_SUFFIX):
+        raise InvalidInputError(f"A test login needs an {TEST_EMAIL_SUFFIX} address.")
+    user = await get_or_create_user(session, email=body.email, now=now)
+    user.role = body.role or user.role
+    user.display_name = user.display_name or DISPLAY_NAMES_BY_ROLE[user.role]
+    user.accepted_safety_at = user.accepted_safety_at or now
+    return DevSession(token=await create_session_token(session, secret=settings.jwt_secret, user_id=user.id, now=now))
+
+
+@router.get("/mail")
+async def list_mail(request: Request, to: Annotated[Email, Query()]) -> Mailbox:
+    mail_sender: ConsoleMailSender = request.app.state.providers.mail_sender
+    return Mailbox(items=mail_sender.list_messages(to=to))
