@@ -1,8 +1,6 @@
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 
-export function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>()
-
+export function createMemoryStorage(values = new Map<string, string>()): KeyValueStorage {
   return {
     getString: key => values.get(key),
     remove: key => {

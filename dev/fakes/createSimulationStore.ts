@@ -1,0 +1,46 @@
+import type { Position } from '@domain/entities/Position'
+import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
+import type { LocationPermission } from '@domain/services/LocationProvider'
+import { createJSONStorage, persist } from 'zustand/middleware'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import { HERON_RESERVOIR_POSITION } from '../demoPositions'
+
+/** The state of the simulated device. The dev menu and the tests write it; the fakes read it. */
+export type Simulation = {
+  accuracyMeters: number | null
+  isBoatRunning: boolean
+  isOnline: boolean
+  isPhotoAccessDenied: boolean
+  locationPermission: LocationPermission
+  /** The user's answer when the app asks for an undetermined permission. */
+  locationPromptResult: 'granted' | 'denied'
+  locationSource: 'simulated' | 'device'
+  /** Null when the device's location services are off. */
+  position: Position | null
+}
+
+export type SimulationStore = StoreApi<Simulation>
+
+const DEFAULT_SIMULATION: Simulation = {
+  accuracyMeters: 5,
+  isBoatRunning: false,
+  isOnline: true,
+  isPhotoAccessDenied: false,
+  locationPermission: 'undetermined',
+  locationPromptResult: 'granted',
+  locationSource: 'simulated',
+  position: HERON_RESERVOIR_POSITION
+}
+
+export function createSimulationStore(storage: KeyValueStorage): SimulationStore {
+  return createStore<Simulation>()(
+    persist(() => DEFAULT_SIMULATION, {
+      name: 'dev.simulation',
+      storage: createJSONStorage(() => ({
+        getItem: key => storage.getString(key) ?? null,
+        removeItem: key => storage.remove(key),
+        setItem: (key, value) => storage.set(key, value)
+      }))
+    })
+  )
+}

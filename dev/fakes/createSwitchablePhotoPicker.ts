@@ -1,0 +1,9 @@
+import type { PhotoPicker } from '@domain/services/PhotoPicker'
+import type { SimulationStore } from './createSimulationStore'
+
+export function createSwitchablePhotoPicker(simulationStore: SimulationStore, photoPicker: PhotoPicker): PhotoPicker {
+  return {
+    pickPhoto: async source =>
+      simulationStore.getState().isPhotoAccessDenied ? { status: 'denied' } : photoPicker.pickPhoto(source)
+  }
+}
