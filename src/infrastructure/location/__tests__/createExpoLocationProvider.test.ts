@@ -1,0 +1,120 @@
+import * as Location from 'expo-location'
+import { createExpoLocationProvider } from '../createExpoLocationProvider'
+
+jest.mock('expo-location')
+
+const watchPositionAsync = jest.mocked(Location.watchPositionAsync)
+const hasServicesEnabledAsync = jest.mocked(Location.hasServicesEnabledAsync)
+const subscription = { remove: jest.fn() }
+const errorReporter = { captureError: jest.fn() }
+
+function startWatcher() {
+  const onFix = jest.fn()
+  const onUnavailable = jest.fn()
+  const stopWatcher = createExpoLocationProvider(errorReporter).watchFixes(onFix, onUnavailable)
+
+  return { onFix, onUnavailable, stopWatcher }
+}
+
+function emitLocation(accuracy: number | null) {
+  watchPositionAsync.mock.lastCall?.[1]({
+    coords: { accuracy, altitude: null, altitudeAccuracy: null, heading: -1, latitude: 45, longitude: -68, speed: -1 },
+    timestamp: 1000
+  })
+}
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  jest.clearAllMocks()
+  hasServicesEnabledAsync.mockResolvedValue(true)
+  watchPositionAsync.mockResolvedValue(subscription)
+})
+
+afterEach(() => jest.useRealTimers())
+
+it('resolves to the status of the permission request', async () => {
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({
+    canAskAgain: false,
+    expires: 'never',
+    granted: false,
+    status: Location.PermissionStatus.DENIED
+  })
+
+  await expect(createExpoLocationProvider(errorReporter).requestPermission()).resolves.toBe('denied')
+})
+
+it('requests GPS fixes even while the device is stationary', () => {
+  startWatcher()
+
+  expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({ accuracy: Location.Accuracy.High, distanceInterval: 0 })
+})
+
+it('converts a location to a fix', () => {
+  const { onFix } = startWatcher()
+
+  emitLocation(4)
+
+  expect(onFix).toHaveBeenCalledWith({ accuracyMeters: 4, position: { lat: 45, lng: -68 }, timestampMs: 1000 })
+})
+
+it.each([null, -1, 0])('treats an accuracy of %p as unknown', accuracy => {
+  const { onFix } = startWatcher()
+
+  emitLocation(accuracy)
+
+  expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ accuracyMeters: null }))
+})
+
+it('does not call onUnavailable while location services are on', async () => {
+  const { onUnavailable } = startWatcher()
+
+  await jest.advanceTimersByTimeAsync(60_000)
+
+  expect(onUnavailable).not.toHaveBeenCalled()
+})
+
+it('calls onUnavailable when location services are off at the start', async () => {
+  hasServicesEnabledAsync.mockResolvedValue(false)
+  const { onUnavailable } = startWatcher()
+
+  await jest.advanceTimersByTimeAsync(0)
+
+  expect(onUnavailable).toHaveBeenCalledTimes(1)
+})
+
+it('calls onUnavailable within 10 s after location services are turned off', async () => {
+  const { onUnavailable } = startWatcher()
+  hasServicesEnabledAsync.mockResolvedValue(false)
+
+  await jest.advanceTimersByTimeAsync(10_000)
+
+  expect(onUnavailable).toHaveBeenCalledTimes(1)
+})
+
+it('reports a watcher that fails to start', async () => {
+  const error = new Error('Location request has been rejected')
+  watchPositionAsync.mockRejectedValue(error)
+  const { onUnavailable } = startWatcher()
+
+  await jest.advanceTimersByTimeAsync(0)
+
+  expect(errorReporter.captureError).toHaveBeenCalledWith(error)
+  expect(onUnavailable).toHaveBeenCalledTimes(1)
+})
+
+it('removes a native watcher that starts after the stop call', async () => {
+  startWatcher().stopWatcher()
+
+  await jest.advanceTimersByTimeAsync(0)
+
+  expect(subscription.remove).toHaveBeenCalledTimes(1)
+})
+
+it('delivers no fix after the stop call', () => {
+  const { onFix, stopWatcher } = startWatcher()
+  stopWatcher()
+
+  emitLocation(4)
+
+  expect(onFix).not.toHaveBeenCalled()
+})

@@ -1,0 +1,72 @@
+import type { LocationFix } from '@domain/entities/LocationFix'
+import type { ErrorReporter } from '@domain/services/ErrorReporter'
+import type { LocationProvider } from '@domain/services/LocationProvider'
+import * as Location from 'expo-location'
+
+const SERVICES_CHECK_INTERVAL_MS = 10_000
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  // The default, Balanced, does not use GPS.
+  accuracy: Location.Accuracy.High,
+  // Android's default of 50 m would let the fix of an anchored boat become stale.
+  distanceInterval: 0,
+  // Declining Android's dialog for network location would fail the watcher, although GPS works without it.
+  mayShowUserSettingsDialog: false,
+  timeInterval: 1000
+}
+
+export function createExpoLocationProvider(errorReporter: ErrorReporter): LocationProvider {
+  return {
+    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+
+    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+
+    watchFixes: (onFix, onUnavailable) => {
+      let isStopped = false
+
+      function handleLocation(location: Location.LocationObject) {
+        if (!isStopped) {
+          onFix(convertToFix(location))
+        }
+      }
+
+      function handleUnavailable() {
+        if (!isStopped) {
+          onUnavailable()
+        }
+      }
+
+      async function checkServices() {
+        if (!(await Location.hasServicesEnabledAsync())) {
+          handleUnavailable()
+        }
+      }
+
+      const subscriptionPromise = Location.watchPositionAsync(WATCH_OPTIONS, handleLocation, handleUnavailable).catch(
+        (error: unknown) => {
+          errorReporter.captureError(error)
+          handleUnavailable()
+        }
+      )
+
+      // Android's watcher reports no error while location services are off, and resumes when they are turned on.
+      const intervalId = setInterval(checkServices, SERVICES_CHECK_INTERVAL_MS)
+      void checkServices()
+
+      return () => {
+        isStopped = true
+        clearInterval(intervalId)
+        void subscriptionPromise.then(subscription => subscription?.remove())
+      }
+    }
+  }
+}
+
+function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  return {
+    // An unknown accuracy is negative on iOS and 0 on Android.
+    accuracyMeters: coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : null,
+    position: { lat: coords.latitude, lng: coords.longitude },
+    timestampMs: timestamp
+  }
+}

@@ -1,0 +1,134 @@
+import type { MapPadding, MapViewProps } from '@/types/map'
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@constants/map'
+import type { Position } from '@domain/entities/Position'
+import sortBy from 'lodash/sortBy'
+import { useCallback, useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import MapView, { Circle, PROVIDER_GOOGLE, type Details, type MapPressEvent, type Region } from 'react-native-maps'
+import { convertToLatLng, convertToPosition } from './googleCoordinates'
+import { buildGoogleMapStyle } from './googleMapStyle'
+import { GoogleMarker } from './GoogleMarker'
+import { GoogleWaterPolygon } from './GoogleWaterPolygon'
+import { useGoogleCamera } from './useGoogleCamera'
+import { useGoogleViewport } from './useGoogleViewport'
+
+const NO_PADDING: MapPadding = { bottom: 0, top: 0 }
+
+// Water is at 0; 1 and 2 are reserved for tile overlays. Markers are drawn above every overlay.
+const ACCURACY_CIRCLE_Z_INDEX = 3
+const ACCURACY_FILL_ALPHA_HEX = '29'
+const ACCURACY_STROKE_ALPHA_HEX = '4D'
+
+export function GoogleMapView({
+  accuracyCircle,
+  initialCamera,
+  isInteractive = true,
+  isSatellite,
+  markers,
+  onLongPress,
+  onMarkerDragEnd,
+  onMarkerPress,
+  onPan,
+  onPress,
+  onViewportChange,
+  padding = NO_PADDING,
+  ref,
+  testID,
+  theme,
+  waterPolygons
+}: MapViewProps) {
+  const mapRef = useRef<MapView>(null)
+  const camera = useGoogleCamera(mapRef, ref, initialCamera)
+  const viewport = useGoogleViewport(mapRef, padding, onViewportChange)
+  const { colors } = theme
+
+  // iOS emits the drag event only on the marker, and a new handler identity would render every marker again.
+  const onMarkerDragEndRef = useRef(onMarkerDragEnd)
+  useEffect(() => {
+    onMarkerDragEndRef.current = onMarkerDragEnd
+  }, [onMarkerDragEnd])
+  const handleMarkerDragEnd = useCallback((position: Position) => onMarkerDragEndRef.current?.(position), [])
+
+  function handleMapReady() {
+    camera.handleMapReady()
+    viewport.handleMapReady()
+  }
+
+  function handlePress({ nativeEvent }: MapPressEvent) {
+    // A marker's press event bubbles to the map.
+    if (nativeEvent.action !== 'marker-press') {
+      onPress?.(convertToPosition(nativeEvent.coordinate))
+    }
+  }
+
+  function handleRegionChangeStart(_region: Region, { isGesture }: Details) {
+    if (isGesture) {
+      camera.clearTarget()
+      onPan?.()
+    }
+  }
+
+  return (
+    <View
+      onLayout={viewport.handleLayout}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      style={StyleSheet.absoluteFill}
+      testID={testID}
+    >
+      <MapView
+        customMapStyle={buildGoogleMapStyle(theme)}
+        initialCamera={camera.initialCamera}
+        loadingBackgroundColor={colors.mapLand}
+        mapPadding={{ ...padding, left: 0, right: 0 }}
+        mapType={isSatellite ? 'satellite' : 'standard'}
+        maxZoomLevel={MAX_MAP_ZOOM}
+        minZoomLevel={MIN_MAP_ZOOM}
+        moveOnMarkerPress={false}
+        onLongPress={event => onLongPress?.(convertToPosition(event.nativeEvent.coordinate))}
+        onMapReady={handleMapReady}
+        onMarkerPress={event => onMarkerPress?.(event.nativeEvent.id)}
+        onPress={handlePress}
+        onRegionChangeComplete={viewport.reportRegion}
+        onRegionChangeStart={handleRegionChangeStart}
+        paddingAdjustmentBehavior="never"
+        pitchEnabled={false}
+        poiClickEnabled={false}
+        provider={PROVIDER_GOOGLE}
+        ref={mapRef}
+        rotateEnabled={false}
+        scrollEnabled={isInteractive}
+        showsBuildings={false}
+        showsCompass={false}
+        showsIndoors={false}
+        showsMyLocationButton={false}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapLand }]}
+        toolbarEnabled={false}
+        userInterfaceStyle={theme.name}
+        zoomEnabled={isInteractive}
+      >
+        {/* Sorted because a reordered child is re-added natively, and an iOS polygon then loses its path. */}
+        {sortBy(waterPolygons, 'id').map(({ geometry, id }) => (
+          <GoogleWaterPolygon
+            fillColor={isSatellite ? 'transparent' : colors.mapWater}
+            geometry={geometry}
+            key={id}
+            shorelineColor={colors.mapShoreline}
+          />
+        ))}
+        {accuracyCircle && (
+          <Circle
+            center={convertToLatLng(accuracyCircle.center)}
+            fillColor={colors.primary + ACCURACY_FILL_ALPHA_HEX}
+            radius={accuracyCircle.radiusMeters}
+            strokeColor={colors.primary + ACCURACY_STROKE_ALPHA_HEX}
+            zIndex={ACCURACY_CIRCLE_Z_INDEX}
+          />
+        )}
+        {sortBy(markers, 'id').map(marker => (
+          // Android reads `zIndex` only when it creates the marker.
+          <GoogleMarker key={`${marker.id}:${marker.zIndex}`} marker={marker} onDragEnd={handleMarkerDragEnd} />
+        ))}
+      </MapView>
+    </View>
+  )
+}

@@ -1,0 +1,19 @@
+import { useImperativeHandle, type Ref } from 'react'
+import { View } from 'react-native'
+import type { MapCircleProps, MapMarkerProps, MapPolygonProps, MapViewProps } from 'react-native-maps'
+
+export const nativeMap = { animateCamera: jest.fn(), getMapBoundaries: jest.fn(), setCamera: jest.fn() }
+
+export const PROVIDER_GOOGLE = 'google'
+
+export const Circle = jest.fn((props: MapCircleProps) => <View {...props} testID="circle" />)
+
+export const Marker = jest.fn((props: MapMarkerProps) => <View {...props} testID="marker" />)
+
+export const Polygon = jest.fn((props: MapPolygonProps) => <View {...props} testID="polygon" />)
+
+export default function MapView({ ref, ...props }: MapViewProps & { ref: Ref<typeof nativeMap> }) {
+  useImperativeHandle(ref, () => nativeMap, [])
+
+  return <View {...props} testID="native-map" />
+}
