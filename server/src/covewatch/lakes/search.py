@@ -1,15 +1,17 @@
 """Translates a search query into a SQL condition and a ranking."""
 
 from dataclasses import dataclass
+from difflib import get_close_matches
 
 from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, case, false, func, or_
 
 from covewatch.lakes.models import Lake
-from covewatch.lakes.names import is_generic_word_prefix, normalize_name, remove_generic_words
+from covewatch.lakes.names import GENERIC_WORDS, is_generic_word_prefix, normalize_name, remove_generic_words
 
 MIN_FUZZY_QUERY_LENGTH = 4
 # A lone "lak" is an incomplete "lake", whereas a lone "la" is more likely the start of a name.
 MIN_GENERIC_PREFIX_LENGTH = 3
+MIN_GENERIC_WORD_SIMILARITY = 0.8
 
 # A fuzzy match scores its trigram similarity, which is at most 1.
 FULL_NAME_SCORE = 5
@@ -36,12 +38,12 @@ def build_name_match(query: str) -> NameMatch:
         return NameMatch(_match_word_prefixes(Lake.normalized_name, normalized_query))
 
     name = Lake.distinctive_name
-    required_words = _remove_incomplete_generic_word(distinctive_query)
+    required_words = _remove_inexact_generic_word(distinctive_query)
     matches_word_prefixes = _match_word_prefixes(name, required_words)
     score = case(
         (Lake.normalized_name == normalized_query, FULL_NAME_SCORE),
-        (name.in_([distinctive_query, required_words]), DISTINCTIVE_NAME_SCORE),
-        (name.like(f"{distinctive_query}%"), NAME_PREFIX_SCORE),
+        (name == distinctive_query, DISTINCTIVE_NAME_SCORE),
+        (or_(name.like(f"{distinctive_query}%"), name == required_words), NAME_PREFIX_SCORE),
         (matches_word_prefixes, WORD_PREFIX_SCORE),
         else_=func.similarity(name, required_words, type_=Double),
     )
@@ -58,10 +60,13 @@ def _has_distinctive_word(distinctive_query: str) -> bool:
     return distinctive_query != ""
 
 
-def _remove_incomplete_generic_word(distinctive_query: str) -> str:
-    """Reduce "heron res" to "heron"."""
+def _remove_inexact_generic_word(distinctive_query: str) -> str:
+    """Reduce "heron res" and "heron resevoir" to "heron"."""
     leading_words, _, last_word = distinctive_query.rpartition(" ")
-    return leading_words if leading_words and is_generic_word_prefix(last_word) else distinctive_query
+    is_misspelled = bool(get_close_matches(last_word, GENERIC_WORDS, cutoff=MIN_GENERIC_WORD_SIMILARITY))
+    if leading_words and (is_misspelled or is_generic_word_prefix(last_word)):
+        return leading_words
+    return distinctive_query
 
 
 def _match_word_prefixes(name: SQLColumnExpression[str], words: str) -> ColumnElement[bool]:
