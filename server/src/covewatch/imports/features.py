@@ -1,0 +1,50 @@
+"""What every reader returns, whatever the file format."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from shapely.geometry.base import BaseGeometry
+
+from covewatch.imports.fields import find_fields
+from covewatch.imports.report import Diagnostic
+
+
+@dataclass(frozen=True)
+class ReadOptions:
+    where: Sequence[tuple[str, str]] = ()
+    crs: str | None = None
+    lat_field: str | None = None
+    lng_field: str | None = None
+
+
+@dataclass(frozen=True, slots=True)
+class Feature:
+    # Identifies the feature in messages: "line 7", "feature 12".
+    label: str
+    geometry: BaseGeometry
+    # Trimmed text by field name. Empty values are absent.
+    attributes: dict[str, str]
+    # Why `geometry` is unusable.
+    error: str | None = None
+
+
+@dataclass(frozen=True)
+class FeatureSet:
+    field_names: list[str]
+    features: list[Feature]
+    crs: str | None
+    skipped: list[Diagnostic] = field(default_factory=list)
+    warnings: list[Diagnostic] = field(default_factory=list)
+
+    def find_populated_field(self, candidates: Sequence[str]) -> str | None:
+        """Return the first of `candidates` that has a value in some feature."""
+        for field_name in find_fields(self.field_names, candidates):
+            if any(field_name in feature.attributes for feature in self.features):
+                return field_name
+        return None
+
+
+def build_attributes(field_names: Sequence[str], values: Sequence[str]) -> dict[str, str]:
+    """Collapse whitespace, remove NUL characters, which PostgreSQL cannot store, and omit empty values."""
+    cleaned_values = (" ".join(value.replace("\0", "").split()) for value in values)
+    return {field_name: value for field_name, value in zip(field_names, cleaned_values, strict=False) if value}
