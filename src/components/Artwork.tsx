@@ -1,4 +1,5 @@
 import type { SvgPath } from '@/types/artwork'
+import { View } from 'react-native'
 import Svg, { G, Path } from 'react-native-svg'
 
 type ArtworkProps = {
@@ -10,12 +11,14 @@ type ArtworkProps = {
 /** A square, decorative drawing that screen readers skip. */
 export function Artwork({ paths, size, viewBoxSize }: ArtworkProps) {
   return (
-    <Svg aria-hidden height={size} viewBox={`0 0 ${viewBoxSize} ${viewBoxSize}`} width={size}>
-      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {paths.map(path => (
-          <Path key={`${path.d} ${path.stroke}`} {...path} />
-        ))}
-      </G>
-    </Svg>
+    <View aria-hidden>
+      <Svg height={size} viewBox={`0 0 ${viewBoxSize} ${viewBoxSize}`} width={size}>
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+          {paths.map(path => (
+            <Path key={`${path.d} ${path.stroke}`} {...path} />
+          ))}
+        </G>
+      </Svg>
+    </View>
   )
 }
