@@ -1,0 +1,36 @@
+import { execFileSync } from 'node:child_process'
+import path from 'node:path'
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, '../..')
+
+/** Placeholders for every build setting. The checks build nothing that runs, so none of these hosts is contacted. */
+export const RELEASE_SETTINGS = {
+  APP_VARIANT: '',
+  BUILD_NUMBER: '1',
+  EXPO_PUBLIC_API_URL: 'https://api.covewatch.invalid',
+  EXPO_PUBLIC_SENTRY_DSN: '',
+  GOOGLE_MAPS_ANDROID_API_KEY: 'placeholder-android-maps-key',
+  GOOGLE_MAPS_IOS_API_KEY: 'placeholder-ios-maps-key',
+  SENTRY_ORG: 'placeholder-organization',
+  SENTRY_PROJECT: 'placeholder-project'
+}
+
+export type ReleaseSettings = typeof RELEASE_SETTINGS
+
+/** Runs the Expo CLI offline and without `.env`. A failure throws an error whose message includes its stderr. */
+export function runExpo(projectDirectory: string, args: string[], overrides: Partial<ReleaseSettings> = {}): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: projectDirectory,
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      ...RELEASE_SETTINGS,
+      ...overrides,
+      CI: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1'
+    },
+    stdio: ['ignore', 'ignore', 'pipe']
+  })
+}
