@@ -1,3 +1,57 @@
-export type Position = { lat: number; lng: number }
+import type { ApiSchemas } from '@/types/api'
+import CheapRuler from 'cheap-ruler'
+import { distance as getGreatCircleKilometers } from 'geokdbush'
 
-export type Bounds = { east: number; north: number; south: number; west: number }
+export type Position = ApiSchemas['Position']
+
+export type Bounds = ApiSchemas['Bounds']
+
+// The ruler is ellipsoidal and distances are spherical; they differ by less than this factor.
+const ELLIPSOID_MARGIN_FACTOR = 1.01
+
+export function getDistanceMeters(from: Position, to: Position): number {
+  return getGreatCircleKilometers(from.lng, from.lat, to.lng, to.lat) * 1000
+}
+
+/** Clockwise from true north, from 0 to 360. */
+export function getBearingDegrees(from: Position, to: Position): number {
+  return (new CheapRuler(from.lat).bearing([from.lng, from.lat], [to.lng, to.lat]) + 360) % 360
+}
+
+/** Returns bounds that contain every position within `radiusMeters` of `center`. */
+export function getBoundsAround(center: Position, radiusMeters: number): Bounds {
+  const ruler = new CheapRuler(center.lat, 'meters')
+  const [west, south, east, north] = ruler.bufferPoint([center.lng, center.lat], radiusMeters * ELLIPSOID_MARGIN_FACTOR)
+
+  return { east, north, south, west }
+}
+
+export function getEnclosingBounds(positions: Position[]): Bounds {
+  const bounds = { east: -Infinity, north: -Infinity, south: Infinity, west: Infinity }
+  for (const { lat, lng } of positions) {
+    bounds.east = Math.max(bounds.east, lng)
+    bounds.north = Math.max(bounds.north, lat)
+    bounds.south = Math.min(bounds.south, lat)
+    bounds.west = Math.min(bounds.west, lng)
+  }
+
+  return bounds
+}
+
+/** Extends each side by `ratio` times the width or height. */
+export function expandBounds({ east, north, south, west }: Bounds, ratio: number): Bounds {
+  const lngMargin = (east - west) * ratio
+  const latMargin = (north - south) * ratio
+
+  return { east: east + lngMargin, north: north + latMargin, south: south - latMargin, west: west - lngMargin }
+}
+
+export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
+  return (
+    first.west <= second.east && second.west <= first.east && first.south <= second.north && second.south <= first.north
+  )
+}
+
+export function getBoundsCenter({ east, north, south, west }: Bounds): Position {
+  return { lat: (north + south) / 2, lng: (east + west) / 2 }
+}

@@ -1,0 +1,13 @@
+/** Queries whose key starts with this are removed at sign-in and sign-out. */
+export const PRIVATE_QUERY_KEY = ['private'] as const
+
+export const HAZARD_DETAIL_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'hazardDetail'] as const
+
+export const OWN_HAZARDS_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'ownHazards'] as const
+
+export const MODERATION_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'moderation'] as const
+
+export const HAZARD_SYNC_QUERY_KEY = ['hazardSync'] as const
+
+/** The `meta` of a query that is left out of the persisted cache. */
+export const MEMORY_ONLY_QUERY_META = { isPersisted: false }

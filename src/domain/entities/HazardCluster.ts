@@ -1,0 +1,65 @@
+import type { MapViewport } from '@/types/map'
+import type { LocalHazard } from './Hazard'
+import { findIndexesInBounds, getHazardsAt, type HazardIndex } from './HazardIndex'
+import { getDegreesPerPoint } from './MapCamera'
+import { expandBounds, getBoundsCenter, type Position } from './Position'
+
+/** The map mounts at most 150 markers; the remainder is for markers other than hazards. */
+export const MAX_CLUSTER_COUNT = 130
+
+const CLUSTER_RADIUS_POINTS = 30
+const RADIUS_GROWTH_FACTOR = 1.4
+const VIEWPORT_MARGIN_RATIO = 0.3
+
+/** Drawn at `seed`, which is one of `hazards`: a mean position could lie on land or on open water. */
+export type HazardCluster = { hazards: LocalHazard[]; seed: LocalHazard }
+
+/** Groups the hazards whose pins would overlap. Every hazard in the viewport is in exactly one cluster. */
+export function clusterHazards(hazardIndex: HazardIndex, { bounds, zoom }: MapViewport): HazardCluster[] {
+  // A fixed seed order and half-level zoom steps keep the clusters stable while the map pans.
+  const seedIndexes = Uint32Array.from(
+    findIndexesInBounds(hazardIndex, expandBounds(bounds, VIEWPORT_MARGIN_RATIO))
+  ).sort()
+  const degreesPerPoint = getDegreesPerPoint(Math.round(zoom * 2) / 2, Math.trunc(getBoundsCenter(bounds).lat))
+
+  for (let radiusPoints = CLUSTER_RADIUS_POINTS; ; radiusPoints *= RADIUS_GROWTH_FACTOR) {
+    const radiusDegrees = { lat: degreesPerPoint.lat * radiusPoints, lng: degreesPerPoint.lng * radiusPoints }
+    const clusters = groupAroundSeeds(hazardIndex, seedIndexes, radiusDegrees)
+    if (clusters) {
+      return clusters
+    }
+  }
+}
+
+/** Returns null as soon as `radiusDegrees` gives more than `MAX_CLUSTER_COUNT` clusters. */
+function groupAroundSeeds(
+  hazardIndex: HazardIndex,
+  seedIndexes: Uint32Array,
+  radiusDegrees: Position
+): HazardCluster[] | null {
+  const clusters: HazardCluster[] = []
+  const isAssigned = new Uint8Array(hazardIndex.hazards.length)
+
+  for (const seedIndex of seedIndexes) {
+    const seed = hazardIndex.hazards[seedIndex]
+    if (!seed || isAssigned[seedIndex]) {
+      continue
+    }
+    if (clusters.length === MAX_CLUSTER_COUNT) {
+      return null
+    }
+
+    const memberIndexes = findIndexesInBounds(hazardIndex, {
+      east: seed.lng + radiusDegrees.lng,
+      north: seed.lat + radiusDegrees.lat,
+      south: seed.lat - radiusDegrees.lat,
+      west: seed.lng - radiusDegrees.lng
+    }).filter(index => !isAssigned[index])
+    for (const index of memberIndexes) {
+      isAssigned[index] = 1
+    }
+    clusters.push({ hazards: getHazardsAt(hazardIndex, memberIndexes), seed })
+  }
+
+  return clusters
+}

@@ -1,0 +1,78 @@
+import { countCodePoints } from '@utils/countCodePoints'
+import { parseDecimal } from '@utils/parseDecimal'
+import { z } from 'zod'
+import { getHazardPhoto, HAZARD_TYPES, MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT, type LocalHazard } from './Hazard'
+import { photoSchema } from './Photo'
+
+const FEET_SUFFIX_PATTERN = /(ft\.?|feet|foot|['’])\s*$/i
+
+const depthSchema = z.object({ isAboveWater: z.boolean(), text: z.string() }).transform((depth, context) => {
+  if (depth.text.trim() === '') {
+    return null
+  }
+
+  const feet = parseDecimal(depth.text.replace(FEET_SUFFIX_PATTERN, ''))
+  const maxFeet = depth.isAboveWater ? -MIN_DEPTH_FT : MAX_DEPTH_FT
+  if (feet === null || feet < 0 || feet > maxFeet) {
+    context.addIssue({ code: 'custom', message: `Enter a number of feet from 0 to ${maxFeet}, like 2.5` })
+
+    return z.NEVER
+  }
+
+  return depth.isAboveWater && feet > 0 ? -feet : feet
+})
+
+const positionSourceSchema = z.union([
+  z.object({ accuracyMeters: z.number(), kind: z.literal('gps') }),
+  z.object({ kind: z.enum(['unreliable', 'mapCenter', 'manual']) })
+])
+
+export const hazardFormSchema = z
+  .object({
+    depth: depthSchema,
+    note: z
+      .string()
+      .trim()
+      .refine(note => countCodePoints(note) <= MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters`),
+    photo: photoSchema.nullable(),
+    position: z.object({ lat: z.number(), lng: z.number() }),
+    positionSource: positionSourceSchema,
+    type: z
+      .enum(HAZARD_TYPES)
+      .nullable()
+      .pipe(z.enum(HAZARD_TYPES, { error: 'Choose what kind of hazard it is' }))
+  })
+  .transform(({ depth, note, photo, position, type }) => ({
+    fields: { depthFt: depth, lat: position.lat, lng: position.lng, note: note || null, type },
+    photo
+  }))
+
+export type HazardFormValues = z.input<typeof hazardFormSchema>
+
+export type HazardSubmission = z.output<typeof hazardFormSchema>
+
+export type PositionSource = z.infer<typeof positionSourceSchema>
+
+/** An unsubmitted report. `id` becomes the hazard's `clientId`. */
+export type HazardDraft = {
+  id: string
+  observedAt: string
+  values: HazardFormValues
+}
+
+export function hasUserInput({ depth, note, photo, type }: HazardFormValues): boolean {
+  return type !== null || photo !== null || note.trim() !== '' || depth.text.trim() !== ''
+}
+
+export function getHazardFormValues(hazard: LocalHazard): HazardFormValues {
+  const { depthFt, lat, lng, note, type } = hazard
+
+  return {
+    depth: { isAboveWater: depthFt !== null && depthFt < 0, text: depthFt === null ? '' : String(Math.abs(depthFt)) },
+    note: note ?? '',
+    photo: getHazardPhoto(hazard),
+    position: { lat, lng },
+    positionSource: { kind: 'manual' },
+    type
+  }
+}

@@ -1,0 +1,56 @@
+import { around as findNearestIndexes } from 'geokdbush'
+import KDBush from 'kdbush'
+import type { HazardFields, LocalHazard } from './Hazard'
+import { getBoundsAround, getDistanceMeters, type Bounds, type Position } from './Position'
+
+export const NEARBY_RADIUS_METERS = 5000
+
+const DUPLICATE_RADIUS_METERS = 25
+
+/** `tree` holds the longitude and latitude of each element of `hazards`, under the same index. */
+export type HazardIndex = { hazards: LocalHazard[]; tree: KDBush }
+
+export function createHazardIndex(hazards: LocalHazard[]): HazardIndex {
+  const tree = new KDBush(hazards.length)
+  for (const hazard of hazards) {
+    tree.add(hazard.lng, hazard.lat)
+  }
+
+  return { hazards, tree: tree.finish() }
+}
+
+export function findIndexesInBounds({ tree }: HazardIndex, { east, north, south, west }: Bounds): number[] {
+  return tree.range(west, south, east, north)
+}
+
+export function getHazardsAt({ hazards }: HazardIndex, indexes: number[]): LocalHazard[] {
+  return indexes.map(index => hazards[index]).filter(hazard => hazard !== undefined)
+}
+
+/** Returns at most `limit` hazards within 5 km, nearest first. */
+export function findNearbyHazards(hazardIndex: HazardIndex, origin: Position, limit: number): LocalHazard[] {
+  return findHazardsWithin(hazardIndex, origin, NEARBY_RADIUS_METERS, limit)
+}
+
+export function countNearbyHazards(hazardIndex: HazardIndex, origin: Position): number {
+  const indexes = findIndexesInBounds(hazardIndex, getBoundsAround(origin, NEARBY_RADIUS_METERS))
+
+  return getHazardsAt(hazardIndex, indexes).filter(hazard => getDistanceMeters(origin, hazard) <= NEARBY_RADIUS_METERS)
+    .length
+}
+
+/** Returns the nearest active hazard of the same type within 25 m. */
+export function findDuplicateHazard(hazardIndex: HazardIndex, fields: HazardFields): LocalHazard | undefined {
+  return findHazardsWithin(hazardIndex, fields, DUPLICATE_RADIUS_METERS, Infinity).find(
+    hazard => hazard.status === 'active' && hazard.type === fields.type
+  )
+}
+
+function findHazardsWithin(
+  hazardIndex: HazardIndex,
+  { lat, lng }: Position,
+  radiusMeters: number,
+  limit: number
+): LocalHazard[] {
+  return getHazardsAt(hazardIndex, findNearestIndexes(hazardIndex.tree, lng, lat, limit, radiusMeters / 1000))
+}

@@ -1,0 +1,18 @@
+import type { ApiSchemas } from '@/types/api'
+import { countCodePoints } from '@utils/countCodePoints'
+import { z } from 'zod'
+
+export type User = ApiSchemas['User']
+
+export type Session = ApiSchemas['Session']
+
+const MIN_DISPLAY_NAME_LENGTH = 2
+const MAX_DISPLAY_NAME_LENGTH = 30
+
+export const displayNameSchema = z
+  .string()
+  .trim()
+  .refine(
+    name => countCodePoints(name) >= MIN_DISPLAY_NAME_LENGTH && countCodePoints(name) <= MAX_DISPLAY_NAME_LENGTH,
+    `Use ${MIN_DISPLAY_NAME_LENGTH} to ${MAX_DISPLAY_NAME_LENGTH} characters`
+  )

@@ -1,0 +1,32 @@
+import type { ApiClient } from '@domain/services/ApiClient'
+import type { QueueDependencies } from '@domain/useCases/queue/processPendingActions'
+import type { DraftStore } from '@stores/draftStore'
+import type { HazardIndexStore } from '@stores/hazardIndexStore'
+import type { HazardStore } from '@stores/hazardStore'
+import type { LakeStore } from '@stores/lakeStore'
+import type { LocationStore } from '@stores/locationStore'
+import type { MapStore } from '@stores/mapStore'
+import type { PendingActionStore } from '@stores/pendingActionStore'
+import type { SessionStore } from '@stores/sessionStore'
+import type { SettingsStore } from '@stores/settingsStore'
+import type { ToastStore } from '@stores/toastStore'
+import type { QueryClient } from '@tanstack/react-query'
+import type { AppServices } from './services'
+
+/** Satisfies the dependencies type of every use case. A store that implements a repository has that name. */
+export type AppDependencies = AppServices & {
+  api: ApiClient
+  clearPrivateCaches: () => void
+  draftStore: DraftStore
+  hazardIndexStore: HazardIndexStore
+  hazardRepository: HazardStore
+  lakeRepository: LakeStore
+  locationStore: LocationStore
+  mapStore: MapStore
+  pendingActionRepository: PendingActionStore
+  queryClient: QueryClient
+  sendAction: QueueDependencies['sendAction']
+  sessionRepository: SessionStore
+  settingsStore: SettingsStore
+  toastStore: ToastStore
+}
