@@ -1,0 +1,74 @@
+import type { paths } from '@/types/api.generated'
+import type { AppServices } from '@/types/services'
+import { ApiError, NetworkError } from '@domain/entities/RequestError'
+import type { SessionRepository } from '@domain/repositories/SessionRepository'
+import type { ApiClient } from '@domain/services/ApiClient'
+import attempt from 'lodash/attempt'
+import createClient from 'openapi-fetch'
+import { z } from 'zod'
+
+const REQUEST_TIMEOUT_MS = 15_000
+
+const errorResponseSchema = z.object({
+  code: z.string(),
+  fieldErrors: z.record(z.string(), z.string()).optional(),
+  message: z.string()
+})
+
+type OpenApiClientDependencies = Pick<AppServices, 'apiUrl' | 'fetch'> & {
+  sessionRepository: Pick<SessionRepository, 'expireSession' | 'getSession'>
+}
+
+export function createOpenApiClient({ apiUrl, fetch, sessionRepository }: OpenApiClientDependencies): ApiClient {
+  async function sendRequest(request: Request): Promise<Response> {
+    const token = sessionRepository.getSession()?.token
+    if (token) {
+      request.headers.set('Authorization', `Bearer ${token}`)
+    }
+
+    const response = await fetchWithTimeout(fetch, request)
+    if (response.ok) {
+      return response
+    }
+    // A late 401 for a previous token must not end the current session.
+    if (response.status === 401 && token && token === sessionRepository.getSession()?.token) {
+      await sessionRepository.expireSession()
+    }
+    throw await createApiError(response)
+  }
+
+  return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest })
+}
+
+/** Buffers the body, so the timeout also covers a connection that stalls after the headers. */
+async function fetchWithTimeout(fetch: AppServices['fetch'], request: Request): Promise<Response> {
+  const abortController = new AbortController()
+  const abortRequest = (): void => abortController.abort()
+  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
+  request.signal.addEventListener('abort', abortRequest)
+  if (request.signal.aborted) {
+    abortRequest()
+  }
+
+  try {
+    const response = await fetch(request, { signal: abortController.signal })
+    const body = await response.text()
+
+    return new Response(body || null, { headers: response.headers, status: response.status })
+  } catch (cause) {
+    const hasTimedOut = abortController.signal.aborted && !request.signal.aborted
+    throw new NetworkError(hasTimedOut ? `Request timed out after ${REQUEST_TIMEOUT_MS} ms` : 'Request failed', {
+      cause
+    })
+  } finally {
+    clearTimeout(timer)
+    request.signal.removeEventListener('abort', abortRequest)
+  }
+}
+
+async function createApiError(response: Response): Promise<ApiError> {
+  const body = errorResponseSchema.safeParse(attempt(JSON.parse, await response.text()))
+  const retryAfterSeconds = Number(response.headers.get('Retry-After'))
+
+  return new ApiError(response.status, body.data ?? null, retryAfterSeconds > 0 ? retryAfterSeconds : null)
+}

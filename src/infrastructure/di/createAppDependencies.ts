@@ -1,0 +1,44 @@
+import type { AppDependencies } from '@/types/dependencies'
+import type { AppServices } from '@/types/services'
+import { PRIVATE_QUERY_KEY } from '@constants/queryKeys'
+import { createOpenApiClient } from '@infrastructure/api/createOpenApiClient'
+import { createTanStackQueryClient } from '@infrastructure/api/createTanStackQueryClient'
+import { sendHazardAction } from '@infrastructure/api/sendHazardAction'
+import { createDraftStore } from '@stores/draftStore'
+import { createHazardIndexStore } from '@stores/hazardIndexStore'
+import { createHazardStore } from '@stores/hazardStore'
+import { createLakeStore } from '@stores/lakeStore'
+import { createLocationStore } from '@stores/locationStore'
+import { createMapStore } from '@stores/mapStore'
+import { createPendingActionStore } from '@stores/pendingActionStore'
+import { createSessionStore } from '@stores/sessionStore'
+import { createSettingsStore } from '@stores/settingsStore'
+import { createToastStore } from '@stores/toastStore'
+
+/** Builds the stores and clients on the services that the entry point chose. */
+export function createAppDependencies(services: AppServices): AppDependencies {
+  const { connectivity, errorReporter, photoStorage, storage, tokenStorage } = services
+  const hazardRepository = createHazardStore(storage)
+  const pendingActionRepository = createPendingActionStore(storage)
+  const sessionRepository = createSessionStore(storage, tokenStorage)
+  const api = createOpenApiClient({ ...services, sessionRepository })
+  const queryClient = createTanStackQueryClient(connectivity, errorReporter)
+
+  return {
+    ...services,
+    api,
+    clearPrivateCaches: () => queryClient.removeQueries({ queryKey: PRIVATE_QUERY_KEY }),
+    draftStore: createDraftStore(storage),
+    hazardIndexStore: createHazardIndexStore(hazardRepository, pendingActionRepository, sessionRepository),
+    hazardRepository,
+    lakeRepository: createLakeStore(storage),
+    locationStore: createLocationStore(),
+    mapStore: createMapStore(),
+    pendingActionRepository,
+    queryClient,
+    sendAction: action => sendHazardAction({ api, hazardRepository, photoStorage, queryClient }, action),
+    sessionRepository,
+    settingsStore: createSettingsStore(storage),
+    toastStore: createToastStore()
+  }
+}

@@ -1,0 +1,53 @@
+import { applyHazardActions } from '@domain/entities/applyHazardActions'
+import type { Hazard } from '@domain/entities/Hazard'
+import { createHazardIndex, type HazardIndex } from '@domain/entities/HazardIndex'
+import { createStore } from 'zustand'
+import { shallow } from 'zustand/shallow'
+import type { ReadableStore } from './createPersistedStore'
+import type { HazardStore } from './hazardStore'
+import type { PendingActionStore } from './pendingActionStore'
+import type { SessionStore } from './sessionStore'
+
+export type HazardIndexStore = ReadableStore<HazardIndex>
+
+/** Derives the one hazard set that every screen reads: the loaded lakes, merged with the user's pending actions. */
+export function createHazardIndexStore(
+  hazardStore: HazardStore,
+  pendingActionStore: PendingActionStore,
+  sessionStore: SessionStore
+): HazardIndexStore {
+  function buildIndex(): HazardIndex {
+    const { user } = sessionStore.getState()
+    const hazards = mergeLakes(Object.values(hazardStore.getState().hazardsByLakeId))
+
+    return createHazardIndex(applyHazardActions(hazards, user ? pendingActionStore.listActions(user.id) : []))
+  }
+
+  const store = createStore(buildIndex)
+  const rebuildIndex = (): void => store.setState(buildIndex())
+
+  pendingActionStore.subscribe(rebuildIndex)
+  sessionStore.subscribe(rebuildIndex)
+  hazardStore.subscribe((state, previousState) => {
+    if (!shallow(state.hazardsByLakeId, previousState.hazardsByLakeId)) {
+      rebuildIndex()
+    }
+  })
+
+  return store
+}
+
+/** A hazard that was moved to another lake is in both lakes until both are synced; its latest copy wins. */
+function mergeLakes(lakeHazards: Hazard[][]): Hazard[] {
+  const hazardsById = new Map<string, Hazard>()
+  for (const hazards of lakeHazards) {
+    for (const hazard of hazards) {
+      const otherCopy = hazardsById.get(hazard.id)
+      if (!otherCopy || otherCopy.updatedAt < hazard.updatedAt) {
+        hazardsById.set(hazard.id, hazard)
+      }
+    }
+  }
+
+  return [...hazardsById.values()]
+}

@@ -1,0 +1,25 @@
+import type { MapViewport } from '@/types/map'
+import type { Lake } from '@domain/entities/Lake'
+import { createStore, type StoreApi } from 'zustand'
+
+/** What the user last asked the map to show. Each request is a new object, which moves the camera. */
+export type MapFocus = { kind: 'user' } | { kind: 'lake'; lake: Lake }
+
+type MapState = {
+  focus: MapFocus
+  isFollowingUser: boolean
+  /** True while syncs fail, which a weak signal causes although the device counts as online. */
+  isServerUnreachable: boolean
+  viewport: MapViewport | null
+}
+
+export type MapStore = StoreApi<MapState>
+
+export function createMapStore(): MapStore {
+  return createStore<MapState>(() => ({
+    focus: { kind: 'user' },
+    isFollowingUser: true,
+    isServerUnreachable: false,
+    viewport: null
+  }))
+}
