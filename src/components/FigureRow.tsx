@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from './AppText'
+
+type FigureRowProps = { figures: { label: string; value: string | number }[] }
+
+export function FigureRow({ figures }: FigureRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value }) => (
+        <View accessible aria-label={`${value} ${label}`} key={label} style={styles.figure}>
+          <AppText isCentered maxFontSizeMultiplier={1.4} variant="figureLarge">
+            {value}
+          </AppText>
+          <AppText color="textMuted" isCentered maxFontSizeMultiplier={1.4} variant="caption">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  figure: { flex: 1 },
+  row: { flexDirection: 'row' }
+})

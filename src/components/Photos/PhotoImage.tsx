@@ -1,0 +1,63 @@
+import { RADIUS, type Theme } from '@constants/theme'
+import type { Photo } from '@domain/entities/Photo'
+import { useDependencies } from '@hooks/useDependencies'
+import { useIsOnline } from '@hooks/useIsOnline'
+import { useStyles, useTheme } from '@hooks/useTheme'
+import { Image } from 'expo-image'
+import ImageOff from 'lucide-react-native/icons/image-off'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { useStore } from 'zustand'
+
+type PhotoImageProps = {
+  contentFit?: 'cover' | 'contain'
+  label: string
+  photo: Photo
+  style: StyleProp<ViewStyle>
+}
+
+export function PhotoImage({ contentFit = 'cover', label, photo, style }: PhotoImageProps): ReactNode {
+  const { apiUrl, photoStorage, sessionRepository } = useDependencies()
+  const { colors } = useTheme()
+  const styles = useStyles(buildStyles)
+  const token = useStore(sessionRepository, state => state.token)
+  const isOnline = useIsOnline()
+  const [failedAttempt, setFailedAttempt] = useState<{ isOnline: boolean; uri: string }>()
+
+  const uri = photo.kind === 'local' ? photoStorage.getPhotoUri(photo.path) : apiUrl + photo.url
+  const isPrivate = photo.kind === 'uploaded' && photo.isPrivate
+
+  // A change of connectivity loads the image again.
+  if (failedAttempt?.uri === uri && failedAttempt.isOnline === isOnline) {
+    return (
+      <View accessible aria-label="Photo unavailable" role="img" style={[styles.frame, style]}>
+        <ImageOff color={colors.textMuted} size={24} />
+      </View>
+    )
+  }
+
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        accessibilityLabel={label}
+        cachePolicy={isPrivate ? 'memory' : 'disk'}
+        contentFit={contentFit}
+        onError={() => setFailedAttempt({ isOnline, uri })}
+        recyclingKey={uri}
+        source={{ headers: isPrivate && token ? { Authorization: `Bearer ${token}` } : undefined, uri }}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  )
+}
+
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    frame: {
+      alignItems: 'center',
+      backgroundColor: colors.canvas,
+      borderRadius: RADIUS.control,
+      justifyContent: 'center',
+      overflow: 'hidden'
+    }
+  })

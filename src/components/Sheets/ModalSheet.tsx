@@ -1,0 +1,57 @@
+import { RADIUS, SPACING, type Theme } from '@constants/theme'
+import { useStyles } from '@hooks/useTheme'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AppText } from '../AppText'
+import { IconButton } from '../Buttons/IconButton'
+import { Row } from '../Layout/Row'
+
+type ModalSheetProps = {
+  children: ReactNode
+  onClose: () => void
+  title: string
+}
+
+/** Open for as long as it is mounted. */
+export function ModalSheet({ children, onClose, title }: ModalSheetProps): ReactNode {
+  const styles = useStyles(buildStyles)
+  const insets = useSafeAreaInsets()
+
+  return (
+    <Modal animationType="fade" navigationBarTranslucent onRequestClose={onClose} statusBarTranslucent transparent>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, { minHeight: insets.top + SPACING.lg }]} />
+        <View style={styles.sheet}>
+          <Row style={styles.header} trailing={<IconButton icon={X} label="Close sheet" onPress={onClose} />}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          </Row>
+          <ScrollView
+            bounces={false}
+            contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    backdrop: { flexGrow: 1 },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+    header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+    scrim: { backgroundColor: colors.scrim, flex: 1 },
+    sheet: {
+      backgroundColor: colors.surface,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      flexShrink: 1
+    }
+  })

@@ -1,0 +1,35 @@
+import { RADIUS, SPACING, type Theme } from '@constants/theme'
+import { useStyles } from '@hooks/useTheme'
+import range from 'lodash/range'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Row } from '../Layout/Row'
+
+const ROW_COUNT = 5
+
+export function ListSkeleton(): ReactNode {
+  const styles = useStyles(buildStyles)
+
+  return (
+    <View accessible aria-label="Loading" role="progressbar">
+      {range(ROW_COUNT).map(index => (
+        <Row
+          key={index}
+          leading={<View style={styles.icon} />}
+          style={[styles.row, { opacity: 1 - index / ROW_COUNT }]}
+        >
+          <View style={[styles.line, styles.titleLine]} />
+          <View style={styles.line} />
+        </Row>
+      ))}
+    </View>
+  )
+}
+
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    icon: { backgroundColor: colors.border, borderRadius: RADIUS.control, height: 40, width: 40 },
+    line: { backgroundColor: colors.border, borderRadius: 6, height: 12, marginVertical: SPACING.xs, width: '70%' },
+    row: { height: 60, paddingHorizontal: SPACING.lg },
+    titleLine: { width: '40%' }
+  })
