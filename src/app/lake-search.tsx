@@ -1,0 +1,1 @@
+export { LakeSearchScreen as default } from '@features/Lakes/LakeSearchScreen'

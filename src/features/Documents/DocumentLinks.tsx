@@ -1,0 +1,35 @@
+import { AppText } from '@components/AppText'
+import { Touchable } from '@components/Buttons/Touchable'
+import { SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
+import { router } from 'expo-router'
+import { Fragment, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { DocumentName } from './documents'
+
+type DocumentLinksProps = { links: { documentName: DocumentName; label: string }[] }
+
+export function DocumentLinks({ links }: DocumentLinksProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {links.map(({ documentName, label }, index) => (
+        <Fragment key={documentName}>
+          {index > 0 && (
+            <AppText aria-hidden color="textMuted" variant="caption">
+              ·
+            </AppText>
+          )}
+          <Touchable onPress={() => router.navigate(`/documents/${documentName}`)} role="link" style={styles.link}>
+            <AppText color="textMuted" variant="caption">
+              {label}
+            </AppText>
+          </Touchable>
+        </Fragment>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.sm },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' }
+})

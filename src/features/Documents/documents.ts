@@ -1,0 +1,72 @@
+export type DocumentName = 'safety' | 'terms' | 'privacy' | 'credits'
+
+const SAFETY_NOTICE = `
+Covewatch is built from reports by boaters. It helps you prepare. It is **not a navigation chart**, and it doesn’t replace your own judgment.
+
+## The map is still growing
+No pin does not mean no hazard. A report can be wrong, out of date or in the wrong spot. Debris drifts, and a falling lake brings new hazards to the surface.
+
+## Keep a proper lookout
+Take care, watch the water rather than your phone, and slow down where you don’t know the lake. Your GPS position can be off by more than the width of a channel.
+
+## Follow local rules
+Speed limits, no-wake zones, closed areas and fishing regulations apply whether or not Covewatch shows them.
+
+## Check official sources
+Before you head out, check official boating, fishing, weather and water-level sources.
+
+## In an emergency
+Call 911, or hail VHF channel 16. Nobody monitors Covewatch for calls for help.
+`
+
+const TERMS = `
+By using Covewatch you agree to these terms and to the safety notice.
+
+## You are the captain
+Covewatch is provided as is. We can’t promise that it is complete, correct or always available. You are responsible for your boat and everyone aboard.
+
+## What you post
+Report only what you have seen, and post only photos that are yours to share. You keep your rights to what you post, and you allow us to store it and show it to other boaters.
+
+Don’t post false reports, advertising, other people’s personal details or anything unlawful or abusive.
+
+## Moderation
+A report that three boaters flag is hidden until a moderator has reviewed it. Moderators may hide anything that breaks these terms.
+
+## Leaving
+You can delete your account in Profile at any time. Your hazard reports stay on the map without your name, because other boaters rely on them.
+`
+
+const PRIVACY_POLICY = `
+Covewatch collects what it needs to run the map. It has no advertising and doesn’t sell your data.
+
+## Your account
+We keep your email address to send sign-in codes, and the display name that you choose. Your email is never shown to other boaters.
+
+## Your location
+Your GPS position is used on your phone while the app is open. To load nearby lakes, the app sends only your general area. An exact position is shared when you put it in a report.
+
+## What others see
+Hazard reports are public, with their position, time, note, photo and your display name. We remove the location and camera details from every photo. Other boaters see how many votes a report has, but not who voted.
+
+## Other services
+Google Maps draws the base map, so Google receives the area that you view. Crash reports go to Sentry, without your location, email or photos.
+
+## Deleting your data
+Deleting your account in Profile removes your email, name and private data. Your hazard reports and votes stay, with no link to you.
+`
+
+const CREDITS = `
+## Hazards
+Reported and kept up to date by Covewatch boaters. An imported hazard names its source on its own page.
+
+## Maps and design
+Base map and satellite imagery by Google. Icons by Lucide (ISC License). Barlow typeface by Jeremy Tribby (SIL Open Font License).
+`
+
+export const DOCUMENTS: { markdown: string; name: DocumentName; title: string }[] = [
+  { markdown: SAFETY_NOTICE, name: 'safety', title: 'Safety notice' },
+  { markdown: TERMS, name: 'terms', title: 'Terms of use' },
+  { markdown: PRIVACY_POLICY, name: 'privacy', title: 'Privacy' },
+  { markdown: CREDITS, name: 'credits', title: 'Data credits' }
+]

@@ -1,0 +1,79 @@
+import { AppText } from '@components/AppText'
+import { IconButton } from '@components/Buttons/IconButton'
+import { Row } from '@components/Layout/Row'
+import { Divider } from '@components/Lists/Divider'
+import { SPACING } from '@constants/theme'
+import type { LocalHazard } from '@domain/entities/Hazard'
+import { formatDepth, formatHazardShareText } from '@domain/formatting/formatHazard'
+import { formatPosition } from '@domain/formatting/formatPosition'
+import { useDependencies } from '@hooks/useDependencies'
+import { useTheme } from '@hooks/useTheme'
+import { useToast } from '@hooks/useToast'
+import { setStringAsync as copyText } from 'expo-clipboard'
+import type { LucideIcon } from 'lucide-react-native'
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line'
+import Copy from 'lucide-react-native/icons/copy'
+import Landmark from 'lucide-react-native/icons/landmark'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import Share from 'lucide-react-native/icons/share'
+import UserRound from 'lucide-react-native/icons/user-round'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+type HazardFactsProps = { authorName: string | null | undefined; hazard: LocalHazard }
+
+export function HazardFacts({ authorName, hazard }: HazardFactsProps): ReactNode {
+  const { shareText } = useDependencies()
+  const { showError, showSuccess } = useToast()
+  const coordinates = formatPosition(hazard)
+
+  return (
+    <>
+      <FactRow
+        icon={MapPin}
+        text={coordinates}
+        trailing={
+          <View style={styles.buttons}>
+            <IconButton
+              color="primary"
+              icon={Copy}
+              label="Copy coordinates"
+              onPress={() => copyText(coordinates).then(() => showSuccess('Coordinates copied'), showError)}
+            />
+            <IconButton
+              color="primary"
+              icon={Share}
+              label="Share hazard"
+              onPress={() => shareText(formatHazardShareText(hazard)).catch(showError)}
+            />
+          </View>
+        }
+      />
+      {hazard.depthFt !== null && (
+        <FactRow icon={ArrowDownToLine} text={`It was ${formatDepth(hazard.depthFt)} when reported`} />
+      )}
+      {hazard.source && <FactRow icon={Landmark} text={`Source: ${hazard.source}`} />}
+      {authorName && <FactRow icon={UserRound} text={`Reported by ${authorName}`} />}
+    </>
+  )
+}
+
+type FactRowProps = { icon: LucideIcon; text: string; trailing?: ReactNode }
+
+export function FactRow({ icon: Icon, text, trailing }: FactRowProps): ReactNode {
+  const { colors } = useTheme()
+
+  return (
+    <>
+      <Divider />
+      <Row leading={<Icon color={colors.textMuted} size={22} />} style={styles.row} trailing={trailing}>
+        <AppText>{text}</AppText>
+      </Row>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', marginRight: -SPACING.md },
+  row: { minHeight: 52 }
+})

@@ -1,0 +1,56 @@
+import { AppText } from '@components/AppText'
+import { HazardIcon } from '@components/HazardIcon'
+import { Row } from '@components/Layout/Row'
+import { Badge } from '@components/States/Badge'
+import type { Tone } from '@components/States/tones'
+import { SPACING } from '@constants/theme'
+import { getHazardAppearance, type LocalHazard, type UploadState } from '@domain/entities/Hazard'
+import type { Position } from '@domain/entities/Position'
+import { formatHazardStatus, HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
+import { formatOffset } from '@domain/formatting/formatPosition'
+import { useNow } from '@hooks/useNow'
+import { useSetting } from '@hooks/useSetting'
+import { formatAge } from '@utils/formatAge'
+import upperFirst from 'lodash/upperFirst'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+const STATUS_TONES: Record<LocalHazard['status'] | UploadState, Tone> = {
+  active: 'success',
+  failed: 'danger',
+  gone: 'neutral',
+  hidden: 'neutral',
+  pending: 'info'
+}
+
+type HazardHeadingProps = { hazard: LocalHazard; userPosition: Position | undefined }
+
+export function HazardHeading({ hazard, userPosition }: HazardHeadingProps): ReactNode {
+  const distanceUnit = useSetting('distanceUnit')
+  const now = useNow()
+  const ageText = `${hazard.source ? 'added' : 'reported'} ${formatAge(hazard.observedAt, now)}`
+
+  return (
+    <Row leading={<HazardIcon appearance={getHazardAppearance(hazard)} size={52} type={hazard.type} />}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title">
+          {HAZARD_TYPE_NAMES[hazard.type]}
+        </AppText>
+        <Badge label={formatHazardStatus(hazard)} tone={STATUS_TONES[hazard.uploadState ?? hazard.status]} />
+      </View>
+      <AppText color="textMuted" variant="caption">
+        {userPosition ? `${formatOffset(userPosition, hazard, distanceUnit)} · ${ageText}` : upperFirst(ageText)}
+      </AppText>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between'
+  }
+})

@@ -1,0 +1,39 @@
+import type { MapMarker } from '@/types/map'
+import { getSelectedHazardMarkerImage } from '@constants/markerImages'
+import { getHazardAppearance, type LocalHazard } from '@domain/entities/Hazard'
+import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoader'
+import { LakeMap, type LakeMapProps } from '@features/Map/LakeMap'
+import { buildHazardMarker, MARKER_Z_INDEX } from '@features/Map/markers'
+import type { ReactNode } from 'react'
+
+const HAZARD_ZOOM = 15.5
+
+type HazardLocationMapProps = Pick<LakeMapProps, 'isInteractive' | 'padding'> & {
+  hazard: LocalHazard
+  lakeId: string | undefined
+  otherMarkers?: MapMarker[]
+}
+
+export function HazardLocationMap({
+  hazard,
+  lakeId,
+  otherMarkers = [],
+  ...mapProps
+}: HazardLocationMapProps): ReactNode {
+  useLakeBoundaryLoader(lakeId)
+  const marker = {
+    ...buildHazardMarker(hazard),
+    image: getSelectedHazardMarkerImage(hazard.type, getHazardAppearance(hazard)),
+    zIndex: MARKER_Z_INDEX.selected
+  }
+
+  return (
+    <LakeMap
+      initialCamera={{ center: marker.position, zoom: HAZARD_ZOOM }}
+      key={`${hazard.lat},${hazard.lng}`}
+      markers={[...otherMarkers, marker]}
+      testID="hazard-location-map"
+      {...mapProps}
+    />
+  )
+}

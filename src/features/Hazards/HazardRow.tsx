@@ -1,0 +1,54 @@
+import { AppText } from '@components/AppText'
+import { Touchable } from '@components/Buttons/Touchable'
+import { HazardIcon } from '@components/HazardIcon'
+import { Row } from '@components/Layout/Row'
+import { SPACING, type ColorName } from '@constants/theme'
+import { getHazardAppearance, type LocalHazard, type UploadState } from '@domain/entities/Hazard'
+import { formatHazardSummary, HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+const UPLOAD_STATE_COLORS: Record<UploadState, ColorName> = { failed: 'danger', pending: 'primary' }
+
+type HazardRowProps = {
+  hazard: LocalHazard
+  lakeName?: string
+  now: Date
+  /** Called before the row opens Hazard Detail. */
+  onOpen?: () => void
+  trailing?: ReactNode
+}
+
+export function HazardRow({ hazard, lakeName, now, onOpen, trailing }: HazardRowProps): ReactNode {
+  function openDetail(): void {
+    onOpen?.()
+    router.navigate(`/hazards/${hazard.id}`)
+  }
+
+  return (
+    <Touchable onPress={openDetail}>
+      <Row
+        leading={<HazardIcon appearance={getHazardAppearance(hazard)} size={42} type={hazard.type} />}
+        style={styles.row}
+        trailing={trailing}
+      >
+        <AppText color={hazard.status === 'active' ? 'text' : 'textMuted'} variant="bodyStrong">
+          {HAZARD_TYPE_NAMES[hazard.type]}
+          {lakeName && ` · ${lakeName}`}
+        </AppText>
+        <AppText
+          color={hazard.uploadState ? UPLOAD_STATE_COLORS[hazard.uploadState] : 'textMuted'}
+          numberOfLines={2}
+          variant="caption"
+        >
+          {formatHazardSummary(hazard, now)}
+        </AppText>
+      </Row>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, paddingVertical: SPACING.sm }
+})

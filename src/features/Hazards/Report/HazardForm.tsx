@@ -1,0 +1,78 @@
+import { Button } from '@components/Buttons/Button'
+import { ScrollBody } from '@components/Layout/ScrollBody'
+import { PhotoField } from '@components/Photos/PhotoField'
+import { SafetyNote } from '@components/SafetyNote'
+import { SPACING } from '@constants/theme'
+import type { HazardSubmission } from '@domain/entities/HazardDraft'
+import type { Photo } from '@domain/entities/Photo'
+import { findLakeAtPosition } from '@domain/useCases/lakes/findLakeAtPosition'
+import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
+import { useDependencies } from '@hooks/useDependencies'
+import { useUser } from '@hooks/useSession'
+import type { ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { DepthField } from './DepthField'
+import { NoteField } from './NoteField'
+import { PositionField } from './PositionField'
+import { TypeField } from './TypeField'
+import type { HazardFormHandle } from './useHazardForm'
+
+type HazardFormProps = {
+  form: HazardFormHandle
+  hazardId: string
+  onSubmit: (submission: HazardSubmission) => void
+  submitLabel: string
+}
+
+export function HazardForm({ form, hazardId, onSubmit, submitLabel }: HazardFormProps): ReactNode {
+  const dependencies = useDependencies()
+  const user = useUser()
+  const { control } = form
+  const { field: photoField } = useController({ control, name: 'photo' })
+
+  const submitForm = form.handleSubmit(submission => {
+    Keyboard.dismiss()
+    if (findLakeAtPosition(dependencies, submission.fields).status === 'land') {
+      form.setError('position', { message: 'Place the hazard on the water' })
+    } else {
+      onSubmit(submission)
+    }
+  })
+
+  function changePhoto(photo: Photo | null): void {
+    const previousPhoto = photoField.value
+    photoField.onChange(photo)
+    releasePhoto(dependencies, user?.id, previousPhoto)
+  }
+
+  return (
+    <>
+      <PositionField control={control} hazardId={hazardId} />
+      <ScrollBody
+        contentStyle={styles.content}
+        footer={<Button label={submitLabel} onPress={submitForm} variant="report" />}
+        footerBackground="surface"
+      >
+        <TypeField control={control} />
+        <View style={styles.noteRow}>
+          <View style={styles.note}>
+            <NoteField control={control} />
+          </View>
+          <PhotoField onChange={changePhoto} value={photoField.value} />
+        </View>
+        <DepthField control={control} />
+        <View style={styles.safetyNote}>
+          <SafetyNote />
+        </View>
+      </ScrollBody>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.lg },
+  note: { flex: 1 },
+  noteRow: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.sm },
+  safetyNote: { marginTop: 'auto' }
+})

@@ -1,0 +1,128 @@
+import { Screen } from '@components/Layout/Screen'
+import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
+import type { LocalHazard } from '@domain/entities/Hazard'
+import { hasUserInput, type HazardDraft, type HazardSubmission } from '@domain/entities/HazardDraft'
+import { findDuplicateHazard } from '@domain/entities/HazardIndex'
+import { reportHazard } from '@domain/useCases/hazards/reportHazard'
+import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
+import { NotFoundScreen } from '@features/Shell/NotFoundScreen'
+import { useDependencies } from '@hooks/useDependencies'
+import { useDiscardGuard } from '@hooks/useDiscardGuard'
+import { useUser } from '@hooks/useSession'
+import { useToast } from '@hooks/useToast'
+import { router, useNavigation } from 'expo-router'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useVote } from '../Detail/useVote'
+import { DuplicateSheet } from './DuplicateSheet'
+import { HazardForm } from './HazardForm'
+import { useHazardForm, type HazardFormHandle } from './useHazardForm'
+
+type ReportHazardScreenProps = { draftId: string }
+
+export function ReportHazardScreen({ draftId }: ReportHazardScreenProps): ReactNode {
+  const { draftStore } = useDependencies()
+  const [draft] = useState(() => draftStore.getState().draftsById[draftId])
+
+  return draft ? <DraftEditor draft={draft} /> : <NotFoundScreen />
+}
+
+type DraftEditorProps = { draft: HazardDraft }
+
+function DraftEditor({ draft }: DraftEditorProps): ReactNode {
+  const dependencies = useDependencies()
+  const user = useUser()
+  const castVote = useVote()
+  const { saveWithToast } = useToast()
+  const form = useHazardForm(draft.values)
+  const guard = useDiscardGuard(useWatch({ compute: hasUserInput, control: form.control }))
+  const [duplicate, setDuplicate] = useState<{ hazard: LocalHazard; submission: HazardSubmission }>()
+  useDraftPersistence(draft, form)
+
+  function closeDraft(): void {
+    setDuplicate(undefined)
+    dependencies.draftStore.removeDraft(draft.id)
+    releasePhoto(dependencies, user?.id, form.getValues('photo'))
+    guard.closeScreen()
+  }
+
+  function saveReport(userId: string, submission: HazardSubmission): void {
+    const message = dependencies.connectivity.isOnline() ? 'Report saved. Thank you!' : 'Report saved on your phone'
+    if (saveWithToast(() => reportHazard(dependencies, userId, draft, submission), message)) {
+      closeDraft()
+    }
+  }
+
+  function submitReport(submission: HazardSubmission): void {
+    const hazard = findDuplicateHazard(dependencies.hazardIndexStore.getState(), submission.fields)
+    if (!user) {
+      router.navigate('/sign-in')
+    } else if (hazard && hazard.id !== draft.id) {
+      setDuplicate({ hazard, submission })
+    } else {
+      saveReport(user.id, submission)
+    }
+  }
+
+  return (
+    <Screen background="surface">
+      <ScreenHeader isModal title="Report a hazard" />
+      <HazardForm
+        form={form}
+        hazardId={draft.id}
+        onSubmit={submitReport}
+        submitLabel={user ? 'Submit report' : 'Sign in to submit'}
+      />
+      {duplicate && user && (
+        <DuplicateSheet
+          hazard={duplicate.hazard}
+          isOwn={duplicate.hazard.authorId === user.id}
+          onClose={() => setDuplicate(undefined)}
+          onConfirm={() => castVote(duplicate.hazard.id, 'confirm') && closeDraft()}
+          onReport={() => saveReport(user.id, duplicate.submission)}
+          position={duplicate.submission.fields}
+        />
+      )}
+      {guard.isPromptVisible && (
+        <ConfirmSheet
+          cancelLabel="Keep editing"
+          confirmLabel="Discard report"
+          message="It hasn’t been submitted, so other boaters won’t see it."
+          onCancel={guard.cancelPrompt}
+          onConfirm={closeDraft}
+          title="Discard this report?"
+        />
+      )}
+    </Screen>
+  )
+}
+
+/** Stores each change to the form, and removes a draft that the user leaves empty. */
+function useDraftPersistence(draft: HazardDraft, form: HazardFormHandle): void {
+  const { draftStore } = useDependencies()
+  const navigation = useNavigation()
+
+  useEffect(
+    () =>
+      form.subscribe({
+        callback: ({ values }) => {
+          if (draft.id in draftStore.getState().draftsById) {
+            draftStore.saveDraft({ ...draft, values })
+          }
+        },
+        formState: { values: true }
+      }),
+    [draft, draftStore, form]
+  )
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (!hasUserInput(form.getValues())) {
+          draftStore.removeDraft(draft.id)
+        }
+      }),
+    [draft, draftStore, form, navigation]
+  )
+}

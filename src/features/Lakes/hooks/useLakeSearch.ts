@@ -1,0 +1,48 @@
+import { MEMORY_ONLY_QUERY_META } from '@constants/queryKeys'
+import { filterLakesByName, type Lake } from '@domain/entities/Lake'
+import { getResponseData } from '@domain/services/ApiClient'
+import { useDebouncedValue } from '@hooks/useDebouncedValue'
+import { useDependencies } from '@hooks/useDependencies'
+import { useIsOnline } from '@hooks/useIsOnline'
+import { useRoundedPosition } from '@hooks/useRoundedPosition'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useStore } from 'zustand'
+
+const DEBOUNCE_DELAY_MS = 200
+// About 10 km, which orders lakes of the same name without revealing where the user is.
+const POSITION_DECIMAL_COUNT = 1
+
+type LakeSearchResult = {
+  error: Error | null
+  isLoading: boolean
+  /** True when `lakes` are only those stored on the phone, because the server cannot be reached. */
+  isLocalOnly: boolean
+  lakes: Lake[]
+  retrySearch: () => void
+}
+
+export function useLakeSearch(searchText: string): LakeSearchResult {
+  const { api, lakeRepository } = useDependencies()
+  const isOnline = useIsOnline()
+  const position = useRoundedPosition(POSITION_DECIMAL_COUNT)
+  const lakesById = useStore(lakeRepository, state => state.lakesById)
+  const debouncedText = useDebouncedValue(searchText.trim(), DEBOUNCE_DELAY_MS)
+  const query = { ...position, query: debouncedText || undefined }
+
+  const { data, error, isPending, refetch } = useQuery({
+    gcTime: 0,
+    meta: MEMORY_ONLY_QUERY_META,
+    placeholderData: keepPreviousData,
+    queryFn: ({ signal }) => getResponseData(api.GET('/v1/lakes', { params: { query }, signal })),
+    queryKey: ['lakeSearch', query]
+  })
+  const isLocalOnly = !isOnline || error !== null
+
+  return {
+    error,
+    isLoading: isPending,
+    isLocalOnly,
+    lakes: data && !isLocalOnly ? data.items : filterLakesByName(Object.values(lakesById), searchText),
+    retrySearch: refetch
+  }
+}

@@ -1,0 +1,36 @@
+import { isTransientError } from '@domain/entities/RequestError'
+import { useDependencies } from '@hooks/useDependencies'
+import { useQueries, type UseQueryResult } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { buildBoundaryQuery, buildCellQuery, buildHazardQuery } from '../syncQueries'
+import { useActiveArea } from './useActiveArea'
+import { useLiveUpdates } from './useLiveUpdates'
+
+/** Loads the active lakes from storage at once, then keeps them current. */
+export function useLakeSync(): void {
+  const dependencies = useDependencies()
+  const { hazardRepository, lakeRepository, mapStore } = dependencies
+  const { cells, lakes } = useActiveArea()
+
+  useEffect(() => {
+    const lakeIds = lakes.map(lake => lake.id)
+    hazardRepository.setLoadedLakes(lakeIds)
+    lakeRepository.setLoadedLakes(lakeIds)
+  }, [hazardRepository, lakeRepository, lakes])
+
+  const isServerUnreachable = useQueries({
+    combine: results => results.some(hasTransientFailure),
+    queries: [
+      ...cells.map(cell => buildCellQuery(dependencies, cell)),
+      ...lakes.flatMap(lake => [buildHazardQuery(dependencies, lake.id), buildBoundaryQuery(dependencies, lake)])
+    ]
+  })
+  useEffect(() => mapStore.setState({ isServerUnreachable }), [isServerUnreachable, mapStore])
+
+  useLiveUpdates(lakes)
+}
+
+// A query without data clears `error` while it refetches; the timestamps still show that its last run failed.
+function hasTransientFailure({ dataUpdatedAt, error, errorUpdatedAt }: UseQueryResult): boolean {
+  return errorUpdatedAt > dataUpdatedAt && (error === null || isTransientError(error))
+}

@@ -1,0 +1,77 @@
+import type { MapPadding, MapViewHandle } from '@/types/map'
+import { MAX_MAP_ZOOM } from '@constants/map'
+import type { LocalHazard } from '@domain/entities/Hazard'
+import { clusterHazards } from '@domain/entities/HazardCluster'
+import { getCameraForBounds, type MapSize } from '@domain/entities/MapCamera'
+import { expandBounds, getEnclosingBounds, type Position } from '@domain/entities/Position'
+import { useDependencies } from '@hooks/useDependencies'
+import { useLocationFix } from '@hooks/useLocationFix'
+import { router } from 'expo-router'
+import clamp from 'lodash/clamp'
+import { useMemo, useRef, useState, type ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { ClusterSheet } from './ClusterSheet'
+import { useMapCamera } from './hooks/useMapCamera'
+import { LakeMap } from './LakeMap'
+import { buildClusterMarker, buildUserMarker } from './markers'
+
+const CLUSTER_MARGIN_RATIO = 0.25
+const MAX_CLUSTER_ZOOM_STEP = 3
+
+type HazardMapProps = {
+  onLongPress: (position: Position) => void
+  padding: MapPadding
+  /** The area inside `padding`. */
+  size: MapSize
+}
+
+export function HazardMap({ onLongPress, padding, size }: HazardMapProps): ReactNode {
+  const { hazardIndexStore, mapStore } = useDependencies()
+  const mapRef = useRef<MapViewHandle>(null)
+  const initialCamera = useMapCamera(mapRef, size)
+  const hazardIndex = useStore(hazardIndexStore)
+  const viewport = useStore(mapStore, state => state.viewport)
+  const { fix, isStale } = useLocationFix()
+  const [listedHazards, setListedHazards] = useState<LocalHazard[]>()
+
+  const clusters = useMemo(() => (viewport ? clusterHazards(hazardIndex, viewport) : []), [hazardIndex, viewport])
+  const hazardMarkers = useMemo(() => clusters.map(buildClusterMarker), [clusters])
+
+  function openMarker(markerId: string): void {
+    const cluster = clusters.find(({ seed }) => seed.id === markerId)
+    if (!cluster || !viewport) {
+      return
+    }
+
+    if (cluster.hazards.length === 1) {
+      router.navigate(`/hazards/${markerId}`)
+    } else if (Math.round(viewport.zoom) >= MAX_MAP_ZOOM) {
+      setListedHazards(cluster.hazards)
+    } else {
+      const camera = getCameraForBounds(expandBounds(getEnclosingBounds(cluster.hazards), CLUSTER_MARGIN_RATIO), size)
+      const zoom = clamp(camera.zoom, viewport.zoom + 1, viewport.zoom + MAX_CLUSTER_ZOOM_STEP)
+      mapStore.setState({ isFollowingUser: false })
+      mapRef.current?.moveCamera(camera.center, Math.min(zoom, MAX_MAP_ZOOM))
+    }
+  }
+
+  return (
+    <>
+      <LakeMap
+        accuracyCircle={
+          fix?.accuracyMeters && !isStale ? { center: fix.position, radiusMeters: fix.accuracyMeters } : undefined
+        }
+        initialCamera={initialCamera}
+        markers={fix ? [...hazardMarkers, buildUserMarker(fix.position, isStale)] : hazardMarkers}
+        onLongPress={onLongPress}
+        onMarkerPress={openMarker}
+        onPan={() => mapStore.setState({ isFollowingUser: false })}
+        onViewportChange={nextViewport => mapStore.setState({ viewport: nextViewport })}
+        padding={padding}
+        ref={mapRef}
+        testID="hazard-map"
+      />
+      {listedHazards && <ClusterSheet hazards={listedHazards} onClose={() => setListedHazards(undefined)} />}
+    </>
+  )
+}

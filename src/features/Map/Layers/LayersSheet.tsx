@@ -1,0 +1,25 @@
+import { AppText } from '@components/AppText'
+import { ModalSheet } from '@components/Sheets/ModalSheet'
+import { useChosenLake } from '@hooks/useChosenLake'
+import type { ReactNode } from 'react'
+import { BaseMapPicker } from './BaseMapPicker'
+import { PinLegend } from './PinLegend'
+
+type LayersSheetProps = { onClose: () => void }
+
+export function LayersSheet({ onClose }: LayersSheetProps): ReactNode {
+  const lake = useChosenLake()
+
+  return (
+    <ModalSheet onClose={onClose} title="Map layers">
+      <BaseMapPicker />
+      <AppText color="textMuted" role="heading" variant="captionStrong">
+        Pins
+      </AppText>
+      <PinLegend />
+      <AppText color="textMuted" variant="caption">
+        Not for navigation.{lake?.source && ` Shoreline: ${lake.source}.`}
+      </AppText>
+    </ModalSheet>
+  )
+}

@@ -1,0 +1,69 @@
+import { Banner } from '@components/States/Banner'
+import { FLOATING_SHADOW } from '@constants/theme'
+import { isActionFailed } from '@domain/entities/PendingAction'
+import { useLakeScaleBounds } from '@features/Lakes/hooks/useActiveArea'
+import { SessionExpiredBanner } from '@features/SignIn/SessionExpiredBanner'
+import { useDependencies } from '@hooks/useDependencies'
+import { usePendingActions } from '@hooks/usePendingActions'
+import { useIsSessionExpired } from '@hooks/useSession'
+import { formatCount } from '@utils/formatCount'
+import { router, useIsFocused } from 'expo-router'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Pencil from 'lucide-react-native/icons/pencil'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+import { CoverageBanner } from './CoverageBanner'
+
+export function MapBanners(): ReactNode {
+  const bounds = useLakeScaleBounds()
+
+  return (
+    <>
+      <CoverageBanner bounds={bounds} style={styles.banner} />
+      <UnsentReportBanner />
+    </>
+  )
+}
+
+/** Shows the most urgent reason why something that the user entered has not reached the server. */
+function UnsentReportBanner(): ReactNode {
+  const { draftStore } = useDependencies()
+  const actions = usePendingActions()
+  const isSessionExpired = useIsSessionExpired()
+  const isFocused = useIsFocused()
+  const draftId = useStore(draftStore, state => Object.keys(state.draftsById)[0])
+  const failedCount = actions.filter(isActionFailed).length
+
+  if (isSessionExpired && actions.length > 0) {
+    return <SessionExpiredBanner style={styles.banner} />
+  }
+  if (failedCount > 0) {
+    return (
+      <Banner
+        action={{ label: 'Review', onPress: () => router.navigate('/uploads') }}
+        icon={CircleAlert}
+        style={styles.banner}
+        title={`${formatCount(failedCount, 'item')} not uploaded`}
+        tone="danger"
+      />
+    )
+  }
+  if (draftId && isFocused) {
+    return (
+      <Banner
+        action={{ label: 'Finish', onPress: () => router.navigate(`/report/${draftId}`) }}
+        icon={Pencil}
+        style={styles.banner}
+        title="You have an unfinished report"
+        tone="info"
+      />
+    )
+  }
+
+  return null
+}
+
+const styles = StyleSheet.create({
+  banner: { boxShadow: FLOATING_SHADOW }
+})

@@ -1,0 +1,54 @@
+import { IconButton } from '@components/Buttons/IconButton'
+import { Screen } from '@components/Layout/Screen'
+import { SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
+import { useBottomTabBarHeight } from 'expo-router/js-tabs'
+import Layers from 'lucide-react-native/icons/layers'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSharedValue } from 'react-native-reanimated'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { HazardMap } from './HazardMap'
+import { useStartReport } from './hooks/useStartReport'
+import { LakeBar } from './LakeBar'
+import { LayersSheet } from './Layers/LayersSheet'
+import { MapActions } from './MapActions'
+import { MapBanners } from './MapBanners'
+import { NearbySheet, useSheetHeights } from './Nearby/NearbySheet'
+
+export function MapScreen(): ReactNode {
+  const frame = useSafeAreaFrame()
+  const topOffset = useSafeAreaInsets().top + SPACING.sm
+  const screenHeight = frame.height - useBottomTabBarHeight()
+  const topBarBottom = topOffset + TOUCH_TARGET_SIZE + SPACING.sm
+  const sheetHeights = useSheetHeights(screenHeight - topBarBottom)
+  const sheetTop = useSharedValue(screenHeight - sheetHeights.half)
+  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false)
+  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false)
+  const { reportAtPosition, reportHere } = useStartReport()
+  const padding = { bottom: isSheetCollapsed ? sheetHeights.collapsed : sheetHeights.half, top: topBarBottom }
+
+  return (
+    <Screen background="mapLand" isFullBleed>
+      <HazardMap
+        onLongPress={reportAtPosition}
+        padding={padding}
+        size={{ height: screenHeight - padding.top - padding.bottom, width: frame.width }}
+      />
+      <View style={[styles.topOverlay, { top: topOffset }]}>
+        <View style={styles.topBar}>
+          <LakeBar />
+          <IconButton icon={Layers} isFloating label="Map layers" onPress={() => setIsLayersSheetOpen(true)} />
+        </View>
+        <MapBanners />
+      </View>
+      <MapActions maxOffset={sheetHeights.half} onReport={reportHere} screenHeight={screenHeight} sheetTop={sheetTop} />
+      <NearbySheet heights={sheetHeights} onCollapsedChange={setIsSheetCollapsed} sheetTop={sheetTop} />
+      {isLayersSheetOpen && <LayersSheet onClose={() => setIsLayersSheetOpen(false)} />}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  topBar: { flexDirection: 'row', gap: SPACING.sm },
+  topOverlay: { gap: SPACING.sm, left: SPACING.lg, pointerEvents: 'box-none', position: 'absolute', right: SPACING.lg }
+})

@@ -1,0 +1,52 @@
+import { AppText } from '@components/AppText'
+import { Button } from '@components/Buttons/Button'
+import { IconTile } from '@components/IconTile'
+import { Row } from '@components/Layout/Row'
+import { ListSkeleton } from '@components/States/ListSkeleton'
+import { SPACING } from '@constants/theme'
+import { NEARBY_RADIUS_METERS } from '@domain/entities/HazardIndex'
+import { getBoundsAround, type Position } from '@domain/entities/Position'
+import { router } from 'expo-router'
+import Binoculars from 'lucide-react-native/icons/binoculars'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import LocateOff from 'lucide-react-native/icons/locate-off'
+import Search from 'lucide-react-native/icons/search'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useCoverage } from '../hooks/useCoverage'
+
+const MESSAGES = {
+  noHazards: { icon: Binoculars, text: "No hazards reported here. That doesn't mean there are none." },
+  noOrigin: { icon: LocateOff, text: 'Your position isn’t known yet. Choose a lake to see its hazards.' },
+  notLoaded: { icon: CloudOff, text: 'Hazards here aren’t saved on your phone. They’ll load when you have a signal.' }
+}
+
+type NearbyEmptyStateProps = { origin: Position | undefined }
+
+export function NearbyEmptyState({ origin }: NearbyEmptyStateProps): ReactNode {
+  const { isComplete, isOffline } = useCoverage(origin ? getBoundsAround(origin, NEARBY_RADIUS_METERS) : null)
+
+  if (origin && !isComplete && !isOffline) {
+    return (
+      <View style={styles.skeleton}>
+        <ListSkeleton />
+      </View>
+    )
+  }
+
+  const { icon, text } = origin ? MESSAGES[isComplete ? 'noHazards' : 'notLoaded'] : MESSAGES.noOrigin
+
+  return (
+    <View style={styles.container}>
+      <Row leading={<IconTile icon={icon} />}>
+        <AppText color="textMuted">{text}</AppText>
+      </Row>
+      <Button icon={Search} label="Find a lake" onPress={() => router.navigate('/lake-search')} variant="secondary" />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.lg, paddingVertical: SPACING.md },
+  skeleton: { marginHorizontal: -SPACING.lg }
+})

@@ -1,0 +1,57 @@
+import type { MapCamera, MapViewHandle } from '@/types/map'
+import { getCameraForBounds, type MapSize } from '@domain/entities/MapCamera'
+import { expandBounds, type Bounds } from '@domain/entities/Position'
+import { useChosenLake } from '@hooks/useChosenLake'
+import { useDependencies } from '@hooks/useDependencies'
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react'
+import { useStore } from 'zustand'
+
+const USER_ZOOM = 15
+const LAKE_MARGIN_RATIO = 0.06
+const UNITED_STATES_CAMERA: MapCamera = { center: { lat: 39, lng: -96 }, zoom: 3 }
+
+/** Moves the map to each new focus and with the user while following. Returns the initial camera. */
+export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapSize): MapCamera {
+  const { locationStore, mapStore } = useDependencies()
+  const chosenLake = useChosenLake()
+  const focus = useStore(mapStore, state => state.focus)
+  const isFollowingUser = useStore(mapStore, state => state.isFollowingUser)
+
+  function getLakeCamera(bounds: Bounds): MapCamera {
+    return getCameraForBounds(expandBounds(bounds, LAKE_MARGIN_RATIO), size)
+  }
+
+  const showLake = useEffectEvent((bounds: Bounds) => {
+    const { center, zoom } = getLakeCamera(bounds)
+    mapRef.current?.moveCamera(center, zoom)
+  })
+
+  useEffect(() => {
+    if (focus.kind === 'lake') {
+      showLake(focus.lake.bounds)
+    }
+  }, [focus])
+
+  useEffect(() => {
+    if (focus.kind !== 'user' || !isFollowingUser) {
+      return undefined
+    }
+
+    // Only the first move sets the zoom, so the user can zoom while the map follows.
+    let zoom: number | undefined = USER_ZOOM
+    const moveToFix = (): void => {
+      const { fix } = locationStore.getState()
+      if (fix) {
+        mapRef.current?.moveCamera(fix.position, zoom)
+        zoom = undefined
+      }
+    }
+    moveToFix()
+
+    return locationStore.subscribe(moveToFix)
+  }, [focus, isFollowingUser, locationStore, mapRef])
+
+  const [initialCamera] = useState(() => (chosenLake ? getLakeCamera(chosenLake.bounds) : UNITED_STATES_CAMERA))
+
+  return initialCamera
+}

@@ -1,0 +1,49 @@
+import type { HazardDraft } from '@domain/entities/HazardDraft'
+import { getBoundsCenter, type Position } from '@domain/entities/Position'
+import { createHazardDraft, createHazardDraftAtFix } from '@domain/useCases/hazards/createHazardDraft'
+import { useDependencies } from '@hooks/useDependencies'
+import { router, useFocusEffect } from 'expo-router'
+import { useCallback, useRef } from 'react'
+import { isFixInFocus } from './useNearbyOrigin'
+
+type ReportStarters = {
+  reportAtPosition: (position: Position) => void
+  /** Uses the GPS fix at the time of the call, or the center of the map without one. */
+  reportHere: () => void
+}
+
+export function useStartReport(): ReportStarters {
+  const dependencies = useDependencies()
+  // Keeps a double tap from creating two drafts.
+  const isOpeningRef = useRef(false)
+
+  useFocusEffect(
+    useCallback(() => {
+      isOpeningRef.current = false
+    }, [])
+  )
+
+  function openDraft(draft: HazardDraft): void {
+    if (!isOpeningRef.current) {
+      dependencies.draftStore.saveDraft(draft)
+      isOpeningRef.current = true
+      router.push(`/report/${draft.id}`)
+    }
+  }
+
+  function reportAtPosition(position: Position): void {
+    openDraft(createHazardDraft(dependencies, position, { kind: 'manual' }))
+  }
+
+  function reportHere(): void {
+    const { fix } = dependencies.locationStore.getState()
+    const { focus, viewport } = dependencies.mapStore.getState()
+    if (fix && isFixInFocus(fix, focus)) {
+      openDraft(createHazardDraftAtFix(dependencies, fix))
+    } else if (viewport) {
+      openDraft(createHazardDraft(dependencies, getBoundsCenter(viewport.bounds), { kind: 'mapCenter' }))
+    }
+  }
+
+  return { reportAtPosition, reportHere }
+}

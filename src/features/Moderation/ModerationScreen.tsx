@@ -1,0 +1,62 @@
+import { SegmentedControl, type SegmentOption } from '@components/Fields/SegmentedControl'
+import { Screen } from '@components/Layout/Screen'
+import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { PagedList } from '@components/Lists/PagedList'
+import { EmptyState } from '@components/States/EmptyState'
+import { MEMORY_ONLY_QUERY_META, MODERATION_QUERY_KEY } from '@constants/queryKeys'
+import { SPACING } from '@constants/theme'
+import { getResponseData } from '@domain/services/ApiClient'
+import { useDependencies } from '@hooks/useDependencies'
+import { usePagedQuery } from '@hooks/usePagedQuery'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { HazardModerationCard } from './HazardModerationCard'
+
+type ListName = 'queue' | 'hidden'
+
+const LIST_OPTIONS: SegmentOption<ListName>[] = [
+  { label: 'Flagged', value: 'queue' },
+  { label: 'Hidden', value: 'hidden' }
+]
+
+const EMPTY_STATES = {
+  hidden: {
+    description: 'Hidden reports are listed here, so you can restore them.',
+    icon: EyeOff,
+    title: 'Nothing is hidden'
+  },
+  queue: { description: 'Reports appear here when a boater flags them.', icon: ShieldCheck, title: 'Nothing to review' }
+}
+
+export function ModerationScreen(): ReactNode {
+  const { api } = useDependencies()
+  const [listName, setListName] = useState<ListName>('queue')
+  const query = usePagedQuery({
+    fetchPage: cursor => getResponseData(api.GET(`/v1/moderation/${listName}`, { params: { query: { cursor } } })),
+    meta: MEMORY_ONLY_QUERY_META,
+    queryKey: [...MODERATION_QUERY_KEY, listName]
+  })
+
+  return (
+    <Screen>
+      <ScreenHeader title="Moderation" />
+      <View style={styles.listPicker}>
+        <SegmentedControl label="List" onChange={setListName} options={LIST_OPTIONS} value={listName} />
+      </View>
+      <PagedList
+        emptyState={<EmptyState {...EMPTY_STATES[listName]} action={{ label: 'Refresh', onPress: query.refetch }} />}
+        getKey={item => item.hazard.id}
+        items={query.data ?? []}
+        key={listName}
+        query={query}
+        renderItem={item => <HazardModerationCard isInQueue={listName === 'queue'} item={item} />}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  listPicker: { paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }
+})

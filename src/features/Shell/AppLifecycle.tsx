@@ -1,0 +1,25 @@
+import { useLakeSync } from '@features/Lakes/hooks/useLakeSync'
+import { useLakeTracking } from '@features/Lakes/hooks/useLakeTracking'
+import { useSessionRefresh } from '@features/SignIn/useSessionRefresh'
+import { useQueueScheduler } from '@features/Uploads/useQueueScheduler'
+import { useIsForeground } from '@hooks/useIsForeground'
+import { useIsOnline } from '@hooks/useIsOnline'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { useLocationWatcher } from './useLocationWatcher'
+
+/** Runs the work that continues on every screen. It renders nothing, so its updates re-render no screen. */
+export function AppLifecycle(): null {
+  const isForeground = useIsForeground()
+  const isOnline = useIsOnline()
+
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground])
+  useEffect(() => onlineManager.setOnline(isOnline), [isOnline])
+  useLocationWatcher()
+  useLakeTracking()
+  useLakeSync()
+  useQueueScheduler()
+  useSessionRefresh()
+
+  return null
+}

@@ -1,0 +1,33 @@
+import { EmptyState } from '@components/States/EmptyState'
+import { useDependencies } from '@hooks/useDependencies'
+import { useTheme } from '@hooks/useTheme'
+import type { ErrorBoundaryProps } from 'expo-router'
+import { hide as hideSplashScreen } from 'expo-splash-screen'
+import LifeBuoy from 'lucide-react-native/icons/life-buoy'
+import { useEffect, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { errorReporter } = useDependencies()
+  const { colors } = useTheme()
+
+  useEffect(() => {
+    errorReporter.captureError(error)
+    hideSplashScreen()
+  }, [error, errorReporter])
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.canvas }]}>
+      <EmptyState
+        action={{ label: 'Try again', onPress: retry }}
+        description="Covewatch ran into a problem. Your reports are safe on this phone."
+        icon={LifeBuoy}
+        title="Something went wrong"
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'center' }
+})

@@ -1,0 +1,40 @@
+import { useUser } from '@hooks/useSession'
+import { useSetting } from '@hooks/useSetting'
+import { useTheme } from '@hooks/useTheme'
+import { Stack, type NativeStackNavigationOptions } from 'expo-router'
+import type { ReactNode } from 'react'
+
+// A natively presented modal would cover the toasts on iOS, so modal screens are cards that slide up.
+const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', gestureEnabled: false }
+
+export function RootStack(): ReactNode {
+  const { colors } = useTheme()
+  const user = useUser()
+  const isOnboarded = useSetting('onboardingStep') === 'done'
+
+  return (
+    <Stack screenOptions={{ contentStyle: { backgroundColor: colors.canvas }, headerShown: false }}>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="lake-search" options={{ animation: 'fade' }} />
+        <Stack.Screen name="report/[draftId]" options={MODAL_OPTIONS} />
+        <Stack.Screen name="hazards/[hazardId]/index" />
+        <Stack.Screen name="settings" />
+        <Stack.Protected guard={user !== null}>
+          <Stack.Screen name="hazards/[hazardId]/edit" options={MODAL_OPTIONS} />
+          <Stack.Screen name="uploads" />
+          <Stack.Screen name="my-reports" />
+          <Stack.Screen name="delete-account" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'moderator'}>
+          <Stack.Screen name="moderation/index" />
+        </Stack.Protected>
+      </Stack.Protected>
+      <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
+      <Stack.Screen name="documents/[documentName]" />
+    </Stack>
+  )
+}

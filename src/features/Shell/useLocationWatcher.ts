@@ -1,0 +1,34 @@
+import { useDependencies } from '@hooks/useDependencies'
+import { useIsForeground } from '@hooks/useIsForeground'
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+
+/** Runs the app's one GPS watcher while the app is in the foreground and has permission. */
+export function useLocationWatcher(): void {
+  const { errorReporter, locationProvider, locationStore } = useDependencies()
+  const isForeground = useIsForeground()
+  const isGranted = useStore(locationStore, state => state.permission === 'granted')
+
+  // The user can change the permission in the system settings while the app is in the background.
+  useEffect(() => {
+    if (isForeground) {
+      locationProvider
+        .getPermission()
+        .then(permission =>
+          locationStore.setState(permission === 'granted' ? { permission } : { fix: null, permission })
+        )
+        .catch(errorReporter.captureError)
+    }
+  }, [errorReporter, isForeground, locationProvider, locationStore])
+
+  useEffect(() => {
+    if (!isForeground || !isGranted) {
+      return undefined
+    }
+
+    return locationProvider.watchFixes(
+      fix => locationStore.setState({ fix, isUnavailable: false }),
+      () => locationStore.setState({ isUnavailable: true })
+    )
+  }, [isForeground, isGranted, locationProvider, locationStore])
+}
