@@ -1,0 +1,60 @@
+import { ModalSheet } from '@components/Sheets/ModalSheet'
+import { useState, type ReactNode } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import Wrench from 'lucide-react-native/icons/wrench'
+import type { SimulationStore } from '../fakes/createSimulationStore'
+import { DeviceSection } from './DeviceSection'
+import { LocationSection } from './LocationSection'
+import { TestLoginSection } from './TestLoginSection'
+
+type DevMenuProps = {
+  hasDeviceLocation?: boolean
+  simulationStore: SimulationStore
+}
+
+export function DevMenu({ hasDeviceLocation = false, simulationStore }: DevMenuProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  const closeMenu = () => setIsOpen(false)
+
+  if (!isOpen) {
+    return (
+      <Pressable
+        aria-label="Open the dev menu"
+        hitSlop={12}
+        onPress={() => setIsOpen(true)}
+        role="button"
+        style={styles.handle}
+        testID="dev-menu-handle"
+      >
+        <Wrench color="white" size={11} />
+      </Pressable>
+    )
+  }
+
+  // The menu is a sibling of the router, and so outside the router's SafeAreaProvider.
+  return (
+    <SafeAreaProvider style={StyleSheet.absoluteFill}>
+      <ModalSheet onClose={closeMenu} title="Dev menu">
+        <TestLoginSection onSignIn={closeMenu} />
+        <LocationSection hasDeviceLocation={hasDeviceLocation} simulationStore={simulationStore} />
+        <DeviceSection simulationStore={simulationStore} />
+      </ModalSheet>
+    </SafeAreaProvider>
+  )
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    alignItems: 'center',
+    backgroundColor: 'rgba(84, 101, 122, 0.6)',
+    borderBottomRightRadius: 6,
+    borderTopRightRadius: 6,
+    height: 44,
+    justifyContent: 'center',
+    left: 0,
+    position: 'absolute',
+    top: '35%',
+    width: 15
+  }
+})

@@ -1,0 +1,27 @@
+import { registerApp } from '@/registerApp'
+import { createDeviceServices } from '@infrastructure/di/createDeviceServices'
+import Constants from 'expo-constants'
+import { createSimulatedLocationProvider } from '../fakes/createSimulatedLocationProvider'
+import { createSimulationStore } from '../fakes/createSimulationStore'
+import { createSwitchableNetwork } from '../fakes/createSwitchableNetwork'
+import { createSwitchablePhotoPicker } from '../fakes/createSwitchablePhotoPicker'
+import { getDevApiUrl } from '../getDevApiUrl'
+import { DevMenu } from '../menu/DevMenu'
+import { createSwitchableLocationProvider } from './createSwitchableLocationProvider'
+
+const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname
+const deviceServices = createDeviceServices(getDevApiUrl(metroHostname))
+const simulationStore = createSimulationStore(deviceServices.storage)
+
+registerApp(
+  {
+    ...deviceServices,
+    ...createSwitchableNetwork(simulationStore, deviceServices),
+    locationProvider: createSwitchableLocationProvider(simulationStore, {
+      device: deviceServices.locationProvider,
+      simulated: createSimulatedLocationProvider(simulationStore, deviceServices.now)
+    }),
+    photoPicker: createSwitchablePhotoPicker(simulationStore, deviceServices.photoPicker)
+  },
+  <DevMenu hasDeviceLocation simulationStore={simulationStore} />
+)

@@ -1,0 +1,17 @@
+import '@expo/metro-runtime'
+import { registerApp } from '@/registerApp'
+import { createSimulationStore } from '../fakes/createSimulationStore'
+import { DevMenu } from '../menu/DevMenu'
+import { isDesktopWindow, mountPhoneFrame } from './phoneFrame'
+import './preview.css'
+import { createBrowserStorage } from './services/createBrowserStorage'
+import { createPreviewServices } from './services/createPreviewServices'
+
+if (isDesktopWindow()) {
+  mountPhoneFrame()
+} else {
+  const storage = createBrowserStorage()
+  const simulationStore = createSimulationStore(storage)
+  window.updateSimulation = changes => simulationStore.setState(changes)
+  registerApp(createPreviewServices(storage, simulationStore), <DevMenu simulationStore={simulationStore} />)
+}

@@ -1,0 +1,40 @@
+import type { AppServices } from '@/types/services'
+import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
+import { randomUUID } from 'expo-crypto'
+import packageJson from '../../../package.json'
+import { ALWAYS_ONLINE_CONNECTIVITY } from '../../fakes/alwaysOnlineConnectivity'
+import { createDataUriPhotoStorage } from '../../fakes/createDataUriPhotoStorage'
+import { createPlaintextTokenStorage } from '../../fakes/createPlaintextTokenStorage'
+import { createSimulatedLocationProvider } from '../../fakes/createSimulatedLocationProvider'
+import type { SimulationStore } from '../../fakes/createSimulationStore'
+import { createSwitchableNetwork } from '../../fakes/createSwitchableNetwork'
+import { createSwitchablePhotoPicker } from '../../fakes/createSwitchablePhotoPicker'
+import { getDevApiUrl } from '../../getDevApiUrl'
+import { API_URL_STORAGE_KEY } from '../apiUrlStorageKey'
+import { LeafletMapView } from '../map/LeafletMapView'
+import { createFileInputPhotoPicker } from './createFileInputPhotoPicker'
+
+export function createPreviewServices(storage: KeyValueStorage, simulationStore: SimulationStore): AppServices {
+  const now = () => new Date()
+
+  return {
+    ...createSwitchableNetwork(simulationStore, {
+      connectivity: ALWAYS_ONLINE_CONNECTIVITY,
+      createWebSocket: url => new WebSocket(url),
+      fetch: (request, init) => fetch(request, init)
+    }),
+    apiUrl: storage.getString(API_URL_STORAGE_KEY) ?? getDevApiUrl(location.hostname),
+    appVersion: packageJson.version,
+    createUuid: randomUUID,
+    errorReporter: { captureError: error => console.error(error) },
+    locationProvider: createSimulatedLocationProvider(simulationStore, now),
+    MapView: LeafletMapView,
+    now,
+    openAppSettings: async () => alert('A phone opens Settings here. Change permissions in the dev menu.'),
+    photoPicker: createSwitchablePhotoPicker(simulationStore, createFileInputPhotoPicker()),
+    photoStorage: createDataUriPhotoStorage(storage, randomUUID),
+    shareText: async text => alert(`A phone opens the share sheet here, with:\n\n${text}`),
+    storage,
+    tokenStorage: createPlaintextTokenStorage(storage)
+  }
+}
