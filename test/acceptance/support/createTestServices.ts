@@ -1,0 +1,63 @@
+import type { AppServices } from '@/types/services'
+import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
+import type { PhotoPickResult, PhotoSource } from '@domain/services/PhotoPicker'
+import { randomUUID } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import packageJson from '../../../package.json'
+import { ALWAYS_ONLINE_CONNECTIVITY } from '../../../dev/fakes/alwaysOnlineConnectivity'
+import { createDataUriPhotoStorage, JPEG_DATA_URI_PREFIX } from '../../../dev/fakes/createDataUriPhotoStorage'
+import { createPlaintextTokenStorage } from '../../../dev/fakes/createPlaintextTokenStorage'
+import { createSimulatedLocationProvider } from '../../../dev/fakes/createSimulatedLocationProvider'
+import type { SimulationStore } from '../../../dev/fakes/createSimulationStore'
+import { createSwitchableNetwork } from '../../../dev/fakes/createSwitchableNetwork'
+import { createSwitchablePhotoPicker } from '../../../dev/fakes/createSwitchablePhotoPicker'
+import { TEST_PHOTO_PATH } from '../../support/testPhoto'
+import { testServer } from './backend'
+import { FakeMapView } from './FakeMapView'
+
+type TestServicesOptions = Pick<AppServices, 'fetch' | 'now'> & {
+  mocks: ReturnType<typeof createServiceMocks>
+  simulationStore: SimulationStore
+  storage: KeyValueStorage
+}
+
+const TEST_PHOTO_URI = JPEG_DATA_URI_PREFIX + readFileSync(TEST_PHOTO_PATH, 'base64')
+
+export function createServiceMocks() {
+  return {
+    /** Fails the test through `console.error`. A test that expects a report replaces the implementation. */
+    captureError: jest.fn((error: unknown) => console.error('Unexpected errorReporter.captureError:', error)),
+    openAppSettings: jest.fn<Promise<void>, []>().mockResolvedValue(),
+    pickPhoto: jest
+      .fn<Promise<PhotoPickResult>, [PhotoSource]>()
+      .mockResolvedValue({ status: 'picked', uri: TEST_PHOTO_URI }),
+    shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue()
+  }
+}
+
+export function createTestServices({ fetch, mocks, now, simulationStore, storage }: TestServicesOptions): AppServices {
+  return {
+    ...createSwitchableNetwork(simulationStore, { connectivity: ALWAYS_ONLINE_CONNECTIVITY, createWebSocket, fetch }),
+    apiUrl: testServer.apiUrl,
+    appVersion: packageJson.version,
+    createUuid: randomUUID,
+    errorReporter: { captureError: mocks.captureError },
+    locationProvider: createSimulatedLocationProvider(simulationStore, now),
+    MapView: FakeMapView,
+    now,
+    openAppSettings: mocks.openAppSettings,
+    photoPicker: createSwitchablePhotoPicker(simulationStore, { pickPhoto: mocks.pickPhoto }),
+    photoStorage: createDataUriPhotoStorage(storage, randomUUID),
+    shareText: mocks.shareText,
+    storage,
+    tokenStorage: createPlaintextTokenStorage(storage)
+  }
+}
+
+function createWebSocket(url: string): WebSocket {
+  const socket = new NodeWebSocket(url)
+  // Unlike a phone's WebSocket, `ws` throws an error event that has no listener. The close event follows it.
+  socket.addEventListener('error', () => {})
+
+  return socket
+}

@@ -1,0 +1,29 @@
+import { configure } from '@testing-library/react-native'
+import { format } from 'node:util'
+import { resetDatabase } from '../../support/testDatabase'
+import { resetAppState } from './appState'
+import { testServer } from './backend'
+import { runTeardownCallbacks } from './teardown'
+
+declare global {
+  var IS_REACT_ACT_ENVIRONMENT: boolean | undefined
+}
+
+const consoleErrors: string[] = []
+
+configure({ asyncUtilTimeout: 15_000 })
+
+beforeEach(async () => {
+  // Real responses, sockets and timers update the app at any moment, so React must not require act() around them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+  jest.spyOn(console, 'error').mockImplementation((...values) => consoleErrors.push(format(...values)))
+  resetAppState()
+  await resetDatabase(testServer.databaseName, { hasDemoHazards: false })
+})
+
+afterEach(async () => {
+  await runTeardownCallbacks()
+  if (consoleErrors.length > 0) {
+    throw new Error(`Unexpected console.error:\n${consoleErrors.splice(0).join('\n\n')}`)
+  }
+})

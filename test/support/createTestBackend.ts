@@ -1,0 +1,96 @@
+import type { ApiSchemas } from '@/types/api'
+import type { paths } from '@/types/api.generated'
+import { getResponseData } from '@domain/services/ApiClient'
+import { randomUUID } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import createClient from 'openapi-fetch'
+import { z } from 'zod'
+import { createDevSession, type TestLogin } from '../../dev/createDevSession'
+import { LOON_POND_POSITION } from '../../dev/demoPositions'
+import { TEST_PHOTO_PATH } from './testPhoto'
+
+export type TestBackend = ReturnType<typeof createTestBackend>
+
+export type TestUser = Awaited<ReturnType<TestBackend['createUser']>>
+
+const mailboxSchema = z.object({ items: z.array(z.object({ body: z.string(), subject: z.string() })) })
+
+/** Calls the server directly, as other users' phones do. A request rejects on any 4xx or 5xx status. */
+export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch) {
+  function createApiClient(headers?: Record<string, string>) {
+    const api = createClient<paths>({ baseUrl: apiUrl, fetch, headers })
+    api.use({
+      async onResponse({ request, response }) {
+        if (!response.ok) {
+          throw new Error(
+            `${request.method} ${request.url} failed with status ${response.status}: ${await response.text()}`
+          )
+        }
+      }
+    })
+
+    return api
+  }
+
+  async function createUser({ email = createUniqueEmail(), role = 'user' }: Partial<TestLogin> = {}) {
+    const session = await createDevSession(apiUrl, { email, role }, fetch)
+    const api = createApiClient({ Authorization: `Bearer ${session.token}` })
+
+    return {
+      api,
+      getHazard: (hazardId: string) =>
+        getResponseData(api.GET('/v1/hazards/{hazard_id}', buildHazardOptions(hazardId))),
+      listOwnHazards: async () => (await getResponseData(api.GET('/v1/me/hazards'))).items,
+      /** Defaults to a rock at `LOON_POND_POSITION`. */
+      reportHazard: (fields: Partial<ApiSchemas['HazardCreate']> = {}) =>
+        getResponseData(
+          api.POST('/v1/hazards', { body: { clientId: randomUUID(), type: 'rock', ...LOON_POND_POSITION, ...fields } })
+        ),
+      session,
+      uploadHazardPhoto: (hazardId: string) =>
+        getResponseData(
+          api.PUT('/v1/hazards/{hazard_id}/photo', {
+            ...buildHazardOptions(hazardId),
+            body: { file: TEST_PHOTO_PATH },
+            bodySerializer: ({ file }) => buildPhotoForm(file)
+          })
+        ),
+      voteOnHazard: (hazardId: string, kind: ApiSchemas['VoteKind']) =>
+        getResponseData(api.POST('/v1/hazards/{hazard_id}/votes', { ...buildHazardOptions(hazardId), body: { kind } }))
+    }
+  }
+
+  /** Newest first. Mail outlives a database reset, so give each test its own `email`. */
+  async function listMail(email: string) {
+    const response = await fetch(`${apiUrl}/dev/mail?to=${encodeURIComponent(email)}`)
+
+    return mailboxSchema.parse(await response.json()).items
+  }
+
+  async function getSignInCode(email: string): Promise<string> {
+    const [message] = await listMail(email)
+    const code = message?.subject.match(/\d{6}/)?.[0]
+    if (!code) {
+      throw new Error(`The latest mail to ${email} has no sign-in code; its subject is ${message?.subject}`)
+    }
+
+    return code
+  }
+
+  return { createUser, getSignInCode, guestApi: createApiClient(), listMail }
+}
+
+export function createUniqueEmail(): string {
+  return `boater-${randomUUID().slice(0, 8)}@example.com`
+}
+
+function buildHazardOptions(hazardId: string) {
+  return { params: { path: { hazard_id: hazardId } } }
+}
+
+function buildPhotoForm(photoPath: string): FormData {
+  const form = new FormData()
+  form.append('file', new Blob([new Uint8Array(readFileSync(photoPath))], { type: 'image/jpeg' }), 'photo.jpg')
+
+  return form
+}

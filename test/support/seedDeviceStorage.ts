@@ -1,0 +1,33 @@
+import type { Settings } from '@domain/entities/Settings'
+import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
+import { createSessionStore } from '@stores/sessionStore'
+import { createSettingsStore } from '@stores/settingsStore'
+import { createPlaintextTokenStorage } from '../../dev/fakes/createPlaintextTokenStorage'
+import { createSimulationStore, type Simulation } from '../../dev/fakes/createSimulationStore'
+import type { TestUser } from './createTestBackend'
+
+export type DeviceOptions = Partial<Simulation> & {
+  /** Defaults to true, which also grants the location permission unless `locationPermission` is given. */
+  isOnboarded?: boolean
+  settings?: Partial<Settings>
+  /** The signed-in user. Without one, the app starts as a guest. */
+  user?: TestUser
+}
+
+export function seedDeviceStorage(
+  storage: KeyValueStorage,
+  { isOnboarded = true, settings = {}, user, ...simulation }: DeviceOptions
+): void {
+  const settingsStore = createSettingsStore(storage)
+  const simulationStore = createSimulationStore(storage)
+
+  if (isOnboarded) {
+    settingsStore.setState({ acceptedSafetyAt: new Date().toISOString(), onboardingStep: 'done' })
+    simulationStore.setState({ locationPermission: 'granted' })
+  }
+  if (user) {
+    createSessionStore(storage, createPlaintextTokenStorage(storage)).saveSession(user.session)
+  }
+  settingsStore.setState(settings)
+  simulationStore.setState(simulation)
+}
