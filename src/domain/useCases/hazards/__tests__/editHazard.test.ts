@@ -1,0 +1,65 @@
+import {
+  buildCreateRequest,
+  buildHazard,
+  buildHazardFields,
+  buildPendingAction,
+  USER_ID
+} from '../../../__tests__/builders'
+import { buildQueueDependencies } from '../../../__tests__/fakes'
+import { editHazard } from '../editHazard'
+
+const fields = buildHazardFields({ note: 'Edited' })
+const photoAction = buildPendingAction({ kind: 'uploadHazardPhoto', payload: { photoPath: 'old.jpg' }, recordId: 'a1' })
+
+describe('editHazard', () => {
+  it('rewrites a create that was never sent', () => {
+    const dependencies = buildQueueDependencies({ actions: [buildPendingAction()] })
+
+    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: null })
+
+    expect(dependencies.listActions()).toMatchObject([{ kind: 'createHazard', payload: { fields } }])
+  })
+
+  it('follows a create that was sent with an update', () => {
+    const dependencies = buildQueueDependencies({
+      actions: [buildPendingAction(buildCreateRequest(), { wasSent: true })]
+    })
+
+    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: null })
+
+    expect(dependencies.listActions()).toMatchObject([{ kind: 'createHazard' }, { kind: 'updateHazard' }])
+  })
+
+  it('makes a rejected create pending again', () => {
+    const error = { kind: 'rejected', message: 'Place the hazard on the water' } as const
+    const dependencies = buildQueueDependencies({ actions: [buildPendingAction(buildCreateRequest(), { error })] })
+
+    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: null })
+
+    expect(dependencies.listActions()).toMatchObject([{ error: null }])
+  })
+
+  it('queues the removal of an uploaded photo', () => {
+    const dependencies = buildQueueDependencies()
+
+    editHazard(dependencies, USER_ID, buildHazard({ photoUrl: '/photo' }), { fields, photo: null })
+
+    expect(dependencies.listActions()).toMatchObject([{ kind: 'updateHazard' }, { kind: 'deleteHazardPhoto' }])
+  })
+
+  it('deletes the file of a replaced pending photo', () => {
+    const dependencies = buildQueueDependencies({ actions: [photoAction] })
+
+    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: { kind: 'local', path: 'new.jpg' } })
+
+    expect(dependencies.photoStorage.deletePhoto.mock.calls).toEqual([['old.jpg']])
+  })
+
+  it('keeps the file of an unchanged pending photo', () => {
+    const dependencies = buildQueueDependencies({ actions: [photoAction] })
+
+    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: { kind: 'local', path: 'old.jpg' } })
+
+    expect(dependencies.photoStorage.deletePhoto).not.toHaveBeenCalled()
+  })
+})

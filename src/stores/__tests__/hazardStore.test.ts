@@ -1,0 +1,38 @@
+import { buildHazard } from '@domain/__tests__/builders'
+import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage'
+import { createHazardStore } from '../hazardStore'
+
+const hazards = [buildHazard({ id: '01' }), buildHazard({ id: 'f1' })]
+
+describe('createHazardStore', () => {
+  it('loads the hazards that an earlier run stored', () => {
+    const storage = createMemoryStorage()
+    createHazardStore(storage).saveChanges('lake-1', { hazards, removedIds: [] })
+    const store = createHazardStore(storage)
+
+    store.setLoadedLakes(['lake-1'])
+
+    expect(store.getState().hazardsByLakeId).toEqual({ 'lake-1': hazards })
+  })
+
+  it('rewrites only the shard of a changed hazard', () => {
+    const storage = createMemoryStorage()
+    const store = createHazardStore(storage)
+    store.saveChanges('lake-1', { hazards, removedIds: [] })
+    const setSpy = jest.spyOn(storage, 'set')
+
+    store.saveChanges('lake-1', { hazards: [], removedIds: ['f1'] })
+
+    expect(setSpy.mock.calls).toEqual([['hazards.lake-1.f', '{"data":[],"version":1}']])
+  })
+
+  it('keeps an unloaded lake in storage', () => {
+    const store = createHazardStore(createMemoryStorage())
+    store.setLoadedLakes(['lake-1'])
+    store.saveChanges('lake-1', { hazards, removedIds: [] })
+
+    store.setLoadedLakes([])
+
+    expect(store.listHazards('lake-1')).toEqual(hazards)
+  })
+})
