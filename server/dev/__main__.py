@@ -1,12 +1,20 @@
 """`python -m dev`: the API with fake providers, `/dev` routes and demo data."""
 
+import asyncio
 import sys
 
+from covewatch.database import open_session_factory
 from covewatch.database_admin import create_database_if_absent, migrate_database
 from covewatch.errors import CovewatchError
 from covewatch.serving import run_server
 from covewatch.settings import load_settings
+from dev.demo_data.loader import load_demo_data
 from dev.settings import DevSettings
+
+
+async def seed_database(database_url: str) -> None:
+    async with open_session_factory(database_url) as session_factory:
+        await load_demo_data(session_factory)
 
 
 def main() -> None:
@@ -16,6 +24,7 @@ def main() -> None:
         migrate_database(settings.database_url)
     except CovewatchError as error:
         sys.exit(f"Error: {error}")
+    asyncio.run(seed_database(settings.database_url))
     run_server("dev.app:create_dev_app", settings)
 
 

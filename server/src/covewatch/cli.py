@@ -10,6 +10,7 @@ from covewatch.accounts.service import grant_moderator_role
 from covewatch.database import open_session_factory
 from covewatch.database_admin import check_database_is_migrated, migrate_database
 from covewatch.errors import CovewatchError
+from covewatch.imports.commands import app as imports_app
 from covewatch.serving import run_server
 from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
 
@@ -19,6 +20,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(imports_app)
 
 
 @app.command("serve")
