@@ -15,6 +15,7 @@ API_PREFIX = "/v1"
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
+MIN_NONZERO_DEGREES = 1e-12
 
 
 class ApiModel(BaseModel):
@@ -50,10 +51,15 @@ def normalize_timestamp(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def flush_to_zero(degrees: float) -> float:
+    """PostgreSQL raises an underflow error for arithmetic on a subnormal number."""
+    return 0.0 if abs(degrees) < MIN_NONZERO_DEGREES else degrees
+
+
 # Every string that a client sends needs this validator. List it after the length constraints, as in
 # `Annotated[str, Field(max_length=280), NORMALIZED_TEXT]`, so that they apply to the trimmed text.
 NORMALIZED_TEXT = BeforeValidator(normalize_text)
 
 Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
-Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
-Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
+Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False), AfterValidator(flush_to_zero)]
+Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False), AfterValidator(flush_to_zero)]

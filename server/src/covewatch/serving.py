@@ -17,6 +17,8 @@ logger = logging.getLogger(__name__)
 # Clients send nothing on the events socket.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 15
+# With the default of 5 s, uvicorn on a busy host kills and restarts workers that are still importing modules.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 
 def create_production_app() -> FastAPI:
@@ -37,6 +39,7 @@ def run_server(app_factory_path: str, settings: Settings) -> None:
         log_config=LOGGING_CONFIG,
         access_log=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )

@@ -3,8 +3,13 @@
 from pathlib import Path
 from typing import Literal, TypeVar
 
+from psycopg import ProgrammingError
+from psycopg.conninfo import conninfo_to_dict
 from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic_core import PydanticCustomError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from covewatch.errors import ConfigurationError
 
@@ -20,9 +25,13 @@ class DatabaseSettings(EnvironmentSettings):
 
     @field_validator("database_url")
     @classmethod
-    def validate_scheme(cls, database_url: str) -> str:
-        if not database_url.startswith(("postgresql://", "postgres://")):
-            raise ValueError("must start with postgresql://")
+    def validate_database_url(cls, database_url: str) -> str:
+        """Both SQLAlchemy and libpq receive the URL, so both must be able to parse it."""
+        try:
+            make_url(database_url)
+            conninfo_to_dict(database_url)
+        except (ArgumentError, ProgrammingError, ValueError) as error:
+            raise PydanticCustomError("database_url", "expected postgresql://user@host:port/name") from error
         return database_url
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails
 
 DEFAULT_MESSAGE = "This value isn't valid."
@@ -47,5 +48,5 @@ def build_field_errors(errors: Sequence[ErrorDetails]) -> dict[str, str]:
     for error in errors:
         match error["loc"]:
             case (_source, str(field_name), *_):
-                field_errors.setdefault(field_name, format_error_message(error))
+                field_errors.setdefault(to_camel(field_name), format_error_message(error))
     return field_errors

@@ -4,6 +4,8 @@ Reserving a revision locks the lake's row until the transaction ends, so revisio
 To avoid deadlocks, lock rows in this order: user, existing hazards, lakes; and each kind by ascending id.
 """
 
+from collections import defaultdict
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -33,10 +35,23 @@ async def reserve_revision(session: AsyncSession, *, lake_id: UUID) -> int:
     return revision
 
 
-async def record_hazard_change(session: AsyncSession, *, hazard: Hazard, now: datetime) -> None:
-    hazard.revision = await reserve_revision(session, lake_id=hazard.lake_id)
-    hazard.updated_at = now
+async def record_hazard_changes(session: AsyncSession, *, hazards: Iterable[Hazard], now: datetime) -> None:
+    """Give each of `hazards` a new revision of its lake."""
+    hazards_by_lake_id = defaultdict(list)
+    for hazard in hazards:
+        hazards_by_lake_id[hazard.lake_id].append(hazard)
+    for lake_id, lake_hazards in sorted(hazards_by_lake_id.items()):
+        # Without autoflush, a hazard's changes and its revision are written in one UPDATE.
+        with session.no_autoflush:
+            revisions = await reserve_revisions(session, lake_id=lake_id, count=len(lake_hazards))
+        for hazard, revision in zip(lake_hazards, revisions, strict=True):
+            hazard.revision = revision
+            hazard.updated_at = now
     await session.flush()
+
+
+async def record_hazard_change(session: AsyncSession, *, hazard: Hazard, now: datetime) -> None:
+    await record_hazard_changes(session, hazards=[hazard], now=now)
 
 
 async def record_hazard_move(session: AsyncSession, *, hazard: Hazard, new_lake_id: UUID, now: datetime) -> None:

@@ -1,7 +1,6 @@
 """An author's writes. Each one is safe to replay, because the app retries until it receives a response."""
 
 from datetime import datetime
-from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,10 +15,10 @@ from covewatch.hazards.errors import HazardDeletedError, HazardIdConflictError, 
 from covewatch.hazards.models import Hazard
 from covewatch.hazards.revisions import (
     record_hazard_change,
+    record_hazard_changes,
     record_hazard_deletion,
     record_hazard_move,
     reserve_revision,
-    reserve_revisions,
 )
 from covewatch.hazards.schemas import HazardCreate, HazardUpdate
 from covewatch.lakes.placement import find_lake_id_for_position
@@ -96,17 +95,11 @@ async def delete_hazard(session: AsyncSession, *, storage: PhotoStorage, hazard_
 
 async def anonymize_hazards(session: AsyncSession, *, author_id: UUID, now: datetime) -> None:
     """Remove the author from their hazards. The new revisions make phones drop the id too."""
-    hazards = await session.scalars(
-        select(Hazard).filter_by(author_id=author_id).order_by(Hazard.id).with_for_update(key_share=True)
-    )
-    sorted_hazards = sorted(hazards, key=lambda hazard: hazard.lake_id)
-    for lake_id, group in groupby(sorted_hazards, key=lambda hazard: hazard.lake_id):
-        lake_hazards = list(group)
-        revisions = await reserve_revisions(session, lake_id=lake_id, count=len(lake_hazards))
-        for hazard, revision in zip(lake_hazards, revisions, strict=True):
-            hazard.author_id = None
-            hazard.revision = revision
-            hazard.updated_at = now
+    statement = select(Hazard).filter_by(author_id=author_id).order_by(Hazard.id).with_for_update(key_share=True)
+    hazards = (await session.scalars(statement)).all()
+    for hazard in hazards:
+        hazard.author_id = None
+    await record_hazard_changes(session, hazards=hazards, now=now)
 
 
 async def _get_lake_id_for_position(session: AsyncSession, *, lat: float, lng: float) -> UUID:

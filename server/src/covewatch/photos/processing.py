@@ -30,23 +30,24 @@ def _convert_photo(upload: bytes) -> dict[PhotoSize, bytes]:
         image = _decode_image(upload)
     except Image.DecompressionBombError as error:
         raise PhotoResolutionError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # On corrupt data Pillow raises OSError, SyntaxError, ValueError, IndexError, struct.error and others.
         raise InvalidPhotoError from error
-    return {size: _encode_jpeg(image, max_edge_pixels) for size, max_edge_pixels in MAX_EDGE_PIXELS_BY_SIZE.items()}
+    return {size: _encode_jpeg(image.resize(_fit_dimensions(image, size))) for size in PhotoSize}
 
 
 def _decode_image(upload: bytes) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
     if image.width * image.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
-        raise PhotoResolutionError
+        raise Image.DecompressionBombError(f"image size {image.size} exceeds {MAX_PHOTO_MEGAPIXELS} megapixels")
     if image.mode == "I;16":
         # `convert` clips 16-bit grayscale at 255 instead of scaling it.
         image = image.point(lambda value: value / 257).convert("L")
 
-    # Resize before rotating: `thumbnail` decodes a large JPEG at a fraction of its resolution.
-    max_edge_pixels = MAX_EDGE_PIXELS_BY_SIZE[PhotoSize.FULL]
-    image.thumbnail((max_edge_pixels, max_edge_pixels), reducing_gap=1)
-    upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+    # `draft` makes a large JPEG decode at a fraction of its resolution, which saves time and memory.
+    dimensions = _fit_dimensions(image, PhotoSize.FULL)
+    image.draft(None, dimensions)
+    upright_image = ImageOps.exif_transpose(image.resize(dimensions, reducing_gap=2)).convert("RGBA")
 
     # Only pixels are copied to the new image, so no EXIF, XMP, ICC or comment data can reach the output.
     flattened_image = Image.new("RGB", upright_image.size, "white")
@@ -54,9 +55,12 @@ def _decode_image(upload: bytes) -> Image.Image:
     return flattened_image
 
 
-def _encode_jpeg(image: Image.Image, max_edge_pixels: int) -> bytes:
-    resized_image = image.copy()
-    resized_image.thumbnail((max_edge_pixels, max_edge_pixels))
+def _fit_dimensions(image: Image.Image, size: PhotoSize) -> tuple[int, int]:
+    scale = min(1, MAX_EDGE_PIXELS_BY_SIZE[size] / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
-    resized_image.save(output, "JPEG", quality=JPEG_QUALITY)
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
