@@ -1,16 +1,25 @@
 """Tests run on a temporary database with real commits, because a rollback cannot exercise locks or NOTIFY."""
 
+import asyncio
+import socket
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
 
+from covewatch.accounts.models import UserRole
 from covewatch.app import create_app
+from covewatch.auth.sessions import create_session_token
 from covewatch.database import Base, open_session_factory
+from covewatch.database_admin import drop_database
 from covewatch.providers import Providers
 from covewatch.settings import Settings
-from dev.databases import create_temporary_database
+from dev.databases import build_unique_database_url, create_temporary_database
+from tests.accounts.factories import create_user
 from tests.fakes.clock import FakeClock
 from tests.fakes.mail import FakeMailSender
+from tests.hazards.api import post_vote, report_hazard
+from tests.lakes.factories import create_lake
 
 
 @pytest.fixture(scope="session")
@@ -71,3 +80,84 @@ async def client(app):
     """A guest's HTTP client."""
     async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
         yield client
+
+
+@pytest.fixture
+def create_user_client(app, settings, session_factory, clock):
+    """Returns a function that creates a user with the given columns, and returns their signed-in HTTP client."""
+
+    async def create_client(**columns):
+        async with session_factory() as session:
+            user = await create_user(session, **columns)
+            now = clock.get_current_time()
+            token = await create_session_token(session, secret=settings.jwt_secret, user_id=user.id, now=now)
+            await session.commit()
+        headers = {"Authorization": f"Bearer {token}"}
+        return AsyncClient(transport=ASGITransport(app), base_url="http://testserver", headers=headers)
+
+    return create_client
+
+
+@pytest.fixture
+async def author_client(create_user_client):
+    return await create_user_client(email="author@example.com", display_name="Avery")
+
+
+@pytest.fixture
+async def other_user_client(create_user_client):
+    return await create_user_client()
+
+
+@pytest.fixture
+async def moderator_client(create_user_client):
+    return await create_user_client(email="moderator@example.com", role=UserRole.MODERATOR)
+
+
+@pytest.fixture
+def clients_by_role(client, author_client, other_user_client, moderator_client):
+    return {"guest": client, "author": author_client, "other_user": other_user_client, "moderator": moderator_client}
+
+
+@pytest.fixture
+async def lake(session):
+    return await create_lake(session)
+
+
+@pytest.fixture
+async def hazard(lake, author_client):
+    """The JSON of a rock that `author_client` reported on `lake`."""
+    return await report_hazard(author_client)
+
+
+@pytest.fixture
+def cast_votes(create_user_client):
+    """Returns a function that votes in parallel as `count` new users, and returns the responses."""
+
+    async def cast_parallel_votes(hazard, kind, *, count):
+        clients = [await create_user_client() for _ in range(count)]
+        responses = await asyncio.gather(*(post_vote(client, hazard, kind) for client in clients))
+        return [response.raise_for_status() for response in responses]
+
+    return cast_parallel_votes
+
+
+@pytest.fixture
+async def auto_hidden_hazard(hazard, cast_votes):
+    await cast_votes(hazard, "flag", count=3)
+    return hazard
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that refuses connections, because its socket is bound but does not listen."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]
+
+
+@pytest.fixture
+def absent_database_url():
+    """The URL of a database that the test may create. It is dropped afterwards."""
+    url = build_unique_database_url("covewatch_test")
+    yield url
+    drop_database(url)

@@ -1,0 +1,74 @@
+import asyncio
+import socket
+from collections import Counter
+from contextlib import asynccontextmanager, contextmanager
+
+import uvicorn
+from sqlalchemy import event, func, select
+
+WAIT_TIMEOUT_SECONDS = 60
+
+
+def get_status_and_code(response):
+    return response.status_code, response.json()["code"]
+
+
+def get_item_ids(page):
+    return [item["id"] for item in page["items"]]
+
+
+def count_status_codes(responses):
+    return Counter(response.status_code for response in responses)
+
+
+async def send_in_parallel(send_request, *, count):
+    return await asyncio.gather(*(send_request() for _ in range(count)))
+
+
+async def fetch_all_pages(client, path):
+    pages = [(await client.get(path)).raise_for_status().json()]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append((await client.get(path, params={"cursor": cursor})).raise_for_status().json())
+    return pages
+
+
+async def count_rows(session, model):
+    return await session.scalar(select(func.count()).select_from(model))
+
+
+def get_engine(app):
+    return app.state.session_factory.kw["bind"].sync_engine
+
+
+@contextmanager
+def record_statements(app):
+    statements = []
+
+    def append_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(get_engine(app), "before_cursor_execute", append_statement)
+    yield statements
+    event.remove(get_engine(app), "before_cursor_execute", append_statement)
+
+
+async def wait_until(predicate):
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        while True:
+            if predicate():
+                return
+            await asyncio.sleep(0.01)
+
+
+@asynccontextmanager
+async def serve_app(app):
+    """Serve `app` on a free loopback port, and yield its `host:port`."""
+    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        task = asyncio.create_task(server.serve(sockets=[listener]))
+        try:
+            await wait_until(lambda: server.started)
+            yield f"127.0.0.1:{listener.getsockname()[1]}"
+        finally:
+            server.should_exit = True
+            await task

@@ -1,0 +1,57 @@
+import pytest
+
+from tests.hazards.api import build_report, fetch_delta
+from tests.photos.factories import build_jpeg
+
+AUTHOR_REQUESTS = [
+    ("PATCH", "/v1/hazards/{id}", {"json": {"note": "Edited"}}),
+    ("DELETE", "/v1/hazards/{id}", {}),
+    ("PUT", "/v1/hazards/{id}/photo", {"files": {"file": build_jpeg()}}),
+    ("DELETE", "/v1/hazards/{id}/photo", {}),
+]
+MODERATOR_REQUESTS = [
+    ("GET", "/v1/moderation/queue", {}),
+    ("GET", "/v1/moderation/hidden", {}),
+    ("POST", "/v1/moderation/hazards/{id}/decisions", {"json": {"decision": "hide"}}),
+]
+USER_REQUESTS = [
+    ("DELETE", "/v1/auth/sessions/current", {}),
+    ("GET", "/v1/me", {}),
+    ("PATCH", "/v1/me", {"json": {"displayName": "Guest"}}),
+    ("DELETE", "/v1/me", {}),
+    ("GET", "/v1/me/hazards", {}),
+    ("POST", "/v1/hazards", {"json": build_report()}),
+    ("POST", "/v1/hazards/{id}/votes", {"json": {"kind": "confirm"}}),
+]
+
+
+@pytest.mark.parametrize(("method", "path", "options"), USER_REQUESTS + AUTHOR_REQUESTS + MODERATOR_REQUESTS)
+async def test_guest_must_sign_in(client, hazard, method, path, options):
+    response = await client.request(method, path.format_map(hazard), **options)
+
+    assert (response.status_code, response.headers["WWW-Authenticate"]) == (401, "Bearer")
+
+
+@pytest.mark.parametrize("role", ["other_user", "moderator"])
+@pytest.mark.parametrize(("method", "path", "options"), AUTHOR_REQUESTS)
+async def test_only_the_author_can_change_a_hazard(clients_by_role, lake, hazard, role, method, path, options):
+    response = await clients_by_role[role].request(method, path.format_map(hazard), **options)
+
+    assert response.status_code == 403
+    assert (await fetch_delta(clients_by_role[role], lake))["items"] == [hazard]
+
+
+@pytest.mark.parametrize(("method", "path", "options"), MODERATOR_REQUESTS)
+async def test_only_a_moderator_can_moderate(author_client, hazard, method, path, options):
+    assert (await author_client.request(method, path.format_map(hazard), **options)).status_code == 403
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/dev/sessions"), ("GET", "/dev/mail")])
+async def test_production_app_has_no_dev_routes(client, method, path):
+    assert (await client.request(method, path)).status_code == 404
+
+
+async def test_production_app_allows_no_browser_origin(client):
+    response = await client.get("/health", headers={"Origin": "http://localhost:8081"})
+
+    assert "Access-Control-Allow-Origin" not in response.headers

@@ -1,0 +1,111 @@
+import re
+
+import pytest
+
+from covewatch.database_admin import create_database_if_absent, open_connection
+from dev.server_process import LOG_FILE_NAME, run_server_process
+from tests.hazards.api import report_hazard
+from tests.mail.smtp_server import REFUSED_RECIPIENT, run_smtp_server
+from tests.processes import COVEWATCH_COMMAND, build_environment, run_command
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
+@pytest.fixture
+def serve_variables(database_url, smtp_server):
+    return {
+        "DATABASE_URL": database_url,
+        "JWT_SECRET": "s" * 32,
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": str(smtp_server.port),
+        "SMTP_SECURITY": "none",
+        "SMTP_SENDER": "codes@example.com",
+    }
+
+
+@pytest.fixture
+def run_covewatch(tmp_path):
+    def run_with_arguments(*arguments, **variables):
+        return run_command([*COVEWATCH_COMMAND, *arguments], working_directory=tmp_path, **variables)
+
+    return run_with_arguments
+
+
+@pytest.fixture
+async def production_client(session_factory, serve_variables, tmp_path):
+    environment = build_environment(**serve_variables, WORKER_COUNT="2")
+    command = [*COVEWATCH_COMMAND, "serve"]
+    async with run_server_process(command, environment=environment, working_directory=tmp_path) as client:
+        yield client
+
+
+async def sign_in_by_email(client, smtp_server):
+    await client.post("/v1/auth/codes", json={"email": "boater@example.com"})
+    code = re.search(r"\d{6}", smtp_server.handler.messages[0].get_content()).group()
+    response = await client.post("/v1/auth/sessions", json={"email": "boater@example.com", "code": code})
+    client.headers["Authorization"] = f"Bearer {response.json()['token']}"
+
+
+async def test_serve_signs_in_a_user_through_smtp(production_client, smtp_server):
+    await sign_in_by_email(production_client, smtp_server)
+
+    assert (await production_client.get("/v1/me")).json()["email"] == "boater@example.com"
+
+
+async def test_serve_logs_no_email_token_or_coordinate(production_client, smtp_server, lake, tmp_path):
+    await sign_in_by_email(production_client, smtp_server)
+    await report_hazard(production_client, lat=45.00123)
+    await production_client.get("/v1/lakes?lat=45.00123&lng=-90")
+    await production_client.get("/v1/unknown/45.00123")
+    await production_client.post("/v1/auth/codes", json={"email": REFUSED_RECIPIENT})
+
+    log = (tmp_path / LOG_FILE_NAME).read_text()
+    assert re.search(r"POST /hazards 201.*SMTPRecipientsRefused", log, re.DOTALL)
+    assert re.findall(r"@example|eyJ|45\.00123", log) == []
+
+
+@pytest.mark.parametrize("name", ["JWT_SECRET", "SMTP_HOST"])
+def test_serve_refuses_to_start_without_a_required_setting(run_covewatch, serve_variables, name):
+    result = run_covewatch("serve", **serve_variables | {name: ""})
+
+    assert (result.returncode, result.stderr) == (1, f"Error: {name} is not set\n")
+
+
+def test_serve_refuses_to_start_before_the_migrations(run_covewatch, serve_variables, absent_database_url):
+    create_database_if_absent(absent_database_url)
+
+    result = run_covewatch("serve", **serve_variables | {"DATABASE_URL": absent_database_url})
+
+    assert result.stderr == "Error: The database schema is out of date. Run: covewatch migrate\n"
+
+
+def test_migrate_creates_the_schema(run_covewatch, absent_database_url):
+    create_database_if_absent(absent_database_url)
+
+    run_covewatch("migrate", DATABASE_URL=absent_database_url)
+
+    with open_connection(absent_database_url) as connection:
+        assert connection.execute("SELECT count(*) FROM hazards").fetchone() == (0,)
+
+
+async def test_grant_moderator_applies_to_an_existing_token(run_covewatch, database_url, author_client):
+    run_covewatch("grant-moderator", "Author@Example.com", DATABASE_URL=database_url)
+
+    assert (await author_client.get("/v1/moderation/queue")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_error"),
+    [
+        ("nobody@example.com", "No account has the email nobody@example.com. The user must sign in once first."),
+        ("nobody", "EMAIL must be an email address, got 'nobody'"),
+    ],
+)
+def test_grant_moderator_reports_a_bad_email_in_one_line(run_covewatch, database_url, email, expected_error):
+    result = run_covewatch("grant-moderator", email, DATABASE_URL=database_url)
+
+    assert (result.returncode, result.stderr) == (1, f"Error: {expected_error}\n")

@@ -1,0 +1,64 @@
+import pytest
+
+from covewatch.errors import ConfigurationError
+from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
+from tests.processes import SERVER_DIRECTORY, list_variable_names
+
+pytestmark = pytest.mark.usefixtures("empty_environment")
+
+
+@pytest.fixture
+def empty_environment(monkeypatch, tmp_path):
+    monkeypatch.chdir(tmp_path)
+    for name in list_variable_names():
+        monkeypatch.delenv(name, raising=False)
+
+
+@pytest.mark.parametrize(
+    "url",
+    [
+        "postgresql://postgres@localhost:5432/covewatch",
+        "postgres://user:p%40ss@db.example.com/covewatch?sslmode=require",
+        "postgresql://postgres@/covewatch?host=/var/run/postgresql",
+    ],
+)
+def test_database_commands_need_only_the_url(monkeypatch, url):
+    monkeypatch.setenv("DATABASE_URL", url)
+
+    assert load_settings(DatabaseSettings).database_url == url
+
+
+@pytest.mark.parametrize(
+    "url", ["covewatch", "mysql://localhost/covewatch", "postgresql://host:port/covewatch", "postgresql:///a?b=c"]
+)
+def test_malformed_database_url_is_rejected(monkeypatch, url):
+    monkeypatch.setenv("DATABASE_URL", url)
+
+    with pytest.raises(ConfigurationError, match="DATABASE_URL is invalid"):
+        load_settings(DatabaseSettings)
+
+
+@pytest.mark.parametrize(
+    ("settings_class", "expected_message"),
+    [
+        (Settings, "DATABASE_URL is not set; JWT_SECRET is not set"),
+        (SmtpSettings, "SMTP_HOST is not set; SMTP_SENDER is not set"),
+    ],
+)
+def test_error_names_every_missing_variable(settings_class, expected_message):
+    with pytest.raises(ConfigurationError, match=f"^{expected_message}$"):
+        load_settings(settings_class)
+
+
+def test_short_secret_is_rejected_without_printing_it(monkeypatch):
+    monkeypatch.setenv("JWT_SECRET", "hunter2")
+
+    with pytest.raises(ConfigurationError, match="JWT_SECRET is invalid") as error_info:
+        load_settings(Settings)
+
+    assert "hunter2" not in str(error_info.value)
+
+
+@pytest.mark.parametrize("name", list_variable_names())
+def test_example_file_lists_the_variable(name):
+    assert f"\n{name}=" in (SERVER_DIRECTORY / ".env.example").read_text()
