@@ -4,7 +4,14 @@ import type { Position } from '@domain/entities/Position'
 import sortBy from 'lodash/sortBy'
 import { useCallback, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
-import MapView, { Circle, PROVIDER_GOOGLE, type Details, type MapPressEvent, type Region } from 'react-native-maps'
+import MapView, {
+  Circle,
+  PROVIDER_GOOGLE,
+  type Details,
+  type MapPressEvent,
+  type MarkerPressEvent,
+  type Region
+} from 'react-native-maps'
 import { convertToLatLng, convertToPosition } from './googleCoordinates'
 import { buildGoogleMapStyle } from './googleMapStyle'
 import { GoogleMarker } from './GoogleMarker'
@@ -38,7 +45,7 @@ export function GoogleMapView({
   waterPolygons
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null)
-  const camera = useGoogleCamera(mapRef, ref, initialCamera)
+  const camera = useGoogleCamera(mapRef, ref, initialCamera, padding)
   const viewport = useGoogleViewport(mapRef, padding, onViewportChange)
   const { colors } = theme
 
@@ -52,6 +59,12 @@ export function GoogleMapView({
   function handleMapReady() {
     camera.handleMapReady()
     viewport.handleMapReady()
+  }
+
+  function handleMarkerPress({ nativeEvent }: MarkerPressEvent) {
+    // iOS ignores `moveOnMarkerPress` and centers on the marker.
+    camera.clearTarget()
+    onMarkerPress?.(nativeEvent.id)
   }
 
   function handlePress({ nativeEvent }: MapPressEvent) {
@@ -86,7 +99,7 @@ export function GoogleMapView({
         moveOnMarkerPress={false}
         onLongPress={event => onLongPress?.(convertToPosition(event.nativeEvent.coordinate))}
         onMapReady={handleMapReady}
-        onMarkerPress={event => onMarkerPress?.(event.nativeEvent.id)}
+        onMarkerPress={handleMarkerPress}
         onPress={handlePress}
         onRegionChangeComplete={viewport.reportRegion}
         onRegionChangeStart={handleRegionChangeStart}

@@ -1,5 +1,5 @@
-import type { MapCamera, MapViewHandle } from '@/types/map'
-import { useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react'
+import type { MapCamera, MapPadding, MapViewHandle } from '@/types/map'
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react'
 import type MapView from 'react-native-maps'
 import type { Camera } from 'react-native-maps'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -11,7 +11,8 @@ const ANIMATION_DURATION_MS = 350
 export function useGoogleCamera(
   mapRef: RefObject<MapView | null>,
   handleRef: Ref<MapViewHandle> | undefined,
-  { center: initialCenter, zoom: initialZoom }: MapCamera
+  { center: initialCenter, zoom: initialZoom }: MapCamera,
+  padding: MapPadding
 ) {
   const isMotionReduced = useReducedMotion()
   const [initialCamera] = useState<Camera>({
@@ -21,25 +22,31 @@ export function useGoogleCamera(
     zoom: initialZoom
   })
   const isReadyRef = useRef(false)
-  // The last requested camera, or null once a gesture has replaced it.
+  // The last requested camera, or null once the user has moved the map.
   const targetRef = useRef<Partial<Camera> | null>(initialCamera)
+
+  function moveToTarget() {
+    if (!isReadyRef.current || !targetRef.current) {
+      return
+    }
+    if (isMotionReduced) {
+      mapRef.current?.setCamera(targetRef.current)
+    } else {
+      mapRef.current?.animateCamera(targetRef.current, { duration: ANIMATION_DURATION_MS })
+    }
+  }
 
   useImperativeHandle(handleRef, () => ({
     moveCamera: (center, zoom) => {
       // Without the previous target's zoom, a move that interrupts a zoom animation would stop it halfway.
-      const target = { center: convertToLatLng(center), zoom: zoom ?? targetRef.current?.zoom }
-      targetRef.current = target
-
-      if (!isReadyRef.current) {
-        return
-      }
-      if (isMotionReduced) {
-        mapRef.current?.setCamera(target)
-      } else {
-        mapRef.current?.animateCamera(target, { duration: ANIMATION_DURATION_MS })
-      }
+      targetRef.current = { center: convertToLatLng(center), zoom: zoom ?? targetRef.current?.zoom }
+      moveToTarget()
     }
   }))
+
+  // Android cancels a running animation when the padding changes.
+  const resumeMove = useEffectEvent(moveToTarget)
+  useEffect(() => resumeMove(), [padding.bottom, padding.top])
 
   // Android reports ready again each time the screen is re-attached, with the camera saved when it was detached.
   function handleMapReady() {

@@ -92,3 +92,21 @@ it('keeps the camera of a gesture when the map is re-attached', async () => {
 
   expect(nativeMap.setCamera).not.toHaveBeenCalled()
 })
+
+it('resumes the last move when the padding changes', async () => {
+  const { handleRef, updateProps } = await renderReadyMap()
+  handleRef.current?.moveCamera(POSITION, 16)
+
+  updateProps({ padding: { bottom: 240, top: 0 } })
+
+  expect(nativeMap.animateCamera).toHaveBeenNthCalledWith(2, { center: CENTER, zoom: 16 }, expect.anything())
+})
+
+it('does not resume a move after a marker press', async () => {
+  const { updateProps } = await renderReadyMap()
+  await emitMapEvent('onMarkerPress', { nativeEvent: { id: 'hazard-1' } })
+
+  updateProps({ padding: { bottom: 240, top: 0 } })
+
+  expect(nativeMap.animateCamera).not.toHaveBeenCalled()
+})
