@@ -68,7 +68,9 @@ async function spawnTestServer() {
       DATA_DIRECTORY: dataDirectory,
       DATABASE_URL: getDatabaseUrl(databaseName),
       HOST: '127.0.0.1',
-      PORT: String(port)
+      PORT: String(port),
+      // Without cached bytecode, imports take most of the start-up time.
+      PYTHONDONTWRITEBYTECODE: ''
     },
     stdio: ['ignore', 'ignore', 'pipe']
   })
