@@ -1,7 +1,7 @@
 from uuid import UUID, uuid4
 
 from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from covewatch.database import Base
@@ -20,6 +20,9 @@ class Lake(Base):
         build_trigram_index("normalized_name"),
         build_trigram_index("distinctive_name"),
         Index(None, "supported", "area_acres"),
+        Index(
+            "ix_lakes_centroid", text("geography(st_makepoint(centroid_lng, centroid_lat))"), postgresql_using="gist"
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

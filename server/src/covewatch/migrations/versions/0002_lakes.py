@@ -33,6 +33,8 @@ def upgrade() -> None:
         sa.Column("boundary_version", sa.Integer, nullable=False),
     )
     op.create_index(None, "lakes", ["supported", "area_acres"])
+    centroid = sa.text("geography(st_makepoint(centroid_lng, centroid_lat))")
+    op.create_index("ix_lakes_centroid", "lakes", [centroid], postgresql_using="gist")
     for column in ("normalized_name", "distinctive_name"):
         op.create_index(None, "lakes", [column], postgresql_using="gin", postgresql_ops={column: "gin_trgm_ops"})
 
