@@ -194,6 +194,14 @@ async def test_date_without_an_offset_is_in_the_time_zone_of_the_lake(import_fea
     assert await load_values(session, Hazard.observed_at) == [datetime(2025, 6, 21, 5, tzinfo=UTC)]
 
 
+@pytest.mark.parametrize(("other_date", "expected_month"), [("6/21/2025", 3), ("21.06.2025", 4)])
+async def test_other_rows_establish_the_order_of_day_and_month(import_features, session, other_date, expected_month):
+    await import_features((ON_WATER, {"date": "03/04/2025"}), (Point(-90, 45.001), {"date": other_date}))
+
+    observed_at, _ = await load_values(session, Hazard.observed_at)
+    assert observed_at.month == expected_month
+
+
 @pytest.mark.parametrize(
     ("properties", "cause"),
     [

@@ -133,7 +133,7 @@ async def test_skips_a_second_feature_for_the_same_water(import_features):
 @pytest.mark.parametrize(
     ("feature", "options", "message"),
     [
-        ((Point(-90, 45), TROUT_LAKE), {}, "No polygons to import"),
+        ((Point(-90, 45), TROUT_LAKE), {}, "No polygons to import .* check FILE and --where"),
         ((SQUARE, {"label": "TR"}), {}, "pass --name, or --name-field with one of: label"),
         ((SQUARE, TROUT_LAKE), {"name_field": "title"}, "Unknown field 'title'; pass --name-field with one of: name"),
     ],

@@ -152,6 +152,20 @@ def test_feature_without_geometry_is_skipped(tmp_path):
     ]
 
 
+def test_feature_with_a_nan_vertex_is_skipped(tmp_path):
+    ring = [[0, 0], [1, 0], [float("nan"), 1], [0, 1], [0, 0]]
+    path = write_geojson(tmp_path, ({"type": "Polygon", "coordinates": [ring]}, {}))
+
+    assert [diagnostic.label for diagnostic in read_features(path, ReadOptions()).skipped] == ["feature 1"]
+
+
+def test_misspelled_geojson_feature_type_is_rejected(catalog):
+    write_text_file(catalog, catalog.read_text().replace('"Feature"', '"feature"', 1))
+
+    with pytest.raises(ImportFileError, match=r'Feature 1 of features\.geojson must have "type": "Feature"'):
+        read_geometries(catalog)
+
+
 @pytest.mark.parametrize("file_name", ["lake.shp", "lake.geojson", "lake.gpkg", "lake.kml", "lake.zip"])
 def test_corrupt_file_is_rejected(tmp_path, file_name):
     with pytest.raises(ImportFileError, match=f"Cannot read {file_name}"):

@@ -4,7 +4,14 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from covewatch.imports.errors import InvalidValueError
-from covewatch.imports.values import LATITUDE, LONGITUDE, parse_degrees, parse_number, parse_timestamp
+from covewatch.imports.values import (
+    LATITUDE,
+    LONGITUDE,
+    parse_degrees,
+    parse_number,
+    parse_timestamp,
+    select_date_formats,
+)
 
 CHICAGO = ZoneInfo("America/Chicago")
 
@@ -33,6 +40,7 @@ def test_rejects_a_comma_that_may_separate_thousands():
     [
         "-90.5125",
         "-90,5125",
+        "-9.05125E+01",
         "\N{MINUS SIGN}90.5125°",
         "90.5125 W",
         "w90.5125",
@@ -86,3 +94,10 @@ def test_parses_date_with_time(text):
 def test_rejects_date_with_its_cause(text, cause):
     with pytest.raises(InvalidValueError, match=cause):
         parse_timestamp(text, default_time_zone=CHICAGO)
+
+
+def test_column_with_both_date_orders_stays_ambiguous():
+    date_formats = select_date_formats(["21/06/2025", "06/21/2025"])
+
+    with pytest.raises(InvalidValueError, match="ambiguous"):
+        parse_timestamp("03/04/2025", default_time_zone=CHICAGO, date_formats=date_formats)

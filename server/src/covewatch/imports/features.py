@@ -36,12 +36,12 @@ class FeatureSet:
     skipped: list[Diagnostic] = field(default_factory=list)
     warnings: list[Diagnostic] = field(default_factory=list)
 
+    def list_values(self, field_name: str) -> list[str]:
+        return [feature.attributes[field_name] for feature in self.features if field_name in feature.attributes]
+
     def find_populated_field(self, candidates: Sequence[str]) -> str | None:
         """Return the first of `candidates` that has a value in some feature."""
-        for field_name in find_fields(self.field_names, candidates):
-            if any(field_name in feature.attributes for feature in self.features):
-                return field_name
-        return None
+        return next((name for name in find_fields(self.field_names, candidates) if self.list_values(name)), None)
 
 
 def build_attributes(field_names: Sequence[str], values: Sequence[str]) -> dict[str, str]:

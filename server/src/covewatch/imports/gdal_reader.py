@@ -1,6 +1,7 @@
 """Reads Shapefile, GeoJSON, GeoPackage, KML and GPX, zipped or not, through GDAL."""
 
 import html
+import json
 import math
 import re
 import warnings
@@ -43,19 +44,32 @@ class Layer:
 
 def read_gdal_features(path: Path, options: ReadOptions) -> FeatureSet:
     try:
+        if path.suffix.lower() in GEOJSON_SUFFIXES:
+            _check_geojson_feature_types(path)
         # pyogrio raises GDAL's warnings about the data as RuntimeWarning.
         with warnings.catch_warnings(record=True, action="default", category=RuntimeWarning) as gdal_warnings:
             layers = _list_layers(path)
             selected_layers = _select_layers(path, layers, options)
             layer_sets = [_read_layer(layer, is_only_layer=len(layers) == 1) for layer in selected_layers]
-    except (DataSourceError, DataLayerError, UnicodeDecodeError, zipfile.BadZipFile) as error:
-        raise ImportFileError(f"Cannot read {path.name}: {' '.join(str(error).split())}") from error
+    except (DataSourceError, DataLayerError, UnicodeDecodeError, json.JSONDecodeError, zipfile.BadZipFile) as error:
+        # pyogrio appends advice about its own API after a semicolon.
+        cause = " ".join(str(error).partition("; ")[0].split())
+        raise ImportFileError(f"Cannot read {path.name}: {cause}") from error
     return FeatureSet(
         field_names=list(dict.fromkeys(name for layer_set in layer_sets for name in layer_set.field_names)),
         features=[feature for layer_set in layer_sets for feature in layer_set.features],
         crs=layer_sets[0].crs,
         warnings=[Diagnostic(path.name, str(warning.message)) for warning in gdal_warnings],
     )
+
+
+def _check_geojson_feature_types(path: Path) -> None:
+    """GDAL drops a feature whose "type" is not exactly "Feature", without a warning."""
+    match json.loads(path.read_bytes()):
+        case {"type": "FeatureCollection", "features": list(features)}:
+            for number, feature in enumerate(features, start=1):
+                if not isinstance(feature, dict) or feature.get("type") != "Feature":
+                    raise ImportFileError(f'Feature {number} of {path.name} must have "type": "Feature"')
 
 
 def _list_layers(path: Path) -> list[Layer]:

@@ -1,7 +1,7 @@
 """Reads a hazard's type, note, depth and date from the attributes of a feature."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, tzinfo
 from typing import TypeVar
@@ -12,7 +12,7 @@ from covewatch.imports.errors import InvalidValueError
 from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.fields import find_fields, normalize_field_name, require_field
 from covewatch.imports.report import Diagnostic, ImportReport
-from covewatch.imports.values import parse_number, parse_timestamp
+from covewatch.imports.values import parse_number, parse_timestamp, select_date_formats
 from covewatch.schemas import MIN_TIMESTAMP
 
 FEET_PER_METER = 1 / 0.3048
@@ -42,6 +42,7 @@ class HazardFields:
     note_fields: list[str]
     depth_field: str | None
     date_field: str | None
+    date_formats: Sequence[str]
 
 
 @dataclass(frozen=True)
@@ -63,12 +64,14 @@ def select_hazard_fields(
         report.warnings.append(
             Diagnostic("all rows", "no type field, so the type is other; pass --type or --type-field")
         )
+    date_field = feature_set.find_populated_field(DATE_FIELDS)
     return HazardFields(
         fixed_type=hazard_type or HazardType.OTHER,
         type_field=type_field,
         note_fields=find_fields(feature_set.field_names, NOTE_FIELDS),
         depth_field=_select_depth_field(feature_set, report),
-        date_field=feature_set.find_populated_field(DATE_FIELDS),
+        date_field=date_field,
+        date_formats=select_date_formats(feature_set.list_values(date_field) if date_field else []),
     )
 
 
@@ -96,7 +99,9 @@ def build_hazard_record(
         type=hazard_type,
         note=_build_note(note_parts, feature.label, report),
         depth_ft=parse_optional_value(fields.depth_field, lambda text: _parse_depth_ft(text, default_unit=depth_unit)),
-        observed_at=parse_optional_value(fields.date_field, lambda text: _parse_observed_at(text, time_zone, now)),
+        observed_at=parse_optional_value(
+            fields.date_field, lambda text: _parse_observed_at(text, fields.date_formats, time_zone, now)
+        ),
     )
 
 
@@ -112,8 +117,7 @@ def _select_depth_field(feature_set: FeatureSet, report: ImportReport) -> str | 
     field_name = feature_set.find_populated_field(DEPTH_FIELDS)
     if field_name is None:
         return None
-    values = [feature.attributes[field_name] for feature in feature_set.features if field_name in feature.attributes]
-    if all(value.startswith(("-", "\N{MINUS SIGN}")) for value in values):
+    if all(value.startswith(("-", "\N{MINUS SIGN}")) for value in feature_set.list_values(field_name)):
         reason = f"{field_name} omitted: every value is negative, but a depth below the surface must be positive"
         report.warnings.append(Diagnostic("all rows", reason))
         return None
@@ -139,8 +143,8 @@ def _parse_depth_ft(text: str, *, default_unit: str) -> float:
     return depth_ft
 
 
-def _parse_observed_at(text: str, time_zone: tzinfo, now: datetime) -> datetime:
-    observed_at = parse_timestamp(text, default_time_zone=time_zone)
+def _parse_observed_at(text: str, date_formats: Sequence[str], time_zone: tzinfo, now: datetime) -> datetime:
+    observed_at = parse_timestamp(text, default_time_zone=time_zone, date_formats=date_formats)
     if not MIN_TIMESTAMP <= observed_at <= now:
         raise InvalidValueError(f"{text!r} is in the future or before {MIN_TIMESTAMP.year}")
     return observed_at

@@ -30,7 +30,9 @@ def build_lake_records(
     """With `name`, merge all features into one lake. Otherwise merge only those that touch and share a name."""
     features = _repair_polygons(feature_set.features, report)
     if not features:
-        raise ImportFileError(f"No polygons to import ({report.skipped[0]})")
+        raise ImportFileError(
+            f"No polygons to import ({report.skipped[0]}); check FILE and --where, or use import-hazards for points"
+        )
     if name is not None:
         return [_merge_features(features, name)]
 

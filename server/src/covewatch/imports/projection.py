@@ -38,7 +38,7 @@ def project_to_wgs84(features: list[Feature], source_crs: CRS) -> list[Feature]:
 
 
 def _find_range_error(geometry: BaseGeometry) -> str | None:
-    west, south, east, north = geometry.bounds
-    if -180 <= west <= east <= 180 and -90 <= south <= north <= 90:
+    # Compare every vertex, since the bounds of a geometry ignore NaN.
+    if (np.abs(shapely.get_coordinates(geometry)) <= (180, 90)).all():
         return None
     return "coordinates are outside the range of longitude and latitude; check their order or pass --crs"

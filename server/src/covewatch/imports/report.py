@@ -30,12 +30,16 @@ class ImportReport:
     warnings: list[Diagnostic]
     counts: Counter[Outcome] = field(default_factory=Counter)
 
+    def format_counts(self) -> str:
+        return ", ".join(
+            [*(f"{self.counts[outcome]} {outcome}" for outcome in Outcome), f"{len(self.skipped)} skipped"]
+        )
+
     def format_lines(self, record_name: str) -> list[str]:
-        counts = ", ".join(f"{self.counts[outcome]} {outcome}" for outcome in Outcome)
         return [
             *(f"Skipped {diagnostic}" for diagnostic in self.skipped),
             *(f"Warning for {diagnostic}" for diagnostic in self.warnings),
-            f"{record_name}: {counts}, {len(self.skipped)} skipped.",
+            f"{record_name}: {self.format_counts()}.",
         ]
 
 

@@ -1,6 +1,7 @@
 """Numbers, coordinates and dates as people type them. An ambiguous value is an error, never a guess."""
 
 import re
+from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, tzinfo
@@ -20,11 +21,12 @@ ANGLE_PATTERN = re.compile(
     r"(?P<prefix>[NSEW]?) ?(?P<sign>[+-]?)(?P<components>(\d+ ){0,2}\d+([.,]\d+)?) ?(?P<suffix>[NSEW]?)"
 )
 
+NUMERIC_DATE_PATTERN = re.compile(r"(\d{1,2})[./-](\d{1,2})[./-]\d{2}")
 # Separators are replaced by spaces before these formats apply.
-DATE_FORMATS = (
-    *("%Y %m %d", "%m %d %Y", "%d %m %Y", "%m %d %y", "%d %m %y"),
-    *("%b %d %Y", "%B %d %Y", "%d %b %Y", "%d %B %Y", "%d %b %y"),
-)
+UNAMBIGUOUS_DATE_FORMATS = ("%Y %m %d", "%b %d %Y", "%B %d %Y", "%d %b %Y", "%d %B %Y", "%d %b %y")
+MONTH_FIRST_DATE_FORMATS = ("%m %d %Y", "%m %d %y")
+DAY_FIRST_DATE_FORMATS = ("%d %m %Y", "%d %m %y")
+ALL_DATE_FORMATS = UNAMBIGUOUS_DATE_FORMATS + MONTH_FIRST_DATE_FORMATS + DAY_FIRST_DATE_FORMATS
 TIME_FORMATS = ("", " %H:%M", " %H:%M:%S", " %I:%M %p", " %I:%M:%S %p")
 
 
@@ -51,6 +53,9 @@ def parse_number(text: str) -> float:
 
 def parse_degrees(text: str, axis: Axis) -> float:
     """Parse decimal degrees, or degrees with minutes and seconds, with a sign or a hemisphere letter."""
+    if NUMBER_PATTERN.fullmatch(text):
+        return float(text.replace(",", "."))
+
     angle_text = " ".join(ANGLE_SYMBOL_PATTERN.sub(" ", text.upper().replace("\N{MINUS SIGN}", "-")).split())
     match = ANGLE_PATTERN.fullmatch(angle_text)
     if match is None:
@@ -71,7 +76,19 @@ def parse_degrees(text: str, axis: Axis) -> float:
     return -degrees if match["sign"] == "-" or hemisphere == axis.negative_hemisphere else degrees
 
 
-def parse_timestamp(text: str, *, default_time_zone: tzinfo) -> datetime:
+def select_date_formats(texts: Iterable[str]) -> Sequence[str]:
+    """Return the formats for a column. A value such as 21/06/2025 establishes the order of day and month for all."""
+    matches = [match for text in texts if (match := NUMERIC_DATE_PATTERN.match(text))]
+    has_day_first = any(int(match[1]) > 12 for match in matches)
+    has_month_first = any(int(match[2]) > 12 for match in matches)
+    if has_day_first == has_month_first:
+        return ALL_DATE_FORMATS
+    return UNAMBIGUOUS_DATE_FORMATS + (DAY_FIRST_DATE_FORMATS if has_day_first else MONTH_FIRST_DATE_FORMATS)
+
+
+def parse_timestamp(
+    text: str, *, default_time_zone: tzinfo, date_formats: Sequence[str] = ALL_DATE_FORMATS
+) -> datetime:
     """Parse a date with an optional time. `default_time_zone` applies when `text` has no UTC offset."""
     with suppress(ValueError):
         timestamp = datetime.fromisoformat(text)
@@ -79,7 +96,7 @@ def parse_timestamp(text: str, *, default_time_zone: tzinfo) -> datetime:
 
     date_text = re.sub(r"[\s,./-]+", " ", text)
     interpretations: set[datetime] = set()
-    for date_format, time_format in product(DATE_FORMATS, TIME_FORMATS):
+    for date_format, time_format in product(date_formats, TIME_FORMATS):
         with suppress(ValueError):
             interpretations.add(
                 datetime.strptime(date_text, date_format + time_format).replace(tzinfo=default_time_zone)
