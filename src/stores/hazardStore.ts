@@ -1,7 +1,6 @@
 import type { Hazard } from '@domain/entities/Hazard'
 import type { HazardRepository, LakeSyncState } from '@domain/repositories/HazardRepository'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
-import groupBy from 'lodash/groupBy'
 import { createStore } from 'zustand'
 import type { ReadableStore } from './createPersistedStore'
 import { readStoredValue, writeStoredValue, type StoredFormat } from './storedValue'
@@ -41,9 +40,9 @@ export function createHazardStore(storage: KeyValueStorage): HazardStore {
     const hazards = listHazards(lakeId)
       .filter(hazard => !changedIds.has(hazard.id))
       .concat(changes.hazards)
-    const shards = groupBy(hazards, hazard => getShardName(hazard.id))
     for (const shardName of new Set([...changedIds].map(getShardName))) {
-      writeStoredValue(storage, getShardFormat(lakeId, shardName), shards[shardName] ?? [])
+      const shard = hazards.filter(hazard => getShardName(hazard.id) === shardName)
+      writeStoredValue(storage, getShardFormat(lakeId, shardName), shard)
     }
 
     const { hazardsByLakeId } = store.getState()

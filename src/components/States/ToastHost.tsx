@@ -1,18 +1,23 @@
-import { FLOATING_SHADOW, SPACING } from '@constants/theme'
+import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
 import { useDependencies } from '@hooks/useDependencies'
+import { useTheme } from '@hooks/useTheme'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useEffect, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { FadeInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
-import { Banner } from './Banner'
+import { AppText } from '../AppText'
 
-const TOAST_DURATION_MS = 3500
+const TOAST_APPEARANCES = {
+  error: { background: 'danger', durationMs: 5000, Icon: CircleAlert },
+  success: { background: 'text', durationMs: 2500, Icon: CircleCheck }
+} as const
 
 export function ToastHost(): ReactNode {
   const { toastStore } = useDependencies()
+  const { colors } = useTheme()
   const { toast } = useStore(toastStore)
   const insets = useSafeAreaInsets()
 
@@ -21,7 +26,7 @@ export function ToastHost(): ReactNode {
       return undefined
     }
 
-    const timer = setTimeout(() => toastStore.setState({ toast: null }), TOAST_DURATION_MS)
+    const timer = setTimeout(() => toastStore.setState({ toast: null }), TOAST_APPEARANCES[toast.tone].durationMs)
 
     return () => clearTimeout(timer)
   }, [toast, toastStore])
@@ -30,21 +35,30 @@ export function ToastHost(): ReactNode {
     return null
   }
 
-  const isSuccess = toast.tone === 'success'
+  const { background, Icon } = TOAST_APPEARANCES[toast.tone]
 
   return (
-    <Animated.View entering={FadeInUp} style={[styles.container, { top: insets.top + SPACING.sm }]}>
-      <Banner
-        icon={isSuccess ? CircleCheck : CircleAlert}
-        style={styles.toast}
-        title={toast.message}
-        tone={isSuccess ? 'success' : 'danger'}
-      />
+    <Animated.View entering={FadeInUp} style={[styles.container, { top: insets.top + SPACING.sm }]} testID="toast">
+      <View style={[styles.toast, { backgroundColor: colors[background] }]}>
+        <Icon color={colors.surface} size={22} />
+        <AppText color="surface" style={styles.message} variant="bodyStrong">
+          {toast.message}
+        </AppText>
+      </View>
     </Animated.View>
   )
 }
 
 const styles = StyleSheet.create({
   container: { left: SPACING.lg, pointerEvents: 'none', position: 'absolute', right: SPACING.lg },
-  toast: { boxShadow: FLOATING_SHADOW }
+  message: { flex: 1 },
+  toast: {
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    boxShadow: FLOATING_SHADOW,
+    flexDirection: 'row',
+    gap: SPACING.md,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: SPACING.md
+  }
 })

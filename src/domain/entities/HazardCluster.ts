@@ -7,7 +7,10 @@ import { expandBounds, getBoundsCenter, type Position } from './Position'
 /** The map mounts at most 150 markers; the remainder is for markers other than hazards. */
 export const MAX_CLUSTER_COUNT = 130
 
-const CLUSTER_RADIUS_POINTS = 30
+// Close in, only pins that overlap are grouped. Further out, a wider radius leaves the lake visible between clusters.
+const MIN_COVE_ZOOM = 14
+const COVE_RADIUS_POINTS = 28
+const LAKE_RADIUS_POINTS = 52
 const RADIUS_GROWTH_FACTOR = 1.4
 const VIEWPORT_MARGIN_RATIO = 0.3
 
@@ -22,7 +25,9 @@ export function clusterHazards(hazardIndex: HazardIndex, { bounds, zoom }: MapVi
   ).sort()
   const degreesPerPoint = getDegreesPerPoint(Math.round(zoom * 2) / 2, Math.trunc(getBoundsCenter(bounds).lat))
 
-  for (let radiusPoints = CLUSTER_RADIUS_POINTS; ; radiusPoints *= RADIUS_GROWTH_FACTOR) {
+  const initialRadiusPoints = zoom >= MIN_COVE_ZOOM ? COVE_RADIUS_POINTS : LAKE_RADIUS_POINTS
+
+  for (let radiusPoints = initialRadiusPoints; ; radiusPoints *= RADIUS_GROWTH_FACTOR) {
     const radiusDegrees = { lat: degreesPerPoint.lat * radiusPoints, lng: degreesPerPoint.lng * radiusPoints }
     const clusters = groupAroundSeeds(hazardIndex, seedIndexes, radiusDegrees)
     if (clusters) {

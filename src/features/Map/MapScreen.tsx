@@ -4,9 +4,9 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
 import { useBottomTabBarHeight } from 'expo-router/js-tabs'
 import Layers from 'lucide-react-native/icons/layers'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { HazardMap } from './HazardMap'
 import { useStartReport } from './hooks/useStartReport'
 import { LakeBar } from './LakeBar'
@@ -16,9 +16,9 @@ import { MapBanners } from './MapBanners'
 import { NearbySheet, useSheetHeights } from './Nearby/NearbySheet'
 
 export function MapScreen(): ReactNode {
-  const frame = useSafeAreaFrame()
+  const windowSize = useWindowDimensions()
   const topOffset = useSafeAreaInsets().top + SPACING.sm
-  const screenHeight = frame.height - useBottomTabBarHeight()
+  const screenHeight = windowSize.height - useBottomTabBarHeight()
   const topBarBottom = topOffset + TOUCH_TARGET_SIZE + SPACING.sm
   const sheetHeights = useSheetHeights(screenHeight - topBarBottom)
   const sheetTop = useSharedValue(screenHeight - sheetHeights.half)
@@ -32,7 +32,7 @@ export function MapScreen(): ReactNode {
       <HazardMap
         onLongPress={reportAtPosition}
         padding={padding}
-        size={{ height: screenHeight - padding.top - padding.bottom, width: frame.width }}
+        size={{ height: screenHeight - padding.top - padding.bottom, width: windowSize.width }}
       />
       <View style={[styles.topOverlay, { top: topOffset }]}>
         <View style={styles.topBar}>
