@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto'
+import type { TestBackend } from '../support/createTestBackend'
+import { voteAsNewUsers } from '../support/voteAsNewUsers'
+import { pressButton, waitForText } from './support/actions'
+import { test } from './support/fixtures'
+
+async function reportStump(backend: TestBackend) {
+  const author = await backend.createUser()
+  const { id } = await author.reportHazard({
+    depthFt: 2,
+    lat: 32.8095,
+    lng: -101.5877,
+    note: 'Big one just left of the boat lane. Hard to see in any chop.',
+    observedAt: new Date(Date.now() - 80 * 3_600_000).toISOString(),
+    type: 'stump'
+  })
+
+  return { author, id, url: `/hazards/${id}` }
+}
+
+test('hazard detail', async ({ backend, openApp, page, saveScreenshot }) => {
+  const { id, url } = await reportStump(backend)
+  await voteAsNewUsers(backend, id, 'confirm', 2)
+  await openApp({ url, user: await backend.createUser() })
+
+  await waitForText(page, 'Reported by')
+  await saveScreenshot('hazard')
+  await pressButton(page, 'Mark gone')
+  await saveScreenshot('hazard-gone-prompt')
+})
+
+test('hazard detail of a gone hazard with a photo', async ({ backend, openApp, page, saveScreenshot }) => {
+  const { author, id, url } = await reportStump(backend)
+  await author.uploadHazardPhoto(id)
+  await voteAsNewUsers(backend, id, 'gone', 3)
+  await openApp({ url })
+
+  await waitForText(page, 'Boaters say this is gone')
+  await saveScreenshot('hazard-gone')
+  await pressButton(page, 'View photo full screen')
+  await saveScreenshot('hazard-photo')
+})
+
+test('hazard detail under review', async ({ backend, openApp, page, saveScreenshot }) => {
+  const { author, id, url } = await reportStump(backend)
+  await voteAsNewUsers(backend, id, 'flag', 3)
+  await openApp({ url, user: author })
+
+  await waitForText(page, 'Under review')
+  await saveScreenshot('hazard-under-review')
+})
+
+test('hazard detail of a removed hazard', async ({ openApp, page, saveScreenshot }) => {
+  await openApp({ url: `/hazards/${randomUUID()}` })
+
+  await waitForText(page, 'no longer on the map')
+  await saveScreenshot('hazard-missing')
+})
+
+test('moderation', async ({ backend, openApp, page, saveScreenshot }) => {
+  const { author, id } = await reportStump(backend)
+  await author.uploadHazardPhoto(id)
+  await voteAsNewUsers(backend, id, 'flag', 3)
+  await voteAsNewUsers(backend, (await author.reportHazard()).id, 'flag', 1)
+  await openApp({ url: '/moderation', user: await backend.createUser({ role: 'moderator' }) })
+
+  await waitForText(page, 'Hidden by flags')
+  await saveScreenshot('moderation')
+  await page.getByRole('radio', { name: 'Hidden' }).click()
+  await pressButton(page, 'Restore')
+  await waitForText(page, 'Nothing is hidden')
+  await saveScreenshot('moderation-empty')
+})
