@@ -12,6 +12,7 @@ from dev.demo_data.terrain import Terrain
 
 MIN_AGE = timedelta(hours=2)
 MAX_AGE = timedelta(days=270)
+MAX_DEBRIS_AGE = timedelta(days=6)
 GONE_HAZARD_INTERVAL = 21
 DEPTHS_FT = (0.5, 1.0, 1.5, 2.0, 2.0, 2.5, 3.0, 4.0)
 SUBMERGED_TYPES = (HazardType.STUMP, HazardType.ROCK, HazardType.SHALLOW)
@@ -72,7 +73,8 @@ def generate_hazards(terrain: Terrain, *, lake_id: UUID, now: datetime) -> list[
     hazards = []
     for number, site in enumerate(generate_hazard_sites(terrain), start=1):
         position = terrain.convert_to_wgs84(site.point)
-        age = MIN_AGE + (MAX_AGE - MIN_AGE) * random.random() ** 3
+        max_age = MAX_DEBRIS_AGE if site.type is HazardType.DEBRIS else MAX_AGE
+        age = MIN_AGE + (max_age - MIN_AGE) * random.random() ** 5
         is_disputed = number % GONE_HAZARD_INTERVAL == 0
         confirm_count = random.randint(0, 2 if is_disputed else min(2 + age.days, 14))
         gone_count = random.randint(3, 5) if is_disputed else random.choice((0, 0, 0, 0, 1))
