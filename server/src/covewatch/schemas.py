@@ -2,12 +2,13 @@
 
 import re
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 from pydantic_core import PydanticCustomError
+from sqlalchemy import Result
 
 API_PREFIX = "/v1"
 
@@ -28,6 +29,12 @@ class ApiModel(BaseModel):
         from_attributes=True,
         allow_inf_nan=False,
     )
+
+    @classmethod
+    def validate_rows(cls, result: Result[*tuple[object, ...]]) -> list[Self]:
+        """Convert selected columns to models. Passing a `Row` to `model_validate` is over ten times slower."""
+        column_names = list(map(str, result.keys()))
+        return [cls.model_validate(dict(zip(column_names, row, strict=True))) for row in result]
 
 
 class ErrorResponse(ApiModel):

@@ -71,9 +71,17 @@ async def test_unreadable_upload_is_rejected(upload):
         await process_photo(upload)
 
 
-@pytest.mark.parametrize("size", [(10_000, 6001), (14_000, 14_000)])
-async def test_more_than_60_megapixels_is_rejected_from_the_header_alone(size):
-    header = encode_image(Image.new("1", size), "PNG")[:100]
+async def test_jpeg_of_60_megapixels_is_accepted():
+    image = await process_to_image(encode_image(Image.new("L", (10_000, 6000)), "JPEG"))
+
+    assert image.size == (2048, 1229)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "size"), [("JPEG", (10_000, 6001)), ("PNG", (4000, 4001)), ("PNG", (14_000, 14_000))]
+)
+async def test_excessive_resolution_is_rejected_from_the_header_alone(image_format, size):
+    header = encode_image(Image.new("1", size), image_format)[:1000]
 
     with pytest.raises(PhotoResolutionError):
         await process_photo(header)

@@ -34,7 +34,8 @@ async def stream_lake_events(websocket: WebSocket, lake_id: UUID, session_factor
 
 
 async def _send_revisions(websocket: WebSocket, subscription: Subscription) -> None:
-    with suppress(WebSocketDisconnect):
+    # uvicorn raises RuntimeError for a send just after it closed the socket itself, as on a ping timeout.
+    with suppress(WebSocketDisconnect, RuntimeError):
         while True:
             await websocket.send_json({"revision": await subscription.wait_for_revision()})
 

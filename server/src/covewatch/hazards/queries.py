@@ -9,7 +9,7 @@ from covewatch.hazards.models import Hazard, HazardVote, VoteKind
 from covewatch.lakes.models import Lake
 from covewatch.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, decode_cursor, split_page
 
-# Lists select these columns, because loading ORM entities takes about twice as long.
+# Lists select these columns, because loading ORM entities takes several times as long.
 HAZARD_COLUMNS = [Hazard.__table__.columns[field_name] for field_name in schemas.Hazard.model_fields]
 
 
@@ -40,12 +40,12 @@ async def list_own_hazards(session: AsyncSession, *, author_id: UUID, cursor: st
         last_key = decode_cursor(cursor, TimestampCursor)
         statement = statement.where(tuple_(Hazard.created_at, Hazard.id) < (last_key.timestamp, last_key.id))
 
-    rows, next_cursor = split_page(
-        (await session.execute(statement)).all(),
+    items, next_cursor = split_page(
+        schemas.OwnHazard.validate_rows(await session.execute(statement)),
         page_size=DEFAULT_PAGE_SIZE,
-        get_sort_key=lambda row: TimestampCursor(timestamp=row.created_at, id=row.id),
+        get_sort_key=lambda item: TimestampCursor(timestamp=item.created_at, id=item.id),
     )
-    return schemas.OwnHazardPage(items=[schemas.OwnHazard.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return schemas.OwnHazardPage(items=items, next_cursor=next_cursor)
 
 
 async def _list_vote_kinds(session: AsyncSession, *, hazard_id: UUID, user_id: UUID) -> list[VoteKind]:

@@ -70,14 +70,13 @@ async def get_hazard_delta(
 async def _list_changes(
     session: AsyncSession, *, lake_id: UUID, since_revision: int
 ) -> list[schemas.Hazard | HazardTombstone]:
-    rows = await session.execute(
+    result = await session.execute(
         select(*HAZARD_COLUMNS)
         .where(Hazard.lake_id == lake_id, Hazard.revision > since_revision)
         .order_by(Hazard.revision)
         .limit(DELTA_PAGE_SIZE + 1)
     )
-    # by_alias=False skips a failed camelCase attribute lookup for each field of each row.
-    hazards = [schemas.Hazard.model_validate(row, by_alias=False, by_name=True) for row in rows]
+    hazards = schemas.Hazard.validate_rows(result)
     tombstones = await session.scalars(
         select(HazardTombstone)
         .where(HazardTombstone.lake_id == lake_id, HazardTombstone.revision > since_revision)

@@ -7,7 +7,7 @@ from io import BytesIO
 from PIL import Image, ImageOps
 
 from covewatch.photos.errors import InvalidPhotoError, PhotoResolutionError, PhotoTooLargeError
-from covewatch.photos.limits import MAX_PHOTO_MEGAPIXELS, MAX_PHOTO_SIZE_BYTES
+from covewatch.photos.limits import MAX_JPEG_MEGAPIXELS, MAX_PHOTO_SIZE_BYTES, MAX_PNG_MEGAPIXELS
 from covewatch.photos.storage import PhotoSize
 
 ACCEPTED_FORMATS = ("JPEG", "PNG")
@@ -38,8 +38,9 @@ def _convert_photo(upload: bytes) -> dict[PhotoSize, bytes]:
 
 def _decode_image(upload: bytes) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
-    if image.width * image.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
-        raise Image.DecompressionBombError(f"image size {image.size} exceeds {MAX_PHOTO_MEGAPIXELS} megapixels")
+    max_megapixels = MAX_PNG_MEGAPIXELS if image.format == "PNG" else MAX_JPEG_MEGAPIXELS
+    if image.width * image.height > max_megapixels * 1_000_000:
+        raise Image.DecompressionBombError(f"image size {image.size} exceeds {max_megapixels} megapixels")
     if image.mode == "I;16":
         # `convert` clips 16-bit grayscale at 255 instead of scaling it.
         image = image.point(lambda value: value / 257).convert("L")
