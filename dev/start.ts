@@ -1,9 +1,9 @@
-import concurrently from 'concurrently'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { createServer } from 'node:net'
 import { networkInterfaces } from 'node:os'
 import { parseArgs } from 'node:util'
+import { runCommands } from './runCommands'
 
 const API_PORT = Number(process.env.PORT || 8000)
 const PHONE_PORT = 8081
@@ -54,31 +54,23 @@ async function main(): Promise<void> {
   Metro for phones  http://${hostname}:${PHONE_PORT}
   API               http://${hostname}:${API_PORT}
 
+  The first load compiles the app and can take a minute.
   Sign-in codes appear in this log. Press Ctrl-C to stop.
 `)
 
-  const { result } = concurrently(
-    [
-      { command: '.venv/bin/python -m dev', cwd: 'server', env: { HOST: listenHost, PORT: API_PORT }, name: 'api' },
-      {
-        command: `expo start dev/phone --dev-client ${expoHostFlag} --port ${PHONE_PORT}`,
-        env: expoEnvironment,
-        name: 'phone'
-      },
-      {
-        command: `expo start dev/preview ${expoHostFlag} --port ${PREVIEW_PORT}`,
-        env: expoEnvironment,
-        name: 'preview'
-      }
-    ],
-    { killOthersOn: ['failure', 'success'], padPrefix: true, prefixColors: ['green', 'magenta', 'cyan'] }
-  )
-
-  // `result` rejects with the exit events, which concurrently has already printed.
-  process.exitCode = await result.then(
-    () => 0,
-    () => 1
-  )
+  process.exitCode = await runCommands([
+    { command: '.venv/bin/python -m dev', cwd: 'server', env: { HOST: listenHost, PORT: API_PORT }, name: 'api' },
+    {
+      command: `expo start dev/phone --dev-client ${expoHostFlag} --port ${PHONE_PORT}`,
+      env: expoEnvironment,
+      name: 'phone'
+    },
+    {
+      command: `expo start dev/preview ${expoHostFlag} --port ${PREVIEW_PORT}`,
+      env: expoEnvironment,
+      name: 'preview'
+    }
+  ])
 }
 
 void main()
