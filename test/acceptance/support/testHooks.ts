@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native'
+import { setTimeout } from 'node:timers/promises'
 import { format } from 'node:util'
 import { resetDatabase } from '../../support/testDatabase'
 import { resetAppState } from './appState'
@@ -8,6 +9,8 @@ import { runTeardownCallbacks } from './teardown'
 declare global {
   var IS_REACT_ACT_ENVIRONMENT: boolean | undefined
 }
+
+const QUERY_PERSISTER_THROTTLE_MS = 1000
 
 const consoleErrors: string[] = []
 
@@ -27,3 +30,6 @@ afterEach(async () => {
     throw new Error(`Unexpected console.error:\n${consoleErrors.splice(0).join('\n\n')}`)
   }
 })
+
+// The persister's timer cannot be cancelled, and jest reports a leak if it is pending when the worker exits.
+afterAll(() => setTimeout(QUERY_PERSISTER_THROTTLE_MS))
