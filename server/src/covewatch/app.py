@@ -11,6 +11,7 @@ from covewatch.accounts.router import router as accounts_router
 from covewatch.auth.address_limit import create_address_limiter
 from covewatch.auth.router import router as auth_router
 from covewatch.body_limit import BodyLimitMiddleware
+from covewatch.cache_control import NoStoreMiddleware
 from covewatch.database import open_session_factory
 from covewatch.error_handlers import register_error_handlers
 from covewatch.events.listener import run_revision_listener
@@ -58,6 +59,7 @@ def create_unconfigured_app() -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(AccessLogMiddleware)
     app.include_router(health_router)
