@@ -25,7 +25,8 @@ def main() -> None:
     except CovewatchError as error:
         sys.exit(f"Error: {error}")
     asyncio.run(seed_database(settings.database_url))
-    run_server("dev.app:create_dev_app", settings)
+    # One worker, because the fakes keep their state in memory.
+    run_server("dev.app:create_dev_app", host=settings.host, port=settings.port, worker_count=1)
 
 
 if __name__ == "__main__":

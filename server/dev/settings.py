@@ -1,4 +1,4 @@
-from pydantic import Field, SecretStr
+from pydantic import SecretStr
 
 from covewatch.settings import Settings
 
@@ -8,5 +8,3 @@ class DevSettings(Settings):
     jwt_secret: SecretStr = SecretStr("development-only-secret-do-not-deploy")
     # Acceptance tests sign in many users from one address.
     sign_in_requests_per_minute: int = 10_000
-    # The fakes keep their state in memory.
-    worker_count: int = Field(default=1, ge=1, le=1)

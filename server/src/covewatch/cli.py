@@ -30,7 +30,12 @@ def serve_api() -> None:
     # Each worker loads these again. Loading them here reports a missing variable once, before any worker starts.
     load_settings(SmtpSettings)
     check_database_is_migrated(settings.database_url)
-    run_server("covewatch.serving:create_production_app", settings)
+    run_server(
+        "covewatch.serving:create_production_app",
+        host=settings.host,
+        port=settings.port,
+        worker_count=settings.worker_count,
+    )
 
 
 @app.command("migrate")

@@ -26,16 +26,16 @@ def create_production_app() -> FastAPI:
     return create_app(load_settings(Settings), providers)
 
 
-def run_server(app_factory_path: str, settings: Settings) -> None:
+def run_server(app_factory_path: str, *, host: str, port: int, worker_count: int) -> None:
     """Serve until interrupted. Each worker imports and calls `app_factory_path`, given as `module:function`."""
     logging.config.dictConfig(LOGGING_CONFIG)
-    logger.info("Starting the API on http://%s:%d", settings.host, settings.port)
+    logger.info("Starting the API on http://%s:%d", host, port)
     uvicorn.run(
         app_factory_path,
         factory=True,
-        host=settings.host,
-        port=settings.port,
-        workers=settings.worker_count,
+        host=host,
+        port=port,
+        workers=worker_count,
         log_config=LOGGING_CONFIG,
         access_log=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
