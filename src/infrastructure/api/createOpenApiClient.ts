@@ -45,16 +45,17 @@ async function fetchWithTimeout(fetch: AppServices['fetch'], request: Request): 
   const abortController = new AbortController()
   const abortRequest = (): void => abortController.abort()
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
+  // On iOS, expo/fetch never settles `text()` once the connection is lost or aborted.
+  const abortPromise = new Promise<never>((_resolve, reject) =>
+    abortController.signal.addEventListener('abort', reject)
+  )
   request.signal.addEventListener('abort', abortRequest)
   if (request.signal.aborted) {
     abortRequest()
   }
 
   try {
-    const response = await fetch(request, { signal: abortController.signal })
-    const body = await response.text()
-
-    return new Response(body || null, { headers: response.headers, status: response.status })
+    return await Promise.race([fetch(request, { signal: abortController.signal }).then(bufferResponse), abortPromise])
   } catch (cause) {
     const hasTimedOut = abortController.signal.aborted && !request.signal.aborted
     throw new NetworkError(hasTimedOut ? `Request timed out after ${REQUEST_TIMEOUT_MS} ms` : 'Request failed', {
@@ -64,6 +65,17 @@ async function fetchWithTimeout(fetch: AppServices['fetch'], request: Request): 
     clearTimeout(timer)
     request.signal.removeEventListener('abort', abortRequest)
   }
+}
+
+async function bufferResponse(response: Response): Promise<Response> {
+  const { headers, ok, status } = response
+  const body = await response.text()
+  // On Android, expo/fetch resolves `text()` with a truncated body when the connection is lost.
+  if (ok && status !== 204 && headers.get('Content-Type')?.includes('json')) {
+    JSON.parse(body)
+  }
+
+  return new Response(body || null, { headers, status })
 }
 
 async function createApiError(response: Response): Promise<ApiError> {

@@ -27,7 +27,7 @@ describe('createOpenApiClient', () => {
 
   it.each([
     ['headers', (signal: AbortSignal) => rejectOnAbort(signal)],
-    ['body', async (signal: AbortSignal) => ({ text: () => rejectOnAbort(signal) })]
+    ['body', async () => ({ text: () => new Promise(() => {}) })]
   ])('times out after 15 s of waiting for the %s', async (_part, createStalledResponse) => {
     jest.useFakeTimers()
     const { api, fetch } = createTestClient()
@@ -37,6 +37,13 @@ describe('createOpenApiClient', () => {
     await jest.advanceTimersByTimeAsync(15_000)
 
     expect(await result).toEqual(new NetworkError('Request timed out after 15000 ms'))
+  })
+
+  it('treats a truncated body as a network error', async () => {
+    const { api, fetch } = createTestClient()
+    fetch.mockResolvedValue(new Response('{"id":', { headers: { 'Content-Type': 'application/json' } }))
+
+    await expect(api.GET('/v1/me')).rejects.toThrow(NetworkError)
   })
 
   it.each([403, 422])('exposes the message of a %i response', async status => {
