@@ -1,5 +1,6 @@
-import type { Hazard, HazardDelta } from '@domain/entities/Hazard'
+import type { HazardDelta } from '@domain/entities/Hazard'
 import type { HazardRepository, LakeSyncState } from '@domain/repositories/HazardRepository'
+import difference from 'lodash/difference'
 
 export type SyncLakeHazardsDependencies = {
   fetchHazardDelta: (sinceRevision: number) => Promise<HazardDelta>
@@ -7,55 +8,65 @@ export type SyncLakeHazardsDependencies = {
   now: () => Date
 }
 
-type SyncCursor = Pick<LakeSyncState, 'revision' | 'syncEpoch'>
-
-type Changes = SyncCursor & { hazardsById: Map<string, Hazard>; isFullReload: boolean; removedIds: string[] }
-
-/** Stores the changes only after their last page arrives, so an interrupted sync never leaves part of a lake. */
-export async function syncLakeHazards(
-  { fetchHazardDelta, hazardRepository, now }: SyncLakeHazardsDependencies,
-  lakeId: string
-): Promise<void> {
-  const changes = await fetchChanges(fetchHazardDelta, hazardRepository.getSyncState(lakeId))
-  const obsoleteIds = changes.isFullReload
-    ? hazardRepository.listHazards(lakeId).map(hazard => hazard.id)
-    : changes.removedIds
-  const syncState = { revision: changes.revision, syncedAt: now().toISOString(), syncEpoch: changes.syncEpoch }
-
-  // The revision is saved last: after a crash between the two writes, the same changes are fetched again.
-  hazardRepository.saveChanges(lakeId, {
-    hazards: [...changes.hazardsById.values()],
-    removedIds: obsoleteIds.filter(id => !changes.hazardsById.has(id))
-  })
-  hazardRepository.saveSyncState(lakeId, syncState)
-}
-
-async function fetchChanges(
-  fetchHazardDelta: SyncLakeHazardsDependencies['fetchHazardDelta'],
-  storedCursor: SyncCursor | undefined
-): Promise<Changes> {
-  const hazardsById = new Map<string, Hazard>()
-  const removedIds: string[] = []
-  let cursor = storedCursor
+/** Stores each page as it arrives, so a sync that a weak signal interrupts continues where it stopped. */
+export async function syncLakeHazards(dependencies: SyncLakeHazardsDependencies, lakeId: string): Promise<void> {
+  const { fetchHazardDelta, hazardRepository } = dependencies
+  let syncState = hazardRepository.getSyncState(lakeId) ?? getReloadState(hazardRepository, lakeId)
 
   while (true) {
-    const page = await fetchHazardDelta(cursor?.revision ?? 0)
-    // After a database restore, the server's revisions no longer continue the cursor's.
-    if (cursor && (page.syncEpoch !== cursor.syncEpoch || page.revision < cursor.revision)) {
-      return fetchChanges(fetchHazardDelta, undefined)
+    const page = await fetchHazardDelta(syncState.revision)
+    // After a database restore, the server's revisions no longer continue the stored one.
+    if (syncState.revision > 0 && (page.syncEpoch !== syncState.syncEpoch || page.revision < syncState.revision)) {
+      syncState = getReloadState(hazardRepository, lakeId)
+      continue
     }
 
-    for (const id of page.removedIds) {
-      hazardsById.delete(id)
-      removedIds.push(id)
-    }
-    for (const hazard of page.items) {
-      hazardsById.set(hazard.id, hazard)
-    }
-
-    cursor = { revision: page.revision, syncEpoch: page.syncEpoch }
+    syncState = savePage(dependencies, lakeId, syncState, page)
     if (page.nextCursor === null) {
-      return { ...cursor, hazardsById, isFullReload: !storedCursor, removedIds }
+      return
     }
   }
+}
+
+function getReloadState(hazardRepository: HazardRepository, lakeId: string): LakeSyncState {
+  return {
+    revision: 0,
+    syncedAt: hazardRepository.getSyncState(lakeId)?.syncedAt ?? null,
+    syncEpoch: null,
+    unconfirmedIds: hazardRepository.listHazards(lakeId).map(hazard => hazard.id)
+  }
+}
+
+function savePage(
+  { hazardRepository, now }: SyncLakeHazardsDependencies,
+  lakeId: string,
+  previousState: LakeSyncState,
+  page: HazardDelta
+): LakeSyncState {
+  const isLastPage = page.nextCursor === null
+  const pageIds = page.items.map(hazard => hazard.id)
+  const unconfirmedIds = difference(previousState.unconfirmedIds, pageIds)
+  // An upload that finished while the page was in transit has stored a later state than the page's.
+  const laterIds = difference(
+    hazardRepository
+      .listHazards(lakeId)
+      .filter(hazard => hazard.revision > page.revision)
+      .map(hazard => hazard.id),
+    previousState.unconfirmedIds
+  )
+  const syncState = {
+    revision: page.revision,
+    syncedAt: isLastPage ? now().toISOString() : previousState.syncedAt,
+    syncEpoch: page.syncEpoch,
+    unconfirmedIds: isLastPage ? [] : unconfirmedIds
+  }
+
+  // The revision is saved last: after a crash between the two writes, the same page is fetched again.
+  hazardRepository.saveChanges(lakeId, {
+    hazards: page.items.filter(hazard => !laterIds.includes(hazard.id)),
+    removedIds: difference(page.removedIds, laterIds).concat(isLastPage ? unconfirmedIds : [])
+  })
+  hazardRepository.saveSyncState(lakeId, syncState)
+
+  return syncState
 }

@@ -7,7 +7,12 @@ function buildDependencies() {
   const hazardRepository = createHazardStore(createMemoryStorage())
   hazardRepository.setLoadedLakes(['lake-1'])
   hazardRepository.saveChanges('lake-1', { hazards: [buildHazard()], removedIds: [] })
-  hazardRepository.saveSyncState('lake-1', { revision: 5, syncedAt: NOW.toISOString(), syncEpoch: 'epoch-1' })
+  hazardRepository.saveSyncState('lake-1', {
+    revision: 5,
+    syncedAt: NOW.toISOString(),
+    syncEpoch: 'epoch-1',
+    unconfirmedIds: []
+  })
 
   return { hazardRepository }
 }

@@ -13,7 +13,12 @@ function buildDelta(overrides: Partial<HazardDelta>): HazardDelta {
 function buildDependencies(...pages: Partial<HazardDelta>[]) {
   const hazardRepository = createHazardStore(createMemoryStorage())
   hazardRepository.saveChanges('lake-1', { hazards: [buildHazard()], removedIds: [] })
-  hazardRepository.saveSyncState('lake-1', { revision: 5, syncedAt: '2027-01-01T00:00:00Z', syncEpoch: 'epoch-1' })
+  hazardRepository.saveSyncState('lake-1', {
+    revision: 5,
+    syncedAt: '2027-01-01T00:00:00Z',
+    syncEpoch: 'epoch-1',
+    unconfirmedIds: []
+  })
   const fetchHazardDelta = jest.fn().mockRejectedValue(new NetworkError())
   pages.forEach(page => fetchHazardDelta.mockResolvedValueOnce(buildDelta(page)))
 
@@ -78,6 +83,35 @@ describe('syncLakeHazards', () => {
     await syncLakeHazards(dependencies, 'lake-1')
 
     expect(dependencies.listStoredIds()).toEqual(['b1'])
+  })
+
+  it('finishes an interrupted full reload from its last stored page', async () => {
+    const firstPage = { items: [buildHazard({ id: 'b1' })], nextCursor: 'next', revision: 1, syncEpoch: 'epoch-2' }
+    const dependencies = buildDependencies({ syncEpoch: 'epoch-2' }, firstPage)
+    await expect(syncLakeHazards(dependencies, 'lake-1')).rejects.toThrow(NetworkError)
+    dependencies.fetchHazardDelta.mockResolvedValueOnce(buildDelta({ syncEpoch: 'epoch-2' }))
+
+    await syncLakeHazards(dependencies, 'lake-1')
+
+    expect(dependencies.listStoredIds()).toEqual(['b1'])
+  })
+
+  it('does not count an interrupted sync as an update', async () => {
+    const dependencies = buildDependencies({ nextCursor: 'next' })
+
+    await expect(syncLakeHazards(dependencies, 'lake-1')).rejects.toThrow(NetworkError)
+
+    expect(dependencies.hazardRepository.getSyncState('lake-1')?.syncedAt).toBe('2027-01-01T00:00:00Z')
+  })
+
+  it('does not revert an edit that was uploaded while the page was in transit', async () => {
+    const dependencies = buildDependencies({ items: [buildHazard({ revision: 6 })] })
+    const editedHazard = buildHazard({ note: 'Edited', revision: 7 })
+    dependencies.hazardRepository.saveChanges('lake-1', { hazards: [editedHazard], removedIds: [] })
+
+    await syncLakeHazards(dependencies, 'lake-1')
+
+    expect(dependencies.hazardRepository.listHazards('lake-1')).toEqual([editedHazard])
   })
 
   it('keeps the stored hazards when a full reload is interrupted', async () => {
