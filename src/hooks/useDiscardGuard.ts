@@ -1,11 +1,12 @@
+import { router, type Href } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useGoBack } from './useGoBack'
 
 export type DiscardGuard = {
   cancelPrompt: () => void
-  /** Leaves the screen without a prompt. */
-  closeScreen: () => void
+  /** Goes back, or on to `nextHref`, without a prompt. */
+  closeScreen: (nextHref?: Href) => void
   isPromptVisible: boolean
 }
 
@@ -13,7 +14,8 @@ export type DiscardGuard = {
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const goBack = useGoBack()
   const [phase, setPhase] = useState<'editing' | 'prompting' | 'closing'>('editing')
-  const leaveScreen = useEffectEvent(goBack)
+  const [nextHref, setNextHref] = useState<Href>()
+  const leaveScreen = useEffectEvent(() => (nextHref ? router.replace(nextHref) : goBack()))
 
   usePreventRemove(hasChanges && phase !== 'closing', () => setPhase('prompting'))
 
@@ -26,7 +28,10 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
 
   return {
     cancelPrompt: () => setPhase('editing'),
-    closeScreen: () => setPhase('closing'),
+    closeScreen: href => {
+      setNextHref(href)
+      setPhase('closing')
+    },
     isPromptVisible: phase === 'prompting'
   }
 }

@@ -1,6 +1,7 @@
 import { applyHazardActions } from '@domain/entities/applyHazardActions'
 import type { Hazard } from '@domain/entities/Hazard'
 import { createHazardIndex, type HazardIndex } from '@domain/entities/HazardIndex'
+import { isActionFailed, type PendingAction } from '@domain/entities/PendingAction'
 import { createStore } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import type { ReadableStore } from './createPersistedStore'
@@ -16,23 +17,40 @@ export function createHazardIndexStore(
   pendingActionStore: PendingActionStore,
   sessionStore: SessionStore
 ): HazardIndexStore {
-  function buildIndex(): HazardIndex {
+  function listUserActions(): PendingAction[] {
     const { user } = sessionStore.getState()
+
+    return user ? pendingActionStore.listActions(user.id) : []
+  }
+
+  // Sync times and attempt counts change far more often than the values that the index depends on.
+  function listInputs(): unknown[] {
+    return [
+      ...Object.values(hazardStore.getState().hazardsByLakeId),
+      ...listUserActions().flatMap(action => [action.id, isActionFailed(action)])
+    ]
+  }
+
+  function buildIndex(): HazardIndex {
     const hazards = mergeLakes(Object.values(hazardStore.getState().hazardsByLakeId))
 
-    return createHazardIndex(applyHazardActions(hazards, user ? pendingActionStore.listActions(user.id) : []))
+    return createHazardIndex(applyHazardActions(hazards, listUserActions()))
   }
 
   const store = createStore(buildIndex)
-  const rebuildIndex = (): void => store.setState(buildIndex())
+  let indexedInputs = listInputs()
 
-  pendingActionStore.subscribe(rebuildIndex)
-  sessionStore.subscribe(rebuildIndex)
-  hazardStore.subscribe((state, previousState) => {
-    if (!shallow(state.hazardsByLakeId, previousState.hazardsByLakeId)) {
-      rebuildIndex()
+  function refreshIndex(): void {
+    const inputs = listInputs()
+    if (!shallow(inputs, indexedInputs)) {
+      indexedInputs = inputs
+      store.setState(buildIndex())
     }
-  })
+  }
+
+  hazardStore.subscribe(refreshIndex)
+  pendingActionStore.subscribe(refreshIndex)
+  sessionStore.subscribe(refreshIndex)
 
   return store
 }

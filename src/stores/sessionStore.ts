@@ -35,6 +35,8 @@ export function createSessionStore(storage: KeyValueStorage, tokenStorage: Token
       return token && user ? { token, user } : null
     },
     saveSession: ({ token, user }) => {
+      // A crash between the next writes must not leave the new token paired with the previous user.
+      storage.remove(USER_FORMAT.key)
       tokenStorage.setToken(token)
       writeStoredValue(storage, USER_FORMAT, user)
       store.setState({ token, user })

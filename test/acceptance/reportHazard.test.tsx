@@ -87,6 +87,27 @@ describe('position of a report', () => {
     expect(await user.listOwnHazards()).toMatchObject([LOON_POND_POSITION])
   })
 
+  it('must be checked when the fix is weak', async () => {
+    await openMapAsNewUser({ accuracyMeters: 80 })
+
+    await startReport()
+    await screen.findByText('Is the pin on the hazard?')
+
+    expect(screen.queryByText('Submit report')).not.toBeOnTheScreen()
+  })
+
+  it('can move to a reliable fix that arrives later', async () => {
+    const { testContext, user } = await openMapAsNewUser({ accuracyMeters: 80 })
+    await startReport()
+
+    await testContext.updateSimulation({ accuracyMeters: 5, position: WATER_POSITION })
+    await pressButton('Move it to me')
+    await submitReport()
+    await screen.findByLabelText('Rock pin, Active')
+
+    expect(await user.listOwnHazards()).toMatchObject([WATER_POSITION])
+  })
+
   it('is refused on land, and the draft can be submitted from the water', async () => {
     const { user } = await openMapAsNewUser()
     await startReport()
@@ -182,6 +203,18 @@ describe('report within 25 m of an active hazard of the same type', () => {
 
     await waitFor(async () => expect(await user.getHazard(hazard.id)).toMatchObject({ confirmCount: 1 }))
     expect(await user.listOwnHazards()).toEqual([])
+  })
+
+  it('offers to edit the existing hazard when it is the user’s own', async () => {
+    const { user } = await openMapAsNewUser()
+    await user.reportHazard({ note: 'First report' })
+    await screen.findByLabelText('Rock pin, Active')
+    await startReport('Rock')
+
+    await pressButton('Submit report')
+    await pressButton('Edit my report')
+
+    expect(await screen.findByDisplayValue('First report')).toBeOnTheScreen()
   })
 
   it('can be submitted anyway', async () => {

@@ -21,6 +21,8 @@ test('report with invalid fields', async ({ openApp, page, saveScreenshot }) => 
   await waitForHazards(page)
 
   await pressButton(page, 'Report a hazard')
+  await saveScreenshot('report-weak-gps')
+  await pressButton(page, 'Pin is right')
   await page.getByLabel('Depth in feet').fill('500')
   await pressButton(page, 'Sign in to submit')
   await waitForText(page, 'Choose what kind of hazard it is')

@@ -1,15 +1,17 @@
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import type { ReactNode } from 'react'
 import { AppText } from '../AppText'
 
 type FieldErrorProps = { message: string | undefined }
 
 export function FieldError({ message }: FieldErrorProps): ReactNode {
+  useAnnouncement(message)
   if (!message) {
     return null
   }
 
   return (
-    <AppText aria-live="polite" color="danger" role="alert" variant="captionStrong">
+    <AppText color="danger" role="alert" variant="captionStrong">
       {message}
     </AppText>
   )

@@ -1,4 +1,5 @@
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
@@ -20,6 +21,7 @@ export type BannerProps = {
 export function Banner({ action, description, icon: Icon, style, title, tone }: BannerProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONE_COLORS[tone]
+  useAnnouncement(title)
 
   return (
     <Row
@@ -35,7 +37,7 @@ export function Banner({ action, description, icon: Icon, style, title, tone }: 
         )
       }
     >
-      <View accessible aria-live="polite" role="alert" style={styles.text}>
+      <View accessible role="alert" style={styles.text}>
         <AppText color={foreground} variant="captionStrong">
           {title}
         </AppText>

@@ -2,6 +2,7 @@ import { countCodePoints } from '@utils/countCodePoints'
 import { parseDecimal } from '@utils/parseDecimal'
 import { z } from 'zod'
 import { getHazardPhoto, HAZARD_TYPES, MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT, type LocalHazard } from './Hazard'
+import { isFixReliable, type LocationFix } from './LocationFix'
 import { photoSchema } from './Photo'
 
 const FEET_SUFFIX_PATTERN = /(ft\.?|feet|foot|['’])\s*$/i
@@ -57,6 +58,8 @@ export type PositionSource = z.infer<typeof positionSourceSchema>
 export type HazardDraft = {
   id: string
   observedAt: string
+  /** Null for a guest's draft, which whoever signs in next can finish. */
+  userId: string | null
   values: HazardFormValues
 }
 
@@ -75,4 +78,10 @@ export function getHazardFormValues(hazard: LocalHazard): HazardFormValues {
     positionSource: { kind: 'manual' },
     type
   }
+}
+
+export function getFixPositionSource(fix: LocationFix, now: Date): PositionSource {
+  return fix.accuracyMeters !== null && isFixReliable(fix, now)
+    ? { accuracyMeters: fix.accuracyMeters, kind: 'gps' }
+    : { kind: 'unreliable' }
 }

@@ -8,7 +8,7 @@ export type LocationFix = {
 }
 
 const MAX_REPORT_FIX_AGE_MS = 10_000
-const MAX_REPORT_FIX_ERROR_METERS = 50
+export const MAX_PRECISE_FIX_ERROR_METERS = 50
 const MAX_CURRENT_FIX_AGE_MS = 30_000
 
 /** Whether a report can use `fix` without asking the user to check the pin. */
@@ -16,7 +16,7 @@ export function isFixReliable(fix: LocationFix, now: Date): boolean {
   return (
     now.getTime() - fix.timestampMs <= MAX_REPORT_FIX_AGE_MS &&
     fix.accuracyMeters !== null &&
-    fix.accuracyMeters <= MAX_REPORT_FIX_ERROR_METERS
+    fix.accuracyMeters <= MAX_PRECISE_FIX_ERROR_METERS
   )
 }
 

@@ -8,7 +8,7 @@ import { useDependencies } from '@hooks/useDependencies'
 import { usePendingActions } from '@hooks/usePendingActions'
 import { useUser } from '@hooks/useSession'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 import { useStore } from 'zustand'
 
 /** The data is null when the server does not show the hazard to this user. */
@@ -32,10 +32,12 @@ export function useHazard(hazardId: string): {
   })
 
   // When a sync removes the hazard, the cached detail must not take its place.
+  const wasStoredRef = useRef(isStored)
   useEffect(() => {
-    if (!isStored) {
-      void queryClient.invalidateQueries({ queryKey: [...HAZARD_DETAIL_QUERY_KEY, hazardId] })
+    if (wasStoredRef.current && !isStored) {
+      void queryClient.resetQueries({ queryKey: [...HAZARD_DETAIL_QUERY_KEY, hazardId] })
     }
+    wasStoredRef.current = isStored
   }, [hazardId, isStored, queryClient])
 
   const hazard = storedHazard ?? applyHazardActions(detailQuery.data ? [detailQuery.data] : [], actions)[0]

@@ -1,29 +1,35 @@
 import { Banner, type BannerProps } from '@components/States/Banner'
 import type { Bounds } from '@domain/entities/Position'
+import { useDebouncedValue } from '@hooks/useDebouncedValue'
 import { useNow } from '@hooks/useNow'
 import { formatAge } from '@utils/formatAge'
 import dayjs from 'dayjs'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import type { ReactNode } from 'react'
 import { useCoverage } from './hooks/useCoverage'
 
 const MAX_CURRENT_DATA_AGE_MINUTES = 10
+// A state that a good connection resolves within this time shows no banner.
+const FLICKER_DELAY_MS = 1000
 
 type CoverageBannerProps = Pick<BannerProps, 'style'> & { bounds: Bounds | null }
 
 /** Says so whenever the hazards inside `bounds` may be out of date or missing. */
 export function CoverageBanner({ bounds, style }: CoverageBannerProps): ReactNode {
-  const { isComplete, isOffline, syncedAt } = useCoverage(bounds)
+  const { hasUnloadedLakes, isComplete, isOffline, syncedAt } = useCoverage(bounds)
   const now = useNow()
+  const isLoading = useDebouncedValue(!isComplete, FLICKER_DELAY_MS) && !isComplete
+  const isZoomedOut = useDebouncedValue(hasUnloadedLakes, FLICKER_DELAY_MS) && hasUnloadedLakes
   const ageText = syncedAt && `Hazards last updated ${formatAge(syncedAt, now)}`
 
   if (isOffline) {
-    const missingText = ageText ? `${ageText}. Part of this area isn’t saved.` : 'No hazards are saved for this area'
+    const missingText = ageText ? `${ageText}. Part of this area isn’t shown.` : 'No hazards are saved for this area'
 
     return (
       <Banner
-        description={isComplete ? ageText : missingText}
+        description={isComplete && !hasUnloadedLakes ? ageText : missingText}
         icon={CloudOff}
         style={style}
         title="Offline – showing cached area"
@@ -34,6 +40,9 @@ export function CoverageBanner({ bounds, style }: CoverageBannerProps): ReactNod
   if (syncedAt && dayjs(now).diff(syncedAt, 'minute') >= MAX_CURRENT_DATA_AGE_MINUTES) {
     return <Banner description={ageText} icon={RefreshCw} style={style} title="Updating…" tone="info" />
   }
+  if (isLoading) {
+    return <Banner icon={RefreshCw} style={style} title="Loading hazards for this area…" tone="info" />
+  }
 
-  return null
+  return isZoomedOut && <Banner icon={ZoomIn} style={style} title="Zoom in to see every lake’s hazards" tone="info" />
 }

@@ -5,7 +5,7 @@ import { useLakeScaleBounds } from '@features/Lakes/hooks/useActiveArea'
 import { SessionExpiredBanner } from '@features/SignIn/SessionExpiredBanner'
 import { useDependencies } from '@hooks/useDependencies'
 import { usePendingActions } from '@hooks/usePendingActions'
-import { useIsSessionExpired } from '@hooks/useSession'
+import { useIsSessionExpired, useUser } from '@hooks/useSession'
 import { formatCount } from '@utils/formatCount'
 import { router, useIsFocused } from 'expo-router'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
@@ -32,7 +32,11 @@ function UnsentReportBanner(): ReactNode {
   const actions = usePendingActions()
   const isSessionExpired = useIsSessionExpired()
   const isFocused = useIsFocused()
-  const draftId = useStore(draftStore, state => Object.keys(state.draftsById)[0])
+  const user = useUser()
+  const draftId = useStore(
+    draftStore,
+    ({ draftsById }) => Object.values(draftsById).find(({ userId }) => userId === null || userId === user?.id)?.id
+  )
   const failedCount = actions.filter(isActionFailed).length
 
   if (isSessionExpired && actions.length > 0) {

@@ -8,10 +8,21 @@ export function useQueueScheduler(): void {
 
   useEffect(() => {
     const scheduler = startQueueScheduler(dependencies)
-    const subscription = AppState.addEventListener('change', scheduler.reschedule)
+    const appStateSubscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        scheduler.startNewRound()
+      }
+    })
+    // A weak signal that recovers raises no connectivity event; a sync that succeeds again shows it.
+    const unsubscribeFromSyncs = dependencies.mapStore.subscribe((state, previousState) => {
+      if (previousState.isServerUnreachable && !state.isServerUnreachable) {
+        scheduler.startNewRound()
+      }
+    })
 
     return () => {
-      subscription.remove()
+      appStateSubscription.remove()
+      unsubscribeFromSyncs()
       scheduler.stop()
     }
   }, [dependencies])

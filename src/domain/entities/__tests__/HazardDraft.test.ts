@@ -1,5 +1,5 @@
-import { buildHazard } from '../../__tests__/builders'
-import { getHazardFormValues, hazardFormSchema, type HazardFormValues } from '../HazardDraft'
+import { buildHazard, NOW, ORIGIN } from '../../__tests__/builders'
+import { getFixPositionSource, getHazardFormValues, hazardFormSchema, type HazardFormValues } from '../HazardDraft'
 
 function parseForm(overrides: Partial<HazardFormValues>) {
   return hazardFormSchema.safeParse({ ...getHazardFormValues(buildHazard()), ...overrides })
@@ -52,5 +52,18 @@ describe('hazardFormSchema', () => {
     const values = getHazardFormValues(buildHazard({ depthFt: -1.5, note: 'Ledge' }))
 
     expect(hazardFormSchema.parse(values).fields).toMatchObject({ depthFt: -1.5, note: 'Ledge', type: 'rock' })
+  })
+})
+
+describe('getFixPositionSource', () => {
+  it.each([
+    [10_000, 50, 'gps'],
+    [10_001, 5, 'unreliable'],
+    [0, 51, 'unreliable'],
+    [0, null, 'unreliable']
+  ])('rates a fix aged %i ms with accuracy %j m as %s', (ageMs, accuracyMeters, expectedKind) => {
+    const fix = { accuracyMeters, position: ORIGIN, timestampMs: NOW.getTime() - ageMs }
+
+    expect(getFixPositionSource(fix, NOW).kind).toBe(expectedKind)
   })
 })

@@ -4,8 +4,8 @@ import { retryTransientFailures } from './retryActions'
 const STORAGE_FAILURE_DELAY_MS = 30_000
 
 export type QueueScheduler = {
-  /** Recomputes the timer, which the system suspends while the app is in the background. */
-  reschedule: () => void
+  /** Retries transient failures at once. A start, a sign-in and a reconnect do this by themselves. */
+  startNewRound: () => void
   stop: () => void
 }
 
@@ -53,7 +53,7 @@ export function startQueueScheduler(dependencies: QueueDependencies): QueueSched
   startNewRound()
 
   return {
-    reschedule: () => scheduleProcessing(),
+    startNewRound,
     stop: () => {
       abortController.abort()
       clearTimeout(timer)

@@ -64,7 +64,7 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
       />
       <View style={styles.sheet}>
         <ScrollBody>
-          <HazardHeading hazard={hazard} userPosition={fix && !isStale ? fix.position : undefined} />
+          <HazardHeading hazard={hazard} fix={fix} />
           {hazard.note && <AppText style={styles.note}>{hazard.note}</AppText>}
           <HazardStatusBanner hazard={hazard} />
           {isStored ? (

@@ -5,7 +5,7 @@ import { Badge } from '@components/States/Badge'
 import type { Tone } from '@components/States/tones'
 import { SPACING } from '@constants/theme'
 import { getHazardAppearance, type LocalHazard, type UploadState } from '@domain/entities/Hazard'
-import type { Position } from '@domain/entities/Position'
+import { isFixReliable, type LocationFix } from '@domain/entities/LocationFix'
 import { formatHazardStatus, HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
 import { formatOffset } from '@domain/formatting/formatPosition'
 import { useNow } from '@hooks/useNow'
@@ -23,9 +23,9 @@ const STATUS_TONES: Record<LocalHazard['status'] | UploadState, Tone> = {
   pending: 'info'
 }
 
-type HazardHeadingProps = { hazard: LocalHazard; userPosition: Position | undefined }
+type HazardHeadingProps = { fix: LocationFix | null; hazard: LocalHazard }
 
-export function HazardHeading({ hazard, userPosition }: HazardHeadingProps): ReactNode {
+export function HazardHeading({ fix, hazard }: HazardHeadingProps): ReactNode {
   const distanceUnit = useSetting('distanceUnit')
   const now = useNow()
   const ageText = `${hazard.source ? 'added' : 'reported'} ${formatAge(hazard.observedAt, now)}`
@@ -39,7 +39,9 @@ export function HazardHeading({ hazard, userPosition }: HazardHeadingProps): Rea
         <Badge label={formatHazardStatus(hazard)} tone={STATUS_TONES[hazard.uploadState ?? hazard.status]} />
       </View>
       <AppText color="textMuted" variant="caption">
-        {userPosition ? `${formatOffset(userPosition, hazard, distanceUnit)} · ${ageText}` : upperFirst(ageText)}
+        {fix && isFixReliable(fix, now)
+          ? `${formatOffset(fix.position, hazard, distanceUnit)} · ${ageText}`
+          : upperFirst(ageText)}
       </AppText>
     </Row>
   )

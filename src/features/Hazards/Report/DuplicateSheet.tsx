@@ -5,35 +5,34 @@ import type { LocalHazard } from '@domain/entities/Hazard'
 import type { Position } from '@domain/entities/Position'
 import { DistanceLabel } from '@features/Map/Nearby/DistanceLabel'
 import { useNow } from '@hooks/useNow'
-import { router } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactNode } from 'react'
 import { HazardRow } from '../HazardRow'
 
 type DuplicateSheetProps = {
+  /** Whether the new report has a note, a depth or a photo. */
+  hasDetails: boolean
   hazard: LocalHazard
   isOwn: boolean
   onClose: () => void
   onConfirm: () => void
+  onEdit: () => void
   onReport: () => void
   position: Position
 }
 
 export function DuplicateSheet({
+  hasDetails,
   hazard,
   isOwn,
   onClose,
   onConfirm,
+  onEdit,
   onReport,
   position
 }: DuplicateSheetProps): ReactNode {
   const now = useNow()
-
-  function editOwnReport(): void {
-    onClose()
-    router.navigate(`/hazards/${hazard.id}/edit`)
-  }
 
   return (
     <ModalSheet onClose={onClose} title="Is this the same hazard?">
@@ -45,11 +44,16 @@ export function DuplicateSheet({
       <HazardRow hazard={hazard} now={now} onOpen={onClose} trailing={<DistanceLabel from={position} to={hazard} />} />
       {hazard.note && <AppText numberOfLines={3}>{hazard.note}</AppText>}
       {isOwn ? (
-        <Button icon={Pencil} label="Edit my report" onPress={editOwnReport} />
+        <Button icon={Pencil} label="Edit my report" onPress={onEdit} />
       ) : (
         <Button icon={Check} label="Confirm it instead" onPress={onConfirm} />
       )}
       <Button label="Report anyway" onPress={onReport} variant="secondary" />
+      {hasDetails && (
+        <AppText color="textMuted" isCentered variant="caption">
+          Your note, depth and photo are kept only if you report anyway.
+        </AppText>
+      )}
     </ModalSheet>
   )
 }

@@ -22,7 +22,14 @@ type EditHazardScreenProps = { hazardId: string }
 
 export function EditHazardScreen({ hazardId }: EditHazardScreenProps): ReactNode {
   const user = useUser()
-  const { detailQuery, hazard } = useHazard(hazardId)
+  const { detailQuery, hazard: currentHazard } = useHazard(hazardId)
+  // The form stays open, with its input, if a sync unloads or hides the hazard meanwhile.
+  const [openedHazard, setOpenedHazard] = useState(currentHazard)
+  if (currentHazard && !openedHazard) {
+    setOpenedHazard(currentHazard)
+  }
+
+  const hazard = currentHazard ?? openedHazard
   if (!hazard) {
     return <MissingHazardScreen detailQuery={detailQuery} />
   }

@@ -10,10 +10,11 @@ import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
 import { useDependencies } from '@hooks/useDependencies'
 import { useUser } from '@hooks/useSession'
 import type { ReactNode } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { DepthField } from './DepthField'
 import { NoteField } from './NoteField'
+import { PinCheckPrompt } from './PinCheckPrompt'
 import { PositionField } from './PositionField'
 import { TypeField } from './TypeField'
 import type { HazardFormHandle } from './useHazardForm'
@@ -30,6 +31,8 @@ export function HazardForm({ form, hazardId, onSubmit, submitLabel }: HazardForm
   const user = useUser()
   const { control } = form
   const { field: photoField } = useController({ control, name: 'photo' })
+  const positionSource = useWatch({ control, name: 'positionSource' })
+  const isPinTrusted = positionSource.kind === 'gps' || positionSource.kind === 'manual'
 
   const submitForm = form.handleSubmit(submission => {
     Keyboard.dismiss()
@@ -51,7 +54,13 @@ export function HazardForm({ form, hazardId, onSubmit, submitLabel }: HazardForm
       <PositionField control={control} hazardId={hazardId} />
       <ScrollBody
         contentStyle={styles.content}
-        footer={<Button label={submitLabel} onPress={submitForm} variant="report" />}
+        footer={
+          isPinTrusted ? (
+            <Button label={submitLabel} onPress={submitForm} variant="report" />
+          ) : (
+            <PinCheckPrompt form={form} />
+          )
+        }
         footerBackground="surface"
       >
         <TypeField control={control} />

@@ -1,4 +1,4 @@
-import type { MapMarker } from '@/types/map'
+import type { MapMarker, MapViewHandle } from '@/types/map'
 import { AppText } from '@components/AppText'
 import { TONE_COLORS } from '@components/States/tones'
 import { getSelectedHazardMarkerImage } from '@constants/markerImages'
@@ -10,6 +10,7 @@ import type { DistanceUnit } from '@domain/entities/Settings'
 import { formatDistance } from '@domain/formatting/formatDistance'
 import { LakeMap } from '@features/Map/LakeMap'
 import { buildHazardMarker, MARKER_Z_INDEX } from '@features/Map/markers'
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useDependencies } from '@hooks/useDependencies'
 import { useSetting } from '@hooks/useSetting'
 import { useTheme } from '@hooks/useTheme'
@@ -17,7 +18,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Move from 'lucide-react-native/icons/move'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
@@ -25,7 +26,7 @@ import { useStore } from 'zustand'
 import type { HazardFormControl } from './useHazardForm'
 
 const MAP_HEIGHT_RATIO = 0.26
-const MAP_ZOOM = 16
+const MAP_ZOOM = 15.5
 const NEIGHBOR_COUNT = 20
 
 type Hint = { background: ColorName; foreground: ColorName; icon: LucideIcon; text: string }
@@ -43,6 +44,15 @@ export function PositionField({ control, hazardId }: PositionFieldProps): ReactN
   const { field, fieldState } = useController({ control, name: 'position' })
   const { field: sourceField } = useController({ control, name: 'positionSource' })
   const [initialPosition] = useState(field.value)
+  const mapRef = useRef<MapViewHandle>(null)
+  const gpsPosition = sourceField.value.kind === 'gps' ? field.value : null
+  useAnnouncement(fieldState.error?.message)
+
+  useEffect(() => {
+    if (gpsPosition) {
+      mapRef.current?.moveCamera(gpsPosition)
+    }
+  }, [gpsPosition])
 
   function movePin(position: Position): void {
     field.onChange(position)
@@ -69,10 +79,11 @@ export function PositionField({ control, hazardId }: PositionFieldProps): ReactN
           markers={[...neighbors.map(buildHazardMarker), pin]}
           onMarkerDragEnd={movePin}
           onPress={movePin}
+          ref={mapRef}
           testID="position-map"
         />
       </View>
-      <View accessible aria-live="polite" style={[styles.hint, { backgroundColor: colors[hint.background] }]}>
+      <View accessible style={[styles.hint, { backgroundColor: colors[hint.background] }]}>
         <hint.icon color={colors[hint.foreground]} size={16} />
         <AppText color={hint.foreground} maxFontSizeMultiplier={1.3} style={styles.hintText} variant="captionStrong">
           {hint.text}

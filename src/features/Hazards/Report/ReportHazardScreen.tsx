@@ -11,7 +11,7 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useDiscardGuard } from '@hooks/useDiscardGuard'
 import { useUser } from '@hooks/useSession'
 import { useToast } from '@hooks/useToast'
-import { router, useNavigation } from 'expo-router'
+import { router, useNavigation, type Href } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useVote } from '../Detail/useVote'
@@ -40,11 +40,11 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
   const [duplicate, setDuplicate] = useState<{ hazard: LocalHazard; submission: HazardSubmission }>()
   useDraftPersistence(draft, form)
 
-  function closeDraft(): void {
+  function closeDraft(nextHref?: Href): void {
     setDuplicate(undefined)
     dependencies.draftStore.removeDraft(draft.id)
     releasePhoto(dependencies, user?.id, form.getValues('photo'))
-    guard.closeScreen()
+    guard.closeScreen(nextHref)
   }
 
   function saveReport(userId: string, submission: HazardSubmission): void {
@@ -76,10 +76,12 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
       />
       {duplicate && user && (
         <DuplicateSheet
+          hasDetails={hasDetails(duplicate.submission)}
           hazard={duplicate.hazard}
           isOwn={duplicate.hazard.authorId === user.id}
           onClose={() => setDuplicate(undefined)}
           onConfirm={() => castVote(duplicate.hazard.id, 'confirm') && closeDraft()}
+          onEdit={() => closeDraft(`/hazards/${duplicate.hazard.id}/edit`)}
           onReport={() => saveReport(user.id, duplicate.submission)}
           position={duplicate.submission.fields}
         />
@@ -96,6 +98,10 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
       )}
     </Screen>
   )
+}
+
+function hasDetails({ fields, photo }: HazardSubmission): boolean {
+  return fields.note !== null || fields.depthFt !== null || photo !== null
 }
 
 /** Stores each change to the form, and removes a draft that the user leaves empty. */

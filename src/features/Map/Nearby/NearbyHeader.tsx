@@ -2,6 +2,8 @@ import { AppText } from '@components/AppText'
 import { Touchable } from '@components/Buttons/Touchable'
 import { SPACING } from '@constants/theme'
 import { NEARBY_RADIUS_METERS } from '@domain/entities/HazardIndex'
+import { MAX_PRECISE_FIX_ERROR_METERS, type LocationFix } from '@domain/entities/LocationFix'
+import type { DistanceUnit } from '@domain/entities/Settings'
 import { formatDistance } from '@domain/formatting/formatDistance'
 import { useNow } from '@hooks/useNow'
 import { useSetting } from '@hooks/useSetting'
@@ -20,6 +22,7 @@ type NearbyHeaderProps = {
 export function NearbyHeader({ hazardCount, isExpanded, onPress, origin }: NearbyHeaderProps): ReactNode {
   const distanceUnit = useSetting('distanceUnit')
   const now = useNow()
+  const fixWarning = origin?.kind === 'user' && getFixWarning(origin, now, distanceUnit)
 
   return (
     <Touchable aria-expanded={isExpanded} hitSlop={{ top: SPACING.lg }} onPress={onPress} style={styles.header}>
@@ -36,13 +39,28 @@ export function NearbyHeader({ hazardCount, isExpanded, onPress, origin }: Nearb
           From the middle of {origin.lake.name}
         </AppText>
       )}
-      {origin?.kind === 'user' && origin.isStale && (
+      {fixWarning && (
         <AppText color="danger" variant="captionStrong">
-          GPS signal lost · last position {formatAge(origin.fix.timestampMs, now)}
+          {fixWarning}
         </AppText>
       )}
     </Touchable>
   )
+}
+
+function getFixWarning(
+  { fix, isStale }: { fix: LocationFix; isStale: boolean },
+  now: Date,
+  distanceUnit: DistanceUnit
+): string | null {
+  if (isStale) {
+    return `GPS signal lost · last position ${formatAge(fix.timestampMs, now)}`
+  }
+  if (fix.accuracyMeters !== null && fix.accuracyMeters > MAX_PRECISE_FIX_ERROR_METERS) {
+    return `Weak GPS · distances can be off by ${formatDistance(fix.accuracyMeters, distanceUnit)}`
+  }
+
+  return null
 }
 
 const styles = StyleSheet.create({

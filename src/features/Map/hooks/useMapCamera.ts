@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent, useState, type RefObject } from 'react'
 import { useStore } from 'zustand'
 
 const USER_ZOOM = 15
+const MIN_FOLLOW_ZOOM = 13.5
 const LAKE_MARGIN_RATIO = 0.06
 const UNITED_STATES_CAMERA: MapCamera = { center: { lat: 39, lng: -96 }, zoom: 3 }
 
@@ -37,8 +38,8 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapS
       return undefined
     }
 
-    // Only the first move sets the zoom, so the user can zoom while the map follows.
-    let zoom: number | undefined = USER_ZOOM
+    // The first move zooms in from a distance, but keeps a close zoom that the user chose.
+    let zoom = (mapStore.getState().viewport?.zoom ?? 0) < MIN_FOLLOW_ZOOM ? USER_ZOOM : undefined
     const moveToFix = (): void => {
       const { fix } = locationStore.getState()
       if (fix) {
@@ -49,7 +50,7 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapS
     moveToFix()
 
     return locationStore.subscribe(moveToFix)
-  }, [focus, isFollowingUser, locationStore, mapRef])
+  }, [focus, isFollowingUser, locationStore, mapRef, mapStore])
 
   const [initialCamera] = useState(() => (chosenLake ? getLakeCamera(chosenLake.bounds) : UNITED_STATES_CAMERA))
 

@@ -1,7 +1,8 @@
-import type { HazardDraft } from '@domain/entities/HazardDraft'
+import { getFixPositionSource, type PositionSource } from '@domain/entities/HazardDraft'
 import { getBoundsCenter, type Position } from '@domain/entities/Position'
-import { createHazardDraft, createHazardDraftAtFix } from '@domain/useCases/hazards/createHazardDraft'
+import { createHazardDraft } from '@domain/useCases/hazards/createHazardDraft'
 import { useDependencies } from '@hooks/useDependencies'
+import { useUser } from '@hooks/useSession'
 import { router, useFocusEffect } from 'expo-router'
 import { useCallback, useRef } from 'react'
 import { isFixInFocus } from './useNearbyOrigin'
@@ -14,6 +15,7 @@ type ReportStarters = {
 
 export function useStartReport(): ReportStarters {
   const dependencies = useDependencies()
+  const user = useUser()
   // Keeps a double tap from creating two drafts.
   const isOpeningRef = useRef(false)
 
@@ -23,8 +25,9 @@ export function useStartReport(): ReportStarters {
     }, [])
   )
 
-  function openDraft(draft: HazardDraft): void {
+  function openDraft(position: Position, positionSource: PositionSource): void {
     if (!isOpeningRef.current) {
+      const draft = createHazardDraft(dependencies, user?.id ?? null, position, positionSource)
       dependencies.draftStore.saveDraft(draft)
       isOpeningRef.current = true
       router.push(`/report/${draft.id}`)
@@ -32,16 +35,16 @@ export function useStartReport(): ReportStarters {
   }
 
   function reportAtPosition(position: Position): void {
-    openDraft(createHazardDraft(dependencies, position, { kind: 'manual' }))
+    openDraft(position, { kind: 'manual' })
   }
 
   function reportHere(): void {
     const { fix } = dependencies.locationStore.getState()
     const { focus, viewport } = dependencies.mapStore.getState()
     if (fix && isFixInFocus(fix, focus)) {
-      openDraft(createHazardDraftAtFix(dependencies, fix))
+      openDraft(fix.position, getFixPositionSource(fix, dependencies.now()))
     } else if (viewport) {
-      openDraft(createHazardDraft(dependencies, getBoundsCenter(viewport.bounds), { kind: 'mapCenter' }))
+      openDraft(getBoundsCenter(viewport.bounds), { kind: 'mapCenter' })
     }
   }
 

@@ -77,7 +77,7 @@ describe('startQueueScheduler', () => {
     sendAction.mockReturnValue(new Promise(() => {}))
     await jest.advanceTimersByTimeAsync(0)
 
-    scheduler.reschedule()
+    scheduler.startNewRound()
     await jest.runAllTimersAsync()
 
     expect(sendAction).toHaveBeenCalledTimes(1)
