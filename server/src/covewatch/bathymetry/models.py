@@ -1,0 +1,49 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from geoalchemy2 import Geometry, WKBElement
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from covewatch.database import Base
+from covewatch.lakes.models import WGS84_SRID
+
+
+class DepthChart(Base):
+    """A lake's current chart. Each import replaces the row, so an `id` identifies one immutable set of tiles."""
+
+    __tablename__ = "depth_charts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    lake_id: Mapped[UUID] = mapped_column(ForeignKey("lakes.id", ondelete="CASCADE"), unique=True)
+    version: Mapped[int]
+    is_published: Mapped[bool]
+    source: Mapped[str]
+    reference_level_ft: Mapped[float | None]
+    max_depth_ft: Mapped[float]
+    surveyed_fraction: Mapped[float]
+    # The zoom at which one cell of the depth model is one pixel of a tile.
+    model_zoom: Mapped[int]
+    imported_at: Mapped[datetime]
+
+
+class DepthChartBlock(Base):
+    """The depth model under one tile, at `model_zoom` or lower. `blocks.py` defines the encoding."""
+
+    __tablename__ = "depth_chart_blocks"
+
+    chart_id: Mapped[UUID] = mapped_column(ForeignKey("depth_charts.id", ondelete="CASCADE"), primary_key=True)
+    zoom: Mapped[int] = mapped_column(primary_key=True)
+    x: Mapped[int] = mapped_column(primary_key=True)
+    y: Mapped[int] = mapped_column(primary_key=True)
+    depths: Mapped[bytes]
+    surveyed_water: Mapped[bytes]
+    unsurveyed_water: Mapped[bytes]
+
+
+class DepthChartContour(Base):
+    __tablename__ = "depth_chart_contours"
+
+    chart_id: Mapped[UUID] = mapped_column(ForeignKey("depth_charts.id", ondelete="CASCADE"), primary_key=True)
+    depth_ft: Mapped[int] = mapped_column(primary_key=True)
+    geometry: Mapped[WKBElement] = mapped_column(Geometry("MULTILINESTRING", WGS84_SRID, spatial_index=False))
