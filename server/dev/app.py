@@ -4,6 +4,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from covewatch.app import create_app
 from covewatch.providers import Providers, SystemClock
 from covewatch.settings import Settings, load_settings
+from dev.billing.pages import router as billing_pages_router
 from dev.mail import ConsoleMailSender
 from dev.router import router
 from dev.settings import DevSettings
@@ -23,6 +24,7 @@ def create_dev_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or load_settings(DevSettings)
     app = create_app(settings, Providers(clock=SystemClock(), mail_sender=ConsoleMailSender()))
     app.include_router(router)
+    app.include_router(billing_pages_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=build_preview_origin_pattern(settings.host),

@@ -7,12 +7,17 @@ from fastapi import APIRouter, Query, Request
 from covewatch.accounts.models import UserRole
 from covewatch.accounts.schemas import Email
 from covewatch.accounts.service import get_or_create_user
+from covewatch.auth.dependencies import UserDep
 from covewatch.auth.sessions import create_session_token
+from covewatch.billing.models import SubscriptionPlan, SubscriptionStatus
+from covewatch.billing.schemas import Subscription
+from covewatch.billing.service import get_subscription
 from covewatch.database import SessionDep
 from covewatch.dependencies import NowDep, SettingsDep
 from covewatch.errors import InvalidInputError
 from covewatch.mail.sender import MailMessage
 from covewatch.schemas import ApiModel
+from dev.billing.events import SubscriptionUpdate, update_subscription
 from dev.mail import ConsoleMailSender
 
 TEST_EMAIL_SUFFIX = "@example.com"
@@ -24,6 +29,7 @@ router = APIRouter(prefix="/dev", include_in_schema=False)
 class DevSessionCreate(ApiModel):
     email: Email
     role: UserRole | None = None
+    plan: SubscriptionPlan | None = None
 
 
 class DevSession(ApiModel):
@@ -36,16 +42,27 @@ class Mailbox(ApiModel):
 
 @router.post("/sessions")
 async def create_dev_session(
-    body: DevSessionCreate, session: SessionDep, settings: SettingsDep, now: NowDep
+    body: DevSessionCreate, request: Request, session: SessionDep, settings: SettingsDep, now: NowDep
 ) -> DevSession:
-    """Signs in a test user without a code. An omitted `role` keeps the user's current one."""
+    """Signs in a test user without a code. An omitted `role` or `plan` keeps the user's current one."""
     if not body.email.endswith(TEST_EMAIL_SUFFIX):
         raise InvalidInputError(f"A test login needs an {TEST_EMAIL_SUFFIX} address.")
     user = await get_or_create_user(session, email=body.email, now=now)
     user.role = body.role or user.role
     user.display_name = user.display_name or DISPLAY_NAMES_BY_ROLE[user.role]
     user.accepted_safety_at = user.accepted_safety_at or now
+    if body.plan is not None:
+        changes = SubscriptionUpdate(status=SubscriptionStatus.ACTIVE, plan=body.plan)
+        await update_subscription(session, app=request.app, user_id=user.id, changes=changes, now=now)
     return DevSession(token=await create_session_token(session, secret=settings.jwt_secret, user_id=user.id, now=now))
+
+
+@router.put("/subscription")
+async def update_dev_subscription(
+    body: SubscriptionUpdate, request: Request, user: UserDep, session: SessionDep, now: NowDep
+) -> Subscription:
+    await update_subscription(session, app=request.app, user_id=user.id, changes=body, now=now)
+    return await get_subscription(session, user_id=user.id, now=now)
 
 
 @router.get("/mail")

@@ -1,6 +1,14 @@
 from pydantic import SecretStr
 
-from covewatch.settings import Settings
+from covewatch.settings import BillingSettings, Settings
+
+DEV_BILLING_SETTINGS = BillingSettings(
+    secret=SecretStr("development-only-billing-secret-do-not-deploy"),
+    checkout_url="/dev/billing/checkout",
+    portal_url="/dev/billing/manage",
+    monthly_price_cents=499,
+    annual_price_cents=3999,
+)
 
 
 class DevSettings(Settings):
@@ -8,3 +16,4 @@ class DevSettings(Settings):
     jwt_secret: SecretStr = SecretStr("development-only-secret-do-not-deploy")
     # Acceptance tests sign in many users from one address.
     sign_in_requests_per_minute: int = 10_000
+    billing: BillingSettings | None = DEV_BILLING_SETTINGS

@@ -15,6 +15,7 @@ from covewatch.database_admin import drop_database
 from covewatch.providers import Providers
 from covewatch.settings import Settings
 from dev.databases import build_unique_database_url, create_temporary_database
+from dev.settings import DEV_BILLING_SETTINGS
 from tests.accounts.factories import create_user
 from tests.fakes.clock import FakeClock
 from tests.fakes.mail import FakeMailSender
@@ -65,7 +66,13 @@ def providers(clock, mail_sender):
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(_env_file=None, database_url=database_url, jwt_secret="t" * 32, data_directory=tmp_path / "data")
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        jwt_secret="t" * 32,
+        data_directory=tmp_path / "data",
+        billing=DEV_BILLING_SETTINGS,
+    )
 
 
 @pytest.fixture

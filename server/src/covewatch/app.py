@@ -10,14 +10,18 @@ from pydantic.alias_generators import to_camel
 from covewatch.accounts.router import router as accounts_router
 from covewatch.auth.address_limit import create_address_limiter
 from covewatch.auth.router import router as auth_router
+from covewatch.billing.router import router as billing_router
 from covewatch.body_limit import BodyLimitMiddleware
 from covewatch.cache_control import NoStoreMiddleware
+from covewatch.capabilities.router import router as capabilities_router
 from covewatch.database import open_session_factory
 from covewatch.error_handlers import register_error_handlers
 from covewatch.events.listener import run_revision_listener
 from covewatch.events.router import router as events_router
 from covewatch.hazards.router import router as hazards_router
 from covewatch.health.router import router as health_router
+from covewatch.jobs.definitions import JOBS
+from covewatch.jobs.scheduler import run_scheduler
 from covewatch.lakes.router import router as lakes_router
 from covewatch.logs import AccessLogMiddleware
 from covewatch.moderation.router import router as moderation_router
@@ -28,6 +32,17 @@ from covewatch.settings import Settings
 # On a page of hazards, level 9 takes six times the CPU to save a sixth of the size.
 GZIP_LEVEL = 2
 
+API_ROUTERS = (
+    capabilities_router,
+    auth_router,
+    accounts_router,
+    billing_router,
+    lakes_router,
+    hazards_router,
+    events_router,
+    moderation_router,
+)
+
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
@@ -35,6 +50,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_session_factory(settings.database_url) as session_factory,
         run_revision_listener(settings.database_url) as broadcaster,
+        run_scheduler(JOBS, session_factory, app.state.providers),
     ):
         app.state.broadcaster = broadcaster
         app.state.session_factory = session_factory
@@ -63,7 +79,7 @@ def create_unconfigured_app() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(AccessLogMiddleware)
     app.include_router(health_router)
-    for router in (auth_router, accounts_router, lakes_router, hazards_router, events_router, moderation_router):
+    for router in API_ROUTERS:
         app.include_router(router, prefix=API_PREFIX)
     return app
 

@@ -1,17 +1,25 @@
 """Configuration from environment variables. `.env.example` lists them."""
 
 from pathlib import Path
-from typing import Literal, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from psycopg import ProgrammingError
 from psycopg.conninfo import conninfo_to_dict
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import AfterValidator, BaseModel, Field, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_core import PydanticCustomError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
 from covewatch.errors import ConfigurationError
+
+
+def validate_page_url(url: str) -> str:
+    """A page is at an absolute URL, or at a path on the API's own origin."""
+    return url if url.startswith("/") else str(HttpUrl(url))
+
+
+PageUrl = Annotated[str, AfterValidator(validate_page_url)]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -35,8 +43,19 @@ class DatabaseSettings(EnvironmentSettings):
         return database_url
 
 
+class BillingSettings(BaseModel, frozen=True):
+    secret: SecretStr = Field(min_length=32)
+    checkout_url: PageUrl
+    portal_url: PageUrl
+    monthly_price_cents: int = Field(gt=0)
+    annual_price_cents: int = Field(gt=0)
+    currency: str = Field(default="USD", pattern="^[A-Z]{3}$")
+
+
 class Settings(DatabaseSettings):
     """Settings of the API."""
+
+    model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
 
     jwt_secret: SecretStr = Field(min_length=32)
     data_directory: Path = Path("data")
@@ -44,6 +63,8 @@ class Settings(DatabaseSettings):
     port: int = Field(default=8000, ge=1, le=65535)
     worker_count: int = Field(default=1, ge=1)
     sign_in_requests_per_minute: int = Field(default=10, ge=1)
+    # None while no BILLING_* variable is set.
+    billing: BillingSettings | None = None
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -69,7 +90,7 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     except ValidationError as error:
         prefix = settings_class.model_config.get("env_prefix", "")
         problems = [
-            f"{prefix}{str(detail['loc'][0]).upper()} "
+            f"{prefix}{'_'.join(map(str, detail['loc'])).upper()} "
             + ("is not set" if detail["type"] == "missing" else f"is invalid ({detail['msg']})")
             for detail in error.errors()
         ]

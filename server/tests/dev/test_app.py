@@ -2,14 +2,7 @@ import re
 
 import pytest
 
-from dev.app import build_preview_origin_pattern, create_dev_app
-
-
-@pytest.fixture
-async def app(settings, session_factory):
-    app = create_dev_app(settings)
-    async with app.router.lifespan_context(app):
-        yield app
+from dev.app import build_preview_origin_pattern
 
 
 async def fetch_test_user(client, **fields):

@@ -12,9 +12,14 @@ from covewatch.errors import NotFoundError, UnauthorizedError
 
 async def lock_user(session: AsyncSession, *, user_id: UUID) -> None:
     """Serialize one user's writes until the transaction ends. Take this lock before any other."""
-    # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
-    if await session.scalar(select(User.id).filter_by(id=user_id).with_for_update(key_share=True)) is None:
+    if not await try_lock_user(session, user_id=user_id):
         raise UnauthorizedError
+
+
+async def try_lock_user(session: AsyncSession, *, user_id: UUID) -> bool:
+    """Return False if the user does not exist."""
+    # key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
+    return await session.scalar(select(User.id).filter_by(id=user_id).with_for_update(key_share=True)) is not None
 
 
 async def get_or_create_user(session: AsyncSession, *, email: str, now: datetime) -> User:

@@ -27,12 +27,12 @@ async def create_session_token(session: AsyncSession, *, secret: SecretStr, user
     user_session = UserSession(user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
     await session.flush()
-    return jwt.encode({"jti": str(user_session.id)}, _load_key(secret))
+    return jwt.encode({"jti": str(user_session.id)}, load_signing_key(secret))
 
 
 async def authenticate_token(session: AsyncSession, *, secret: SecretStr, token: str, now: datetime) -> Authentication:
     try:
-        claims = jwt.decode(token, _load_key(secret), algorithms=[JWT_ALGORITHM], options={"require": ["jti"]})
+        claims = jwt.decode(token, load_signing_key(secret), algorithms=[JWT_ALGORITHM], options={"require": ["jti"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
 
@@ -49,5 +49,5 @@ async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:
     await session.execute(delete(UserSession).filter_by(id=session_id))
 
 
-def _load_key(secret: SecretStr) -> jwt.Key:
+def load_signing_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.from_secret(secret.get_secret_value(), JWT_ALGORITHM)
