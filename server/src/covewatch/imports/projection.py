@@ -1,9 +1,11 @@
 """Converts features from any coordinate reference system (CRS) to WGS 84."""
 
 from dataclasses import replace
+from pathlib import Path
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from pyproj import CRS, Transformer
 from pyproj.exceptions import CRSError, ProjError
 from shapely.geometry.base import BaseGeometry
@@ -21,15 +23,27 @@ def parse_crs(crs_text: str) -> CRS:
         raise ImportFileError(f"Unknown CRS {crs_text!r}; pass --crs with a code such as EPSG:4326") from error
 
 
-def project_to_wgs84(features: list[Feature], source_crs: CRS) -> list[Feature]:
+def require_crs(path: Path, crs_text: str | None) -> CRS:
+    if crs_text is None:
+        raise ImportFileError(f"{path.name} declares no coordinate reference system; pass --crs, as in --crs EPSG:4326")
+    return parse_crs(crs_text)
+
+
+def create_wgs84_transformer(source_crs: CRS) -> Transformer:
     try:
-        transformer = Transformer.from_crs(source_crs, WGS84_CRS, always_xy=True)
+        return Transformer.from_crs(source_crs, WGS84_CRS, always_xy=True)
     except ProjError as error:
         raise ImportFileError(f"CRS {source_crs.name!r} cannot be converted to WGS 84; pass --crs") from error
 
+
+def convert_to_wgs84(coordinates: NDArray[np.float64], source_crs: CRS) -> NDArray[np.float64]:
+    """Convert rows of [x, y] to rows of [lng, lat]."""
+    return np.column_stack(create_wgs84_transformer(source_crs).transform(coordinates[:, 0], coordinates[:, 1]))
+
+
+def project_to_wgs84(features: list[Feature], source_crs: CRS) -> list[Feature]:
     geometries = shapely.transform(
-        [feature.geometry for feature in features],
-        lambda coordinates: np.column_stack(transformer.transform(coordinates[:, 0], coordinates[:, 1])),
+        [feature.geometry for feature in features], lambda coordinates: convert_to_wgs84(coordinates, source_crs)
     )
     return [
         replace(feature, geometry=geometry, error=feature.error or _find_range_error(geometry))
