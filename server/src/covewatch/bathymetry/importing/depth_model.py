@@ -1,0 +1,175 @@
+"""Builds one depth model, clipped to the shoreline, from any form of survey."""
+
+import math
+from dataclasses import dataclass
+
+import numpy as np
+import shapely
+from shapely import MultiLineString, MultiPolygon
+from shapely.geometry.base import BaseGeometry
+
+from covewatch.bathymetry.blocks import DepthBlock
+from covewatch.bathymetry.grid import (
+    FloatArray,
+    IndexArray,
+    convert_to_pixels,
+    get_pixel_size_meters,
+    project_to_degrees,
+    project_to_pixels,
+)
+from covewatch.bathymetry.importing.contour_samples import build_contour_samples, sample_lines
+from covewatch.bathymetry.importing.coverage import buffer_points, find_enclosed_area, measure_coverage_radius
+from covewatch.bathymetry.importing.depths import convert_to_depths, find_plausible_depths
+from covewatch.bathymetry.importing.options import ChartOptions
+from covewatch.bathymetry.importing.pyramid import build_blocks
+from covewatch.bathymetry.importing.samples import Mesh, Samples, find_minimum_per_bin, sample_shoreline
+from covewatch.bathymetry.importing.surface import Surface
+from covewatch.bathymetry.importing.survey import ContourSurvey, PointSurvey, Survey
+from covewatch.bathymetry.importing.tracing import trace_contours
+from covewatch.imports.errors import ImportFileError
+from covewatch.imports.report import Diagnostic, ImportReport, ProgressCallback, ignore_progress
+from covewatch.lakes.geometry import SQUARE_METERS_PER_ACRE, calculate_area_acres
+
+MIN_CELL_SIZE_METERS = 2
+MAX_CELL_SIZE_METERS = 8
+CONTOUR_CELL_SIZE_METERS = 3
+CELLS_PER_SOUNDING = 9
+MAX_WATER_CELL_COUNT = 8_000_000
+SOUNDING_BIN_SIZE_CELLS = 2
+
+
+@dataclass(frozen=True)
+class DepthModel:
+    zoom: int
+    blocks: list[DepthBlock]
+    # In WGS 84.
+    contours_by_depth_ft: dict[int, MultiLineString]
+    max_depth_ft: float
+    surveyed_fraction: float
+
+
+@dataclass(frozen=True)
+class LakeGrid:
+    """A lake in pixels at `zoom`."""
+
+    zoom: int
+    water: MultiPolygon
+    shore_points: FloatArray
+
+
+@dataclass(frozen=True)
+class SampledSurvey:
+    samples: Samples
+    max_depth_ft: float
+    enclosed_area: BaseGeometry
+
+
+def build_depth_model(
+    survey: Survey,
+    shoreline: MultiPolygon,
+    *,
+    options: ChartOptions,
+    report: ImportReport,
+    on_progress: ProgressCallback = ignore_progress,
+) -> DepthModel:
+    zoom = _select_zoom(survey, shoreline)
+    water = project_to_pixels(shoreline, zoom)
+    shapely.prepare(water)
+    grid = LakeGrid(zoom, water, sample_shoreline(water))
+    sampled = (
+        _sample_soundings(survey, grid, options, report)
+        if isinstance(survey, PointSurvey)
+        else _sample_contours(survey, grid, options, report)
+    )
+
+    mesh = Mesh(sampled.samples, grid.shore_points)
+    radius = measure_coverage_radius(mesh, get_pixel_size_meters(shoreline.centroid.y, zoom))
+    covered_area = buffer_points(sampled.samples.points, radius).union(sampled.enclosed_area)
+    # Projection can make rings cross that only touched before.
+    valid_water = shapely.make_valid(water, method="structure", keep_collapsed=False)
+    surveyed, unsurveyed = valid_water.intersection(covered_area), valid_water.difference(covered_area)
+
+    blocks = build_blocks(Surface(mesh), surveyed=surveyed, unsurveyed=unsurveyed, zoom=zoom, on_progress=on_progress)
+    contours = trace_contours([block for block in blocks if block.tile.zoom == zoom])
+    return DepthModel(
+        zoom=zoom,
+        blocks=blocks,
+        contours_by_depth_ft={depth_ft: project_to_degrees(lines, zoom) for depth_ft, lines in contours.items()},
+        max_depth_ft=round(sampled.max_depth_ft, 1),
+        surveyed_fraction=round(surveyed.area / valid_water.area, 3),
+    )
+
+
+def _select_zoom(survey: Survey, shoreline: MultiPolygon) -> int:
+    """Match the cell size to the density of the survey, within the limit on the number of cells."""
+    area_square_meters = calculate_area_acres(shoreline) * SQUARE_METERS_PER_ACRE
+    cell_size_meters: float = CONTOUR_CELL_SIZE_METERS
+    if isinstance(survey, PointSurvey):
+        cell_size_meters = math.sqrt(area_square_meters / len(survey.values) / CELLS_PER_SOUNDING)
+        cell_size_meters = min(max(cell_size_meters, MIN_CELL_SIZE_METERS), MAX_CELL_SIZE_METERS)
+    zoom_0_size_meters = get_pixel_size_meters(shoreline.centroid.y, 0)
+    max_zoom = math.floor(math.log2(zoom_0_size_meters / math.sqrt(area_square_meters / MAX_WATER_CELL_COUNT)))
+    return min(round(math.log2(zoom_0_size_meters / cell_size_meters)), max_zoom)
+
+
+def _sample_soundings(
+    survey: PointSurvey, grid: LakeGrid, options: ChartOptions, report: ImportReport
+) -> SampledSurvey:
+    points = convert_to_pixels(survey.coordinates, grid.zoom)
+    indexes, depths_ft = _select_usable_points(survey, points, np.arange(len(points)), grid, options, report)
+    shallowest_indexes = find_minimum_per_bin(points[indexes], depths_ft, SOUNDING_BIN_SIZE_CELLS)
+    samples = Samples(points[indexes], depths_ft).select_rows(shallowest_indexes)
+    return SampledSurvey(samples, float(depths_ft.max()), enclosed_area=MultiPolygon())
+
+
+def _sample_contours(
+    survey: ContourSurvey, grid: LakeGrid, options: ChartOptions, report: ImportReport
+) -> SampledSurvey:
+    contours = sample_lines(survey, grid.zoom)
+    indexes, depths_ft = _select_usable_points(survey, contours.points, contours.line_indexes, grid, options, report)
+    contours = contours.select_rows(indexes)
+    # Bands that start at 0 carry their shallow limit, so the edge between two has the depth of the deeper one.
+    prefers_deeper_line = survey.has_adjoining_bands and not survey.values.all()
+    samples = build_contour_samples(contours, depths_ft, grid.shore_points, prefers_deeper_line=prefers_deeper_line)
+    submerged_indexes = np.unique(contours.line_indexes[depths_ft > 0])
+    submerged_lines = [project_to_pixels(survey.lines[index], grid.zoom) for index in submerged_indexes]
+    return SampledSurvey(samples, float(depths_ft.max()), find_enclosed_area(submerged_lines))
+
+
+def _select_usable_points(
+    survey: Survey,
+    points: FloatArray,
+    value_indexes: IndexArray,
+    grid: LakeGrid,
+    options: ChartOptions,
+    report: ImportReport,
+) -> tuple[IndexArray, FloatArray]:
+    """Return the indexes and depths of the `points` that are on the water and have a plausible value."""
+    indexes = np.flatnonzero(shapely.contains_xy(grid.water, points[:, 0], points[:, 1]))
+    if not indexes.size:
+        data_center = project_to_degrees(shapely.Point(np.median(points, axis=0)), grid.zoom)
+        lake_center = project_to_degrees(grid.water.centroid, grid.zoom)
+        raise ImportFileError(
+            f"The data misses the lake: it lies around {data_center.y:.3f}, {data_center.x:.3f} and the lake around "
+            f"{lake_center.y:.3f}, {lake_center.x:.3f}; check --lake, --crs and the order of the coordinates"
+        )
+    water_value_indexes = value_indexes[indexes]
+    values = survey.values[water_value_indexes]
+    depths_ft = convert_to_depths(
+        values, points[indexes], grid.shore_points, value_name=survey.value_name, options=options
+    )
+    is_plausible = find_plausible_depths(depths_ft)
+
+    if survey.labels:
+        for index in np.flatnonzero(np.bincount(water_value_indexes, minlength=len(survey.values)) == 0):
+            report.skipped.append(Diagnostic(survey.labels[index], "not on the lake's water"))
+        for index in np.unique(water_value_indexes[~is_plausible]):
+            reason = f"{survey.values[index]:g} {options.unit} is not a plausible depth in this survey"
+            report.skipped.append(Diagnostic(survey.labels[index], reason))
+    elif not is_plausible.all():
+        reason = f"{np.sum(~is_plausible)} cells with values such as {values[~is_plausible][0]:g} count as no data"
+        report.warnings.append(Diagnostic(survey.value_name, reason))
+    if dry_count := len(np.unique(water_value_indexes[is_plausible & (depths_ft < 0)])):
+        reason = f"values above the surface are charted as 0 ft ({dry_count} of {len(survey.values)})"
+        report.warnings.append(Diagnostic(survey.value_name, reason))
+    return indexes[is_plausible], depths_ft[is_plausible].clip(min=0)

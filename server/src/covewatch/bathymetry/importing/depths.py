@@ -1,0 +1,83 @@
+"""Converts a survey's values to feet below the surface, and rejects values that are not depths."""
+
+import numpy as np
+from scipy.spatial import KDTree
+
+from covewatch.bathymetry.grid import BoolArray, FloatArray
+from covewatch.bathymetry.importing.options import ChartOptions
+from covewatch.bathymetry.rules import MAX_DEPTH_FT
+from covewatch.imports.errors import ImportFileError
+from covewatch.imports.hazard_records import FEET_BY_UNIT
+
+MAX_DRY_FRACTION = 0.25
+MAX_DRY_HEIGHT_FT = 50
+# A survey whose shallowest value exceeds this, and half of its deepest, never approaches the surface.
+MAX_SHALLOWEST_DEPTH_FT = 100
+MIN_OUTLIER_DEPTH_FT = 300
+OUTLIER_FACTOR = 5
+
+MIN_TREND_POINT_COUNT = 20
+MAX_TREND_POINT_COUNT = 2_000
+MIN_SHORE_DISTANCE_RATIO = 3
+INVERTED_TREND_CORRELATION = -0.3
+
+
+def convert_to_depths(
+    values: FloatArray, points: FloatArray, shore_points: FloatArray, *, value_name: str, options: ChartOptions
+) -> FloatArray:
+    """`values` and `points` are the part of a survey that lies on the water. The usual sign among them means down."""
+    values_ft = values * FEET_BY_UNIT[options.unit]
+    description = f"The values of {value_name} ({values.min():g} to {values.max():g} {options.unit})"
+    if options.has_elevations and options.reference_level_ft is not None:
+        depths_ft = options.reference_level_ft - values_ft
+        if np.mean(depths_ft <= 0) > MAX_DRY_FRACTION or _is_far_from_surface(depths_ft):
+            raise ImportFileError(
+                f"{description} are not bed elevations under --reference-level-ft {options.reference_level_ft:g}; "
+                "check the level and --unit"
+            )
+        return depths_ft
+
+    if not values.any():
+        raise ImportFileError(f"Every value of {value_name} on the lake is 0; check --depth-field")
+    # A no-data marker such as -9999 must not decide the sign.
+    is_in_range = np.abs(values_ft) <= MAX_DEPTH_FT
+    is_negative_down = np.sign(values_ft[is_in_range]).sum() < 0
+    depths_ft = -values_ft if is_negative_down else values_ft
+    if "elev" in value_name.casefold() and not is_negative_down:
+        evidence = "the field is named so"
+    elif not depths_ft[is_in_range].any() or _is_far_from_surface(depths_ft[is_in_range]):
+        evidence = "none is near the surface"
+    elif np.mean(depths_ft[is_in_range] < 0) > MAX_DRY_FRACTION:
+        evidence = "both signs are common"
+    elif _is_deepest_near_shore(depths_ft[is_in_range], points[is_in_range], shore_points):
+        evidence = "they would make the lake deepest along its shore"
+    else:
+        return depths_ft
+    raise ImportFileError(
+        f"{description} look like elevations, not depths: {evidence}; "
+        "pass another --depth-field, or --elevations with --reference-level-ft"
+    )
+
+
+def find_plausible_depths(depths_ft: FloatArray) -> BoolArray:
+    """Exclude no-data markers such as -9999 and 999."""
+    is_in_range = (depths_ft >= -MAX_DRY_HEIGHT_FT) & (depths_ft <= MAX_DEPTH_FT)
+    typical_depth_ft = float(np.percentile(depths_ft[is_in_range], 90, method="lower"))
+    return is_in_range & (depths_ft <= max(MIN_OUTLIER_DEPTH_FT, OUTLIER_FACTOR * typical_depth_ft))
+
+
+def _is_far_from_surface(depths_ft: FloatArray) -> bool:
+    shallowest_ft, deepest_ft = np.percentile(depths_ft, [0.1, 99.9])
+    return bool(shallowest_ft > min(max(MAX_SHALLOWEST_DEPTH_FT, deepest_ft / 2), MAX_DEPTH_FT))
+
+
+def _is_deepest_near_shore(depths_ft: FloatArray, points: FloatArray, shore_points: FloatArray) -> bool:
+    indexes = np.random.default_rng(0).permutation(len(points))[:MAX_TREND_POINT_COUNT]
+    if len(indexes) < MIN_TREND_POINT_COUNT or np.ptp(depths_ft[indexes]) == 0:
+        return False
+    shore_distances, _ = KDTree(shore_points).query(points[indexes])
+    near_distance, far_distance = np.percentile(shore_distances, [5, 95])
+    # A survey of one offshore shoal also gets shallower away from the shore, but does not reach the shore.
+    if far_distance <= MIN_SHORE_DISTANCE_RATIO * near_distance:
+        return False
+    return bool(np.corrcoef(shore_distances, depths_ft[indexes])[0, 1] < INVERTED_TREND_CORRELATION)

@@ -1,0 +1,42 @@
+"""What the survey readers return, whatever the file format."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from shapely import LineString
+
+from covewatch.bathymetry.grid import FloatArray
+from covewatch.imports.report import Diagnostic
+
+
+@dataclass(frozen=True, kw_only=True)
+class BaseSurvey:
+    # As in the file: in its unit and with its sign.
+    values: FloatArray
+    # Names the values in messages: "field 'z'", "band 1".
+    value_name: str
+    # Identifies each value in messages. Empty for a raster, whose cells are not reported one by one.
+    labels: Sequence[str] = ()
+    skipped: list[Diagnostic] = field(default_factory=list)
+    warnings: list[Diagnostic] = field(default_factory=list)
+
+
+@dataclass(frozen=True, kw_only=True)
+class PointSurvey(BaseSurvey):
+    """Soundings, or the cells of a raster."""
+
+    # One row of [lng, lat] for each value.
+    coordinates: FloatArray
+
+
+@dataclass(frozen=True, kw_only=True)
+class ContourSurvey(BaseSurvey):
+    """Contour lines, or the rings of contour polygons."""
+
+    # One line in WGS 84 for each value. A spot sounding among contours is a line of zero length.
+    lines: Sequence[LineString]
+    # The lines are the edges of polygons that adjoin without overlapping, so each edge occurs with two values.
+    has_adjoining_bands: bool = False
+
+
+Survey = PointSurvey | ContourSurvey

@@ -1,0 +1,148 @@
+"""Reads a survey from delimited text, a vector file or a raster."""
+
+import re
+from array import array
+from collections.abc import Mapping, Sequence
+from pathlib import Path
+
+import numpy as np
+import shapely
+from shapely import LineString, Point, Polygon
+from shapely.geometry.base import BaseGeometry, BaseMultipartGeometry
+
+from covewatch.bathymetry.importing.options import ChartOptions, DepthUnit
+from covewatch.bathymetry.importing.raster_reader import RASTER_SUFFIXES, read_raster_survey
+from covewatch.bathymetry.importing.survey import BaseSurvey, ContourSurvey, PointSurvey, Survey
+from covewatch.imports.csv_reader import CsvFile, is_csv_path
+from covewatch.imports.errors import ImportFileError, InvalidValueError
+from covewatch.imports.features import FeatureSet, ReadOptions
+from covewatch.imports.fields import find_fields, format_fields, require_field
+from covewatch.imports.hazard_records import FEET_BY_UNIT
+from covewatch.imports.projection import WGS84_CRS, convert_to_wgs84, parse_crs
+from covewatch.imports.reader import FEATURE_SUFFIXES, AttributeFilter, read_features, require_suffix
+from covewatch.imports.report import Diagnostic
+from covewatch.imports.values import parse_number
+from covewatch.lakes.geometry import extract_polygons
+
+DEPTH_FIELDS = ("depth", "contour", "sounding", "z")
+MAX_BAND_OVERLAP_FRACTION = 0.001
+
+
+def read_survey(path: Path, read_options: ReadOptions, options: ChartOptions, shoreline: BaseGeometry) -> Survey:
+    if path.is_dir() or path.suffix.lower() in RASTER_SUFFIXES:
+        return read_raster_survey(path, read_options, band_name=options.depth_field, shoreline=shoreline)
+    require_suffix(path, (*FEATURE_SUFFIXES, *RASTER_SUFFIXES))
+    survey = (
+        _read_csv_survey(path, read_options, options)
+        if is_csv_path(path)
+        else _convert_features(read_features(path, read_options), options)
+    )
+    if not survey.values.size:
+        cause = f" ({survey.skipped[0]})" if survey.skipped else ""
+        raise ImportFileError(f"{path.name} has no readable depths{cause}")
+    return survey
+
+
+def _read_csv_survey(path: Path, read_options: ReadOptions, options: ChartOptions) -> PointSurvey:
+    """Keep three numbers of each row. A sonar survey has too many rows to hold as features."""
+    csv_file = CsvFile(path, read_options)
+    depth_field = _select_depth_field(csv_file.field_names, options)
+    attribute_filter = AttributeFilter(csv_file.field_names, read_options.where)
+    numbers, labels, skipped = array("d"), [], []
+    for row in attribute_filter.select_matches(csv_file.read_rows()):
+        if row.error is not None:
+            skipped.append(Diagnostic(row.label, row.error))
+            continue
+        try:
+            has_decimal_comma = "," in row.attributes[csv_file.lat_field]
+            value = _parse_depth(row.attributes, depth_field, options.unit, has_decimal_comma=has_decimal_comma)
+            numbers.extend((row.x, row.y, value))
+            labels.append(row.label)
+        except InvalidValueError as error:
+            skipped.append(Diagnostic(row.label, str(error)))
+
+    table = np.array(numbers).reshape(-1, 3)
+    return PointSurvey(
+        coordinates=convert_to_wgs84(table[:, :2], parse_crs(read_options.crs or WGS84_CRS)),
+        values=table[:, 2],
+        value_name=f"field {depth_field!r}",
+        labels=labels,
+        skipped=skipped,
+    )
+
+
+def _convert_features(feature_set: FeatureSet, options: ChartOptions) -> Survey:
+    depth_field = _select_depth_field(feature_set.field_names, options)
+    parts, values, labels, skipped = [], [], [], list(feature_set.skipped)
+    for feature in feature_set.features:
+        try:
+            value = _parse_depth(feature.attributes, depth_field, options.unit)
+        except InvalidValueError as error:
+            skipped.append(Diagnostic(feature.label, str(error)))
+            continue
+        for part in _extract_points_and_lines(feature.geometry):
+            parts.append(part)
+            values.append(value)
+            labels.append(feature.label)
+
+    survey = BaseSurvey(
+        values=np.array(values),
+        value_name=f"field {depth_field!r}",
+        labels=labels,
+        skipped=skipped,
+        warnings=feature_set.warnings,
+    )
+    if all(isinstance(part, Point) for part in parts):
+        return PointSurvey(**vars(survey), coordinates=shapely.get_coordinates(parts))
+    return ContourSurvey(
+        **vars(survey),
+        lines=[LineString([part, part] if isinstance(part, Point) else part.coords) for part in parts],
+        has_adjoining_bands=_has_adjoining_bands(feature_set),
+    )
+
+
+def _extract_points_and_lines(geometry: BaseGeometry) -> list[BaseGeometry]:
+    if isinstance(geometry, BaseMultipartGeometry):
+        return [item for part in geometry.geoms for item in _extract_points_and_lines(part)]
+    if geometry.is_empty:
+        return []
+    return [geometry.exterior, *geometry.interiors] if isinstance(geometry, Polygon) else [geometry]
+
+
+def _has_adjoining_bands(feature_set: FeatureSet) -> bool:
+    polygons = [
+        shapely.make_valid(polygon)
+        for feature in feature_set.features
+        for polygon in extract_polygons(feature.geometry)
+    ]
+    total_area = sum(polygon.area for polygon in polygons)
+    return total_area < shapely.union_all(polygons).area * (1 + MAX_BAND_OVERLAP_FRACTION)
+
+
+def _select_depth_field(field_names: Sequence[str], options: ChartOptions) -> str:
+    unit_names = [name for name, feet in FEET_BY_UNIT.items() if feet == FEET_BY_UNIT[options.unit]]
+    if options.depth_field is not None:
+        field_name = require_field(field_names, options.depth_field, flag="--depth-field")
+    elif matches := find_fields(field_names, [*(f"depth_{name}" for name in unit_names), *DEPTH_FIELDS]):
+        field_name = matches[0]
+    else:
+        raise ImportFileError(
+            f"No depth field for --unit {options.unit}; pass --depth-field with one of: {format_fields(field_names)}"
+        )
+
+    for word in re.findall(r"[a-z]+", field_name.casefold())[1:]:
+        if word in FEET_BY_UNIT and word not in unit_names:
+            raise ImportFileError(f"The name of field {field_name!r} contradicts --unit {options.unit}")
+    return field_name
+
+
+def _parse_depth(
+    attributes: Mapping[str, str], field_name: str, unit: DepthUnit, *, has_decimal_comma: bool = False
+) -> float:
+    if field_name not in attributes:
+        raise InvalidValueError(f"{field_name} is empty")
+    text = attributes[field_name].removesuffix(unit)
+    try:
+        return parse_number(text.replace(",", ".") if has_decimal_comma else text)
+    except InvalidValueError as error:
+        raise InvalidValueError(f"{field_name} in {unit}: {error}") from error
