@@ -1,10 +1,11 @@
 import type { paths } from '@/types/api.generated'
+import type { ProPlan } from '@domain/entities/Subscription'
 import type { Session, User } from '@domain/entities/User'
 import { getResponseData } from '@domain/services/ApiClient'
 import createClient from 'openapi-fetch'
 import { z } from 'zod'
 
-export type TestLogin = { email: string; role: User['role'] }
+export type TestLogin = { email: string; plan?: ProPlan; role: User['role'] }
 
 const devSessionSchema = z.object({ token: z.string() })
 

@@ -8,6 +8,7 @@ import { HERON_RESERVOIR_POSITION } from '../demoPositions'
 /** The state of the simulated device. The dev menu and the tests write it; the fakes read it. */
 export type Simulation = {
   accuracyMeters: number | null
+  checkoutOutcome: 'paid' | 'pending' | 'canceled'
   isBoatRunning: boolean
   isOnline: boolean
   isPhotoAccessDenied: boolean
@@ -23,6 +24,7 @@ export type SimulationStore = StoreApi<Simulation>
 
 const DEFAULT_SIMULATION: Simulation = {
   accuracyMeters: 5,
+  checkoutOutcome: 'paid',
   isBoatRunning: false,
   isOnline: true,
   isPhotoAccessDenied: false,

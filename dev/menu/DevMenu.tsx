@@ -6,6 +6,7 @@ import Wrench from 'lucide-react-native/icons/wrench'
 import type { SimulationStore } from '../fakes/createSimulationStore'
 import { DeviceSection } from './DeviceSection'
 import { LocationSection } from './LocationSection'
+import { SubscriptionSection } from './SubscriptionSection'
 import { TestLoginSection } from './TestLoginSection'
 
 type DevMenuProps = {
@@ -37,6 +38,7 @@ export function DevMenu({ hasDeviceLocation = false, simulationStore }: DevMenuP
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
       <ModalSheet onClose={closeMenu} title="Dev menu">
         <TestLoginSection onSignIn={closeMenu} />
+        <SubscriptionSection simulationStore={simulationStore} />
         <LocationSection hasDeviceLocation={hasDeviceLocation} simulationStore={simulationStore} />
         <DeviceSection simulationStore={simulationStore} />
       </ModalSheet>

@@ -12,7 +12,8 @@ import { DevMenuSection } from './DevMenuSection'
 type TestLoginSectionProps = { onSignIn: () => void }
 
 const TEST_LOGINS: { label: string; login: TestLogin }[] = [
-  { label: 'Boater', login: { email: 'boater@example.com', role: 'user' } },
+  { label: 'Free', login: { email: 'boater@example.com', role: 'user' } },
+  { label: 'Pro', login: { email: 'pro@example.com', plan: 'pro_annual', role: 'user' } },
   { label: 'Moderator', login: { email: 'moderator@example.com', role: 'moderator' } }
 ]
 

@@ -1,6 +1,8 @@
 import { registerApp } from '@/registerApp'
+import { openExpoWebBrowserPage } from '@infrastructure/billing/openExpoWebBrowserPage'
 import { createDeviceServices } from '@infrastructure/di/createDeviceServices'
 import Constants from 'expo-constants'
+import { createFakeBilling } from '../fakes/createFakeBilling'
 import { createSimulatedLocationProvider } from '../fakes/createSimulatedLocationProvider'
 import { createSimulationStore } from '../fakes/createSimulationStore'
 import { createSwitchableNetwork } from '../fakes/createSwitchableNetwork'
@@ -17,6 +19,7 @@ registerApp(
   {
     ...deviceServices,
     ...createSwitchableNetwork(simulationStore, deviceServices),
+    createBilling: context => createFakeBilling(simulationStore, context, openExpoWebBrowserPage),
     locationProvider: createSwitchableLocationProvider(simulationStore, {
       device: deviceServices.locationProvider,
       simulated: createSimulatedLocationProvider(simulationStore, deviceServices.now)

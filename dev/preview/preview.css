@@ -27,10 +27,17 @@ body > div[style*='safe-area-inset-top'] {
 
 /* A phone reserves no space for scroll bars and draws no focus ring around text fields. */
 * {
+  overflow-anchor: none;
   scrollbar-width: none;
 }
 
 input,
 textarea {
   outline: none;
+}
+
+/* A phone keeps the layout of a covered screen; the browser's stack removes it, which collapses the bottom sheet. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }

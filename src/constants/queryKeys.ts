@@ -7,6 +7,8 @@ export const OWN_HAZARDS_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'ownHazards'] as con
 
 export const MODERATION_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'moderation'] as const
 
+export const SUBSCRIPTION_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'subscription'] as const
+
 export const HAZARD_SYNC_QUERY_KEY = ['hazardSync'] as const
 
 /** The `meta` of a query that is left out of the persisted cache. */

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@domain/services/ApiClient'
+import type { Billing } from '@domain/services/Billing'
 import type { QueueDependencies } from '@domain/useCases/queue/processPendingActions'
 import type { DraftStore } from '@stores/draftStore'
 import type { HazardIndexStore } from '@stores/hazardIndexStore'
@@ -9,6 +10,7 @@ import type { MapStore } from '@stores/mapStore'
 import type { PendingActionStore } from '@stores/pendingActionStore'
 import type { SessionStore } from '@stores/sessionStore'
 import type { SettingsStore } from '@stores/settingsStore'
+import type { SubscriptionStore } from '@stores/subscriptionStore'
 import type { ToastStore } from '@stores/toastStore'
 import type { QueryClient } from '@tanstack/react-query'
 import type { AppServices } from './services'
@@ -16,6 +18,7 @@ import type { AppServices } from './services'
 /** Satisfies the dependencies type of every use case. A store that implements a repository has that name. */
 export type AppDependencies = AppServices & {
   api: ApiClient
+  billing: Billing
   clearPrivateCaches: () => void
   draftStore: DraftStore
   hazardIndexStore: HazardIndexStore
@@ -28,5 +31,6 @@ export type AppDependencies = AppServices & {
   sendAction: QueueDependencies['sendAction']
   sessionRepository: SessionStore
   settingsStore: SettingsStore
+  subscriptionStore: SubscriptionStore
   toastStore: ToastStore
 }

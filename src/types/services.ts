@@ -1,3 +1,5 @@
+import type { ApiClient } from '@domain/services/ApiClient'
+import type { Billing } from '@domain/services/Billing'
 import type { Connectivity } from '@domain/services/Connectivity'
 import type { ErrorReporter } from '@domain/services/ErrorReporter'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
@@ -8,12 +10,15 @@ import type { TokenStorage } from '@domain/services/TokenStorage'
 import type { ComponentType } from 'react'
 import type { MapViewProps } from './map'
 
+export type BillingContext = { api: ApiClient; apiUrl: string; getToken: () => string | null }
+
 /** Everything that an entry point chooses and passes to `registerApp`. */
 export type AppServices = {
   /** The server's origin, without the `/v1` prefix or a trailing slash. */
   apiUrl: string
   appVersion: string
   connectivity: Connectivity
+  createBilling: (context: BillingContext) => Billing
   createUuid: () => string
   createWebSocket: (url: string) => WebSocket
   errorReporter: ErrorReporter

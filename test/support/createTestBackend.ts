@@ -7,6 +7,7 @@ import createClient from 'openapi-fetch'
 import { z } from 'zod'
 import { createDevSession, type TestLogin } from '../../dev/createDevSession'
 import { LOON_POND_POSITION } from '../../dev/demoPositions'
+import { setDevSubscription, type DevSubscription } from '../../dev/setDevSubscription'
 import { TEST_PHOTO_PATH } from './testPhoto'
 
 export type TestBackend = ReturnType<typeof createTestBackend>
@@ -32,8 +33,8 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
     return api
   }
 
-  async function createUser({ email = createUniqueEmail(), role = 'user' }: Partial<TestLogin> = {}) {
-    const session = await createDevSession(apiUrl, { email, role }, fetch)
+  async function createUser({ email = createUniqueEmail(), plan, role = 'user' }: Partial<TestLogin> = {}) {
+    const session = await createDevSession(apiUrl, { email, plan, role }, fetch)
     const api = createApiClient({ Authorization: `Bearer ${session.token}` })
 
     return {
@@ -47,6 +48,8 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
           api.POST('/v1/hazards', { body: { clientId: randomUUID(), type: 'rock', ...LOON_POND_POSITION, ...fields } })
         ),
       session,
+      setSubscription: (subscription: DevSubscription) =>
+        setDevSubscription(apiUrl, session.token, subscription, fetch),
       uploadHazardPhoto: (hazardId: string) =>
         getResponseData(
           api.PUT('/v1/hazards/{hazard_id}/photo', {

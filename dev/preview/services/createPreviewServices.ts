@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto'
 import packageJson from '../../../package.json'
 import { ALWAYS_ONLINE_CONNECTIVITY } from '../../fakes/alwaysOnlineConnectivity'
 import { createDataUriPhotoStorage } from '../../fakes/createDataUriPhotoStorage'
+import { createFakeBilling } from '../../fakes/createFakeBilling'
 import { createPlaintextTokenStorage } from '../../fakes/createPlaintextTokenStorage'
 import { createSimulatedLocationProvider } from '../../fakes/createSimulatedLocationProvider'
 import type { SimulationStore } from '../../fakes/createSimulationStore'
@@ -25,6 +26,7 @@ export function createPreviewServices(storage: KeyValueStorage, simulationStore:
     }),
     apiUrl: storage.getString(API_URL_STORAGE_KEY) ?? getDevApiUrl(location.hostname),
     appVersion: packageJson.version,
+    createBilling: context => createFakeBilling(simulationStore, context, openBrowserTab),
     createUuid: randomUUID,
     errorReporter: { captureError: error => console.error(error) },
     locationProvider: createSimulatedLocationProvider(simulationStore, now),
@@ -37,4 +39,11 @@ export function createPreviewServices(storage: KeyValueStorage, simulationStore:
     storage,
     tokenStorage: createPlaintextTokenStorage(storage)
   }
+}
+
+/** A browser cannot follow the redirect to the app's scheme, so this resolves when the preview has the focus again. */
+function openBrowserTab(url: string): Promise<null> {
+  window.open(url)
+
+  return new Promise(resolve => window.addEventListener('focus', () => resolve(null), { once: true }))
 }

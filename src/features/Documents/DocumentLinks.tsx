@@ -6,14 +6,19 @@ import { Fragment, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { DocumentName } from './documents'
 
-type DocumentLinksProps = { links: { documentName: DocumentName; label: string }[] }
+type DocumentLinksProps = { leadingText?: string; links: { documentName: DocumentName; label: string }[] }
 
-export function DocumentLinks({ links }: DocumentLinksProps): ReactNode {
+export function DocumentLinks({ leadingText, links }: DocumentLinksProps): ReactNode {
   return (
     <View style={styles.row}>
+      {leadingText && (
+        <AppText color="textMuted" style={styles.leadingText} variant="caption">
+          {leadingText}
+        </AppText>
+      )}
       {links.map(({ documentName, label }, index) => (
         <Fragment key={documentName}>
-          {index > 0 && (
+          {(index > 0 || leadingText) && (
             <AppText aria-hidden color="textMuted" variant="caption">
               ·
             </AppText>
@@ -30,6 +35,7 @@ export function DocumentLinks({ links }: DocumentLinksProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  leadingText: { paddingHorizontal: SPACING.sm },
   link: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.sm },
   row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' }
 })

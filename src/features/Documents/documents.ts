@@ -33,6 +33,9 @@ Don’t post false reports, advertising, other people’s personal details or an
 ## Moderation
 A report that three boaters flag is hidden until a moderator has reviewed it. Moderators may hide anything that breaks these terms.
 
+## Covewatch Pro
+Pro renews every month or every year, at the price shown at checkout, until you cancel under Manage subscription. After you cancel, you keep Pro until the end of the period that you paid for.
+
 ## Leaving
 You can delete your account in Profile at any time. Your hazard reports stay on the map without your name, because other boaters rely on them.
 `
@@ -50,7 +53,7 @@ Your GPS position is used on your phone while the app is open. To load nearby la
 Hazard reports are public, with their position, time, note, photo and your display name. We remove the location and camera details from every photo. Other boaters see how many votes a report has, but not who voted.
 
 ## Other services
-Google Maps draws the base map, so Google receives the area that you view. Crash reports go to Sentry, without your location, email or photos.
+Google Maps draws the base map, so Google receives the area that you view. Crash reports go to Sentry, without your location, email or photos. Payments are made on our payment provider’s pages, and we never see your card.
 
 ## Deleting your data
 Deleting your account in Profile removes your email, name and private data. Your hazard reports and votes stay, with no link to you.

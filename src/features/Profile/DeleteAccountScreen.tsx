@@ -9,6 +9,7 @@ import { ScrollBody } from '@components/Layout/ScrollBody'
 import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
 import { Banner } from '@components/States/Banner'
 import { deleteAccount } from '@domain/useCases/session/deleteAccount'
+import { RenewalWarning } from '@features/Subscription/RenewalWarning'
 import { useDependencies } from '@hooks/useDependencies'
 import { usePendingActions } from '@hooks/usePendingActions'
 import { useUser } from '@hooks/useSession'
@@ -38,6 +39,7 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Delete account" />
       <ScrollBody footer={<Button label="Delete my account" onPress={() => setIsPromptOpen(true)} variant="danger" />}>
+        <RenewalWarning />
         <Card>
           <Row leading={<IconTile icon={Trash} tone="danger" />}>
             <AppText variant="bodyStrong">Deleted for good</AppText>

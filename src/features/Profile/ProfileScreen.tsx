@@ -5,6 +5,7 @@ import { ListRow } from '@components/Lists/ListRow'
 import { ListSection } from '@components/Lists/ListSection'
 import { DOCUMENTS, type DocumentName } from '@features/Documents/documents'
 import { SessionExpiredBanner } from '@features/SignIn/SessionExpiredBanner'
+import { SubscriptionRow } from '@features/Subscription/SubscriptionRow'
 import { UploadsRow } from '@features/Uploads/UploadsRow'
 import { useDependencies } from '@hooks/useDependencies'
 import { useIsSessionExpired, useUser } from '@hooks/useSession'
@@ -43,6 +44,7 @@ export function ProfileScreen(): ReactNode {
         {isSessionExpired && <SessionExpiredBanner />}
         {user ? <AccountCard user={user} /> : <GuestCard />}
         <ListSection>
+          <SubscriptionRow />
           {user && <ListRow icon={MapPin} label="My reports" onPress={() => router.navigate('/my-reports')} />}
           {user && <UploadsRow />}
           {user?.role === 'moderator' && (

@@ -1,6 +1,7 @@
 import { useLakeSync } from '@features/Lakes/hooks/useLakeSync'
 import { useLakeTracking } from '@features/Lakes/hooks/useLakeTracking'
 import { useSessionRefresh } from '@features/SignIn/useSessionRefresh'
+import { useSubscriptionRefresh } from '@features/Subscription/hooks/useSubscriptionRefresh'
 import { useQueueScheduler } from '@features/Uploads/useQueueScheduler'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useIsOnline } from '@hooks/useIsOnline'
@@ -20,6 +21,7 @@ export function AppLifecycle(): null {
   useLakeSync()
   useQueueScheduler()
   useSessionRefresh()
+  useSubscriptionRefresh()
 
   return null
 }

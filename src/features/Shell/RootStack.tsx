@@ -23,10 +23,12 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="report/[draftId]" options={MODAL_OPTIONS} />
         <Stack.Screen name="hazards/[hazardId]/index" />
         <Stack.Screen name="settings" />
+        <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         <Stack.Protected guard={user !== null}>
           <Stack.Screen name="hazards/[hazardId]/edit" options={MODAL_OPTIONS} />
           <Stack.Screen name="uploads" />
           <Stack.Screen name="my-reports" />
+          <Stack.Screen name="subscription" />
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
         <Stack.Protected guard={user?.role === 'moderator'}>

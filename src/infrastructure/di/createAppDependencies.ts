@@ -13,21 +13,27 @@ import { createMapStore } from '@stores/mapStore'
 import { createPendingActionStore } from '@stores/pendingActionStore'
 import { createSessionStore } from '@stores/sessionStore'
 import { createSettingsStore } from '@stores/settingsStore'
+import { createSubscriptionStore } from '@stores/subscriptionStore'
 import { createToastStore } from '@stores/toastStore'
 
 /** Builds the stores and clients on the services that the entry point chose. */
 export function createAppDependencies(services: AppServices): AppDependencies {
-  const { connectivity, errorReporter, photoStorage, storage, tokenStorage } = services
+  const { apiUrl, connectivity, errorReporter, photoStorage, storage, tokenStorage } = services
   const hazardRepository = createHazardStore(storage)
   const pendingActionRepository = createPendingActionStore(storage)
   const sessionRepository = createSessionStore(storage, tokenStorage)
+  const subscriptionStore = createSubscriptionStore(storage)
   const api = createOpenApiClient({ ...services, sessionRepository })
   const queryClient = createTanStackQueryClient(connectivity, errorReporter)
 
   return {
     ...services,
     api,
-    clearPrivateCaches: () => queryClient.removeQueries({ queryKey: PRIVATE_QUERY_KEY }),
+    billing: services.createBilling({ api, apiUrl, getToken: () => sessionRepository.getState().token }),
+    clearPrivateCaches: () => {
+      queryClient.removeQueries({ queryKey: PRIVATE_QUERY_KEY })
+      subscriptionStore.clearSubscription()
+    },
     draftStore: createDraftStore(storage),
     hazardIndexStore: createHazardIndexStore(hazardRepository, pendingActionRepository, sessionRepository),
     hazardRepository,
@@ -39,6 +45,7 @@ export function createAppDependencies(services: AppServices): AppDependencies {
     sendAction: action => sendHazardAction({ api, hazardRepository, photoStorage, queryClient }, action),
     sessionRepository,
     settingsStore: createSettingsStore(storage),
+    subscriptionStore,
     toastStore: createToastStore()
   }
 }

@@ -1,4 +1,6 @@
 import type { AppServices } from '@/types/services'
+import { createHostedCheckoutBilling } from '@infrastructure/billing/createHostedCheckoutBilling'
+import { openExpoWebBrowserPage } from '@infrastructure/billing/openExpoWebBrowserPage'
 import { createNetInfoConnectivity } from '@infrastructure/connectivity/createNetInfoConnectivity'
 import { createExpoLocationProvider } from '@infrastructure/location/createExpoLocationProvider'
 import { GoogleMapView } from '@infrastructure/map/GoogleMapView'
@@ -25,6 +27,7 @@ export function createDeviceServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     apiUrl: apiUrl.replace(/\/+$/, ''),
     appVersion,
     connectivity: createNetInfoConnectivity(),
+    createBilling: ({ api }) => createHostedCheckoutBilling(api, openExpoWebBrowserPage),
     createUuid: randomUUID,
     createWebSocket: url => new WebSocket(url),
     errorReporter,

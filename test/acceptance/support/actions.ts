@@ -5,7 +5,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }))
 }
 
-export async function pressRadio(name: string): Promise<void> {
+export async function pressRadio(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }))
 }
 

@@ -1,6 +1,7 @@
 import type { AppServices } from '@/types/services'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import type { PhotoPickResult, PhotoSource } from '@domain/services/PhotoPicker'
+import { createHostedCheckoutBilling } from '@infrastructure/billing/createHostedCheckoutBilling'
 import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import packageJson from '../../../package.json'
@@ -14,6 +15,7 @@ import { createSwitchablePhotoPicker } from '../../../dev/fakes/createSwitchable
 import { TEST_PHOTO_PATH } from '../../support/testPhoto'
 import { testServer } from './backend'
 import { FakeMapView } from './FakeMapView'
+import { submitHostedPage } from './submitHostedPage'
 
 type TestServicesOptions = Pick<AppServices, 'fetch' | 'now'> & {
   mocks: ReturnType<typeof createServiceMocks>
@@ -28,6 +30,7 @@ export function createServiceMocks() {
     /** Fails the test through `console.error`. A test that expects a report replaces the implementation. */
     captureError: jest.fn((error: unknown) => console.error('Unexpected errorReporter.captureError:', error)),
     openAppSettings: jest.fn<Promise<void>, []>().mockResolvedValue(),
+    openHostedPage: jest.fn((url: string) => submitHostedPage(url, 'pay')),
     pickPhoto: jest
       .fn<Promise<PhotoPickResult>, [PhotoSource]>()
       .mockResolvedValue({ status: 'picked', uri: TEST_PHOTO_URI }),
@@ -40,6 +43,7 @@ export function createTestServices({ fetch, mocks, now, simulationStore, storage
     ...createSwitchableNetwork(simulationStore, { connectivity: ALWAYS_ONLINE_CONNECTIVITY, createWebSocket, fetch }),
     apiUrl: testServer.apiUrl,
     appVersion: packageJson.version,
+    createBilling: ({ api }) => createHostedCheckoutBilling(api, mocks.openHostedPage),
     createUuid: randomUUID,
     errorReporter: { captureError: mocks.captureError },
     locationProvider: createSimulatedLocationProvider(simulationStore, now),

@@ -42,6 +42,7 @@ export function createQueueSimulation() {
     const dependencies = createAppDependencies({
       apiUrl: 'http://api.test',
       connectivity: createFakeConnectivity(true),
+      createBilling: () => null,
       createUuid: uniqueId,
       errorReporter: { captureError: error => expect(error).toBeUndefined() },
       fetch: sendRequest,
