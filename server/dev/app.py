@@ -2,10 +2,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from covewatch.app import create_app
-from covewatch.providers import Providers, SystemClock
-from covewatch.settings import Settings, load_settings
+from covewatch.clock import SystemClock
+from covewatch.providers import create_providers
+from covewatch.settings import load_settings
 from dev.billing.pages import router as billing_pages_router
 from dev.mail import ConsoleMailSender
+from dev.providers.fakes import create_fake_transports
+from dev.providers.router import router as providers_router
 from dev.router import router
 from dev.settings import DevSettings
 
@@ -20,11 +23,16 @@ def build_preview_origin_pattern(host: str) -> str:
     return rf"https?://({host_pattern})(:\d+)?"
 
 
-def create_dev_app(settings: Settings | None = None) -> FastAPI:
+def create_dev_app(settings: DevSettings | None = None) -> FastAPI:
     settings = settings or load_settings(DevSettings)
-    app = create_app(settings, Providers(clock=SystemClock(), mail_sender=ConsoleMailSender()))
+    clock = SystemClock()
+    transports = {} if settings.dev_live_providers else create_fake_transports(clock)
+    providers = create_providers(settings, clock=clock, mail_sender=ConsoleMailSender(), transports=transports)
+    app = create_app(settings, providers)
+    app.state.fake_transports = transports
     app.include_router(router)
     app.include_router(billing_pages_router)
+    app.include_router(providers_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=build_preview_origin_pattern(settings.host),

@@ -17,3 +17,4 @@ class DevSettings(Settings):
     # Acceptance tests sign in many users from one address.
     sign_in_requests_per_minute: int = 10_000
     billing: BillingSettings | None = DEV_BILLING_SETTINGS
+    dev_live_providers: bool = False

@@ -12,9 +12,10 @@ from covewatch.app import create_app
 from covewatch.auth.sessions import create_session_token
 from covewatch.database import Base, open_session_factory
 from covewatch.database_admin import drop_database
-from covewatch.providers import Providers
+from covewatch.providers import create_providers
 from covewatch.settings import Settings
 from dev.databases import build_unique_database_url, create_temporary_database
+from dev.providers.fakes import create_fake_transports
 from dev.settings import DEV_BILLING_SETTINGS
 from tests.accounts.factories import create_user
 from tests.fakes.clock import FakeClock
@@ -60,8 +61,13 @@ def mail_sender():
 
 
 @pytest.fixture
-def providers(clock, mail_sender):
-    return Providers(clock=clock, mail_sender=mail_sender)
+def transports(clock):
+    return create_fake_transports(clock)
+
+
+@pytest.fixture
+def providers(settings, clock, mail_sender, transports):
+    return create_providers(settings, clock=clock, mail_sender=mail_sender, transports=transports)
 
 
 @pytest.fixture

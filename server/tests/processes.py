@@ -5,7 +5,8 @@ import subprocess
 import sys
 from pathlib import Path
 
-from covewatch.settings import BillingSettings, Settings, SmtpSettings
+from covewatch.settings import BillingSettings, SmtpSettings
+from dev.settings import DevSettings
 from tests.helpers import WAIT_TIMEOUT_SECONDS
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -16,7 +17,7 @@ DEV_COMMAND = [sys.executable, "-m", "dev"]
 def list_variable_names():
     smtp_names = [f"smtp_{name}" for name in SmtpSettings.model_fields]
     billing_names = [f"billing_{name}" for name in BillingSettings.model_fields]
-    return [name.upper() for name in [*Settings.model_fields, *smtp_names, *billing_names] if name != "billing"]
+    return [name.upper() for name in [*DevSettings.model_fields, *smtp_names, *billing_names] if name != "billing"]
 
 
 def build_environment(**variables):

@@ -10,12 +10,14 @@ from covewatch.imports.lakes import LakeImportOptions, import_lakes
 from covewatch.imports.projection import WGS84_CRS
 from covewatch.lakes.models import Lake
 from dev.demo_data.catalog import DEMO_LAKES, HERON_RESERVOIR, DemoLake
+from dev.demo_data.conditions import load_demo_conditions
 from dev.demo_data.hazards import generate_hazards
+from dev.demo_data.marinas import load_demo_marinas
 from dev.demo_data.terrain import generate_terrain
 
 
 async def load_demo_data(session_factory: SessionFactory) -> None:
-    """Load the demo lakes and their hazards in one transaction, unless they are present."""
+    """Load the demo lakes and their content in one transaction, unless they are present."""
     now = datetime.now(UTC)
     async with session_factory.begin() as session:
         if await session.scalar(select(exists().where(Lake.region == HERON_RESERVOIR.region))):
@@ -35,3 +37,5 @@ async def _load_lake(session: AsyncSession, demo_lake: DemoLake, now: datetime) 
     lake = (await session.scalars(select(Lake).filter_by(name=demo_lake.name, region=demo_lake.region))).one()
     lake.supported = demo_lake.supported
     await save_hazards(session, hazards=generate_hazards(terrain, lake_id=lake.id, now=now), now=now)
+    await load_demo_conditions(session, lake=lake, now=now)
+    await load_demo_marinas(session, terrain=terrain, lake_id=lake.id, now=now)

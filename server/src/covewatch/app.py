@@ -14,20 +14,26 @@ from covewatch.billing.router import router as billing_router
 from covewatch.body_limit import BodyLimitMiddleware
 from covewatch.cache_control import NoStoreMiddleware
 from covewatch.capabilities.router import router as capabilities_router
+from covewatch.curation.router import router as curation_router
 from covewatch.database import open_session_factory
 from covewatch.error_handlers import register_error_handlers
 from covewatch.events.listener import run_revision_listener
 from covewatch.events.router import router as events_router
+from covewatch.fishing.router import router as fishing_router
 from covewatch.hazards.router import router as hazards_router
 from covewatch.health.router import router as health_router
 from covewatch.jobs.definitions import JOBS
 from covewatch.jobs.scheduler import run_scheduler
 from covewatch.lakes.router import router as lakes_router
+from covewatch.levels.router import router as levels_router
 from covewatch.logs import AccessLogMiddleware
+from covewatch.marinas.router import router as marinas_router
 from covewatch.moderation.router import router as moderation_router
 from covewatch.providers import Providers
+from covewatch.radar.router import router as radar_router
 from covewatch.schemas import API_PREFIX, ErrorResponse
 from covewatch.settings import Settings
+from covewatch.weather.router import router as weather_router
 
 # On a page of hazards, level 9 takes six times the CPU to save a sixth of the size.
 GZIP_LEVEL = 2
@@ -40,6 +46,12 @@ API_ROUTERS = (
     lakes_router,
     hazards_router,
     events_router,
+    levels_router,
+    weather_router,
+    radar_router,
+    fishing_router,
+    marinas_router,
+    curation_router,
     moderation_router,
 )
 

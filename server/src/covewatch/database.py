@@ -8,7 +8,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, declared_attr, registry
 
@@ -80,6 +80,11 @@ async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactor
         yield create_session_factory(engine)
     finally:
         await engine.dispose()
+
+
+async def acquire_advisory_lock(session: AsyncSession, *, name: str) -> None:
+    """Wait for the lock `name` and hold it until the transaction ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(name))))
 
 
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:

@@ -56,6 +56,11 @@ class ConflictError(ApiError):
     message = "That has changed since you loaded it. Refresh and try again."
 
 
+class ClientIdConflictError(ConflictError):
+    code = "client_id_conflict"
+    message = "This report was already sent from another account."
+
+
 class GoneError(ApiError):
     status_code = HTTPStatus.GONE
     code = "gone"

@@ -1,7 +1,7 @@
 """Base classes and field types shared by every feature's request and response schemas."""
 
 import re
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta, tzinfo
 from typing import Annotated, Self
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
@@ -41,6 +41,25 @@ class ErrorResponse(ApiModel):
     code: str
     message: str
     field_errors: dict[str, str] | SkipJsonSchema[None] = None
+
+
+class LocalTime(ApiModel):
+    """An instant with the lake's UTC offset at that instant, so that a client needs no time zone database."""
+
+    utc: datetime
+    utc_offset_minutes: int
+
+
+class Attribution(ApiModel):
+    """The credit that a provider's licence requires beside its data."""
+
+    text: str
+    url: str
+
+
+def build_local_time(time: datetime, time_zone: tzinfo) -> LocalTime:
+    offset = time.astimezone(time_zone).utcoffset() or timedelta()
+    return LocalTime(utc=time.astimezone(UTC), utc_offset_minutes=offset // timedelta(minutes=1))
 
 
 def normalize_text(value: object) -> object:

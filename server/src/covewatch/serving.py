@@ -7,9 +7,10 @@ import uvicorn
 from fastapi import FastAPI
 
 from covewatch.app import create_app
+from covewatch.clock import SystemClock
 from covewatch.logs import LOGGING_CONFIG
 from covewatch.mail.smtp import SmtpMailSender
-from covewatch.providers import Providers, SystemClock
+from covewatch.providers import create_providers
 from covewatch.settings import Settings, SmtpSettings, load_settings
 
 logger = logging.getLogger(__name__)
@@ -22,8 +23,9 @@ WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 
 def create_production_app() -> FastAPI:
-    providers = Providers(clock=SystemClock(), mail_sender=SmtpMailSender(load_settings(SmtpSettings)))
-    return create_app(load_settings(Settings), providers)
+    settings = load_settings(Settings)
+    mail_sender = SmtpMailSender(load_settings(SmtpSettings))
+    return create_app(settings, create_providers(settings, clock=SystemClock(), mail_sender=mail_sender, transports={}))
 
 
 def run_server(app_factory_path: str, *, host: str, port: int, worker_count: int) -> None:

@@ -13,6 +13,9 @@ from sqlalchemy.exc import ArgumentError
 
 from covewatch.errors import ConfigurationError
 
+# Below the app's 15 s request timeout, so that the app receives the cached forecast after a provider timeout.
+MAX_WEATHER_TIMEOUT_SECONDS = 10
+
 
 def validate_page_url(url: str) -> str:
     """A page is at an absolute URL, or at a path on the API's own origin."""
@@ -65,6 +68,13 @@ class Settings(DatabaseSettings):
     sign_in_requests_per_minute: int = Field(default=10, ge=1)
     # None while no BILLING_* variable is set.
     billing: BillingSettings | None = None
+
+    open_meteo_url: HttpUrl = HttpUrl("https://api.open-meteo.com")
+    open_meteo_api_key: SecretStr | None = None
+    rainviewer_url: HttpUrl = HttpUrl("https://api.rainviewer.com")
+    usgs_url: HttpUrl = HttpUrl("https://api.waterdata.usgs.gov/ogcapi/v1")
+    usgs_api_key: SecretStr | None = None
+    weather_timeout_seconds: float = Field(default=8, gt=0, le=MAX_WEATHER_TIMEOUT_SECONDS)
 
 
 class SmtpSettings(EnvironmentSettings):

@@ -26,5 +26,5 @@ async def update_current_user(body: UserUpdate, user: UserDep, session: SessionD
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
 async def delete_current_user(user: UserDep, session: SessionDep, now: NowDep) -> None:
-    """The user's hazards and votes stay on the map without an author."""
+    """The user's hazards, votes and fuel reports stay without an author."""
     await delete_account(session, user_id=user.id, now=now)

@@ -1,4 +1,4 @@
-from covewatch.errors import ConflictError, ForbiddenError, GoneError, InvalidInputError, NotFoundError
+from covewatch.errors import ForbiddenError, GoneError, InvalidInputError, NotFoundError
 
 
 class HazardNotFoundError(NotFoundError):
@@ -14,11 +14,6 @@ class HazardDeletedError(GoneError):
 class HazardNotOnWaterError(InvalidInputError):
     code = "hazard_not_on_water"
     message = "Place the hazard on the water"
-
-
-class HazardIdConflictError(ConflictError):
-    code = "client_id_conflict"
-    message = "This report was already sent from another account."
 
 
 class NotHazardAuthorError(ForbiddenError):

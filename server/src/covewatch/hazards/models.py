@@ -2,13 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, composite, mapped_column
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
 
 from covewatch.accounts.models import User
 from covewatch.database import Base
 from covewatch.lakes.models import Lake
-from covewatch.moderation.rules import ModerationState
+from covewatch.moderation.models import ModeratedItem, ModerationItemKind, build_moderation_indexes
 
 STATUS_EXPRESSION = "CASE WHEN hidden_at IS NOT NULL THEN 'hidden' WHEN is_gone THEN 'gone' ELSE 'active' END"
 
@@ -33,17 +33,16 @@ class VoteKind(StrEnum):
     FLAG = "flag"
 
 
-class Hazard(Base):
+class Hazard(ModeratedItem):
     __tablename__ = "hazards"
     __table_args__ = (
         UniqueConstraint("lake_id", "revision"),
         Index(None, "author_id", "created_at", "id"),
-        Index(None, "flagged_at", postgresql_where=text("flagged_at IS NOT NULL")),
-        Index(None, "hidden_at", "id", postgresql_where=text("hidden_at IS NOT NULL")),
+        *build_moderation_indexes(),
     )
 
-    # The `clientId` of the report.
-    id: Mapped[UUID] = mapped_column(primary_key=True)
+    item_kind = ModerationItemKind.HAZARD
+
     lake_id: Mapped[UUID] = mapped_column(ForeignKey(Lake.id))
     # Every write takes a new value from `revisions.py`.
     revision: Mapped[int] = mapped_column(BigInteger)
@@ -56,6 +55,8 @@ class Hazard(Base):
     lng: Mapped[float]
     note: Mapped[str | None]
     depth_ft: Mapped[float | None]
+    # Maintained by `levels/hazard_levels.py`.
+    level_ft_at_report: Mapped[float | None]
     photo_id: Mapped[UUID | None]
     # SHA-256 of the uploaded file, which identifies a replayed upload.
     photo_checksum: Mapped[str | None]
@@ -64,12 +65,6 @@ class Hazard(Base):
     gone_count: Mapped[int] = mapped_column(server_default="0")
     is_gone: Mapped[bool] = mapped_column(server_default="false")
     last_confirmed_at: Mapped[datetime | None]
-
-    flag_count: Mapped[int] = mapped_column(server_default="0")
-    flagged_at: Mapped[datetime | None]
-    hidden_at: Mapped[datetime | None]
-    is_auto_hidden: Mapped[bool] = mapped_column(server_default="false")
-    moderation_state: Mapped[ModerationState] = composite("flag_count", "flagged_at", "hidden_at", "is_auto_hidden")
 
     # Derived, so that a vote cannot unhide a hazard and a restored hazard has the status that its votes give it.
     status: Mapped[HazardStatus] = mapped_column(Computed(STATUS_EXPRESSION, persisted=True))

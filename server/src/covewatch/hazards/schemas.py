@@ -48,6 +48,7 @@ class Hazard(ApiModel):
     lng: float
     note: str | None
     depth_ft: float | None
+    level_ft_at_report: float | None = Field(description="The lake level nearest to `observedAt`, within 24 hours.")
     status: HazardStatus
     confirm_count: int
     gone_count: int

@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from covewatch.accounts.service import lock_user
 from covewatch.contributions.models import ContributionKind
 from covewatch.contributions.service import record_contribution
+from covewatch.errors import ClientIdConflictError
 from covewatch.hazards.access import find_hazard, lock_own_hazard
-from covewatch.hazards.errors import HazardDeletedError, HazardIdConflictError, HazardNotOnWaterError
+from covewatch.hazards.errors import HazardDeletedError, HazardNotOnWaterError
 from covewatch.hazards.models import Hazard
 from covewatch.hazards.revisions import (
     record_hazard_change,
@@ -22,6 +23,7 @@ from covewatch.hazards.revisions import (
 )
 from covewatch.hazards.schemas import HazardCreate, HazardUpdate
 from covewatch.lakes.placement import find_lake_id_for_position
+from covewatch.levels.hazard_levels import find_level_ft
 from covewatch.photos.storage import PhotoStorage
 
 
@@ -32,11 +34,13 @@ async def create_hazard(
     await lock_user(session, user_id=author_id)
     if existing_hazard := await find_hazard(session, hazard_id=report.client_id):
         if existing_hazard.author_id != author_id:
-            raise HazardIdConflictError
+            raise ClientIdConflictError
         return existing_hazard, False
 
     lake_id = await _get_lake_id_for_position(session, lat=report.lat, lng=report.lng)
     await record_contribution(session, user_id=author_id, kind=ContributionKind.REPORT, now=now)
+    observed_at = min(report.observed_at or now, now)
+    level_ft = await find_level_ft(session, lake_id=lake_id, observed_at=observed_at)
     statement = insert(Hazard).values(
         id=report.client_id,
         lake_id=lake_id,
@@ -47,14 +51,15 @@ async def create_hazard(
         lng=report.lng,
         note=report.note or None,
         depth_ft=report.depth_ft,
-        observed_at=min(report.observed_at or now, now),
+        level_ft_at_report=level_ft,
+        observed_at=observed_at,
         created_at=now,
         updated_at=now,
     )
     hazard = await session.scalar(statement.on_conflict_do_nothing(index_elements=[Hazard.id]).returning(Hazard))
     if hazard is None:
         # The user lock serializes this author's replays, so the concurrent insert was another user's.
-        raise HazardIdConflictError
+        raise ClientIdConflictError
     return hazard, True
 
 
@@ -75,6 +80,7 @@ async def update_hazard(
         hazard.depth_ft = changes.depth_ft
 
     if lake_id != hazard.lake_id:
+        hazard.level_ft_at_report = await find_level_ft(session, lake_id=lake_id, observed_at=hazard.observed_at)
         await record_hazard_move(session, hazard=hazard, new_lake_id=lake_id, now=now)
     elif session.is_modified(hazard):
         await record_hazard_change(session, hazard=hazard, now=now)

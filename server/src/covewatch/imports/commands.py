@@ -98,3 +98,22 @@ def run_hazard_import(
     options = HazardImportOptions(source=source, hazard_type=hazard_type, type_field=type_field)
     importer = partial(import_hazards, feature_set=feature_set, options=options, now=datetime.now(UTC))
     run_import(importer, record_name="Hazards", dry_run=dry_run)
+
+
+@app.command("import-marinas")
+def run_marina_import(
+    path: FileArgument,
+    name_field: Annotated[str | None, typer.Option(metavar="FIELD", help="Field with each marina's name.")] = None,
+    where: WhereOption = None,
+    crs: CrsOption = None,
+    lat_field: LatFieldOption = None,
+    lng_field: LngFieldOption = None,
+    dry_run: DryRunOption = False,
+) -> None:
+    """Import marinas from a CSV, GPX, Shapefile, GeoJSON, GeoPackage or KML file."""
+    from covewatch.imports.marinas import import_marinas
+    from covewatch.imports.reader import read_features
+
+    feature_set = read_features(path, ReadOptions(parse_conditions(where), crs, lat_field, lng_field))
+    importer = partial(import_marinas, feature_set=feature_set, name_field=name_field)
+    run_import(importer, record_name="Marinas", dry_run=dry_run)

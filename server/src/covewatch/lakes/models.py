@@ -32,6 +32,7 @@ class Lake(Base):
     region: Mapped[str]
     time_zone: Mapped[str]
     supported: Mapped[bool] = mapped_column(default=False)
+    normal_pool_ft: Mapped[float | None]
     source: Mapped[str | None]
     hazard_revision: Mapped[int] = mapped_column(BigInteger, default=0)
 

@@ -28,6 +28,7 @@ class Lake(ApiModel):
     bounds: Bounds
     area_acres: float
     supported: bool
+    normal_pool_ft: float | None
     boundary_version: Annotated[int, Field(description="Changes when an import changes the shoreline.")]
     source: Annotated[str | None, Field(description="Credit for the shoreline.")]
 

@@ -110,6 +110,7 @@ def _serialize_lake(lake: Lake) -> schemas.Lake:
         bounds=schemas.Bounds.model_validate(lake),
         area_acres=lake.area_acres,
         supported=lake.supported,
+        normal_pool_ft=lake.normal_pool_ft,
         boundary_version=lake.boundary_version,
         source=lake.source,
     )

@@ -16,7 +16,7 @@ logger = logging.getLogger(__name__)
 async def build_auto_hide_alerts(session: AsyncSession, *, item_description: str) -> list[MailMessage]:
     body = (
         f"{item_description} was flagged by {AUTO_HIDE_FLAG_COUNT} boaters and is now hidden.\n\n"
-        "It stays off the map until a moderator reviews it.\n"
+        "It stays hidden until a moderator reviews it.\n"
         "In Covewatch, open Profile, then Moderation.\n"
     )
     emails = await session.scalars(select(User.email).filter_by(role=UserRole.MODERATOR))

@@ -1,0 +1,102 @@
+"""Stores new USGS readings. Each gauge has its own transaction, and none is open during a provider call."""
+
+import logging
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from covewatch.database import SessionFactory
+from covewatch.levels.models import LakeGauge
+from covewatch.levels.observations import GaugeDataError, extract_readings
+from covewatch.levels.rules import HISTORY_PERIOD
+from covewatch.levels.service import lock_lake_levels, save_readings
+from covewatch.levels.usgs import Observation
+from covewatch.providers import Providers
+from covewatch.upstream.client import ProviderError, ProviderRateLimitError
+
+logger = logging.getLogger(__name__)
+
+GAUGE_BATCH_SIZE = 50
+MAX_GAP_WITHOUT_BACKFILL = timedelta(hours=6)
+NO_READINGS_MESSAGE = "USGS has no usable reading for this site and parameter."
+
+
+async def ingest_all_gauges(session: AsyncSession, providers: Providers) -> None:
+    await _ingest_gauges(session, providers)
+
+
+async def ingest_lake_gauge(session_factory: SessionFactory, providers: Providers, *, lake_id: UUID) -> None:
+    """Run this as a background task after a gauge is set."""
+    async with session_factory() as session:
+        await _ingest_gauges(session, providers, LakeGauge.lake_id == lake_id)
+
+
+async def _ingest_gauges(session: AsyncSession, providers: Providers, *conditions: ColumnElement[bool]) -> None:
+    # Gauges that need a backfill are last, so that their requests cannot use up the rate limit of the others.
+    statement = select(LakeGauge).where(*conditions).order_by(LakeGauge.ingested_at.desc().nulls_last(), LakeGauge.id)
+    gauges = (await session.scalars(statement)).all()
+    await session.commit()
+    try:
+        for start_index in range(0, len(gauges), GAUGE_BATCH_SIZE):
+            await _ingest_batch(session, providers, gauges[start_index : start_index + GAUGE_BATCH_SIZE])
+    except ProviderRateLimitError:
+        logger.warning("USGS rate limit reached; the remaining gauges wait for the next run. Check USGS_API_KEY")
+
+
+async def _ingest_batch(session: AsyncSession, providers: Providers, gauges: Sequence[LakeGauge]) -> None:
+    try:
+        latest_observations = await providers.levels.fetch_latest_observations(
+            site_ids={gauge.site_id for gauge in gauges}, parameter_codes={gauge.parameter_code for gauge in gauges}
+        )
+        for gauge in gauges:
+            observations = [*await _fetch_missing_history(providers, gauge), *latest_observations]
+            await _save_observations(session, gauge.id, gauge.lake_id, observations, providers.clock.get_current_time())
+            await session.commit()
+    except ProviderRateLimitError:
+        raise
+    except ProviderError as error:
+        if len(gauges) == 1:
+            await _record_provider_error(session, gauges[0], error)
+            return
+        # One site can fail the request for all, so bisect the batch until it is alone.
+        middle_index = len(gauges) // 2
+        await _ingest_batch(session, providers, gauges[:middle_index])
+        await _ingest_batch(session, providers, gauges[middle_index:])
+
+
+async def _fetch_missing_history(providers: Providers, gauge: LakeGauge) -> list[Observation]:
+    now = providers.clock.get_current_time()
+    gap = min(now - gauge.ingested_at, HISTORY_PERIOD) if gauge.ingested_at else HISTORY_PERIOD
+    if gap <= MAX_GAP_WITHOUT_BACKFILL:
+        return []
+    return await providers.levels.fetch_history(
+        site_id=gauge.site_id, parameter_code=gauge.parameter_code, since=now - gap
+    )
+
+
+async def _save_observations(
+    session: AsyncSession, gauge_id: UUID, lake_id: UUID, observations: Sequence[Observation], now: datetime
+) -> None:
+    await lock_lake_levels(session, lake_id=lake_id)
+    # A moderator can change or delete the gauge during the provider call.
+    gauge = await session.get(LakeGauge, gauge_id, populate_existing=True)
+    if gauge is None:
+        return
+    try:
+        readings = extract_readings(observations, gauge, now)
+    except GaugeDataError as error:
+        gauge.ingestion_error = str(error)
+        return
+    await save_readings(session, lake_id=lake_id, readings=readings, now=now)
+    gauge.ingested_at = now
+    gauge.ingestion_error = None if readings else NO_READINGS_MESSAGE
+
+
+async def _record_provider_error(session: AsyncSession, gauge: LakeGauge, error: ProviderError) -> None:
+    logger.warning("Ingestion of gauge %s failed: %s", gauge.site_id, error)
+    statement = update(LakeGauge).filter_by(id=gauge.id).values(ingestion_error=f"The USGS request failed ({error}).")
+    await session.execute(statement)
+    await session.commit()

@@ -1,0 +1,36 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Path, Response
+
+from covewatch.database import SessionDep
+from covewatch.dependencies import NowDep, ProvidersDep
+from covewatch.radar import service
+from covewatch.radar.schemas import RadarFramePage
+from covewatch.radar.tiles import TileIndex
+
+PNG_MEDIA_TYPE = "image/png"
+PNG_RESPONSE_SPEC = {"content": {PNG_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
+TILE_CACHE_CONTROL = f"public, max-age={service.FRAME_RETENTION.total_seconds():.0f}, immutable"
+
+router = APIRouter(prefix="/radar", tags=["radar"])
+
+
+@router.get("/frames")
+async def list_radar_frames(session: SessionDep, providers: ProvidersDep, now: NowDep) -> RadarFramePage:
+    """A 503 if the provider is unavailable or its newest frame is 30 minutes old."""
+    return await service.list_frames(session, providers=providers, now=now)
+
+
+@router.get("/tiles/{frame_id}/{z}/{x}/{y}.png", response_class=Response, responses={HTTPStatus.OK: PNG_RESPONSE_SPEC})
+async def get_radar_tile(
+    frame_id: Annotated[str, Path(pattern="^[0-9a-f]{16}$")],
+    z: int,
+    x: int,
+    y: int,
+    session: SessionDep,
+    providers: ProvidersDep,
+) -> Response:
+    """A translucent 256 px tile at zoom 3 to 19."""
+    png = await service.get_tile(session, providers=providers, frame_id=frame_id, index=TileIndex(z, x, y))
+    return Response(png, media_type=PNG_MEDIA_TYPE, headers={"Cache-Control": TILE_CACHE_CONTROL})

@@ -1,0 +1,153 @@
+"""A read-through cache of provider responses in PostgreSQL, shared by all workers.
+
+One caller takes an entry's lease and calls the provider; the others wait for its result. A lookup commits
+`session`, so that no connection is held during a call or a wait.
+"""
+
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from time import monotonic
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from covewatch.clock import Clock
+from covewatch.database import acquire_advisory_lock
+from covewatch.settings import MAX_WEATHER_TIMEOUT_SECONDS
+from covewatch.upstream.client import MAX_RETRY_AFTER, ProviderError, ProviderRateLimitError
+from covewatch.upstream.models import CacheEntry
+
+logger = logging.getLogger(__name__)
+
+LEASE_DURATION = timedelta(seconds=MAX_WEATHER_TIMEOUT_SECONDS + 2)
+LEASE_POLL_INTERVAL_SECONDS = 0.1
+RETRY_DELAY = timedelta(seconds=30)
+REQUEST_TIME_RESOLUTION = timedelta(minutes=10)
+
+
+@dataclass(frozen=True, kw_only=True)
+class CachePolicy:
+    namespace: str
+    max_age: timedelta
+    # How long an expired entry is kept as a fallback.
+    retention: timedelta
+    max_calls_per_minute: int
+
+
+@dataclass(frozen=True)
+class CachedContent:
+    content: bytes
+    fetched_at: datetime
+    is_expired: bool
+
+
+async def get_cached_content(
+    session: AsyncSession,
+    *,
+    policy: CachePolicy,
+    key: str,
+    fetch_content: Callable[[], Awaitable[bytes]],
+    clock: Clock,
+    is_client_request: bool = True,
+) -> CachedContent | None:
+    """Return expired content if a refresh fails, and None if there is none. `fetch_content` raises `ProviderError`."""
+    now = clock.get_current_time()
+    entry = await _read_entry(session, policy, key)
+    if entry and is_client_request and now - entry.requested_at >= REQUEST_TIME_RESOLUTION:
+        entry.requested_at = now
+    await session.commit()
+
+    if entry is None or not _is_fresh(entry, policy, now):
+        if leased_entry := await _acquire_lease(session, policy, key, now):
+            await _refresh_entry(session, leased_entry, fetch_content, clock)
+        entry = await _wait_for_lease_release(session, policy, key, clock)
+
+    if entry is None or entry.content is None or entry.fetched_at is None:
+        return None
+    return CachedContent(entry.content, entry.fetched_at, is_expired=not _is_fresh(entry, policy, now))
+
+
+async def list_requested_keys(session: AsyncSession, *, policy: CachePolicy, since: datetime) -> list[str]:
+    statement = select(CacheEntry.key).where(CacheEntry.namespace == policy.namespace, CacheEntry.requested_at >= since)
+    return list(await session.scalars(statement.order_by(CacheEntry.attempted_at)))
+
+
+async def delete_old_entries(session: AsyncSession, *, policy: CachePolicy, now: datetime) -> None:
+    await session.execute(
+        delete(CacheEntry).where(
+            CacheEntry.namespace == policy.namespace, CacheEntry.attempted_at < now - policy.retention
+        )
+    )
+
+
+async def _read_entry(session: AsyncSession, policy: CachePolicy, key: str) -> CacheEntry | None:
+    return await session.get(CacheEntry, (policy.namespace, key), populate_existing=True)
+
+
+def _is_fresh(entry: CacheEntry, policy: CachePolicy, now: datetime) -> bool:
+    return entry.fetched_at is not None and now - entry.fetched_at < policy.max_age
+
+
+def _is_in_future(time: datetime | None, now: datetime) -> bool:
+    return time is not None and time > now
+
+
+def _is_refresh_due(entry: CacheEntry, policy: CachePolicy, now: datetime) -> bool:
+    is_blocked = _is_in_future(entry.lease_expires_at, now) or _is_in_future(entry.retry_at, now)
+    return not is_blocked and not _is_fresh(entry, policy, now)
+
+
+async def _acquire_lease(session: AsyncSession, policy: CachePolicy, key: str, now: datetime) -> CacheEntry | None:
+    """Return None unless this caller must call the provider."""
+    await acquire_advisory_lock(session, name=f"cache.{policy.namespace}")
+    entry = await _read_entry(session, policy, key) or CacheEntry(namespace=policy.namespace, key=key, requested_at=now)
+    is_acquired = _is_refresh_due(entry, policy, now) and not await _is_throttled(session, policy, now)
+    if is_acquired:
+        entry.attempted_at = now
+        entry.lease_expires_at = now + LEASE_DURATION
+        entry.is_rate_limited = False
+        session.add(entry)
+    await session.commit()
+    return entry if is_acquired else None
+
+
+async def _is_throttled(session: AsyncSession, policy: CachePolicy, now: datetime) -> bool:
+    """A provider limits the server as a whole, so the call count and a 429 apply to every key."""
+    statement = select(
+        func.count().filter(CacheEntry.attempted_at > now - timedelta(minutes=1)),
+        func.count().filter(CacheEntry.is_rate_limited, CacheEntry.retry_at > now),
+    ).where(CacheEntry.namespace == policy.namespace, CacheEntry.attempted_at > now - MAX_RETRY_AFTER)
+    call_count, rate_limited_count = (await session.execute(statement)).one()
+    return call_count >= policy.max_calls_per_minute or rate_limited_count > 0
+
+
+async def _refresh_entry(
+    session: AsyncSession, entry: CacheEntry, fetch_content: Callable[[], Awaitable[bytes]], clock: Clock
+) -> None:
+    try:
+        entry.content = await fetch_content()
+        entry.fetched_at = clock.get_current_time()
+    except ProviderError as error:
+        logger.warning("Provider call for %s failed: %s", entry.namespace, error)
+        entry.retry_at = clock.get_current_time() + RETRY_DELAY
+        if isinstance(error, ProviderRateLimitError):
+            entry.retry_at = clock.get_current_time() + max(error.retry_after, RETRY_DELAY)
+            entry.is_rate_limited = True
+    entry.lease_expires_at = None
+    await session.commit()
+
+
+async def _wait_for_lease_release(
+    session: AsyncSession, policy: CachePolicy, key: str, clock: Clock
+) -> CacheEntry | None:
+    deadline = monotonic() + LEASE_DURATION.total_seconds()
+    while True:
+        entry = await _read_entry(session, policy, key)
+        await session.commit()
+        is_leased = entry is not None and _is_in_future(entry.lease_expires_at, clock.get_current_time())
+        if not is_leased or monotonic() >= deadline:
+            return entry
+        await asyncio.sleep(LEASE_POLL_INTERVAL_SECONDS)
