@@ -9,6 +9,7 @@ from covewatch.imports.hazards import save_hazards
 from covewatch.imports.lakes import LakeImportOptions, import_lakes
 from covewatch.imports.projection import WGS84_CRS
 from covewatch.lakes.models import Lake
+from dev.demo_data.bathymetry import load_demo_bathymetry
 from dev.demo_data.catalog import DEMO_LAKES, HERON_RESERVOIR, DemoLake
 from dev.demo_data.conditions import load_demo_conditions
 from dev.demo_data.hazards import generate_hazards
@@ -39,3 +40,4 @@ async def _load_lake(session: AsyncSession, demo_lake: DemoLake, now: datetime) 
     await save_hazards(session, hazards=generate_hazards(terrain, lake_id=lake.id, now=now), now=now)
     await load_demo_conditions(session, lake=lake, now=now)
     await load_demo_marinas(session, terrain=terrain, lake_id=lake.id, now=now)
+    await load_demo_bathymetry(session, lake=lake, terrain=terrain, now=now, normal_pool_ft=lake.normal_pool_ft)

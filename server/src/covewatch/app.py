@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 from covewatch.accounts.router import router as accounts_router
 from covewatch.auth.address_limit import create_address_limiter
 from covewatch.auth.router import router as auth_router
+from covewatch.bathymetry.router import router as bathymetry_router
 from covewatch.billing.router import router as billing_router
 from covewatch.body_limit import BodyLimitMiddleware
 from covewatch.cache_control import NoStoreMiddleware
@@ -44,6 +45,7 @@ API_ROUTERS = (
     accounts_router,
     billing_router,
     lakes_router,
+    bathymetry_router,
     hazards_router,
     events_router,
     levels_router,

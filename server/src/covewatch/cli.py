@@ -7,6 +7,7 @@ import typer
 
 from covewatch.accounts.emails import normalize_email
 from covewatch.accounts.service import grant_moderator_role
+from covewatch.bathymetry.commands import app as bathymetry_app
 from covewatch.database import open_session_factory
 from covewatch.database_admin import check_database_is_migrated, migrate_database
 from covewatch.errors import CovewatchError
@@ -21,6 +22,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(imports_app)
+app.add_typer(bathymetry_app)
 
 
 @app.command("serve")

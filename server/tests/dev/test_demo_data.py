@@ -1,11 +1,16 @@
 """The facts about the demo data that the app's dev entries and acceptance tests rely on."""
 
+from datetime import UTC, datetime, timedelta
+
 import pytest
 from sqlalchemy import func, select
 
 from covewatch.database import open_session_factory
 from covewatch.hazards.models import Hazard, HazardStatus, HazardType
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary
+from covewatch.levels.queries import get_lake_levels
+from covewatch.marinas.models import FuelReport
+from covewatch.weather.service import get_weather
 from dev.databases import create_temporary_database
 from dev.demo_data.loader import load_demo_data
 
@@ -120,3 +125,50 @@ async def test_every_hazard_is_on_the_water_of_its_lake(session):
 
 async def test_hazards_have_no_author_and_no_source(session):
     assert (await session.execute(select(Hazard.author_id, Hazard.source).distinct())).all() == [(None, None)]
+
+
+async def load_lake(session, lake_name):
+    return (await session.scalars(select(Lake).filter_by(name=lake_name))).one()
+
+
+async def load_levels(session, lake_name):
+    return await get_lake_levels(session, lake=await load_lake(session, lake_name), now=datetime.now(UTC))
+
+
+async def test_heron_reservoir_has_fallen_from_normal_pool_to_3_2_ft_below(session):
+    levels = await load_levels(session, "Heron Reservoir")
+
+    assert (round(levels.series[0].level_ft), levels.latest.difference_from_normal_pool_ft) == (403, -3.2)
+
+
+@pytest.mark.parametrize(("lake_name", "is_stale"), [("Osprey Lake", True), ("Loon Pond", False)])
+async def test_gauge_staleness(session, lake_name, is_stale):
+    assert ((await load_levels(session, lake_name)).latest.stale_at < datetime.now(UTC)) is is_stale
+
+
+async def test_kingfisher_lake_has_no_gauge(session):
+    assert not (await load_levels(session, "Kingfisher Lake")).has_gauge
+
+
+async def test_every_heron_hazard_has_a_level(session):
+    assert await load_hazards(session, "Heron Reservoir", Hazard.level_ft_at_report.is_(None)) == []
+
+
+async def test_some_heron_hazards_were_reported_over_a_foot_below_the_current_level(session):
+    assert len(await load_hazards(session, "Heron Reservoir", Hazard.level_ft_at_report < 398.8)) >= 5
+
+
+async def test_fuel_reports_have_no_author_and_include_stale_ones(session):
+    is_stale = FuelReport.reported_at < datetime.now(UTC) - timedelta(days=14)
+
+    assert set(await session.execute(select(FuelReport.author_id, is_stale))) == {(None, False), (None, True)}
+
+
+@pytest.mark.parametrize(
+    ("lake_name", "has_thunder"), [("Heron Reservoir", True), ("Osprey Lake", False), ("Loon Pond", False)]
+)
+async def test_fake_thunder_is_only_on_heron_reservoir(session, providers, clock, lake_name, has_thunder):
+    weather = await get_weather(session, providers=providers, lake=await load_lake(session, lake_name))
+
+    hours = weather.data.list_remaining_hours(clock.get_current_time())[:12]
+    assert (95 in [hour.weather_code for hour in hours]) is has_thunder
