@@ -2,6 +2,8 @@ import { applyHazardActions } from '@domain/entities/applyHazardActions'
 import type { Hazard } from '@domain/entities/Hazard'
 import { createHazardIndex, type HazardIndex } from '@domain/entities/HazardIndex'
 import { isActionFailed, type PendingAction } from '@domain/entities/PendingAction'
+import flatten from 'lodash/flatten'
+import sortBy from 'lodash/sortBy'
 import { createStore } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import type { ReadableStore } from './createPersistedStore'
@@ -26,13 +28,13 @@ export function createHazardIndexStore(
   // Sync times and attempt counts change far more often than the values that the index depends on.
   function listInputs(): unknown[] {
     return [
-      ...Object.values(hazardStore.getState().hazardsByLakeId),
+      ...Object.values(hazardStore.getState().shardsByLakeId),
       ...listUserActions().flatMap(action => [action.id, isActionFailed(action)])
     ]
   }
 
   function buildIndex(): HazardIndex {
-    const hazards = mergeLakes(Object.values(hazardStore.getState().hazardsByLakeId))
+    const hazards = mergeLakes(Object.values(hazardStore.getState().shardsByLakeId).map(flatten))
 
     return createHazardIndex(applyHazardActions(hazards, listUserActions()))
   }
@@ -57,15 +59,22 @@ export function createHazardIndexStore(
 
 /** A hazard that was moved to another lake is in both lakes until both are synced; its latest copy wins. */
 function mergeLakes(lakeHazards: Hazard[][]): Hazard[] {
-  const hazardsById = new Map<string, Hazard>()
-  for (const hazards of lakeHazards) {
-    for (const hazard of hazards) {
-      const otherCopy = hazardsById.get(hazard.id)
-      if (!otherCopy || otherCopy.updatedAt < hazard.updatedAt) {
-        hazardsById.set(hazard.id, hazard)
-      }
-    }
+  // The largest lake is only compared with the map; inserting it would take most of the time of a rebuild.
+  const [largestLake = [], ...otherLakes] = sortBy(lakeHazards, hazards => -hazards.length)
+  const otherHazardsById = new Map(sortBy(otherLakes.flat(), 'updatedAt').map(hazard => [hazard.id, hazard]))
+  if (otherHazardsById.size === 0) {
+    return largestLake
   }
 
-  return [...hazardsById.values()]
+  const hazards = largestLake.map(hazard => {
+    const otherCopy = otherHazardsById.get(hazard.id)
+    if (!otherCopy) {
+      return hazard
+    }
+    otherHazardsById.delete(hazard.id)
+
+    return otherCopy.updatedAt > hazard.updatedAt ? otherCopy : hazard
+  })
+
+  return hazards.concat([...otherHazardsById.values()])
 }

@@ -1,13 +1,15 @@
 import type { Hazard } from '@domain/entities/Hazard'
 import type { HazardRepository, LakeSyncState } from '@domain/repositories/HazardRepository'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
+import flatten from 'lodash/flatten'
 import { createStore } from 'zustand'
 import type { ReadableStore } from './createPersistedStore'
 import { readStoredValue, writeStoredValue, type StoredFormat } from './storedValue'
 
 /** Holds the loaded lakes; the others stay in storage. */
 type HazardState = {
-  hazardsByLakeId: Record<string, Hazard[]>
+  /** In the order of `SHARD_NAMES`. */
+  shardsByLakeId: Record<string, Hazard[][]>
   syncStatesByLakeId: Record<string, LakeSyncState | undefined>
 }
 
@@ -18,12 +20,12 @@ export type HazardStore = ReadableStore<HazardState> &
 const SHARD_NAMES = [...'0123456789abcdef']
 
 export function createHazardStore(storage: KeyValueStorage): HazardStore {
-  const store = createStore<HazardState>(() => ({ hazardsByLakeId: {}, syncStatesByLakeId: {} }))
+  const store = createStore<HazardState>(() => ({ shardsByLakeId: {}, syncStatesByLakeId: {} }))
 
-  function listHazards(lakeId: string): Hazard[] {
+  function listShards(lakeId: string): Hazard[][] {
     return (
-      store.getState().hazardsByLakeId[lakeId] ??
-      SHARD_NAMES.flatMap(shardName => readStoredValue(storage, getShardFormat(lakeId, shardName)) ?? [])
+      store.getState().shardsByLakeId[lakeId] ??
+      SHARD_NAMES.map(shardName => readStoredValue(storage, getShardFormat(lakeId, shardName)) ?? [])
     )
   }
 
@@ -37,28 +39,37 @@ export function createHazardStore(storage: KeyValueStorage): HazardStore {
       return
     }
 
-    const hazards = listHazards(lakeId)
-      .filter(hazard => !changedIds.has(hazard.id))
-      .concat(changes.hazards)
-    for (const shardName of new Set([...changedIds].map(getShardName))) {
-      const shard = hazards.filter(hazard => getShardName(hazard.id) === shardName)
-      writeStoredValue(storage, getShardFormat(lakeId, shardName), shard)
-    }
+    const changedShardNames = new Set([...changedIds].map(getShardName))
+    const previousShards = listShards(lakeId)
+    const shards = SHARD_NAMES.map((shardName, shardIndex) => {
+      const previousShard = previousShards[shardIndex] ?? []
+      if (!changedShardNames.has(shardName)) {
+        return previousShard
+      }
 
-    const { hazardsByLakeId } = store.getState()
-    if (lakeId in hazardsByLakeId) {
-      store.setState({ hazardsByLakeId: { ...hazardsByLakeId, [lakeId]: hazards } })
+      const shard = [
+        ...previousShard.filter(hazard => !changedIds.has(hazard.id)),
+        ...changes.hazards.filter(hazard => getShardName(hazard.id) === shardName)
+      ]
+      writeStoredValue(storage, getShardFormat(lakeId, shardName), shard)
+
+      return shard
+    })
+
+    const { shardsByLakeId } = store.getState()
+    if (lakeId in shardsByLakeId) {
+      store.setState({ shardsByLakeId: { ...shardsByLakeId, [lakeId]: shards } })
     }
   }
 
   return {
     ...store,
     findLakeIdsOfHazard: hazardId =>
-      Object.entries(store.getState().hazardsByLakeId)
-        .filter(([, hazards]) => hazards.some(hazard => hazard.id === hazardId))
+      Object.entries(store.getState().shardsByLakeId)
+        .filter(([, shards]) => flatten(shards).some(hazard => hazard.id === hazardId))
         .map(([lakeId]) => lakeId),
     getSyncState,
-    listHazards,
+    listHazards: lakeId => flatten(listShards(lakeId)),
     saveChanges,
     saveSyncState: (lakeId, syncState) => {
       writeStoredValue(storage, getSyncStateFormat(lakeId), syncState)
@@ -66,7 +77,7 @@ export function createHazardStore(storage: KeyValueStorage): HazardStore {
     },
     setLoadedLakes: lakeIds =>
       store.setState({
-        hazardsByLakeId: Object.fromEntries(lakeIds.map(lakeId => [lakeId, listHazards(lakeId)])),
+        shardsByLakeId: Object.fromEntries(lakeIds.map(lakeId => [lakeId, listShards(lakeId)])),
         syncStatesByLakeId: Object.fromEntries(lakeIds.map(lakeId => [lakeId, getSyncState(lakeId)]))
       })
   }

@@ -7,16 +7,20 @@ export const NEARBY_RADIUS_METERS = 5000
 
 const DUPLICATE_RADIUS_METERS = 25
 
-/** `tree` holds the longitude and latitude of each element of `hazards`, under the same index. */
-export type HazardIndex = { hazards: LocalHazard[]; tree: KDBush }
+/** The other fields hold the position of each element of `hazards`, under the same index. */
+export type HazardIndex = { hazards: LocalHazard[]; lats: Float64Array; lngs: Float64Array; tree: KDBush }
 
 export function createHazardIndex(hazards: LocalHazard[]): HazardIndex {
   const tree = new KDBush(hazards.length)
-  for (const hazard of hazards) {
-    tree.add(hazard.lng, hazard.lat)
-  }
+  const lats = new Float64Array(hazards.length)
+  const lngs = new Float64Array(hazards.length)
+  hazards.forEach(({ lat, lng }, index) => {
+    lats[index] = lat
+    lngs[index] = lng
+    tree.add(lng, lat)
+  })
 
-  return { hazards, tree: tree.finish() }
+  return { hazards, lats, lngs, tree: tree.finish() }
 }
 
 export function findIndexesInBounds({ tree }: HazardIndex, { east, north, south, west }: Bounds): number[] {
@@ -33,10 +37,12 @@ export function findNearbyHazards(hazardIndex: HazardIndex, origin: Position, li
 }
 
 export function countNearbyHazards(hazardIndex: HazardIndex, origin: Position): number {
-  const indexes = findIndexesInBounds(hazardIndex, getBoundsAround(origin, NEARBY_RADIUS_METERS))
+  const { lats, lngs } = hazardIndex
 
-  return getHazardsAt(hazardIndex, indexes).filter(hazard => getDistanceMeters(origin, hazard) <= NEARBY_RADIUS_METERS)
-    .length
+  // Reading the typed arrays is faster than reading thousands of hazard objects.
+  return findIndexesInBounds(hazardIndex, getBoundsAround(origin, NEARBY_RADIUS_METERS)).filter(
+    index => getDistanceMeters(origin, { lat: lats[index] ?? NaN, lng: lngs[index] ?? NaN }) <= NEARBY_RADIUS_METERS
+  ).length
 }
 
 /** Returns the nearest active hazard of the same type within 25 m. */

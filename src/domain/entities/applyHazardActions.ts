@@ -4,6 +4,10 @@ import { isActionFailed, type PendingAction } from './PendingAction'
 
 /** Returns `hazards` as they will be once `actions` are uploaded. Reports that exist only as actions come last. */
 export function applyHazardActions(hazards: LocalHazard[], actions: PendingAction[]): LocalHazard[] {
+  if (actions.length === 0) {
+    return hazards
+  }
+
   const actionsByRecordId = new Map(Object.entries(groupBy(actions, action => action.recordId)))
   const localHazards: (LocalHazard | undefined)[] = []
 
