@@ -7,7 +7,11 @@ declare global {
 const SIGINT_EXIT_CODE = 130
 
 export default async function setUpTestRun({ maxWorkers }: { maxWorkers: number }): Promise<void> {
-  globalThis.stopTestServers = await startTestServers(maxWorkers)
+  const startup = startTestServers(maxWorkers)
   // Jest skips the global teardown on Ctrl-C.
-  process.on('SIGINT', () => void stopTestServers().finally(() => process.exit(SIGINT_EXIT_CODE)))
+  process.on(
+    'SIGINT',
+    () => void startup.then(stopServers => stopServers()).finally(() => process.exit(SIGINT_EXIT_CODE))
+  )
+  globalThis.stopTestServers = await startup
 }
