@@ -1,4 +1,6 @@
 import type { MapViewport } from '@/types/map'
+import { around as findNearestIndexes } from 'geokdbush'
+import union from 'lodash/union'
 import type { LocalHazard } from './Hazard'
 import { findIndexesInBounds, getHazardsAt, type HazardIndex } from './HazardIndex'
 import { getDegreesPerPoint } from './MapCamera'
@@ -9,27 +11,43 @@ export const MAX_CLUSTER_COUNT = 130
 
 // Close in, only pins that overlap are grouped. Further out, a wider radius leaves the lake visible between clusters.
 const MIN_COVE_ZOOM = 14
-const COVE_RADIUS_POINTS = 28
+const COVE_RADIUS_POINTS = 22
 const LAKE_RADIUS_POINTS = 52
 const RADIUS_GROWTH_FACTOR = 1.4
 const VIEWPORT_MARGIN_RATIO = 0.3
+const UNGROUPED_NEAREST_COUNT = 8
+const UNGROUPED_PENDING_COUNT = 20
 
 /** Drawn at `seed`, which is one of `hazards`: a mean position could lie on land or on open water. */
 export type HazardCluster = { hazards: LocalHazard[]; seed: LocalHazard }
 
-/** Groups the hazards whose pins would overlap. Every hazard in the viewport is in exactly one cluster. */
-export function clusterHazards(hazardIndex: HazardIndex, { bounds, zoom }: MapViewport): HazardCluster[] {
+/**
+ * Groups the hazards whose pins would overlap. Every hazard in the viewport is in exactly one cluster. The latest pending
+ * reports and, close in, the hazards nearest to `userPosition` are never grouped, so their pins keep their true position.
+ */
+export function clusterHazards(
+  hazardIndex: HazardIndex,
+  { bounds, zoom }: MapViewport,
+  userPosition: Position | null = null
+): HazardCluster[] {
   // A fixed seed order and half-level zoom steps keep the clusters stable while the map pans.
   const seedIndexes = Uint32Array.from(
     findIndexesInBounds(hazardIndex, expandBounds(bounds, VIEWPORT_MARGIN_RATIO))
   ).sort()
   const degreesPerPoint = getDegreesPerPoint(Math.round(zoom * 2) / 2, Math.trunc(getBoundsCenter(bounds).lat))
 
-  const initialRadiusPoints = zoom >= MIN_COVE_ZOOM ? COVE_RADIUS_POINTS : LAKE_RADIUS_POINTS
+  const isCoveScale = zoom >= MIN_COVE_ZOOM
+  const initialRadiusPoints = isCoveScale ? COVE_RADIUS_POINTS : LAKE_RADIUS_POINTS
+  const ungroupedIndexes = union(
+    hazardIndex.pendingIndexes.slice(-UNGROUPED_PENDING_COUNT),
+    userPosition && isCoveScale
+      ? findNearestIndexes(hazardIndex.tree, userPosition.lng, userPosition.lat, UNGROUPED_NEAREST_COUNT)
+      : []
+  )
 
   for (let radiusPoints = initialRadiusPoints; ; radiusPoints *= RADIUS_GROWTH_FACTOR) {
     const radiusDegrees = { lat: degreesPerPoint.lat * radiusPoints, lng: degreesPerPoint.lng * radiusPoints }
-    const clusters = groupAroundSeeds(hazardIndex, seedIndexes, radiusDegrees)
+    const clusters = groupAroundSeeds(hazardIndex, seedIndexes, ungroupedIndexes, radiusDegrees)
     if (clusters) {
       return clusters
     }
@@ -40,10 +58,14 @@ export function clusterHazards(hazardIndex: HazardIndex, { bounds, zoom }: MapVi
 function groupAroundSeeds(
   hazardIndex: HazardIndex,
   seedIndexes: Uint32Array,
+  ungroupedIndexes: number[],
   radiusDegrees: Position
 ): HazardCluster[] | null {
-  const clusters: HazardCluster[] = []
+  const clusters = getHazardsAt(hazardIndex, ungroupedIndexes).map(seed => ({ hazards: [seed], seed }))
   const isAssigned = new Uint8Array(hazardIndex.hazards.length)
+  for (const index of ungroupedIndexes) {
+    isAssigned[index] = 1
+  }
 
   for (const seedIndex of seedIndexes) {
     const seed = hazardIndex.hazards[seedIndex]

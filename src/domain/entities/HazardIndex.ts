@@ -7,20 +7,30 @@ export const NEARBY_RADIUS_METERS = 5000
 
 const DUPLICATE_RADIUS_METERS = 25
 
-/** The other fields hold the position of each element of `hazards`, under the same index. */
-export type HazardIndex = { hazards: LocalHazard[]; lats: Float64Array; lngs: Float64Array; tree: KDBush }
+/** `lats`, `lngs` and `tree` hold the position of each element of `hazards`, under the same index. */
+export type HazardIndex = {
+  hazards: LocalHazard[]
+  lats: Float64Array
+  lngs: Float64Array
+  pendingIndexes: number[]
+  tree: KDBush
+}
 
 export function createHazardIndex(hazards: LocalHazard[]): HazardIndex {
   const tree = new KDBush(hazards.length)
   const lats = new Float64Array(hazards.length)
   const lngs = new Float64Array(hazards.length)
-  hazards.forEach(({ lat, lng }, index) => {
+  const pendingIndexes: number[] = []
+  hazards.forEach(({ lat, lng, uploadState }, index) => {
     lats[index] = lat
     lngs[index] = lng
     tree.add(lng, lat)
+    if (uploadState) {
+      pendingIndexes.push(index)
+    }
   })
 
-  return { hazards, lats, lngs, tree: tree.finish() }
+  return { hazards, lats, lngs, pendingIndexes, tree: tree.finish() }
 }
 
 export function findIndexesInBounds({ tree }: HazardIndex, { east, north, south, west }: Bounds): number[] {

@@ -26,6 +26,16 @@ describe('clusterHazards', () => {
     expect(clusterHazards(pairIndex, { bounds, zoom: 17 })).toHaveLength(2)
   })
 
+  it('does not group the hazards nearest to the user', () => {
+    expect(clusterHazards(pairIndex, { bounds, zoom: 14 }, ORIGIN)).toHaveLength(2)
+  })
+
+  it('does not group a pending report', () => {
+    const hazardIndex = createHazardIndex([buildHazard(), { ...buildHazard({ id: 'b1' }), uploadState: 'pending' }])
+
+    expect(clusterHazards(hazardIndex, { bounds, zoom: 10 })).toHaveLength(2)
+  })
+
   it('leaves out hazards far outside the viewport', () => {
     const hazardIndex = createHazardIndex([buildHazard(offsetPosition({ northMeters: 5000 }))])
 
