@@ -14,7 +14,7 @@ from dev.demo_data.terrain import Terrain
 
 # The other lakes have no chart, which shows that state and keeps the first start quick.
 CHARTED_LAKE_NAMES = ("Heron Reservoir", "Osprey Lake", "Loon Pond", "Kingfisher Lake")
-TERRAIN_CELLS_PER_SOUNDING = 3
+TERRAIN_CELLS_PER_SOUNDING = 2
 
 
 async def load_demo_bathymetry(

@@ -1,6 +1,6 @@
 from shapely import Point
 
-from covewatch.bathymetry.service import find_public_chart, get_charted_depth
+from covewatch.bathymetry.service import get_charted_depth
 from dev.demo_data.bathymetry import load_demo_bathymetry
 from dev.demo_data.catalog import DEMO_LAKES
 from dev.demo_data.terrain import generate_terrain
@@ -16,6 +16,5 @@ async def test_demo_chart_agrees_with_its_terrain(session, clock):
 
     await load_demo_bathymetry(session, lake=lake, terrain=terrain, now=clock.get_current_time())
 
-    chart = await find_public_chart(session, lake_id=lake.id)
-    depth = await get_charted_depth(session, chart=chart, lat=LOON_POND.lat, lng=LOON_POND.lng)
+    depth = await get_charted_depth(session, lake_id=lake.id, lat=LOON_POND.lat, lng=LOON_POND.lng)
     assert depth.min_depth_ft <= terrain.get_depth_ft(Point(0, 0)) <= depth.max_depth_ft

@@ -29,7 +29,9 @@ class ContourField:
 
 def build_contour_field(padded_depths_ft: FloatArray) -> ContourField:
     """`padded_depths_ft` extends 1 pixel beyond the tile, so that gradients agree along the edges of two tiles."""
-    south_gradients, east_gradients = (gradient[1:-1, 1:-1] for gradient in np.gradient(padded_depths_ft))
+    north, south = padded_depths_ft[:-2, 1:-1], padded_depths_ft[2:, 1:-1]
+    west, east = padded_depths_ft[1:-1, :-2], padded_depths_ft[1:-1, 2:]
+    east_gradients, south_gradients = (east - west) / 2, (south - north) / 2
     slopes = np.maximum(np.hypot(east_gradients, south_gradients), MIN_SLOPE_FT_PER_PIXEL)
     depths_ft = padded_depths_ft[1:-1, 1:-1]
     indexes = np.searchsorted(MIDPOINTS_FT, depths_ft)

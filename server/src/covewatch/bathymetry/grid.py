@@ -37,12 +37,12 @@ class Tile(NamedTuple):
 
     def get_origin(self) -> FloatArray:
         """Return the north-west corner, in pixels at the tile's own zoom."""
-        return np.array([self.x, self.y], dtype=float) * TILE_SIZE
+        return np.array([self.x * TILE_SIZE, self.y * TILE_SIZE], dtype=float)
 
     def build_box(self, zoom: int, *, margin: float = 0) -> Polygon:
         """Return the tile's extent in pixels at `zoom`. `margin` is in the tile's own pixels."""
         scale = 2.0 ** (zoom - self.zoom)
-        left, top = (self.get_origin() - margin) * scale
+        left, top = ((index * TILE_SIZE - margin) * scale for index in (self.x, self.y))
         size = (TILE_SIZE + 2 * margin) * scale
         return shapely.box(left, top, left + size, top + size)
 
@@ -56,6 +56,11 @@ def convert_to_pixels(coordinates: FloatArray, zoom: int) -> NDArray[np.float64]
     lats = np.radians(coordinates[:, 1].clip(-MAX_MERCATOR_LAT, MAX_MERCATOR_LAT))
     fractions = np.column_stack([coordinates[:, 0] / 360, -np.arcsinh(np.tan(lats)) / math.tau])
     return np.asarray((fractions + 0.5) * (TILE_SIZE << zoom))
+
+
+def find_tile(*, lat: float, lng: float, zoom: int) -> Tile:
+    x, y = convert_to_pixels(np.array([[lng, lat]]), zoom)[0] // TILE_SIZE
+    return Tile(zoom, int(x), int(y))
 
 
 def project_to_pixels(geometry: GeometryT, zoom: int) -> GeometryT:

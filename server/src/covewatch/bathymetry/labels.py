@@ -9,19 +9,17 @@ from covewatch.bathymetry.contour_field import ContourField
 from covewatch.bathymetry.grid import TILE_SIZE, FloatArray
 from covewatch.bathymetry.rules import CONTOUR_DEPTHS_FT
 
-# No single color has a contrast of 4.5 on both themes' water, so dark text gets a light halo.
-TEXT_COLOR = "#1B4F78"
-HALO_COLOR = "#D2E8F8D9"
 SUPERSAMPLING_FACTOR = 4
-FONT = ImageFont.load_default(size=11 * SUPERSAMPLING_FACTOR)
+FONT = ImageFont.load_default(size=12 * SUPERSAMPLING_FACTOR)
 MAX_LABELS_PER_TILE = 3
 
 # In pixels.
 LABEL_RADIUS = 16
-HALO_WIDTH = 1.5
-TEXT_STROKE_WIDTH = 0.15
-BASELINE_RADIUS = 10
-MAX_BASELINE_DEVIATION = 2.5
+HALO_WIDTH = 2
+LINE_GAP_WIDTH = 4
+TEXT_STROKE_WIDTH = 0.25
+BASELINE_RADIUS = 15
+MAX_BASELINE_DEVIATION = 3
 MIN_CONTOUR_SPACING = 6
 AMPLE_CONTOUR_SPACING = 20
 MIN_LABEL_DISTANCE = 90
@@ -47,7 +45,7 @@ def place_labels(field: ContourField, water_coverage: FloatArray) -> list[Label]
 
     x_offsets, y_offsets = np.rint(BASELINE_RADIUS * np.array([np.cos(angles), -np.sin(angles)])).astype(int)
     ends = np.array([y - y_offsets, y + y_offsets]), np.array([x - x_offsets, x + x_offsets])
-    sides = np.array([y - x_offsets, y + x_offsets]), np.array([x + y_offsets, x - y_offsets])
+    sides = np.array([y - x_offsets // 2, y + x_offsets // 2]), np.array([x + y_offsets // 2, x - y_offsets // 2])
     deviations = np.abs(field.distances[ends]).max(axis=0)
     is_available = (
         (deviations < MAX_BASELINE_DEVIATION)
@@ -71,23 +69,15 @@ def place_labels(field: ContourField, water_coverage: FloatArray) -> list[Label]
     return labels
 
 
-def build_gap_mask(field: ContourField, labels: list[Label]) -> FloatArray:
-    """Return 0 where a label interrupts its contour, and 1 elsewhere."""
-    mask = np.ones((TILE_SIZE, TILE_SIZE), dtype=np.float32)
-    y, x = np.ogrid[:TILE_SIZE, :TILE_SIZE]
-    for label in labels:
-        gap_radius = FONT.getlength(label.text) / SUPERSAMPLING_FACTOR / 2 + 3 * HALO_WIDTH
-        is_near = (x - label.x) ** 2 + (y - label.y) ** 2 < gap_radius**2
-        mask[is_near & (field.contour_indexes == field.contour_indexes[label.y, label.x])] = 0
-    return mask
-
-
-def draw_label(tile_image: Image.Image, label: Label) -> None:
+def rasterize_labels(labels: list[Label], *, stroke_width: float) -> FloatArray:
+    """Return the share of each pixel that the text covers when it is thickened by `stroke_width` pixels."""
+    mask = Image.new("L", (TILE_SIZE, TILE_SIZE))
     center = LABEL_RADIUS * SUPERSAMPLING_FACTOR
-    image = Image.new("RGBA", (2 * center, 2 * center))
-    for color, width in ((HALO_COLOR, HALO_WIDTH), (TEXT_COLOR, TEXT_STROKE_WIDTH)):
+    for label in labels:
+        image = Image.new("L", (2 * center, 2 * center))
         ImageDraw.Draw(image).text(
-            (center, center), label.text, color, FONT, anchor="mm", stroke_width=width * SUPERSAMPLING_FACTOR
+            (center, center), label.text, 255, FONT, anchor="mm", stroke_width=stroke_width * SUPERSAMPLING_FACTOR
         )
-    image = image.rotate(label.angle_degrees, Image.Resampling.BILINEAR).reduce(SUPERSAMPLING_FACTOR)
-    tile_image.alpha_composite(image, (label.x - LABEL_RADIUS, label.y - LABEL_RADIUS))
+        image = image.rotate(label.angle_degrees, Image.Resampling.BILINEAR).reduce(SUPERSAMPLING_FACTOR)
+        mask.paste(image, (label.x - LABEL_RADIUS, label.y - LABEL_RADIUS))
+    return np.asarray(mask, dtype=np.float32) / 255

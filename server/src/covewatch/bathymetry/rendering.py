@@ -10,7 +10,14 @@ from shapely.geometry.base import BaseGeometry
 from covewatch.bathymetry.blocks import BLOCK_MARGIN, DepthBlock
 from covewatch.bathymetry.contour_field import ContourField, build_contour_field
 from covewatch.bathymetry.grid import TILE_SIZE, FloatArray, Tile
-from covewatch.bathymetry.labels import SUPERSAMPLING_FACTOR, build_gap_mask, draw_label, place_labels
+from covewatch.bathymetry.labels import (
+    HALO_WIDTH,
+    LINE_GAP_WIDTH,
+    SUPERSAMPLING_FACTOR,
+    TEXT_STROKE_WIDTH,
+    place_labels,
+    rasterize_labels,
+)
 from covewatch.bathymetry.rules import BAND_COLOR, CONTOUR_DEPTHS_FT, OPACITIES_BY_MIN_DEPTH_FT, UNSURVEYED_COLOR
 from covewatch.lakes.geometry import extract_polygons
 
@@ -18,6 +25,8 @@ from covewatch.lakes.geometry import extract_polygons
 BAND_OPACITIES = np.array([OPACITIES_BY_MIN_DEPTH_FT.get(depth, 0) for depth in (0, *CONTOUR_DEPTHS_FT)], np.float32)
 LINE_COLOR = "#4C88B5"
 LINE_OPACITY = 0.7
+# About equal in contrast to the water of both themes.
+LABEL_COLOR = "#4484B8"
 UNSURVEYED_OPACITY = 0.2
 HATCH_OPACITY = 0.3
 # Fewer distinct edge colors make a smaller PNG.
@@ -49,14 +58,15 @@ def render_tile(block: DepthBlock, tile: Tile) -> bytes | None:
 
     field = build_contour_field(_resample_depths(block, tile))
     labels = place_labels(field, surveyed_coverage)
-    line_opacities = _calculate_line_opacities(field) * build_gap_mask(field, labels)
+    # A label's halo is a hole in the bands. The map's water shows through it, light or dark as the theme requires.
+    band_opacities = _calculate_band_opacities(field) * (1 - rasterize_labels(labels, stroke_width=HALO_WIDTH))
+    line_opacities = _calculate_line_opacities(field) * (1 - rasterize_labels(labels, stroke_width=LINE_GAP_WIDTH))
     hatch_opacities = UNSURVEYED_OPACITY + HATCH_OPACITY * HATCH_PATTERN
 
-    image = _build_layer(BAND_COLOR, _calculate_band_opacities(field) * surveyed_coverage)
+    image = _build_layer(BAND_COLOR, band_opacities * surveyed_coverage)
     image.alpha_composite(_build_layer(LINE_COLOR, line_opacities * surveyed_coverage))
     image.alpha_composite(_build_layer(UNSURVEYED_COLOR, hatch_opacities * unsurveyed_coverage))
-    for label in labels:
-        draw_label(image, label)
+    image.alpha_composite(_build_layer(LABEL_COLOR, rasterize_labels(labels, stroke_width=TEXT_STROKE_WIDTH)))
     return encode_png(image)
 
 
@@ -87,12 +97,12 @@ def _rasterize_water(water: BaseGeometry, water_zoom: int, tile: Tile) -> FloatA
 def _calculate_band_opacities(field: ContourField) -> FloatArray:
     deep_side_coverage = _quantize_coverage(field.distances + 0.5)
     shallow_side, deep_side = BAND_OPACITIES[field.contour_indexes], BAND_OPACITIES[field.contour_indexes + 1]
-    return shallow_side + (deep_side - shallow_side) * deep_side_coverage
+    return np.asarray(shallow_side + (deep_side - shallow_side) * deep_side_coverage)
 
 
 def _calculate_line_opacities(field: ContourField) -> FloatArray:
     visibility = ((field.spacings - HIDDEN_LINE_SPACING) / (OPAQUE_LINE_SPACING - HIDDEN_LINE_SPACING)).clip(0, 1)
-    return LINE_OPACITY * _quantize_coverage((1 - np.abs(field.distances)) * visibility)
+    return np.asarray(LINE_OPACITY * _quantize_coverage((1 - np.abs(field.distances)) * visibility))
 
 
 def _quantize_coverage(coverage: FloatArray) -> FloatArray:

@@ -29,8 +29,7 @@ async def get_depth_chart(session: SessionDep, lake_id: UUID) -> DepthChart:
 
 @router.get("/lakes/{lake_id}/depth")
 async def get_charted_depth(session: SessionDep, lake_id: UUID, lat: Latitude, lng: Longitude) -> ChartedDepth:
-    chart = await service.get_public_chart(session, lake_id=lake_id)
-    return await service.get_charted_depth(session, chart=chart, lat=lat, lng=lng)
+    return await service.get_charted_depth(session, lake_id=lake_id, lat=lat, lng=lng)
 
 
 @router.get(

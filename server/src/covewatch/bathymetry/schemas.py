@@ -8,7 +8,7 @@ from covewatch.schemas import ApiModel, Timestamp
 
 class DepthBand(ApiModel):
     min_depth_ft: int
-    max_depth_ft: Annotated[int | None, Field(description="Null for the band that has no lower limit.")]
+    max_depth_ft: Annotated[int | None, Field(description="Null for the band of all deeper water.")]
     opacity: Annotated[float, Field(description="Of the chart's `color`, over the map's water.")]
 
 

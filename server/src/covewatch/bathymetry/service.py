@@ -1,14 +1,14 @@
+from typing import TypeVar
 from uuid import UUID
 
-import numpy as np
 import shapely
-from sqlalchemy import and_, select, tuple_, update
+from sqlalchemy import ColumnElement, Integer, Select, and_, exists, func, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.bathymetry import schemas
 from covewatch.bathymetry.blocks import decode_block
 from covewatch.bathymetry.errors import DepthChartNotFoundError
-from covewatch.bathymetry.grid import MAX_ZOOM, MIN_ZOOM, TILE_SIZE, Tile, convert_to_pixels
+from covewatch.bathymetry.grid import MAX_ZOOM, MIN_ZOOM, Tile, find_tile, project_to_pixels
 from covewatch.bathymetry.models import DepthChart, DepthChartBlock
 from covewatch.bathymetry.rules import BAND_COLOR, UNSURVEYED_COLOR, get_depth_range, list_depth_bands
 from covewatch.bathymetry.schemas import ChartedDepth, DepthCoverage
@@ -16,11 +16,19 @@ from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import Lake
 from covewatch.schemas import API_PREFIX
 
+LAND_DEPTH = ChartedDepth(coverage=DepthCoverage.LAND, min_depth_ft=None, max_depth_ft=None)
+UNSURVEYED_DEPTH = ChartedDepth(coverage=DepthCoverage.UNSURVEYED, min_depth_ft=None, max_depth_ft=None)
+
+RowT = TypeVar("RowT")
+
+
+def build_public_chart_condition(lake_id: UUID) -> ColumnElement[bool]:
+    is_lake_supported = exists().where(Lake.id == lake_id, Lake.supported)
+    return and_(DepthChart.lake_id == lake_id, DepthChart.is_published, is_lake_supported)
+
 
 async def find_public_chart(session: AsyncSession, *, lake_id: UUID) -> DepthChart | None:
-    """Return the chart if it is published and its lake is supported."""
-    statement = select(DepthChart).join(Lake).where(Lake.id == lake_id, Lake.supported, DepthChart.is_published)
-    return (await session.scalars(statement)).one_or_none()
+    return (await session.scalars(select(DepthChart).where(build_public_chart_condition(lake_id)))).one_or_none()
 
 
 async def get_public_chart(session: AsyncSession, *, lake_id: UUID) -> DepthChart:
@@ -36,30 +44,34 @@ async def set_chart_published(session: AsyncSession, *, lake_id: UUID, is_publis
     return await _require_chart(session, await session.scalar(statement), lake_id)
 
 
-async def get_charted_depth(session: AsyncSession, *, chart: DepthChart, lat: float, lng: float) -> ChartedDepth:
-    pixels = convert_to_pixels(np.array([[lng, lat]]), chart.model_zoom)
-    point = shapely.Point(pixels[0])
-    tile = Tile(chart.model_zoom, int(point.x // TILE_SIZE), int(point.y // TILE_SIZE))
-    row = await find_block(session, chart=chart, tile=tile)
-    block = decode_block(row) if row else None
-    if block and block.surveyed_water.intersects(point):
-        min_depth_ft, max_depth_ft = get_depth_range(block.interpolate_depths(pixels).item())
-        return ChartedDepth(coverage=DepthCoverage.SURVEYED, min_depth_ft=min_depth_ft, max_depth_ft=max_depth_ft)
-    coverage = DepthCoverage.UNSURVEYED if block and block.unsurveyed_water.intersects(point) else DepthCoverage.LAND
-    return ChartedDepth(coverage=coverage, min_depth_ft=None, max_depth_ft=None)
+async def get_charted_depth(session: AsyncSession, *, lake_id: UUID, lat: float, lng: float) -> ChartedDepth:
+    statement = build_block_query(find_tile(lat=lat, lng=lng, zoom=MAX_ZOOM))
+    result = await session.execute(statement.where(build_public_chart_condition(lake_id)))
+    _, block_row = await _require_chart(session, result.one_or_none(), lake_id)
+    if block_row is None:
+        return LAND_DEPTH
+
+    block = decode_block(block_row)
+    point = project_to_pixels(shapely.Point(lng, lat), block.tile.zoom)
+    if not block.surveyed_water.intersects(point):
+        return UNSURVEYED_DEPTH if block.unsurveyed_water.intersects(point) else LAND_DEPTH
+    min_depth_ft, max_depth_ft = get_depth_range(block.interpolate_depths(shapely.get_coordinates(point)).item())
+    return ChartedDepth(coverage=DepthCoverage.SURVEYED, min_depth_ft=min_depth_ft, max_depth_ft=max_depth_ft)
 
 
-async def find_block(session: AsyncSession, *, chart: DepthChart, tile: Tile) -> DepthChartBlock | None:
-    """Return the block that contains `tile`, or None away from the water."""
-    key = tuple_(DepthChartBlock.zoom, DepthChartBlock.x, DepthChartBlock.y)
-    is_block = and_(DepthChartBlock.chart_id == DepthChart.id, key == tile.get_ancestor(chart.model_zoom))
-    # The outer join distinguishes land from a chart that an import has replaced since it was loaded.
-    statement = select(DepthChart.id, DepthChartBlock).outerjoin(DepthChartBlock, is_block)
-    row = (await session.execute(statement.where(DepthChart.id == chart.id))).one_or_none()
-    if row is None:
-        raise DepthChartNotFoundError
-    _, block = row
-    return block
+def build_block_query(tile: Tile) -> Select[UUID, DepthChartBlock]:
+    """Select each chart's id and its block that contains `tile`, which is None away from the water.
+
+    It is one statement, so that a concurrent import cannot replace the chart between reading it and its block.
+    """
+    shift = tile.zoom - func.least(tile.zoom, DepthChart.model_zoom, type_=Integer)
+    contains_tile = and_(
+        DepthChartBlock.chart_id == DepthChart.id,
+        DepthChartBlock.zoom == tile.zoom - shift,
+        DepthChartBlock.x == literal(tile.x).bitwise_rshift(shift),
+        DepthChartBlock.y == literal(tile.y).bitwise_rshift(shift),
+    )
+    return select(DepthChart.id, DepthChartBlock).outerjoin(DepthChartBlock, contains_tile)
 
 
 def serialize_chart(chart: DepthChart) -> schemas.DepthChart:
@@ -80,7 +92,7 @@ def serialize_chart(chart: DepthChart) -> schemas.DepthChart:
     )
 
 
-async def _require_chart(session: AsyncSession, chart: DepthChart | None, lake_id: UUID) -> DepthChart:
-    if chart is None:
+async def _require_chart(session: AsyncSession, row: RowT | None, lake_id: UUID) -> RowT:
+    if row is None:
         raise DepthChartNotFoundError if await session.get(Lake, lake_id) else LakeNotFoundError
-    return chart
+    return row

@@ -17,7 +17,7 @@ from covewatch.bathymetry.errors import DepthChartNotFoundError
 from covewatch.bathymetry.grid import MAX_ZOOM, MIN_ZOOM, Tile
 from covewatch.bathymetry.models import DepthChart, DepthChartBlock
 from covewatch.bathymetry.rendering import EMPTY_TILE_PNG, render_tile
-from covewatch.bathymetry.service import find_block
+from covewatch.bathymetry.service import build_block_query
 from covewatch.bathymetry.tile_cache import TileCache
 from covewatch.database import SessionFactory
 
@@ -32,11 +32,12 @@ async def get_tile_png(
     cache = TileCache(data_directory, lake_id=lake_id, chart_id=chart_id)
     if png := await asyncio.to_thread(cache.read_tile, tile):
         return png
+    statement = build_block_query(tile).where(DepthChart.id == chart_id, DepthChart.lake_id == lake_id)
     async with session_factory() as session:
-        chart = await session.scalar(select(DepthChart).filter_by(id=chart_id, lake_id=lake_id))
-        if chart is None:
-            raise DepthChartNotFoundError
-        row = await find_block(session, chart=chart, tile=tile)
+        result = (await session.execute(statement)).one_or_none()
+    if result is None:
+        raise DepthChartNotFoundError
+    _, row = result
     if row is None:
         return EMPTY_TILE_PNG
     return await asyncio.get_running_loop().run_in_executor(RENDER_EXECUTOR, _render_and_cache_tile, row, tile, cache)

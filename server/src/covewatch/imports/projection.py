@@ -14,6 +14,7 @@ from covewatch.imports.errors import ImportFileError
 from covewatch.imports.features import Feature
 
 WGS84_CRS = "EPSG:4326"
+COORDINATE_RANGE_ERROR = "coordinates are outside the range of longitude and latitude; check their order or pass --crs"
 
 
 def parse_crs(crs_text: str) -> CRS:
@@ -36,7 +37,7 @@ def create_wgs84_transformer(source_crs: CRS) -> Transformer:
         raise ImportFileError(f"CRS {source_crs.name!r} cannot be converted to WGS 84; pass --crs") from error
 
 
-def convert_to_wgs84(coordinates: NDArray[np.float64], source_crs: CRS) -> NDArray[np.float64]:
+def convert_to_wgs84(coordinates: NDArray[np.floating], source_crs: CRS) -> NDArray[np.float64]:
     """Convert rows of [x, y] to rows of [lng, lat]."""
     return np.column_stack(create_wgs84_transformer(source_crs).transform(coordinates[:, 0], coordinates[:, 1]))
 
@@ -51,8 +52,10 @@ def project_to_wgs84(features: list[Feature], source_crs: CRS) -> list[Feature]:
     ]
 
 
+def find_valid_coordinates(coordinates: NDArray[np.floating]) -> NDArray[np.bool]:
+    return np.asarray((np.abs(coordinates) <= (180, 90)).all(axis=1))
+
+
 def _find_range_error(geometry: BaseGeometry) -> str | None:
     # Compare every vertex, since the bounds of a geometry ignore NaN.
-    if (np.abs(shapely.get_coordinates(geometry)) <= (180, 90)).all():
-        return None
-    return "coordinates are outside the range of longitude and latitude; check their order or pass --crs"
+    return None if find_valid_coordinates(shapely.get_coordinates(geometry)).all() else COORDINATE_RANGE_ERROR

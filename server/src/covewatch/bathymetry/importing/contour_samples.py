@@ -8,6 +8,7 @@ from dataclasses import dataclass
 
 import numpy as np
 import shapely
+from scipy.spatial import KDTree
 
 from covewatch.bathymetry.grid import BoolArray, FloatArray, IndexArray, project_to_pixels
 from covewatch.bathymetry.importing.samples import (
@@ -67,14 +68,17 @@ def _sample_flat_triangles(mesh: Mesh, contours: ContourPoints) -> Samples:
         return sides * deep_sides[contours.line_indexes[origins]] > 0
 
     levels_ft = np.unique(depths_ft)
-    levels_ft = np.append(levels_ft, 2 * levels_ft[-1] - levels_ft[-2])
+    levels_ft = np.append(levels_ft, levels_ft[-1] + np.diff(levels_ft, prepend=0)[-1])
     level_steps = np.where(is_on_deep_side(starts, ends) & is_on_deep_side(ends, starts), 1, -1)
     intervals_ft = levels_ft[np.searchsorted(levels_ft, depths_ft[starts]) + level_steps] - depths_ft[starts]
 
+    midpoints = (points[starts] + points[ends]) / 2
+    distances = np.asarray(KDTree(points).query(midpoints)[0])
     # The bed leaves the contour at the slope around it, and levels off before the next contour's depth.
-    changes_ft = slopes[contours.line_indexes[starts]] * np.linalg.norm(points[ends] - points[starts], axis=1) / 2
-    fractions = changes_ft / (changes_ft + np.abs(intervals_ft))
-    return Samples((points[starts] + points[ends]) / 2, depths_ft[starts] + intervals_ft * fractions)
+    changes_ft = slopes[contours.line_indexes[starts]] * distances
+    samples = Samples(midpoints, depths_ft[starts] + intervals_ft * changes_ft / (changes_ft + np.abs(intervals_ft)))
+    # A sample closer than this would dent the line.
+    return samples.select_rows(distances > LINE_SAMPLE_SPACING_CELLS)
 
 
 def _find_flat_chords(mesh: Mesh) -> tuple[IndexArray, IndexArray]:

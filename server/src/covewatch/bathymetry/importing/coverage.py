@@ -7,27 +7,41 @@ import contourpy
 import numpy as np
 import shapely
 from scipy.spatial import KDTree
-from shapely import LineString, MultiLineString
+from shapely import LineString, MultiLineString, MultiPolygon
 from shapely.geometry.base import BaseGeometry
 
 from covewatch.bathymetry.grid import FloatArray
 from covewatch.bathymetry.importing.samples import Mesh, calculate_cross_products, measure_edges
 from covewatch.bathymetry.importing.tracing import trace_lines
+from covewatch.lakes.geometry import extract_polygons
 
 MIN_COVERAGE_RADIUS_METERS = 50
 MAX_COVERAGE_RADIUS_METERS = 400
+COVERAGE_RADIUS_PER_GAP = 1.5
 MIN_LATTICE_STEP_CELLS = 3
 MAX_LATTICE_POINT_COUNT = 2_000_000
 
 
 def measure_coverage_radius(mesh: Mesh, cell_size_meters: float) -> float:
-    """Return, in cells, the typical gap that the survey itself leaves, such as the distance between its transects."""
+    """Return a radius in cells that follows the survey's typical gap, such as the distance between its transects."""
     corners = mesh.vertices.points[mesh.list_survey_triangles()]
     areas = np.abs(calculate_cross_products(corners[:, 1] - corners[:, 0], corners[:, 2] - corners[:, 0]))
     gaps = measure_edges(corners).max(axis=1)
     median_gap = float(np.quantile(gaps, 0.5, weights=areas, method="inverted_cdf")) if areas.any() else 0
-    radius_meters = min(max(median_gap * cell_size_meters, MIN_COVERAGE_RADIUS_METERS), MAX_COVERAGE_RADIUS_METERS)
-    return radius_meters / cell_size_meters
+    radius_meters = COVERAGE_RADIUS_PER_GAP * median_gap * cell_size_meters
+    return min(max(radius_meters, MIN_COVERAGE_RADIUS_METERS), MAX_COVERAGE_RADIUS_METERS) / cell_size_meters
+
+
+def divide_water(
+    water: MultiPolygon, covered_area: BaseGeometry, *, min_gap_area: float
+) -> tuple[BaseGeometry, BaseGeometry]:
+    """Return the surveyed and the unsurveyed water. A sliver just beyond `covered_area` counts as surveyed."""
+    # Projection can make rings cross that only touched before.
+    valid_water = shapely.make_valid(water, method="structure", keep_collapsed=False)
+    shapely.prepare(covered_area)
+    gaps = extract_polygons(valid_water.difference(covered_area))
+    unsurveyed = MultiPolygon([gap for gap in gaps if gap.area > min_gap_area or not covered_area.dwithin(gap, 1)])
+    return valid_water.difference(unsurveyed), unsurveyed
 
 
 def buffer_points(points: FloatArray, radius: float) -> BaseGeometry:

@@ -18,7 +18,12 @@ from covewatch.bathymetry.grid import (
     project_to_pixels,
 )
 from covewatch.bathymetry.importing.contour_samples import build_contour_samples, sample_lines
-from covewatch.bathymetry.importing.coverage import buffer_points, find_enclosed_area, measure_coverage_radius
+from covewatch.bathymetry.importing.coverage import (
+    buffer_points,
+    divide_water,
+    find_enclosed_area,
+    measure_coverage_radius,
+)
 from covewatch.bathymetry.importing.depths import convert_to_depths, find_plausible_depths
 from covewatch.bathymetry.importing.options import ChartOptions
 from covewatch.bathymetry.importing.pyramid import build_blocks
@@ -85,9 +90,7 @@ def build_depth_model(
     mesh = Mesh(sampled.samples, grid.shore_points)
     radius = measure_coverage_radius(mesh, get_pixel_size_meters(shoreline.centroid.y, zoom))
     covered_area = buffer_points(sampled.samples.points, radius).union(sampled.enclosed_area)
-    # Projection can make rings cross that only touched before.
-    valid_water = shapely.make_valid(water, method="structure", keep_collapsed=False)
-    surveyed, unsurveyed = valid_water.intersection(covered_area), valid_water.difference(covered_area)
+    surveyed, unsurveyed = divide_water(water, covered_area, min_gap_area=radius**2 / 4)
 
     blocks = build_blocks(Surface(mesh), surveyed=surveyed, unsurveyed=unsurveyed, zoom=zoom, on_progress=on_progress)
     contours = trace_contours([block for block in blocks if block.tile.zoom == zoom])
@@ -96,7 +99,7 @@ def build_depth_model(
         blocks=blocks,
         contours_by_depth_ft={depth_ft: project_to_degrees(lines, zoom) for depth_ft, lines in contours.items()},
         max_depth_ft=round(sampled.max_depth_ft, 1),
-        surveyed_fraction=round(surveyed.area / valid_water.area, 3),
+        surveyed_fraction=round(surveyed.area / water.area, 3),
     )
 
 
@@ -128,9 +131,15 @@ def _sample_contours(
     contours = sample_lines(survey, grid.zoom)
     indexes, depths_ft = _select_usable_points(survey, contours.points, contours.line_indexes, grid, options, report)
     contours = contours.select_rows(indexes)
-    # Bands that start at 0 carry their shallow limit, so the edge between two has the depth of the deeper one.
-    prefers_deeper_line = survey.has_adjoining_bands and not survey.values.all()
-    samples = build_contour_samples(contours, depths_ft, grid.shore_points, prefers_deeper_line=prefers_deeper_line)
+    line_depths_ft = depths_ft
+    if survey.has_adjoining_bands and survey.values.all():
+        report.warnings.append(Diagnostic(survey.value_name, "no band has 0, so each value is its band's deep limit"))
+        levels_ft = np.union1d(depths_ft, 0)
+        line_depths_ft = levels_ft[np.maximum(np.searchsorted(levels_ft, depths_ft) - 1, 0)]
+    # Each band now has its shallow limit, so the edge between two bands lies at the value of the deeper one.
+    samples = build_contour_samples(
+        contours, line_depths_ft, grid.shore_points, prefers_deeper_line=survey.has_adjoining_bands
+    )
     submerged_indexes = np.unique(contours.line_indexes[depths_ft > 0])
     submerged_lines = [project_to_pixels(survey.lines[index], grid.zoom) for index in submerged_indexes]
     return SampledSurvey(samples, float(depths_ft.max()), find_enclosed_area(submerged_lines))
@@ -160,16 +169,24 @@ def _select_usable_points(
     )
     is_plausible = find_plausible_depths(depths_ft)
 
-    if survey.labels:
-        for index in np.flatnonzero(np.bincount(water_value_indexes, minlength=len(survey.values)) == 0):
-            report.skipped.append(Diagnostic(survey.labels[index], "not on the lake's water"))
-        for index in np.unique(water_value_indexes[~is_plausible]):
-            reason = f"{survey.values[index]:g} {options.unit} is not a plausible depth in this survey"
-            report.skipped.append(Diagnostic(survey.labels[index], reason))
-    elif not is_plausible.all():
-        reason = f"{np.sum(~is_plausible)} cells with values such as {values[~is_plausible][0]:g} count as no data"
-        report.warnings.append(Diagnostic(survey.value_name, reason))
+    _report_unusable_values(survey, water_value_indexes, water_value_indexes[~is_plausible], report)
     if dry_count := len(np.unique(water_value_indexes[is_plausible & (depths_ft < 0)])):
         reason = f"values above the surface are charted as 0 ft ({dry_count} of {len(survey.values)})"
         report.warnings.append(Diagnostic(survey.value_name, reason))
     return indexes[is_plausible], depths_ft[is_plausible].clip(min=0)
+
+
+def _report_unusable_values(
+    survey: Survey, water_indexes: IndexArray, implausible_indexes: IndexArray, report: ImportReport
+) -> None:
+    if survey.labels:
+        is_on_water = np.bincount(water_indexes, minlength=len(survey.values)) > 0
+        for index in np.flatnonzero(~is_on_water).tolist():
+            report.skipped.append(Diagnostic(survey.labels[index], "not on the lake's water"))
+        for index in np.unique(implausible_indexes).tolist():
+            reason = f"{survey.values[index]:g} is not a plausible depth in this survey"
+            report.skipped.append(Diagnostic(survey.labels[index], reason))
+    elif implausible_indexes.size:
+        example = survey.values[implausible_indexes[0]]
+        reason = f"implausible depths such as {example:g} count as no data ({implausible_indexes.size} of the cells)"
+        report.warnings.append(Diagnostic(survey.value_name, reason))

@@ -67,7 +67,8 @@ def find_plausible_depths(depths_ft: FloatArray) -> BoolArray:
 
 
 def _is_far_from_surface(depths_ft: FloatArray) -> bool:
-    shallowest_ft, deepest_ft = np.percentile(depths_ft, [0.1, 99.9])
+    # Some files have 0 for a missing value.
+    shallowest_ft, deepest_ft = np.percentile(depths_ft[depths_ft != 0], [1, 99])
     return bool(shallowest_ft > min(max(MAX_SHALLOWEST_DEPTH_FT, deepest_ft / 2), MAX_DEPTH_FT))
 
 

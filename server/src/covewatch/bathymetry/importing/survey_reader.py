@@ -3,6 +3,7 @@
 import re
 from array import array
 from collections.abc import Mapping, Sequence
+from itertools import compress
 from pathlib import Path
 
 import numpy as np
@@ -18,14 +19,20 @@ from covewatch.imports.errors import ImportFileError, InvalidValueError
 from covewatch.imports.features import FeatureSet, ReadOptions
 from covewatch.imports.fields import find_fields, format_fields, require_field
 from covewatch.imports.hazard_records import FEET_BY_UNIT
-from covewatch.imports.projection import WGS84_CRS, convert_to_wgs84, parse_crs
+from covewatch.imports.projection import (
+    COORDINATE_RANGE_ERROR,
+    WGS84_CRS,
+    convert_to_wgs84,
+    find_valid_coordinates,
+    parse_crs,
+)
 from covewatch.imports.reader import FEATURE_SUFFIXES, AttributeFilter, read_features, require_suffix
 from covewatch.imports.report import Diagnostic
 from covewatch.imports.values import parse_number
 from covewatch.lakes.geometry import extract_polygons
 
 DEPTH_FIELDS = ("depth", "contour", "sounding", "z")
-MAX_BAND_OVERLAP_FRACTION = 0.001
+RELATIVE_TOLERANCE = 0.001
 
 
 def read_survey(path: Path, read_options: ReadOptions, options: ChartOptions, shoreline: BaseGeometry) -> Survey:
@@ -37,9 +44,10 @@ def read_survey(path: Path, read_options: ReadOptions, options: ChartOptions, sh
         if is_csv_path(path)
         else _convert_features(read_features(path, read_options), options)
     )
+    if len(survey.skipped) > survey.values.size:
+        raise ImportFileError(f"Most of {path.name} is unreadable ({survey.skipped[0]})")
     if not survey.values.size:
-        cause = f" ({survey.skipped[0]})" if survey.skipped else ""
-        raise ImportFileError(f"{path.name} has no readable depths{cause}")
+        raise ImportFileError(f"{path.name} has no rows")
     return survey
 
 
@@ -47,6 +55,8 @@ def _read_csv_survey(path: Path, read_options: ReadOptions, options: ChartOption
     """Keep three numbers of each row. A sonar survey has too many rows to hold as features."""
     csv_file = CsvFile(path, read_options)
     depth_field = _select_depth_field(csv_file.field_names, options)
+    if depth_field in (csv_file.lat_field, csv_file.lng_field):
+        raise ImportFileError(f"Field {depth_field!r} holds a coordinate; pass another --depth-field")
     attribute_filter = AttributeFilter(csv_file.field_names, read_options.where)
     numbers, labels, skipped = array("d"), [], []
     for row in attribute_filter.select_matches(csv_file.read_rows()):
@@ -62,11 +72,14 @@ def _read_csv_survey(path: Path, read_options: ReadOptions, options: ChartOption
             skipped.append(Diagnostic(row.label, str(error)))
 
     table = np.array(numbers).reshape(-1, 3)
+    coordinates = convert_to_wgs84(table[:, :2], parse_crs(read_options.crs or WGS84_CRS))
+    is_valid = find_valid_coordinates(coordinates)
+    skipped += [Diagnostic(label, COORDINATE_RANGE_ERROR) for label in compress(labels, ~is_valid)]
     return PointSurvey(
-        coordinates=convert_to_wgs84(table[:, :2], parse_crs(read_options.crs or WGS84_CRS)),
-        values=table[:, 2],
+        coordinates=coordinates[is_valid],
+        values=table[is_valid, 2],
         value_name=f"field {depth_field!r}",
-        labels=labels,
+        labels=list(compress(labels, is_valid)),
         skipped=skipped,
     )
 
@@ -115,8 +128,10 @@ def _has_adjoining_bands(feature_set: FeatureSet) -> bool:
         for feature in feature_set.features
         for polygon in extract_polygons(feature.geometry)
     ]
-    total_area = sum(polygon.area for polygon in polygons)
-    return total_area < shapely.union_all(polygons).area * (1 + MAX_BAND_OVERLAP_FRACTION)
+    union = shapely.union_all(polygons)
+    has_overlap = sum(polygon.area for polygon in polygons) > union.area * (1 + RELATIVE_TOLERANCE)
+    has_shared_edges = sum(polygon.length for polygon in polygons) > union.length * (1 + RELATIVE_TOLERANCE)
+    return has_shared_edges and not has_overlap
 
 
 def _select_depth_field(field_names: Sequence[str], options: ChartOptions) -> str:
@@ -130,7 +145,7 @@ def _select_depth_field(field_names: Sequence[str], options: ChartOptions) -> st
             f"No depth field for --unit {options.unit}; pass --depth-field with one of: {format_fields(field_names)}"
         )
 
-    for word in re.findall(r"[a-z]+", field_name.casefold())[1:]:
+    for word in re.findall(r"[a-z]+", field_name.casefold()):
         if word in FEET_BY_UNIT and word not in unit_names:
             raise ImportFileError(f"The name of field {field_name!r} contradicts --unit {options.unit}")
     return field_name
