@@ -12,6 +12,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   globalSetup: './support/globalSetup.ts',
+  globalTeardown: './support/globalTeardown.ts',
   outputDir: `../../test-results/${process.env.TEST_RUN_ID}`,
   projects: [
     { name: 'light', use: { colorScheme: 'light', viewport: PHONE_VIEWPORT } },

@@ -2,20 +2,10 @@ import type { FullConfig } from '@playwright/test'
 import { startTestServers } from '../../support/testServers'
 import { startPreviewServer } from './startPreviewServer'
 
-export default async function setUpTestRun({ workers }: FullConfig): Promise<() => Promise<void>> {
-  const results = await Promise.allSettled([startPreviewServer(), startTestServers(workers)])
+/** Each resolves to a function that stops its servers. */
+export const serverStartups: Promise<() => Promise<void>>[] = []
 
-  async function tearDownTestRun() {
-    await Promise.all(
-      results.filter(result => result.status === 'fulfilled').map(({ value: stopServer }) => stopServer())
-    )
-  }
-
-  const failure = results.find(result => result.status === 'rejected')
-  if (failure) {
-    await tearDownTestRun()
-    throw failure.reason
-  }
-
-  return tearDownTestRun
+export default async function setUpTestRun({ workers }: FullConfig): Promise<void> {
+  serverStartups.push(startPreviewServer(), startTestServers(workers))
+  await Promise.all(serverStartups)
 }
