@@ -43,7 +43,7 @@ async function main(): Promise<void> {
   }
 
   if (!existsSync('server/.venv/bin/covewatch')) {
-    exitWithError("The server's packages are not installed. Run: poetry -C server install")
+    exitWithError("The server's packages are not installed. Run: poetry -P server install")
   }
   for (const port of [API_PORT, PHONE_PORT, PREVIEW_PORT]) {
     await checkPortIsFree(port, listenHost)

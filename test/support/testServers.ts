@@ -34,7 +34,7 @@ export function getTestServer(workerIndex: number): TestServer {
 /** Starts one dev server per test worker, each on a new database. Resolves to a function that removes them all. */
 export async function startTestServers(workerCount: number): Promise<() => Promise<void>> {
   if (!existsSync(PYTHON_PATH)) {
-    throw new Error('server/.venv does not exist. Run: poetry -C server install')
+    throw new Error('server/.venv does not exist. Run: poetry -P server install')
   }
 
   const instances = await Promise.all(Array.from({ length: workerCount }, spawnTestServer))
