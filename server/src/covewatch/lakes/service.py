@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, Double, exists, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.lakes import schemas
+from covewatch.lakes.dependencies import require_lake
 from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary, LakeSubdivision
 from covewatch.lakes.search import build_name_match
@@ -62,10 +63,7 @@ async def list_lakes(
 
 
 async def get_lake(session: AsyncSession, *, lake_id: UUID) -> schemas.Lake:
-    lake = await session.get(Lake, lake_id)
-    if lake is None:
-        raise LakeNotFoundError
-    return _serialize_lake(lake)
+    return _serialize_lake(await require_lake(lake_id, session))
 
 
 async def get_lake_boundary(session: AsyncSession, *, lake_id: UUID) -> schemas.LakeBoundary:

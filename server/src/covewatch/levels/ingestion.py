@@ -5,11 +5,11 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.database import SessionFactory
-from covewatch.levels.models import LakeGauge
+from covewatch.levels.models import LakeGauge, LakeLevelReading
 from covewatch.levels.observations import GaugeDataError, extract_readings
 from covewatch.levels.rules import HISTORY_PERIOD
 from covewatch.levels.service import lock_lake_levels, save_readings
@@ -35,7 +35,7 @@ async def ingest_lake_gauge(session_factory: SessionFactory, providers: Provider
 
 
 async def _ingest_gauges(session: AsyncSession, providers: Providers, *conditions: ColumnElement[bool]) -> None:
-    # Gauges that need a backfill are last, so that their requests cannot use up the rate limit of the others.
+    # New gauges are last, so that their backfills cannot use up the rate limit of the others.
     statement = select(LakeGauge).where(*conditions).order_by(LakeGauge.ingested_at.desc().nulls_last(), LakeGauge.id)
     gauges = (await session.scalars(statement)).all()
     await session.commit()
@@ -51,30 +51,55 @@ async def _ingest_batch(session: AsyncSession, providers: Providers, gauges: Seq
         latest_observations = await providers.levels.fetch_latest_observations(
             site_ids={gauge.site_id for gauge in gauges}, parameter_codes={gauge.parameter_code for gauge in gauges}
         )
-        for gauge in gauges:
-            observations = [*await _fetch_missing_history(providers, gauge), *latest_observations]
-            await _save_observations(session, gauge.id, gauge.lake_id, observations, providers.clock.get_current_time())
-            await session.commit()
     except ProviderRateLimitError:
         raise
     except ProviderError as error:
         if len(gauges) == 1:
-            await _record_provider_error(session, gauges[0], error)
+            await _record_failure(session, gauges[0], error)
             return
-        # One site can fail the request for all, so bisect the batch until it is alone.
+        # One site can fail the request for all, so bisect the batch until that site is alone.
         middle_index = len(gauges) // 2
         await _ingest_batch(session, providers, gauges[:middle_index])
         await _ingest_batch(session, providers, gauges[middle_index:])
+    else:
+        for gauge in gauges:
+            await _ingest_gauge(session, providers, gauge, latest_observations)
 
 
-async def _fetch_missing_history(providers: Providers, gauge: LakeGauge) -> list[Observation]:
+async def _ingest_gauge(
+    session: AsyncSession, providers: Providers, gauge: LakeGauge, latest_observations: Sequence[Observation]
+) -> None:
     now = providers.clock.get_current_time()
-    gap = min(now - gauge.ingested_at, HISTORY_PERIOD) if gauge.ingested_at else HISTORY_PERIOD
-    if gap <= MAX_GAP_WITHOUT_BACKFILL:
-        return []
-    return await providers.levels.fetch_history(
-        site_id=gauge.site_id, parameter_code=gauge.parameter_code, since=now - gap
+    observations = list(latest_observations)
+    try:
+        backfill_start = await _find_backfill_start(session, gauge, latest_observations, now)
+        await session.commit()
+        if backfill_start is not None:
+            observations += await providers.levels.fetch_history(
+                site_id=gauge.site_id, parameter_code=gauge.parameter_code, since=backfill_start
+            )
+        await _save_observations(session, gauge.id, gauge.lake_id, observations, now)
+        await session.commit()
+    except ProviderRateLimitError:
+        raise
+    except (GaugeDataError, ProviderError) as error:
+        await _record_failure(session, gauge, error)
+
+
+async def _find_backfill_start(
+    session: AsyncSession, gauge: LakeGauge, latest_observations: Sequence[Observation], now: datetime
+) -> datetime | None:
+    """A new gauge needs a backfill, and so does a gap after an outage of the gauge, the provider or this server."""
+    history_start = now - HISTORY_PERIOD
+    if gauge.ingested_at is None:
+        return history_start
+    last_stored_time = await session.scalar(
+        select(func.max(LakeLevelReading.read_at)).filter_by(lake_id=gauge.lake_id, is_manual=False)
     )
+    gap_start = max(last_stored_time or history_start, history_start)
+    latest_readings = extract_readings(latest_observations, gauge, now)
+    has_gap = any(reading.read_at - gap_start > MAX_GAP_WITHOUT_BACKFILL for reading in latest_readings)
+    return gap_start if has_gap else None
 
 
 async def _save_observations(
@@ -85,18 +110,14 @@ async def _save_observations(
     gauge = await session.get(LakeGauge, gauge_id, populate_existing=True)
     if gauge is None:
         return
-    try:
-        readings = extract_readings(observations, gauge, now)
-    except GaugeDataError as error:
-        gauge.ingestion_error = str(error)
-        return
+    readings = extract_readings(observations, gauge, now)
     await save_readings(session, lake_id=lake_id, readings=readings, now=now)
     gauge.ingested_at = now
     gauge.ingestion_error = None if readings else NO_READINGS_MESSAGE
 
 
-async def _record_provider_error(session: AsyncSession, gauge: LakeGauge, error: ProviderError) -> None:
+async def _record_failure(session: AsyncSession, gauge: LakeGauge, error: GaugeDataError | ProviderError) -> None:
     logger.warning("Ingestion of gauge %s failed: %s", gauge.site_id, error)
-    statement = update(LakeGauge).filter_by(id=gauge.id).values(ingestion_error=f"The USGS request failed ({error}).")
-    await session.execute(statement)
+    message = str(error) if isinstance(error, GaugeDataError) else f"The USGS request failed ({error})."
+    await session.execute(update(LakeGauge).filter_by(id=gauge.id).values(ingestion_error=message))
     await session.commit()

@@ -11,7 +11,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from time import monotonic
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.clock import Clock
@@ -24,7 +25,7 @@ logger = logging.getLogger(__name__)
 
 LEASE_DURATION = timedelta(seconds=MAX_WEATHER_TIMEOUT_SECONDS + 2)
 LEASE_POLL_INTERVAL_SECONDS = 0.1
-RETRY_DELAY = timedelta(seconds=30)
+MIN_RETRY_DELAY = timedelta(seconds=30)
 REQUEST_TIME_RESOLUTION = timedelta(minutes=10)
 
 
@@ -57,12 +58,12 @@ async def get_cached_content(
     now = clock.get_current_time()
     entry = await _read_entry(session, policy, key)
     if entry and is_client_request and now - entry.requested_at >= REQUEST_TIME_RESOLUTION:
-        entry.requested_at = now
+        await _update_entry(session, policy, key, requested_at=now)
     await session.commit()
 
     if entry is None or not _is_fresh(entry, policy, now):
-        if leased_entry := await _acquire_lease(session, policy, key, now):
-            await _refresh_entry(session, leased_entry, fetch_content, clock)
+        if await _acquire_lease(session, policy, key, now):
+            await _refresh_entry(session, policy, key, fetch_content, clock)
         entry = await _wait_for_lease_release(session, policy, key, clock)
 
     if entry is None or entry.content is None or entry.fetched_at is None:
@@ -87,6 +88,10 @@ async def _read_entry(session: AsyncSession, policy: CachePolicy, key: str) -> C
     return await session.get(CacheEntry, (policy.namespace, key), populate_existing=True)
 
 
+async def _update_entry(session: AsyncSession, policy: CachePolicy, key: str, **columns: object) -> None:
+    await session.execute(update(CacheEntry).filter_by(namespace=policy.namespace, key=key).values(columns))
+
+
 def _is_fresh(entry: CacheEntry, policy: CachePolicy, now: datetime) -> bool:
     return entry.fetched_at is not None and now - entry.fetched_at < policy.max_age
 
@@ -100,18 +105,21 @@ def _is_refresh_due(entry: CacheEntry, policy: CachePolicy, now: datetime) -> bo
     return not is_blocked and not _is_fresh(entry, policy, now)
 
 
-async def _acquire_lease(session: AsyncSession, policy: CachePolicy, key: str, now: datetime) -> CacheEntry | None:
-    """Return None unless this caller must call the provider."""
+async def _acquire_lease(session: AsyncSession, policy: CachePolicy, key: str, now: datetime) -> bool:
+    """Return whether this caller must call the provider."""
     await acquire_advisory_lock(session, name=f"cache.{policy.namespace}")
-    entry = await _read_entry(session, policy, key) or CacheEntry(namespace=policy.namespace, key=key, requested_at=now)
-    is_acquired = _is_refresh_due(entry, policy, now) and not await _is_throttled(session, policy, now)
+    entry = await _read_entry(session, policy, key)
+    is_due = entry is None or _is_refresh_due(entry, policy, now)
+    is_acquired = is_due and not await _is_throttled(session, policy, now)
     if is_acquired:
-        entry.attempted_at = now
-        entry.lease_expires_at = now + LEASE_DURATION
-        entry.is_rate_limited = False
-        session.add(entry)
+        lease = {"attempted_at": now, "lease_expires_at": now + LEASE_DURATION}
+        await session.execute(
+            insert(CacheEntry)
+            .values(namespace=policy.namespace, key=key, requested_at=now, **lease)
+            .on_conflict_do_update(index_elements=[CacheEntry.namespace, CacheEntry.key], set_=lease)
+        )
     await session.commit()
-    return entry if is_acquired else None
+    return is_acquired
 
 
 async def _is_throttled(session: AsyncSession, policy: CachePolicy, now: datetime) -> bool:
@@ -125,18 +133,16 @@ async def _is_throttled(session: AsyncSession, policy: CachePolicy, now: datetim
 
 
 async def _refresh_entry(
-    session: AsyncSession, entry: CacheEntry, fetch_content: Callable[[], Awaitable[bytes]], clock: Clock
+    session: AsyncSession, policy: CachePolicy, key: str, fetch_content: Callable[[], Awaitable[bytes]], clock: Clock
 ) -> None:
+    columns: dict[str, object]
     try:
-        entry.content = await fetch_content()
-        entry.fetched_at = clock.get_current_time()
+        columns = {"content": await fetch_content(), "fetched_at": clock.get_current_time()}
     except ProviderError as error:
-        logger.warning("Provider call for %s failed: %s", entry.namespace, error)
-        entry.retry_at = clock.get_current_time() + RETRY_DELAY
-        if isinstance(error, ProviderRateLimitError):
-            entry.retry_at = clock.get_current_time() + max(error.retry_after, RETRY_DELAY)
-            entry.is_rate_limited = True
-    entry.lease_expires_at = None
+        logger.warning("Provider call for %s failed: %s", policy.namespace, error)
+        retry_at = clock.get_current_time() + max(error.retry_after, MIN_RETRY_DELAY)
+        columns = {"retry_at": retry_at, "is_rate_limited": isinstance(error, ProviderRateLimitError)}
+    await _update_entry(session, policy, key, lease_expires_at=None, **columns)
     await session.commit()
 
 

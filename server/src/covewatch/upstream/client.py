@@ -23,6 +23,8 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 class ProviderError(CovewatchError):
     """The provider gave no usable response. The message is safe to log: it holds no URL and no response data."""
 
+    retry_after = timedelta()
+
 
 class ProviderRateLimitError(ProviderError):
     def __init__(self, retry_after: timedelta) -> None:
