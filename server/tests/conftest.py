@@ -1,7 +1,9 @@
 """Tests run on a temporary database with real commits, because a rollback cannot exercise locks or NOTIFY."""
 
 import asyncio
+import os
 import socket
+from pathlib import Path
 
 import pytest
 from httpx import ASGITransport, AsyncClient
@@ -18,10 +20,12 @@ from dev.databases import build_unique_database_url, create_temporary_database
 from dev.providers.fakes import create_fake_transports
 from dev.settings import DEV_BILLING_SETTINGS
 from tests.accounts.factories import create_user
+from tests.billing.api import send_event
 from tests.fakes.clock import FakeClock
 from tests.fakes.mail import FakeMailSender
 from tests.hazards.api import post_vote, report_hazard
 from tests.lakes.factories import create_lake
+from tests.marinas.factories import create_marina
 
 
 @pytest.fixture(scope="session")
@@ -127,6 +131,13 @@ async def moderator_client(create_user_client):
 
 
 @pytest.fixture
+async def pro_client(create_user_client):
+    client = await create_user_client()
+    await send_event(client)
+    return client
+
+
+@pytest.fixture
 def clients_by_role(client, author_client, other_user_client, moderator_client):
     return {"guest": client, "author": author_client, "other_user": other_user_client, "moderator": moderator_client}
 
@@ -134,6 +145,11 @@ def clients_by_role(client, author_client, other_user_client, moderator_client):
 @pytest.fixture
 async def lake(session):
     return await create_lake(session)
+
+
+@pytest.fixture
+async def marina(session, lake):
+    return await create_marina(session, lake=lake)
 
 
 @pytest.fixture
@@ -174,3 +190,10 @@ def absent_database_url():
     url = build_unique_database_url("covewatch_test")
     yield url
     drop_database(url)
+
+
+@pytest.fixture
+def sample_data_directory():
+    if not os.environ.get("SAMPLE_DATA_DIRECTORY"):
+        pytest.skip("SAMPLE_DATA_DIRECTORY is not set")
+    return Path(os.environ["SAMPLE_DATA_DIRECTORY"])

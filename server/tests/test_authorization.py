@@ -13,6 +13,12 @@ MODERATOR_REQUESTS = [
     ("GET", "/v1/moderation/queue", {}),
     ("GET", "/v1/moderation/hidden", {}),
     ("POST", "/v1/moderation/hazards/{id}/decisions", {"json": {"decision": "hide"}}),
+    ("POST", "/v1/moderation/fuel-reports/{id}/decisions", {"json": {"decision": "hide"}}),
+    ("GET", "/v1/moderation/lakes/{lakeId}", {}),
+    ("PATCH", "/v1/moderation/lakes/{lakeId}", {"json": {"supported": True}}),
+    ("PUT", "/v1/moderation/lakes/{lakeId}/gauge", {"json": {"siteId": "USGS-1", "parameterCode": "62614"}}),
+    ("DELETE", "/v1/moderation/lakes/{lakeId}/gauge", {}),
+    ("POST", "/v1/moderation/lakes/{lakeId}/level-readings", {"json": {"levelFt": 400, "source": "Dam"}}),
 ]
 USER_REQUESTS = [
     ("DELETE", "/v1/auth/sessions/current", {}),
@@ -22,6 +28,11 @@ USER_REQUESTS = [
     ("GET", "/v1/me/hazards", {}),
     ("POST", "/v1/hazards", {"json": build_report()}),
     ("POST", "/v1/hazards/{id}/votes", {"json": {"kind": "confirm"}}),
+    ("GET", "/v1/me/subscription", {}),
+    ("POST", "/v1/billing/checkout-sessions", {"json": {"plan": "pro_monthly"}}),
+    ("POST", "/v1/billing/portal-sessions", {}),
+    ("POST", "/v1/marinas/{id}/fuel-reports", {"json": {}}),
+    ("POST", "/v1/fuel-reports/{id}/flags", {}),
 ]
 
 
@@ -46,7 +57,16 @@ async def test_only_a_moderator_can_moderate(author_client, hazard, method, path
     assert (await author_client.request(method, path.format_map(hazard), **options)).status_code == 403
 
 
-@pytest.mark.parametrize(("method", "path"), [("POST", "/dev/sessions"), ("GET", "/dev/mail")])
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("POST", "/dev/sessions"),
+        ("GET", "/dev/mail"),
+        ("PUT", "/dev/subscription"),
+        ("POST", "/dev/billing/checkout"),
+        ("PUT", "/dev/providers/weather"),
+    ],
+)
 async def test_production_app_has_no_dev_routes(client, method, path):
     assert (await client.request(method, path)).status_code == 404
 

@@ -2,9 +2,12 @@ import re
 
 import pytest
 
+from covewatch.clock import SystemClock
 from covewatch.database_admin import create_database_if_absent, open_connection
+from dev.providers.http_server import serve_fake_providers
 from dev.server_process import LOG_FILE_NAME, run_server_process
 from tests.hazards.api import report_hazard
+from tests.helpers import count_status_codes, send_in_parallel
 from tests.mail.smtp_server import REFUSED_RECIPIENT, run_smtp_server
 from tests.processes import COVEWATCH_COMMAND, build_environment, run_command
 
@@ -16,8 +19,21 @@ def smtp_server():
 
 
 @pytest.fixture
-def serve_variables(database_url, smtp_server):
+def clock():
+    """The fake providers must agree with the clock of the server process."""
+    return SystemClock()
+
+
+@pytest.fixture
+def provider_variables(transports):
+    with serve_fake_providers(transports) as variables:
+        yield variables
+
+
+@pytest.fixture
+def serve_variables(database_url, smtp_server, provider_variables):
     return {
+        **provider_variables,
         "DATABASE_URL": database_url,
         "JWT_SECRET": "s" * 32,
         "SMTP_HOST": "127.0.0.1",
@@ -66,6 +82,12 @@ async def test_serve_logs_no_email_token_or_coordinate(production_client, smtp_s
     log = (tmp_path / LOG_FILE_NAME).read_text()
     assert re.search(r"POST /hazards 201.*SMTPRecipientsRefused", log, re.DOTALL)
     assert re.findall(r"@example|eyJ|45\.00123", log) == []
+
+
+async def test_two_workers_make_one_forecast_call_for_20_parallel_requests(production_client, transports, lake):
+    responses = await send_in_parallel(lambda: production_client.get(f"/v1/lakes/{lake.id}/forecast"), count=20)
+
+    assert (count_status_codes(responses), len(transports["weather"].requests)) == ({200: 20}, 1)
 
 
 @pytest.mark.parametrize("name", ["JWT_SECRET", "SMTP_HOST"])

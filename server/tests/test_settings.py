@@ -59,6 +59,50 @@ def test_short_secret_is_rejected_without_printing_it(monkeypatch):
     assert "hunter2" not in str(error_info.value)
 
 
+@pytest.fixture
+def required_variables(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgresql://localhost/covewatch")
+    monkeypatch.setenv("JWT_SECRET", "s" * 32)
+
+
+@pytest.fixture
+def billing_variables(monkeypatch, required_variables):
+    monkeypatch.setenv("BILLING_SECRET", "1" * 32)
+    monkeypatch.setenv("BILLING_CHECKOUT_URL", "https://pay.example.com/checkout")
+    monkeypatch.setenv("BILLING_PORTAL_URL", "/manage")
+    monkeypatch.setenv("BILLING_MONTHLY_PRICE_CENTS", "599")
+    monkeypatch.setenv("BILLING_ANNUAL_PRICE_CENTS", "4999")
+
+
+def test_billing_is_off_while_its_variables_are_empty(monkeypatch, required_variables):
+    monkeypatch.setenv("BILLING_SECRET", "")
+
+    assert load_settings(Settings).billing is None
+
+
+def test_billing_is_read_from_its_variables(billing_variables):
+    billing = load_settings(Settings).billing
+
+    assert (billing.portal_url, billing.monthly_price_cents, billing.currency) == ("/manage", 599, "USD")
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "problem"),
+    [
+        ("BILLING_SECRET", "", "is not set"),
+        ("BILLING_SECRET", "short", "is invalid"),
+        ("BILLING_CHECKOUT_URL", "pay.example.com", "is invalid"),
+        ("BILLING_MONTHLY_PRICE_CENTS", "4.99", "is invalid"),
+        ("OPEN_METEO_URL", "weather.example.com", "is invalid"),
+    ],
+)
+def test_error_names_the_variable_of_an_optional_service(monkeypatch, billing_variables, name, value, problem):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(ConfigurationError, match=f"^{name} {problem}"):
+        load_settings(Settings)
+
+
 @pytest.mark.parametrize("name", list_variable_names())
 def test_example_file_lists_the_variable(name):
     assert f"\n{name}=" in (SERVER_DIRECTORY / ".env.example").read_text()

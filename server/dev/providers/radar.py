@@ -37,8 +37,8 @@ def build_radar_response(request: httpx.Request, *, clock: Clock) -> httpx.Respo
             newest_time = floor_time(clock.get_current_time(), FRAME_INTERVAL)
             times = [int((newest_time - index * FRAME_INTERVAL).timestamp()) for index in reversed(range(FRAME_COUNT))]
             frames = [{"time": time, "path": f"/v2/radar/{time:012x}"} for time in times]
-            return httpx.Response(HTTPStatus.OK, json={"host": "https://tiles.example.com", "radar": {"past": frames}})
-        case ["", "v2", "radar", frame_name, _size, z, x, y, *_]:
+            return httpx.Response(HTTPStatus.OK, json={"host": str(request.url.join("..")), "radar": {"past": frames}})
+        case [*_, "v2", "radar", frame_name, _size, z, x, y, _color_scheme, _options]:
             png = _render_tile(TileIndex(int(z), int(x), int(y)), time_hours=int(frame_name, 16) / 3600)
             return httpx.Response(HTTPStatus.OK, content=png)
         case _:

@@ -33,6 +33,7 @@ async def test_report_creates_an_active_hazard(author_client, lake):
         "lng": LAKE_LNG,
         "note": "By the dock",
         "depthFt": 1.5,
+        "levelFtAtReport": None,
         "photoUrl": None,
         "thumbnailUrl": None,
         "status": "active",

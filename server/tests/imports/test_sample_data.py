@@ -1,8 +1,5 @@
 """Imports files as agencies publish them. The expected areas were measured independently, in EPSG:5070."""
 
-import os
-from pathlib import Path
-
 import pytest
 from sqlalchemy import func, select
 
@@ -14,10 +11,8 @@ pytestmark = pytest.mark.sample_data
 
 
 @pytest.fixture
-def lakes_directory():
-    if not os.environ.get("SAMPLE_DATA_DIRECTORY"):
-        pytest.skip("SAMPLE_DATA_DIRECTORY is not set")
-    return Path(os.environ["SAMPLE_DATA_DIRECTORY"]) / "lakes"
+def lakes_directory(sample_data_directory):
+    return sample_data_directory / "lakes"
 
 
 @pytest.fixture

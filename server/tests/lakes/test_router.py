@@ -25,6 +25,7 @@ async def test_guest_reads_a_lake(client, session):
         "bounds": {"west": -90.01, "south": 44.99, "east": -89.99, "north": 45.01},
         "areaAcres": pytest.approx(866.1, abs=0.1),
         "supported": True,
+        "normalPoolFt": None,
         "boundaryVersion": 1,
         "source": "USGS",
     }
