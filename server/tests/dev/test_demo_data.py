@@ -171,4 +171,4 @@ async def test_fake_thunder_is_only_on_heron_reservoir(session, providers, clock
     weather = await get_weather(session, providers=providers, lake=await load_lake(session, lake_name))
 
     hours = weather.data.list_remaining_hours(clock.get_current_time())[:12]
-    assert (95 in [hour.weather_code for hour in hours]) is has_thunder
+    assert ("thunderstorm" in [hour.condition for hour in hours]) is has_thunder

@@ -6,8 +6,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from covewatch.upstream.client import ProviderError
-from covewatch.weather.open_meteo import ForecastLocation, HourlySeries, parse_weather
+from covewatch.upstream.client import ProviderError, parse_response
+from covewatch.weather.open_meteo import ForecastLocation, ForecastResponse, HourlySeries, build_weather_data
 from dev.providers.weather import HOURLY_UNITS
 
 pytestmark = pytest.mark.sample_data
@@ -33,7 +33,7 @@ def parse_relabeled_recording(content):
     body["daily"] = {"sunset": [None] * len(daily["time"])} | converted_daily
     body["hourly_units"] = HOURLY_UNITS
     location = ForecastLocation(body["latitude"], body["longitude"], ZoneInfo(body["timezone"]))
-    return parse_weather(json.dumps(body).encode(), location)
+    return build_weather_data(ForecastResponse.model_validate(body), location)
 
 
 @pytest.mark.parametrize(
@@ -49,12 +49,14 @@ def parse_relabeled_recording(content):
 )
 def test_recording_is_rejected_with_its_reason(read_recording, name, expected_reason):
     with pytest.raises(ProviderError, match=expected_reason):
-        parse_weather(read_recording(name), ForecastLocation(0, 0, ZoneInfo("UTC")))
+        parse_response(read_recording(name), ForecastResponse)
 
 
 def test_every_variable_is_read_by_its_recorded_name(read_recording):
-    assert dict(parse_relabeled_recording(read_recording("forecast-all-variables")).hours[0]) == {
-        "start": datetime.fromisoformat("2026-10-02T22:00Z"),
+    hour = parse_relabeled_recording(read_recording("forecast-all-variables")).hours[0]
+
+    assert hour.model_dump(by_alias=False) == {
+        "start": {"utc": datetime.fromisoformat("2026-10-02T22:00Z"), "utc_offset_minutes": 120},
         "temperature_c": 11.8,
         "wind_speed_mps": 9,
         "wind_direction_degrees": 142,
@@ -64,14 +66,15 @@ def test_every_variable_is_read_by_its_recorded_name(read_recording):
         "wind_gust_mps": 14,
         "precipitation_mm": 0,
         "precipitation_probability_percent": 0,
-        "weather_code": 1,
+        "condition": "clear",
+        "caution_kinds": [],
     }
 
 
 def test_null_tail_stays_unknown(read_recording):
     hour = parse_relabeled_recording(read_recording("forecast-null-tail")).hours[0]
 
-    assert (hour.temperature_c, hour.weather_code, hour.is_day) == (None, None, False)
+    assert (hour.temperature_c, hour.condition, hour.is_day) == (None, None, False)
 
 
 @pytest.mark.parametrize(

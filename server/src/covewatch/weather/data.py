@@ -5,26 +5,7 @@ from datetime import date, datetime
 from pydantic import BaseModel
 
 from covewatch.times import ONE_HOUR
-
-
-class WeatherHour(BaseModel):
-    start: datetime
-    # Values at `start`.
-    temperature_c: float | None
-    wind_speed_mps: float | None
-    wind_direction_degrees: float | None
-    pressure_hpa: float | None
-    cloud_cover_percent: float | None
-    is_day: bool | None
-    # Values for the hour that follows `start`.
-    wind_gust_mps: float | None
-    precipitation_mm: float | None
-    precipitation_probability_percent: float | None
-    weather_code: int | None
-
-    @property
-    def end(self) -> datetime:
-        return self.start + ONE_HOUR
+from covewatch.weather.schemas import DetailedForecastHour
 
 
 class SunDay(BaseModel):
@@ -40,9 +21,11 @@ class SunDay(BaseModel):
 class WeatherData(BaseModel):
     """Starts a day before the fetch, so that a pressure trend exists for the first hours."""
 
-    hours: list[WeatherHour]
+    # In their response form, because converting a week of hours costs as much as a whole request.
+    hours: list[DetailedForecastHour]
     days: list[SunDay]
 
-    def list_remaining_hours(self, now: datetime) -> list[WeatherHour]:
+    def list_remaining_hours(self, now: datetime) -> list[DetailedForecastHour]:
         """Start with the hour that contains `now`."""
-        return [hour for hour in self.hours if hour.end > now]
+        one_hour_ago = now - ONE_HOUR
+        return [hour for hour in self.hours if hour.start.utc > one_hour_ago]

@@ -1,5 +1,6 @@
 """The adapter for Open-Meteo's forecast API."""
 
+from bisect import bisect_right
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from itertools import pairwise
@@ -8,18 +9,19 @@ from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field, NonNegativeFloat, NonNegativeInt, PositiveFloat, model_validator
 
-from covewatch.schemas import Attribution, Timestamp
+from covewatch.schemas import Attribution, Timestamp, build_local_time
 from covewatch.times import ONE_HOUR
 from covewatch.upstream.client import ProviderClient, ProviderError, parse_response
-from covewatch.weather.data import SunDay, WeatherData, WeatherHour
-from covewatch.weather.rules import BASIC_HOUR_COUNT
+from covewatch.weather.data import SunDay, WeatherData
+from covewatch.weather.rules import BASIC_HOUR_COUNT, get_condition, list_caution_kinds
+from covewatch.weather.schemas import DetailedForecastHour
 from covewatch.weather.twilight import calculate_twilight
 
 ATTRIBUTION = Attribution(text="Weather data by Open-Meteo.com", url="https://open-meteo.com/")
 # Beyond the seven days that are shown, so that they are still complete during an outage of a day.
 FORECAST_DAY_COUNT = 9
 # A response that lacks one of these within the basic forecast could hide a caution, so it counts as an outage.
-REQUIRED_HOUR_FIELDS = ("temperature_c", "wind_speed_mps", "wind_gust_mps", "precipitation_mm", "weather_code")
+REQUIRED_VARIABLE_NAMES = ("temperature_2m", "wind_speed_10m", "wind_gusts_10m", "precipitation", "weather_code")
 
 Percentage = Annotated[float, Field(ge=0, le=100)]
 
@@ -101,15 +103,14 @@ class OpenMeteoAdapter:
             "forecast_days": FORECAST_DAY_COUNT,
         }
         content = await self.client.fetch_content(self.client.build_url("/v1/forecast", parameters))
-        weather = parse_weather(content, location)
-        _check_basic_forecast(weather, now)
-        return weather
+        response = parse_response(content, ForecastResponse)
+        _check_basic_forecast(response.hourly, now)
+        return build_weather_data(response, location)
 
 
-def parse_weather(content: bytes, location: ForecastLocation) -> WeatherData:
-    response = parse_response(content, ForecastResponse)
+def build_weather_data(response: ForecastResponse, location: ForecastLocation) -> WeatherData:
     return WeatherData(
-        hours=[_build_hour(response.hourly, index) for index in range(len(response.hourly.time) - 1)],
+        hours=[_build_hour(response.hourly, index, location) for index in range(len(response.hourly.time) - 1)],
         days=[_build_day(response, index, location) for index in range(len(response.daily.time))],
     )
 
@@ -118,20 +119,24 @@ def _format_variable_names(series_class: type[TimeSeries]) -> str:
     return ",".join(name for name in series_class.model_fields if name != "time")
 
 
-def _build_hour(hourly: HourlySeries, index: int) -> WeatherHour:
-    return WeatherHour(
-        start=hourly.time[index],
+def _build_hour(hourly: HourlySeries, index: int, location: ForecastLocation) -> DetailedForecastHour:
+    # Gusts, precipitation and the weather code describe the hour before their timestamp.
+    next_index = index + 1
+    condition = get_condition(hourly.weather_code[next_index])
+    speed_mps, gust_mps = hourly.wind_speed_10m[index], hourly.wind_gusts_10m[next_index]
+    return DetailedForecastHour(
+        start=build_local_time(hourly.time[index], location.time_zone),
+        condition=condition,
+        is_day=hourly.is_day[index],
         temperature_c=hourly.temperature_2m[index],
-        wind_speed_mps=hourly.wind_speed_10m[index],
+        wind_speed_mps=speed_mps,
         wind_direction_degrees=hourly.wind_direction_10m[index],
+        wind_gust_mps=gust_mps,
+        precipitation_mm=hourly.precipitation[next_index],
+        precipitation_probability_percent=hourly.precipitation_probability[next_index],
         pressure_hpa=hourly.pressure_msl[index],
         cloud_cover_percent=hourly.cloud_cover[index],
-        is_day=hourly.is_day[index],
-        # These variables describe the hour before their timestamp.
-        wind_gust_mps=hourly.wind_gusts_10m[index + 1],
-        precipitation_mm=hourly.precipitation[index + 1],
-        precipitation_probability_percent=hourly.precipitation_probability[index + 1],
-        weather_code=hourly.weather_code[index + 1],
+        caution_kinds=list_caution_kinds(condition=condition, wind_speed_mps=speed_mps, wind_gust_mps=gust_mps),
     )
 
 
@@ -147,10 +152,11 @@ def _build_day(response: ForecastResponse, index: int, location: ForecastLocatio
     return SunDay(date=local_date, dawn=dawn, sunrise=sunrise, sunset=sunset, dusk=dusk)
 
 
-def _check_basic_forecast(weather: WeatherData, now: datetime) -> None:
-    hours = weather.list_remaining_hours(now)[:BASIC_HOUR_COUNT]
-    if len(hours) < BASIC_HOUR_COUNT or hours[0].start > now:
+def _check_basic_forecast(hourly: HourlySeries, now: datetime) -> None:
+    first_index = bisect_right(hourly.time, now) - 1
+    last_index = first_index + BASIC_HOUR_COUNT
+    if first_index < 0 or last_index >= len(hourly.time):
         raise ProviderError(f"forecast does not cover the next {BASIC_HOUR_COUNT} hours")
-    for field_name in REQUIRED_HOUR_FIELDS:
-        if any(getattr(hour, field_name) is None for hour in hours):
-            raise ProviderError(f"{field_name} is null within the next {BASIC_HOUR_COUNT} hours")
+    for name in REQUIRED_VARIABLE_NAMES:
+        if None in getattr(hourly, name)[first_index : last_index + 1]:
+            raise ProviderError(f"{name} is null within the next {BASIC_HOUR_COUNT} hours")

@@ -1,11 +1,5 @@
-from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from enum import StrEnum
-from functools import partial
-from itertools import groupby
-
-from covewatch.weather.data import WeatherHour
 
 BASIC_HOUR_COUNT = 24
 DETAILED_DAY_COUNT = 7
@@ -48,37 +42,20 @@ class CautionKind(StrEnum):
     GUSTS = "gusts"
 
 
-@dataclass(frozen=True)
-class CautionPeriod:
-    kind: CautionKind
-    start: datetime
-    end: datetime
-
-
-def get_condition(hour: WeatherHour) -> WeatherCondition | None:
-    if has_caution(hour, CautionKind.THUNDER):
+def get_condition(weather_code: int | None) -> WeatherCondition | None:
+    if weather_code is None:
+        return None
+    if weather_code >= MIN_THUNDER_WEATHER_CODE:
         return WeatherCondition.THUNDERSTORM
-    return None if hour.weather_code is None else CONDITIONS_BY_WMO_CODE.get(hour.weather_code)
+    return CONDITIONS_BY_WMO_CODE.get(weather_code)
 
 
-def has_caution(hour: WeatherHour, kind: CautionKind) -> bool:
-    match kind:
-        case CautionKind.THUNDER:
-            return _is_at_least(hour.weather_code, MIN_THUNDER_WEATHER_CODE)
-        case CautionKind.WIND:
-            return _is_at_least(hour.wind_speed_mps, CAUTION_WIND_SPEED_MPS)
-        case CautionKind.GUSTS:
-            return _is_at_least(hour.wind_gust_mps, CAUTION_WIND_GUST_MPS)
-
-
-def find_caution_periods(hours: Sequence[WeatherHour]) -> list[CautionPeriod]:
-    """Return each run of consecutive `hours` with a caution, ordered by the priority of its kind and then by time."""
-    periods = []
-    for kind in CautionKind:
-        runs = [list(run) for is_caution, run in groupby(hours, partial(has_caution, kind=kind)) if is_caution]
-        periods += [CautionPeriod(kind, run[0].start, run[-1].end) for run in runs]
-    return periods
-
-
-def _is_at_least(value: float | None, threshold: float) -> bool:
-    return value is not None and value >= threshold
+def list_caution_kinds(
+    *, condition: WeatherCondition | None, wind_speed_mps: float | None, wind_gust_mps: float | None
+) -> list[CautionKind]:
+    is_present_by_kind = {
+        CautionKind.THUNDER: condition is WeatherCondition.THUNDERSTORM,
+        CautionKind.WIND: wind_speed_mps is not None and wind_speed_mps >= CAUTION_WIND_SPEED_MPS,
+        CautionKind.GUSTS: wind_gust_mps is not None and wind_gust_mps >= CAUTION_WIND_GUST_MPS,
+    }
+    return [kind for kind, is_present in is_present_by_kind.items() if is_present]

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from covewatch.schemas import ApiModel, Attribution, LocalTime
+from covewatch.times import ONE_HOUR
 from covewatch.weather.rules import CautionKind, WeatherCondition
 
 
@@ -19,6 +20,10 @@ class ForecastHour(ApiModel):
     precipitation_mm: float | None
     precipitation_probability_percent: float | None
     caution_kinds: list[CautionKind]
+
+    @property
+    def end_time(self) -> datetime:
+        return self.start.utc + ONE_HOUR
 
 
 class DetailedForecastHour(ForecastHour):

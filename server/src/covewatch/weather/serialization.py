@@ -8,17 +8,10 @@ from zoneinfo import ZoneInfo
 from covewatch.lakes.models import Lake
 from covewatch.schemas import LocalTime, build_local_time
 from covewatch.weather import schemas
-from covewatch.weather.data import SunDay, WeatherHour
+from covewatch.weather.cautions import find_cautions
+from covewatch.weather.data import SunDay
 from covewatch.weather.open_meteo import ATTRIBUTION
-from covewatch.weather.rules import (
-    BASIC_HOUR_COUNT,
-    CAUTION_LEAD_TIME,
-    DETAILED_DAY_COUNT,
-    CautionKind,
-    find_caution_periods,
-    get_condition,
-    has_caution,
-)
+from covewatch.weather.rules import BASIC_HOUR_COUNT, DETAILED_DAY_COUNT
 from covewatch.weather.service import CachedWeather
 
 BASIC_DAY_COUNT = 2
@@ -28,42 +21,23 @@ def build_forecast(weather: CachedWeather, *, lake: Lake, is_pro: bool, now: dat
     time_zone = ZoneInfo(lake.time_zone)
     hours = weather.data.list_remaining_hours(now)
     days = [day for day in weather.data.days if day.date >= now.astimezone(time_zone).date()]
-    basic_hours = hours[:BASIC_HOUR_COUNT]
+    basic_hours = [_remove_pro_fields(hour) for hour in hours[:BASIC_HOUR_COUNT]]
+    # A phone can keep the response offline until this time, so it needs every caution that becomes current by then.
+    last_hour_end = (hours[-1] if is_pro else basic_hours[-1]).end_time
     return schemas.Forecast(
         lake_id=lake.id,
         fetched_at=build_local_time(weather.fetched_at, time_zone),
         is_fallback=weather.is_fallback,
-        hours=[schemas.ForecastHour.model_validate(_get_hour_fields(hour, time_zone)) for hour in basic_hours],
+        hours=basic_hours,
         days=[_build_day(day, time_zone) for day in days[:BASIC_DAY_COUNT]],
-        cautions=_build_cautions(hours, time_zone, until=(hours if is_pro else basic_hours)[-1].end),
+        cautions=[caution for caution in find_cautions(hours, time_zone) if caution.show_from < last_hour_end],
         detailed_days=_build_detailed_days(days[:DETAILED_DAY_COUNT], hours, time_zone) if is_pro else None,
         attribution=ATTRIBUTION,
     )
 
 
-def _build_cautions(
-    hours: Sequence[WeatherHour], time_zone: ZoneInfo, *, until: datetime
-) -> list[schemas.WeatherCaution]:
-    """Include every caution that becomes current before `until`, for a phone that keeps the response offline."""
-    return [
-        schemas.WeatherCaution(
-            kind=period.kind,
-            show_from=period.start - CAUTION_LEAD_TIME,
-            start=build_local_time(period.start, time_zone),
-            end=build_local_time(period.end, time_zone),
-        )
-        for period in find_caution_periods(hours)
-        if period.start - CAUTION_LEAD_TIME < until
-    ]
-
-
-def _get_hour_fields(hour: WeatherHour, time_zone: ZoneInfo) -> dict[str, object]:
-    """Return the fields of `DetailedForecastHour`. Validating them as a `ForecastHour` drops the Pro fields."""
-    return vars(hour) | {
-        "start": build_local_time(hour.start, time_zone),
-        "condition": get_condition(hour),
-        "caution_kinds": [kind for kind in CautionKind if has_caution(hour, kind)],
-    }
+def _remove_pro_fields(hour: schemas.DetailedForecastHour) -> schemas.ForecastHour:
+    return schemas.ForecastHour.model_validate(vars(hour))
 
 
 def _build_day(day: SunDay, time_zone: ZoneInfo) -> schemas.ForecastDay:
@@ -76,15 +50,17 @@ def _build_day(day: SunDay, time_zone: ZoneInfo) -> schemas.ForecastDay:
 
 
 def _build_detailed_days(
-    days: Sequence[SunDay], hours: Sequence[WeatherHour], time_zone: ZoneInfo
+    days: Sequence[SunDay], hours: Sequence[schemas.DetailedForecastHour], time_zone: ZoneInfo
 ) -> list[schemas.DetailedForecastDay]:
     hours_by_date = defaultdict(list)
     for hour in hours:
-        hours_by_date[hour.start.astimezone(time_zone).date()].append(hour)
+        hours_by_date[hour.start.utc.astimezone(time_zone).date()].append(hour)
     return [_build_detailed_day(day, hours_by_date[day.date], time_zone) for day in days if day.date in hours_by_date]
 
 
-def _build_detailed_day(day: SunDay, hours: Sequence[WeatherHour], time_zone: ZoneInfo) -> schemas.DetailedForecastDay:
+def _build_detailed_day(
+    day: SunDay, hours: Sequence[schemas.DetailedForecastHour], time_zone: ZoneInfo
+) -> schemas.DetailedForecastDay:
     return schemas.DetailedForecastDay(
         **dict(_build_day(day, time_zone)),
         dawn=_build_optional_time(day.dawn, time_zone),
@@ -94,7 +70,7 @@ def _build_detailed_day(day: SunDay, hours: Sequence[WeatherHour], time_zone: Zo
         max_wind_speed_mps=_aggregate_values(max, [hour.wind_speed_mps for hour in hours]),
         max_wind_gust_mps=_aggregate_values(max, [hour.wind_gust_mps for hour in hours]),
         total_precipitation_mm=_aggregate_values(sum, [hour.precipitation_mm for hour in hours]),
-        hours=[schemas.DetailedForecastHour.model_validate(_get_hour_fields(hour, time_zone)) for hour in hours],
+        hours=list(hours),
     )
 
 

@@ -13,7 +13,8 @@ from covewatch.weather.data import WeatherData
 from covewatch.weather.open_meteo import FORECAST_DAY_COUNT, ForecastLocation
 
 FORECAST_CACHE_POLICY = CachePolicy(
-    namespace="forecast",
+    # Increment the version when `WeatherData` can no longer parse the stored entries.
+    namespace="forecast_v1",
     max_age=timedelta(minutes=30),
     retention=timedelta(days=FORECAST_DAY_COUNT),
     max_calls_per_minute=400,
@@ -42,7 +43,7 @@ async def get_weather(session: AsyncSession, *, providers: Providers, lake: Lake
     if cached is None:
         raise ForecastUnavailableError
     data = WeatherData.model_validate_json(cached.content)
-    if data.hours[-1].end <= providers.clock.get_current_time():
+    if data.hours[-1].end_time <= providers.clock.get_current_time():
         raise ForecastUnavailableError
     return CachedWeather(data, cached.fetched_at, is_fallback=cached.is_expired)
 

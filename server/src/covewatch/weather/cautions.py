@@ -1,0 +1,25 @@
+from collections.abc import Sequence
+from datetime import tzinfo
+from itertools import groupby
+
+from covewatch.schemas import build_local_time
+from covewatch.weather.rules import CAUTION_LEAD_TIME, CautionKind
+from covewatch.weather.schemas import ForecastHour, WeatherCaution
+
+
+def find_cautions(hours: Sequence[ForecastHour], time_zone: tzinfo) -> list[WeatherCaution]:
+    """Return each run of consecutive `hours` with a caution, ordered by the priority of its kind and then by time."""
+    return [
+        WeatherCaution(
+            kind=kind,
+            show_from=run[0].start.utc - CAUTION_LEAD_TIME,
+            start=run[0].start,
+            end=build_local_time(run[-1].end_time, time_zone),
+        )
+        for kind in CautionKind
+        for run in _find_runs(hours, kind)
+    ]
+
+
+def _find_runs(hours: Sequence[ForecastHour], kind: CautionKind) -> list[list[ForecastHour]]:
+    return [list(run) for has_kind, run in groupby(hours, lambda hour: kind in hour.caution_kinds) if has_kind]
