@@ -32,7 +32,7 @@ def build_contour_field(padded_depths_ft: FloatArray) -> ContourField:
     north, south = padded_depths_ft[:-2, 1:-1], padded_depths_ft[2:, 1:-1]
     west, east = padded_depths_ft[1:-1, :-2], padded_depths_ft[1:-1, 2:]
     east_gradients, south_gradients = (east - west) / 2, (south - north) / 2
-    slopes = np.maximum(np.hypot(east_gradients, south_gradients), MIN_SLOPE_FT_PER_PIXEL)
+    slopes = np.maximum(np.sqrt(east_gradients**2 + south_gradients**2), MIN_SLOPE_FT_PER_PIXEL)
     depths_ft = padded_depths_ft[1:-1, 1:-1]
     indexes = np.searchsorted(MIDPOINTS_FT, depths_ft)
     return ContourField(

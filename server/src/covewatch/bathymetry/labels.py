@@ -1,6 +1,7 @@
 """Contour labels. Each lies wholly inside its tile, so no tile depends on the labels of another."""
 
 from dataclasses import dataclass
+from functools import cache
 
 import numpy as np
 from PIL import Image, ImageDraw, ImageFont
@@ -72,12 +73,16 @@ def place_labels(field: ContourField, water_coverage: FloatArray) -> list[Label]
 def rasterize_labels(labels: list[Label], *, stroke_width: float) -> FloatArray:
     """Return the share of each pixel that the text covers when it is thickened by `stroke_width` pixels."""
     mask = Image.new("L", (TILE_SIZE, TILE_SIZE))
-    center = LABEL_RADIUS * SUPERSAMPLING_FACTOR
     for label in labels:
-        image = Image.new("L", (2 * center, 2 * center))
-        ImageDraw.Draw(image).text(
-            (center, center), label.text, 255, FONT, anchor="mm", stroke_width=stroke_width * SUPERSAMPLING_FACTOR
-        )
-        image = image.rotate(label.angle_degrees, Image.Resampling.BILINEAR).reduce(SUPERSAMPLING_FACTOR)
+        image = _draw_text(label.text, stroke_width).rotate(label.angle_degrees).reduce(SUPERSAMPLING_FACTOR)
         mask.paste(image, (label.x - LABEL_RADIUS, label.y - LABEL_RADIUS))
     return np.asarray(mask, dtype=np.float32) / 255
+
+
+@cache
+def _draw_text(text: str, stroke_width: float) -> Image.Image:
+    center = LABEL_RADIUS * SUPERSAMPLING_FACTOR
+    image = Image.new("L", (2 * center, 2 * center))
+    draw = ImageDraw.Draw(image)
+    draw.text((center, center), text, 255, FONT, anchor="mm", stroke_width=stroke_width * SUPERSAMPLING_FACTOR)
+    return image

@@ -31,6 +31,7 @@ UNSURVEYED_OPACITY = 0.2
 HATCH_OPACITY = 0.3
 # Fewer distinct edge colors make a smaller PNG.
 ANTIALIASING_STEP_COUNT = 6
+PNG_COMPRESSION_LEVEL = 3
 
 # In pixels. A line fades out between these spacings, so that a steep bank does not turn into a solid stripe.
 HIDDEN_LINE_SPACING = 1.5
@@ -42,7 +43,7 @@ HATCH_PATTERN = np.indices((TILE_SIZE, TILE_SIZE)).sum(axis=0) % HATCH_PERIOD ==
 
 def encode_png(image: Image.Image) -> bytes:
     buffer = BytesIO()
-    image.save(buffer, "PNG")
+    image.save(buffer, "PNG", compress_level=PNG_COMPRESSION_LEVEL)
     return buffer.getvalue()
 
 
@@ -81,8 +82,11 @@ def _resample_depths(block: DepthBlock, tile: Tile) -> FloatArray:
 
 def _rasterize_water(water: BaseGeometry, water_zoom: int, tile: Tile) -> FloatArray:
     """Return the share of each pixel that `water`, in pixels at `water_zoom`, covers."""
-    if not water.intersects(tile.build_box(water_zoom)):
+    box = tile.build_box(water_zoom)
+    if not water.intersects(box):
         return np.zeros((TILE_SIZE, TILE_SIZE), dtype=np.float32)
+    if water.covers(box):
+        return np.ones((TILE_SIZE, TILE_SIZE), dtype=np.float32)
     scale = 1 << (tile.zoom - water_zoom)
     mask = Image.new("L", (TILE_SIZE * SUPERSAMPLING_FACTOR, TILE_SIZE * SUPERSAMPLING_FACTOR))
     draw = ImageDraw.Draw(mask)
@@ -106,7 +110,7 @@ def _calculate_line_opacities(field: ContourField) -> FloatArray:
 
 
 def _quantize_coverage(coverage: FloatArray) -> FloatArray:
-    return (coverage.clip(0, 1) * ANTIALIASING_STEP_COUNT).round() / ANTIALIASING_STEP_COUNT
+    return np.asarray((coverage.clip(0, 1) * ANTIALIASING_STEP_COUNT).round() / ANTIALIASING_STEP_COUNT)
 
 
 def _build_layer(color: str, opacities: FloatArray) -> Image.Image:

@@ -1,3 +1,5 @@
+"""The operator's choices. The command loads this module at start-up, so it must not import GDAL or scipy."""
+
 from dataclasses import dataclass
 from enum import StrEnum
 
