@@ -1,0 +1,83 @@
+"""Imports surveys as agencies publish them. The expected depths were measured in the files themselves."""
+
+import pytest
+from sqlalchemy import update
+
+from covewatch.lakes.models import Lake
+
+pytestmark = pytest.mark.sample_data
+
+
+@pytest.fixture
+def import_sample(run_cli, import_chart, session, sample_data_directory):
+    async def import_files(shoreline_path, survey_path, options):
+        lake_options = ("--name", "Test Lake", "--region", "USA", "--time-zone", "America/Chicago")
+        await run_cli("import-lakes", sample_data_directory / "lakes/shorelines" / shoreline_path, *lake_options)
+        await import_chart(sample_data_directory / "lakes/bathymetry" / survey_path, *options)
+        lake_id = await session.scalar(update(Lake).values(supported=True).returning(Lake.id))
+        await session.commit()
+        return lake_id
+
+    return import_files
+
+
+async def fetch_depth_ranges(client, lake_id, positions):
+    ranges_by_position = {}
+    for lat, lng in positions:
+        depth = (await client.get(f"/v1/lakes/{lake_id}/depth", params={"lat": lat, "lng": lng})).json()
+        ranges_by_position[lat, lng] = depth["minDepthFt"], depth["maxDepthFt"]
+    return ranges_by_position
+
+
+@pytest.mark.parametrize(
+    ("shoreline_path", "survey_path", "options", "expected_ranges"),
+    [
+        pytest.param(
+            "madison/LakeMendota.shp",
+            "madison/mendota-contours-all.shp",
+            ("--crs", "EPSG:3071"),
+            {
+                (43.10816, -89.40771): (80, 90),
+                (43.09855, -89.40714): (80, 90),
+                (43.12085, -89.40722): (80, 90),
+                (43.105, -89.420): (60, 70),
+                (43.140, -89.420): (3, 5),
+            },
+            id="Mendota polygons: 80, 65 and 3 ft rings",
+        ),
+        pytest.param(
+            "texana/texana_boundary_v2.shp",
+            "texana/texana_survey_points.csv.gz",
+            (),
+            {(28.89129, -96.57756): (60, 70)},
+            id="Texana soundings: 62.8 ft",
+        ),
+        pytest.param(
+            "millinocket/lake.geojson",
+            "millinocket/soundings.geojson",
+            (),
+            {(45.77040, -68.80689): (70, 80)},
+            id="Millinocket soundings: 78 ft",
+        ),
+        pytest.param(
+            "millinocket/lake.geojson",
+            "millinocket/contours.geojson",
+            (),
+            {(45.77040, -68.80689): (70, 80)},
+            id="Millinocket lines: 78 ft",
+        ),
+        pytest.param(
+            "alum-creek/alumCreekEqArea.shp",
+            "alum-creek/alum_tin_ras",
+            ("--unit", "m"),
+            {(40.20253, -82.96320): (50, 60)},
+            id="Alum Creek raster: 60 ft",
+        ),
+    ],
+)
+async def test_charted_depths_agree_with_the_survey(
+    import_sample, client, shoreline_path, survey_path, options, expected_ranges
+):
+    lake_id = await import_sample(shoreline_path, survey_path, options)
+
+    assert await fetch_depth_ranges(client, lake_id, expected_ranges) == expected_ranges
