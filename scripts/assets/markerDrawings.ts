@@ -1,4 +1,5 @@
 import { getHazardPinPaths, HAZARD_VIEW_BOX_SIZE, PIN_RIM_COLOR } from '@constants/hazardGlyphs'
+import { MARINA_PIN_PATHS, MARINA_VIEW_BOX_SIZE } from '@constants/marinaGlyph'
 import { MARKER_SIZE } from '@constants/markerSizes'
 import { DARK_THEME, LIGHT_THEME } from '@constants/theme'
 import type { HazardAppearance, HazardType } from '@domain/entities/Hazard'
@@ -21,6 +22,7 @@ export function listMarkerDrawings(): Drawing[] {
     ...hazardDrawings,
     drawHazardPin('untyped-selected', MARKER_SIZE.selectedHazard, null, 'active'),
     ...CLUSTER_LABELS.map(drawCluster),
+    drawMarinaPin(),
     drawUserDot('user', '#1479D0'),
     drawUserDot('user-stale', '#7D8B99')
   ]
@@ -34,6 +36,13 @@ function drawHazardPin(name: string, size: number, type: HazardType | null, appe
   })
 
   return { content: addShadow(pin), name, size }
+}
+
+function drawMarinaPin(): Drawing {
+  const size = MARKER_SIZE.marina
+  const layout = { artworkSize: MARINA_VIEW_BOX_SIZE, canvasSize: size, viewBoxSize: MARINA_VIEW_BOX_SIZE }
+
+  return { content: addShadow(drawPaths(MARINA_PIN_PATHS, layout)), name: 'marina', size }
 }
 
 function drawCluster(label: string): Drawing {

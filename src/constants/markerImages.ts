@@ -19,6 +19,7 @@ import debrisGone from '@assets/markers/debris-gone.png'
 import debrisGoneSelected from '@assets/markers/debris-gone-selected.png'
 import debrisPending from '@assets/markers/debris-pending.png'
 import debrisPendingSelected from '@assets/markers/debris-pending-selected.png'
+import marina from '@assets/markers/marina.png'
 import otherActive from '@assets/markers/other-active.png'
 import otherActiveSelected from '@assets/markers/other-active-selected.png'
 import otherGone from '@assets/markers/other-gone.png'
@@ -89,6 +90,8 @@ const CLUSTER_BUCKETS = [
   { minCount: 4, source: cluster4 },
   { minCount: 3, source: cluster3 }
 ].map(({ minCount, source }) => ({ image: { size: MARKER_SIZE.cluster, source }, minCount }))
+
+export const MARINA_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.marina, source: marina }
 
 export const USER_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.user, source: user }
 

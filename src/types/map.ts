@@ -27,6 +27,9 @@ export type MapMarker = {
 
 export type WaterPolygon = { geometry: MultiPolygon; id: string }
 
+/** PNG tiles of 256 points with their alpha baked in. `urlTemplate` has `{z}`, `{x}` and `{y}` and serves every zoom. */
+export type TileOverlay = { urlTemplate: string; zIndex: number }
+
 export type MapViewHandle = {
   /** Centers on `center` inside the padding; keeps the zoom when `zoom` is omitted. Safe before the map is ready. */
   moveCamera: (center: Position, zoom?: number) => void
@@ -52,5 +55,7 @@ export type MapViewProps = {
   ref?: Ref<MapViewHandle>
   testID: string
   theme: Theme
+  /** The map reports no tile that fails to load. */
+  tileOverlays?: TileOverlay[]
   waterPolygons: WaterPolygon[]
 }

@@ -16,6 +16,7 @@ import { addPressListeners } from './addPressListeners'
 import { getViewport, setCamera } from './camera'
 import { LeafletAccuracyCircle } from './LeafletAccuracyCircle'
 import { LeafletMarker } from './LeafletMarker'
+import { LeafletTileOverlay } from './LeafletTileOverlay'
 import { LeafletWaterPolygon } from './LeafletWaterPolygon'
 
 const NO_PADDING = { bottom: 0, top: 0 }
@@ -39,6 +40,7 @@ export function LeafletMapView({
   ref,
   testID,
   theme,
+  tileOverlays,
   waterPolygons
 }: MapViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null)
@@ -110,6 +112,9 @@ export function LeafletMapView({
               waterColor={colors.mapWater}
             />
           ))}
+          {tileOverlays?.map(overlay => (
+            <LeafletTileOverlay {...overlay} key={overlay.urlTemplate} map={map} />
+          ))}
           {accuracyCircle && <LeafletAccuracyCircle {...accuracyCircle} color={theme.colors.primary} map={map} />}
           {markers.map(marker => (
             <LeafletMarker
@@ -129,6 +134,7 @@ export function LeafletMapView({
 function createLeafletMap(container: HTMLElement): LeafletMap {
   const map = new LeafletMap(container, {
     attributionControl: false,
+    fadeAnimation: false,
     keyboard: false,
     maxZoom: MAX_MAP_ZOOM,
     minZoom: MIN_MAP_ZOOM,

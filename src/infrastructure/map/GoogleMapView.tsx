@@ -1,5 +1,5 @@
 import type { MapPadding, MapViewProps } from '@/types/map'
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@constants/map'
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, OVERLAY_Z_INDEX } from '@constants/map'
 import type { Position } from '@domain/entities/Position'
 import sortBy from 'lodash/sortBy'
 import { useCallback, useEffect, useRef } from 'react'
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import MapView, {
   Circle,
   PROVIDER_GOOGLE,
+  UrlTile,
   type Details,
   type MapPressEvent,
   type MarkerPressEvent,
@@ -21,8 +22,6 @@ import { useGoogleViewport } from './useGoogleViewport'
 
 const NO_PADDING: MapPadding = { bottom: 0, top: 0 }
 
-// Water is at 0; 1 and 2 are reserved for tile overlays. Markers are drawn above every overlay.
-const ACCURACY_CIRCLE_Z_INDEX = 3
 const ACCURACY_FILL_ALPHA_HEX = '29'
 const ACCURACY_STROKE_ALPHA_HEX = '4D'
 
@@ -42,6 +41,7 @@ export function GoogleMapView({
   ref,
   testID,
   theme,
+  tileOverlays,
   waterPolygons
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null)
@@ -128,13 +128,17 @@ export function GoogleMapView({
             shorelineColor={colors.mapShoreline}
           />
         ))}
+        {tileOverlays?.map(({ urlTemplate, zIndex }) => (
+          // iOS does not apply a changed `urlTemplate`, so each template is its own overlay.
+          <UrlTile key={urlTemplate} urlTemplate={urlTemplate} zIndex={zIndex} />
+        ))}
         {accuracyCircle && (
           <Circle
             center={convertToLatLng(accuracyCircle.center)}
             fillColor={colors.primary + ACCURACY_FILL_ALPHA_HEX}
             radius={accuracyCircle.radiusMeters}
             strokeColor={colors.primary + ACCURACY_STROKE_ALPHA_HEX}
-            zIndex={ACCURACY_CIRCLE_Z_INDEX}
+            zIndex={OVERLAY_Z_INDEX.accuracyCircle}
           />
         )}
         {sortBy(markers, 'id').map(marker => (

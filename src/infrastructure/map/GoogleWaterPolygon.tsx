@@ -1,3 +1,4 @@
+import { OVERLAY_Z_INDEX } from '@constants/map'
 import type { MultiPolygon, Position as GeoJsonPosition } from 'geojson'
 import { memo, useMemo } from 'react'
 import { Polygon, type LatLng } from 'react-native-maps'
@@ -26,7 +27,7 @@ export const GoogleWaterPolygon = memo(function GoogleWaterPolygon({
       strokeColor={shorelineColor}
       strokeWidth={SHORELINE_WIDTH}
       tappable={false}
-      zIndex={0}
+      zIndex={OVERLAY_Z_INDEX.water}
     />
   ))
 })

@@ -20,7 +20,8 @@ export function FakeMapView({
   onViewportChange,
   padding,
   ref,
-  testID
+  testID,
+  tileOverlays = []
 }: MapViewProps): ReactNode {
   const [camera, setCamera] = useState(initialCamera)
   const visibleHeightPoints = MAP_HEIGHT_POINTS - (padding ? padding.top + padding.bottom : 0)
@@ -43,7 +44,8 @@ export function FakeMapView({
       onPan?.()
       setCamera({ center, zoom })
     },
-    onMapPress: onPress
+    onMapPress: onPress,
+    tileOverlays
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { MapCamera, MapMarker } from '@/types/map'
+import type { MapCamera, MapMarker, TileOverlay } from '@/types/map'
 import type { Position } from '@domain/entities/Position'
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
@@ -19,6 +19,7 @@ export async function findMap(testID: string) {
       within(map)
         .queryAllByTestId('map-marker')
         .map(element => element.props.marker),
+    listTileOverlays: (): TileOverlay[] => map.props.tileOverlays,
     longPressAt: (position: Position) => fireEvent(map, 'mapLongPress', position),
     panTo: (center: Position, zoom?: number) => fireEvent(map, 'mapPan', center, zoom),
     pressAt: (position: Position) => fireEvent(map, 'mapPress', position),

@@ -61,6 +61,25 @@ describe('base map', () => {
   })
 })
 
+describe('tile overlays', () => {
+  const overlay = { urlTemplate: 'https://api.example.com/a/{z}/{x}/{y}.png', zIndex: 2 }
+
+  it('passes the template and the order', () => {
+    renderGoogleMap({ tileOverlays: [overlay] })
+
+    expect(screen.getByTestId('url-tile').props).toMatchObject(overlay)
+  })
+
+  it('replaces the native overlay when the template changes', () => {
+    const { updateProps } = renderGoogleMap({ tileOverlays: [overlay] })
+    const firstTile = screen.getByTestId('url-tile')
+
+    updateProps({ tileOverlays: [{ ...overlay, urlTemplate: 'https://api.example.com/b/{z}/{x}/{y}.png' }] })
+
+    expect(screen.getByTestId('url-tile') === firstTile).toBe(false)
+  })
+})
+
 describe('water', () => {
   it('draws each part of a lake with its islands as holes', () => {
     const parts = [[buildRing(-68, 45, 1), buildRing(-67.9, 45.1, 0.1)], [buildRing(-66, 44, 1)]]

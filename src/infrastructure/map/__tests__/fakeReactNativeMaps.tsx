@@ -1,6 +1,6 @@
 import { useImperativeHandle, type Ref } from 'react'
 import { View } from 'react-native'
-import type { MapCircleProps, MapMarkerProps, MapPolygonProps, MapViewProps } from 'react-native-maps'
+import type { MapCircleProps, MapMarkerProps, MapPolygonProps, MapUrlTileProps, MapViewProps } from 'react-native-maps'
 
 export const nativeMap = { animateCamera: jest.fn(), getMapBoundaries: jest.fn(), setCamera: jest.fn() }
 
@@ -11,6 +11,8 @@ export const Circle = jest.fn((props: MapCircleProps) => <View {...props} testID
 export const Marker = jest.fn((props: MapMarkerProps) => <View {...props} testID="marker" />)
 
 export const Polygon = jest.fn((props: MapPolygonProps) => <View {...props} testID="polygon" />)
+
+export const UrlTile = jest.fn((props: MapUrlTileProps) => <View {...props} testID="url-tile" />)
 
 export default function MapView({ ref, ...props }: MapViewProps & { ref: Ref<typeof nativeMap> }) {
   useImperativeHandle(ref, () => nativeMap, [])
