@@ -2,7 +2,8 @@ import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import { useStyles } from '@hooks/useTheme'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '../AppText'
 import { IconButton } from '../Buttons/IconButton'
@@ -23,7 +24,8 @@ export function ModalSheet({ children, onClose, title }: ModalSheetProps): React
     <Modal animationType="fade" navigationBarTranslucent onRequestClose={onClose} statusBarTranslucent transparent>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, { minHeight: insets.top + SPACING.lg }]} />
-        <View style={styles.sheet}>
+        {/* On Android a modal is its own window, outside the app's gesture root. */}
+        <GestureHandlerRootView style={styles.sheet}>
           <Row style={styles.header} trailing={<IconButton icon={X} label="Close sheet" onPress={onClose} />}>
             <AppText role="heading" variant="heading">
               {title}
@@ -36,7 +38,7 @@ export function ModalSheet({ children, onClose, title }: ModalSheetProps): React
           >
             {children}
           </ScrollView>
-        </View>
+        </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>
   )
