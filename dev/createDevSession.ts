@@ -4,6 +4,7 @@ import type { Session, User } from '@domain/entities/User'
 import { getResponseData } from '@domain/services/ApiClient'
 import createClient from 'openapi-fetch'
 import { z } from 'zod'
+import { sendDevRequest } from './sendDevRequest'
 
 export type TestLogin = { email: string; plan?: ProPlan; role: User['role'] }
 
@@ -11,15 +12,7 @@ const devSessionSchema = z.object({ token: z.string() })
 
 /** Signs in without a code, through a route that only the dev server has. `login.email` must be at example.com. */
 export async function createDevSession(apiUrl: string, login: TestLogin, fetch = globalThis.fetch): Promise<Session> {
-  const response = await fetch(`${apiUrl}/dev/sessions`, {
-    body: JSON.stringify(login),
-    headers: { 'Content-Type': 'application/json' },
-    method: 'POST'
-  })
-  if (!response.ok) {
-    throw new Error(`POST /dev/sessions failed with status ${response.status}: ${await response.text()}`)
-  }
-
+  const response = await sendDevRequest({ apiUrl, body: login, method: 'POST', path: '/dev/sessions' }, fetch)
   const { token } = devSessionSchema.parse(await response.json())
   const api = createClient<paths>({ baseUrl: apiUrl, fetch, headers: { Authorization: `Bearer ${token}` } })
 

@@ -1,4 +1,5 @@
 import type { Subscription } from '@domain/entities/Subscription'
+import { sendDevRequest } from './sendDevRequest'
 
 export type DevSubscription = Pick<Subscription, 'status'> &
   Partial<Pick<Subscription, 'cancelAtPeriodEnd' | 'currentPeriodEnd' | 'plan'>>
@@ -10,12 +11,7 @@ export async function setDevSubscription(
   subscription: DevSubscription,
   fetch = globalThis.fetch
 ): Promise<void> {
-  const response = await fetch(`${apiUrl}/dev/subscription`, {
-    body: JSON.stringify(subscription),
-    headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-    method: 'PUT'
-  })
-  if (!response.ok) {
-    throw new Error(`PUT /dev/subscription failed with status ${response.status}: ${await response.text()}`)
-  }
+  const headers = { Authorization: `Bearer ${token}` }
+
+  await sendDevRequest({ apiUrl, body: subscription, headers, method: 'PUT', path: '/dev/subscription' }, fetch)
 }

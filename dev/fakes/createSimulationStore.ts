@@ -4,6 +4,7 @@ import type { LocationPermission } from '@domain/services/LocationProvider'
 import { createJSONStorage, persist } from 'zustand/middleware'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { HERON_RESERVOIR_POSITION } from '../demoPositions'
+import type { FailureMode, ProviderName } from '../setDevProvider'
 
 /** The state of the simulated device. The dev menu and the tests write it; the fakes read it. */
 export type Simulation = {
@@ -18,6 +19,8 @@ export type Simulation = {
   locationSource: 'simulated' | 'device'
   /** Null when the device's location services are off. */
   position: Position | null
+  /** What the dev menu last sent to the dev server. No fake reads it. */
+  providerFailureModes: Record<ProviderName, FailureMode>
 }
 
 export type SimulationStore = StoreApi<Simulation>
@@ -31,7 +34,8 @@ const DEFAULT_SIMULATION: Simulation = {
   locationPermission: 'undetermined',
   locationPromptResult: 'granted',
   locationSource: 'simulated',
-  position: HERON_RESERVOIR_POSITION
+  position: HERON_RESERVOIR_POSITION,
+  providerFailureModes: { levels: 'none', radar: 'none', weather: 'none' }
 }
 
 export function createSimulationStore(storage: KeyValueStorage): SimulationStore {

@@ -4,8 +4,10 @@ import { Pressable, StyleSheet } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import Wrench from 'lucide-react-native/icons/wrench'
 import type { SimulationStore } from '../fakes/createSimulationStore'
+import { PROVIDER_NAMES } from '../setDevProvider'
 import { DeviceSection } from './DeviceSection'
 import { LocationSection } from './LocationSection'
+import { ProviderSection } from './ProviderSection'
 import { SubscriptionSection } from './SubscriptionSection'
 import { TestLoginSection } from './TestLoginSection'
 
@@ -41,6 +43,9 @@ export function DevMenu({ hasDeviceLocation = false, simulationStore }: DevMenuP
         <SubscriptionSection simulationStore={simulationStore} />
         <LocationSection hasDeviceLocation={hasDeviceLocation} simulationStore={simulationStore} />
         <DeviceSection simulationStore={simulationStore} />
+        {PROVIDER_NAMES.map(name => (
+          <ProviderSection key={name} name={name} simulationStore={simulationStore} />
+        ))}
       </ModalSheet>
     </SafeAreaProvider>
   )

@@ -7,6 +7,7 @@ import createClient from 'openapi-fetch'
 import { z } from 'zod'
 import { createDevSession, type TestLogin } from '../../dev/createDevSession'
 import { LOON_POND_POSITION } from '../../dev/demoPositions'
+import { PROVIDER_NAMES, setDevProvider, type DevProvider, type ProviderName } from '../../dev/setDevProvider'
 import { setDevSubscription, type DevSubscription } from '../../dev/setDevSubscription'
 import { TEST_PHOTO_PATH } from './testPhoto'
 
@@ -39,6 +40,8 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
 
     return {
       api,
+      flagFuelReport: (reportId: string) =>
+        api.POST('/v1/fuel-reports/{fuel_report_id}/flags', { params: { path: { fuel_report_id: reportId } } }),
       getHazard: (hazardId: string) =>
         getResponseData(api.GET('/v1/hazards/{hazard_id}', buildHazardOptions(hazardId))),
       listOwnHazards: async () => (await getResponseData(api.GET('/v1/me/hazards'))).items,
@@ -80,7 +83,40 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
     return code
   }
 
-  return { createUser, getSignInCode, guestApi: createApiClient(), listMail }
+  const guestApi = createApiClient()
+
+  async function buildLakeOptions(lakeName: string) {
+    const [lake] = (await getResponseData(guestApi.GET('/v1/lakes', { params: { query: { query: lakeName } } }))).items
+    if (!lake) {
+      throw new Error(`No demo lake is named ${lakeName}`)
+    }
+
+    return { params: { path: { lake_id: lake.id } } }
+  }
+
+  async function getForecast(lakeName: string) {
+    return getResponseData(guestApi.GET('/v1/lakes/{lake_id}/forecast', await buildLakeOptions(lakeName)))
+  }
+
+  /** The public reports of every marina on the lake. */
+  async function listFuelReports(lakeName: string) {
+    const { items } = await getResponseData(
+      guestApi.GET('/v1/lakes/{lake_id}/marinas', await buildLakeOptions(lakeName))
+    )
+
+    return items.flatMap(marina => marina.fuels).flatMap(fuel => fuel.reports)
+  }
+
+  function setProvider(name: ProviderName, provider: DevProvider): Promise<void> {
+    return setDevProvider(apiUrl, name, provider, fetch)
+  }
+
+  /** A failure mode lives in the server's process, so it outlives a database reset. */
+  async function resetProviders(): Promise<void> {
+    await Promise.all(PROVIDER_NAMES.map(name => setProvider(name, { failureMode: 'none' })))
+  }
+
+  return { createUser, getForecast, getSignInCode, guestApi, listFuelReports, listMail, resetProviders, setProvider }
 }
 
 export function createUniqueEmail(): string {

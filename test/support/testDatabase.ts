@@ -5,8 +5,11 @@ type Table = { columns: string; name: string }
 
 const CONFIGURED_DATABASE_URL = process.env.DATABASE_URL || 'postgresql://postgres@localhost:5432/covewatch'
 
-/** Tables that tests only read. A reset empties every other table. */
-const READ_ONLY_TABLES = ['alembic_version', 'lake_boundaries', 'lake_subdivisions', 'lakes', 'spatial_ref_sys']
+/** Tables that tests only read. A reset skips them; on the gauge tables it would deadlock with the ingestion job. */
+const READ_ONLY_TABLES = ['alembic_version', 'lake_boundaries', 'lake_gauges', 'lake_level_readings', 'lake_subdivisions', 'lakes', 'spatial_ref_sys']
+
+/** Tables that describe the demo lakes and refer to no user. A reset always restores their demo rows. */
+const LAKE_CONTENT_TABLES = ['fuel_reports', 'lake_fishing', 'marinas']
 
 export function createDatabaseName(): string {
   return `covewatch_app_test_${randomBytes(6).toString('hex')}`
@@ -39,7 +42,7 @@ export function resetDatabase(databaseName: string, { hasDemoHazards }: { hasDem
     await client.query('BEGIN; SET LOCAL session_replication_role = replica')
     for (const { columns, name } of await listWritableTables(client)) {
       await client.query(`DELETE FROM ${name}`)
-      if (hasDemoHazards) {
+      if (hasDemoHazards || LAKE_CONTENT_TABLES.includes(name)) {
         await client.query(`INSERT INTO ${name} (${columns}) SELECT ${columns} FROM snapshot.${name}`)
       }
     }

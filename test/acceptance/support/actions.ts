@@ -9,6 +9,11 @@ export async function pressRadio(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }))
 }
 
+/** Moves a scrubber by one item, as a screen reader does. */
+export async function adjustScrubber(label: string | RegExp, actionName: 'increment' | 'decrement'): Promise<void> {
+  fireEvent(await screen.findByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } })
+}
+
 export async function enterText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text)
 }

@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises'
 import { format } from 'node:util'
 import { resetDatabase } from '../../support/testDatabase'
 import { resetAppState } from './appState'
-import { testServer } from './backend'
+import { backend, testServer } from './backend'
 import { runTeardownCallbacks } from './teardown'
 
 declare global {
@@ -22,6 +22,7 @@ beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation((...values) => consoleErrors.push(format(...values)))
   resetAppState()
   await resetDatabase(testServer.databaseName, { hasDemoHazards: false })
+  await backend.resetProviders()
 })
 
 afterEach(async () => {

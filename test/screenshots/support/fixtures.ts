@@ -61,6 +61,7 @@ export const test = baseTest.extend<Fixtures>({
   testServer: async ({ hasDemoHazards }, provide, { parallelIndex }) => {
     const testServer = getTestServer(parallelIndex)
     await resetDatabase(testServer.databaseName, { hasDemoHazards })
+    await createTestBackend(testServer.apiUrl, fetch).resetProviders()
     await provide(testServer)
   },
 
