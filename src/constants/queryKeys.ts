@@ -11,5 +11,14 @@ export const SUBSCRIPTION_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'subscription'] as 
 
 export const HAZARD_SYNC_QUERY_KEY = ['hazardSync'] as const
 
+/** The start of the key of each read about one lake, after `PRIVATE_QUERY_KEY` where that applies. */
+export function getLakeQueryKey(lakeId: string | undefined): unknown[] {
+  return ['lake', lakeId]
+}
+
+export function getMarinasQueryKey(lakeId: string, userId: string | undefined): unknown[] {
+  return [...PRIVATE_QUERY_KEY, ...getLakeQueryKey(lakeId), 'marinas', userId ?? null]
+}
+
 /** The `meta` of a query that is left out of the persisted cache. */
 export const MEMORY_ONLY_QUERY_META = { isPersisted: false }

@@ -4,14 +4,14 @@ import { voteAsNewUsers } from '../support/voteAsNewUsers'
 import { pressButton, waitForText } from './support/actions'
 import { test } from './support/fixtures'
 
-async function reportStump(backend: TestBackend) {
+async function reportStump(backend: TestBackend, ageHours = 200) {
   const author = await backend.createUser()
   const { id } = await author.reportHazard({
     depthFt: 2,
     lat: 32.8095,
     lng: -101.5877,
     note: 'Big one just left of the boat lane. Hard to see in any chop.',
-    observedAt: new Date(Date.now() - 80 * 3_600_000).toISOString(),
+    observedAt: new Date(Date.now() - ageHours * 3_600_000).toISOString(),
     type: 'stump'
   })
 
@@ -27,6 +27,15 @@ test('hazard detail', async ({ backend, openApp, page, saveScreenshot }) => {
   await saveScreenshot('hazard')
   await pressButton(page, 'Mark gone')
   await saveScreenshot('hazard-gone-prompt')
+})
+
+test('hazard detail after the lake rose', async ({ backend, openApp, page, saveScreenshot }) => {
+  const { url } = await reportStump(backend, 60 * 24)
+  await openApp({ url })
+
+  await waitForText(page, 'higher than when this was reported')
+  await pressButton(page, 'Mark gone')
+  await saveScreenshot('hazard-gone-prompt-risen')
 })
 
 test('hazard detail of a gone hazard with a photo', async ({ backend, openApp, page, saveScreenshot }) => {

@@ -1,8 +1,9 @@
 import { SPACING } from '@constants/theme'
+import { usePullToRefresh } from '@hooks/usePullToRefresh'
 import { useTheme } from '@hooks/useTheme'
 import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ErrorState } from '../States/ErrorState'
@@ -21,13 +22,7 @@ type PagedListProps<Item> = {
 export function PagedList<Item>({ emptyState, getKey, items, query, renderItem }: PagedListProps<Item>): ReactNode {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const [isRefreshing, setIsRefreshing] = useState(false)
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true)
-    await query.refetch()
-    setIsRefreshing(false)
-  }
+  const refreshProps = usePullToRefresh(query.refetch)
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -51,7 +46,7 @@ export function PagedList<Item>({ emptyState, getKey, items, query, renderItem }
       ListHeaderComponent={<StaleDataBanner query={query} style={styles.spaced} />}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
-      refreshControl={<RefreshControl onRefresh={refreshList} refreshing={isRefreshing} tintColor={colors.primary} />}
+      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.primary} />}
       renderItem={({ item }) => renderItem(item)}
     />
   )

@@ -5,6 +5,8 @@ import { ModalSheet } from './ModalSheet'
 
 type ConfirmSheetProps = {
   cancelLabel?: string
+  /** Shown above `message`. */
+  children?: ReactNode
   confirmLabel: string
   confirmVariant?: ButtonVariant
   isLoading?: boolean
@@ -16,6 +18,7 @@ type ConfirmSheetProps = {
 
 export function ConfirmSheet({
   cancelLabel = 'Cancel',
+  children,
   confirmLabel,
   confirmVariant = 'danger',
   isLoading,
@@ -26,6 +29,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactNode {
   return (
     <ModalSheet onClose={onCancel} title={title}>
+      {children}
       <AppText color="textMuted">{message}</AppText>
       <Button isLoading={isLoading} label={confirmLabel} onPress={onConfirm} variant={confirmVariant} />
       <Button label={cancelLabel} onPress={onCancel} variant="secondary" />

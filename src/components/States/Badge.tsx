@@ -1,18 +1,20 @@
 import { SPACING } from '@constants/theme'
 import { useTheme } from '@hooks/useTheme'
+import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../AppText'
 import { TONE_COLORS, type Tone } from './tones'
 
-export type BadgeProps = { label: string; tone: Tone }
+export type BadgeProps = { icon?: LucideIcon; label: string; tone: Tone }
 
-export function Badge({ label, tone }: BadgeProps): ReactNode {
+export function Badge({ icon: Icon, label, tone }: BadgeProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONE_COLORS[tone]
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      {Icon && <Icon color={colors[foreground]} size={16} />}
       <AppText color={foreground} maxFontSizeMultiplier={1.3} variant="captionStrong">
         {label}
       </AppText>
@@ -21,5 +23,12 @@ export function Badge({ label, tone }: BadgeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: 6, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs }
+  badge: {
+    alignItems: 'center',
+    borderRadius: 6,
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs
+  }
 })

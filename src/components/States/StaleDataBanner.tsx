@@ -1,5 +1,6 @@
 import { useNow } from '@hooks/useNow'
 import { formatAge } from '@utils/formatAge'
+import { hasLastFetchFailed } from '@utils/queryState'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
@@ -13,7 +14,7 @@ type StaleDataBannerProps = {
 /** Gives the age of cached data from a failed refresh until the next successful one. */
 export function StaleDataBanner({ query, style }: StaleDataBannerProps): ReactNode {
   const now = useNow()
-  if (query.errorUpdatedAt <= query.dataUpdatedAt) {
+  if (!hasLastFetchFailed(query)) {
     return null
   }
 

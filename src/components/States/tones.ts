@@ -1,4 +1,5 @@
 import type { ColorName } from '@constants/theme'
+import type { UploadState } from '@domain/entities/Hazard'
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger'
 
@@ -9,3 +10,5 @@ export const TONE_COLORS: Record<Tone, { background: ColorName; foreground: Colo
   success: { background: 'successTint', foreground: 'success' },
   warning: { background: 'warningTint', foreground: 'warning' }
 }
+
+export const UPLOAD_STATE_COLORS: Record<UploadState, ColorName> = { failed: 'danger', pending: 'primary' }

@@ -35,6 +35,7 @@ export function buildHazard(overrides: Partial<Hazard> = {}): Hazard {
     id: 'a1',
     lakeId: 'lake-1',
     lastConfirmedAt: null,
+    levelFtAtReport: null,
     observedAt: NOW.toISOString(),
     photoUrl: null,
     revision: 1,

@@ -31,7 +31,8 @@ export type LocalHazard = HazardFields &
     | 'source'
     | 'status'
     | 'thumbnailUrl'
-  > & {
+  > &
+  Partial<Pick<Hazard, 'lakeId' | 'levelFtAtReport'>> & {
     pendingPhotoPath?: string
     pendingVotes?: VoteKind[]
     uploadState?: UploadState

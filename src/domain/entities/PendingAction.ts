@@ -1,3 +1,4 @@
+import type { FuelReportFields } from './FuelReport'
 import type { HazardFields, VoteKind } from './Hazard'
 
 export const MAX_ATTEMPTS = 10
@@ -5,8 +6,7 @@ export const MAX_ATTEMPTS = 10
 const INITIAL_RETRY_DELAY_MS = 5000
 const MAX_RETRY_DELAY_MS = 300_000
 
-/** A write to the record `recordId`. A create uses `recordId` as its `clientId`. */
-export type ActionRequest = { recordId: string } & (
+export type HazardRequest = { recordId: string } & (
   | { kind: 'createHazard'; payload: { fields: HazardFields; observedAt: string } }
   | { kind: 'updateHazard'; payload: { fields: HazardFields } }
   | { kind: 'deleteHazard'; payload: null }
@@ -15,9 +15,20 @@ export type ActionRequest = { recordId: string } & (
   | { kind: 'voteOnHazard'; payload: { voteKind: VoteKind } }
 )
 
+/** What Uploads and the sender need of a marina whose lake is not loaded. */
+export type MarinaReference = { id: string; lakeId: string; name: string }
+
+export type FuelRequest = { recordId: string } & (
+  | { kind: 'createFuelReport'; payload: { fields: FuelReportFields; marina: MarinaReference } }
+  | { kind: 'flagFuelReport'; payload: { marina: MarinaReference } }
+)
+
+/** A write to the record `recordId`. A create uses `recordId` as its `clientId`. */
+export type ActionRequest = HazardRequest | FuelRequest
+
 export type ActionError = { kind: 'transient' | 'rateLimited' | 'rejected'; message: string }
 
-export type PendingAction = ActionRequest & {
+export type PendingAction<Request extends ActionRequest = ActionRequest> = Request & {
   attempts: number
   createdAt: string
   error: ActionError | null
@@ -28,11 +39,16 @@ export type PendingAction = ActionRequest & {
   wasSent: boolean
 }
 
-/** Returns the request that deletes the record which `action` creates, or null when `action` is not a create. */
+export function isFuelAction(action: PendingAction): action is PendingAction<FuelRequest> {
+  return action.kind === 'createFuelReport' || action.kind === 'flagFuelReport'
+}
+
+/** Returns the request that deletes the record which `action` creates, or null when it creates no deletable record. */
 export function getUndoRequest({ kind, recordId }: PendingAction): ActionRequest | null {
   return kind === 'createHazard' ? { kind: 'deleteHazard', payload: null, recordId } : null
 }
 
+/** False for a fuel report, which has no later actions to hold back or cancel. */
 export function isCreateAction(action: PendingAction): boolean {
   return getUndoRequest(action) !== null
 }

@@ -1,5 +1,9 @@
 export type DistanceUnit = 'metric' | 'imperial'
 
+export type SpeedUnit = 'mph' | 'knots' | 'kmh'
+
+export type TemperatureUnit = 'fahrenheit' | 'celsius'
+
 export type ThemePreference = 'system' | 'light' | 'dark'
 
 export type OnboardingStep = 'safety' | 'account' | 'location' | 'lake' | 'done'
@@ -10,8 +14,12 @@ export type Settings = {
   chosenLakeId: string | null
   distanceUnit: DistanceUnit
   onboardingStep: OnboardingStep
+  speedUnit: SpeedUnit
+  temperatureUnit: TemperatureUnit
   themePreference: ThemePreference
 }
+
+export type WeatherUnits = Pick<Settings, 'speedUnit' | 'temperatureUnit'>
 
 export const DEFAULT_SETTINGS: Settings = {
   acceptedSafetyAt: null,
@@ -19,5 +27,7 @@ export const DEFAULT_SETTINGS: Settings = {
   chosenLakeId: null,
   distanceUnit: 'metric',
   onboardingStep: 'safety',
+  speedUnit: 'mph',
+  temperatureUnit: 'fahrenheit',
   themePreference: 'system'
 }

@@ -47,21 +47,37 @@ Covewatch collects what it needs to run the map. It has no advertising and doesn
 We keep your email address to send sign-in codes, and the display name that you choose. Your email is never shown to other boaters.
 
 ## Your location
-Your GPS position is used on your phone while the app is open. To load nearby lakes, the app sends only your general area. An exact position is shared when you put it in a report.
+Your GPS position is used on your phone while the app is open. To load nearby lakes, the app sends only your general area. While the radar is on, it asks our server for images of the area that you view. An exact position is shared when you put it in a report.
 
 ## What others see
-Hazard reports are public, with their position, time, note, photo and your display name. We remove the location and camera details from every photo. Other boaters see how many votes a report has, but not who voted.
+Hazard reports are public, with their position, time, note, photo and your display name. We remove the location and camera details from every photo. Other boaters see how many votes a report has, but not who voted. Fuel prices are public with their marina and time, and moderators also see your display name.
 
 ## Other services
-Google Maps draws the base map, so Google receives the area that you view. Crash reports go to Sentry, without your location, email or photos. Payments are made on our payment provider’s pages, and we never see your card.
+Google Maps draws the base map, so Google receives the area that you view. Forecasts, radar and lake levels come through our server, so Open-Meteo, RainViewer and the USGS receive nothing about you. Crash reports go to Sentry, without your location, email or photos. Payments are made on our payment provider’s pages, and we never see your card.
 
 ## Deleting your data
-Deleting your account in Profile removes your email, name and private data. Your hazard reports and votes stay, with no link to you.
+Deleting your account in Profile removes your email, name and private data. Your hazard reports, votes and fuel prices stay, with no link to you.
 `
 
 const CREDITS = `
 ## Hazards
 Reported and kept up to date by Covewatch boaters. An imported hazard names its source on its own page.
+
+## Weather
+
+[Weather data by Open-Meteo.com](https://open-meteo.com/), under the [CC BY 4.0](https://creativecommons.org/licenses/by/4.0/) license. Covewatch converts the units, and works out the daily summaries, twilight times and cautions. A caution is not an official warning.
+
+## Radar
+
+[Weather data by RainViewer](https://www.rainviewer.com/), enlarged by Covewatch at close zoom. Radar doesn’t reach every area, so a clear map doesn’t always mean dry weather.
+
+## Lake levels
+
+Gauge readings courtesy of the [U.S. Geological Survey](https://waterdata.usgs.gov/). Recent readings are provisional and subject to revision. A manual reading names who took it.
+
+## Fuel prices
+
+Reported by Covewatch boaters, not by the marinas.
 
 ## Maps and design
 Base map and satellite imagery by Google. Icons by Lucide (ISC License). Barlow typeface by Jeremy Tribby (SIL Open Font License).

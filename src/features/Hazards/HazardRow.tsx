@@ -2,14 +2,13 @@ import { AppText } from '@components/AppText'
 import { Touchable } from '@components/Buttons/Touchable'
 import { HazardIcon } from '@components/HazardIcon'
 import { Row } from '@components/Layout/Row'
-import { SPACING, type ColorName } from '@constants/theme'
-import { getHazardAppearance, type LocalHazard, type UploadState } from '@domain/entities/Hazard'
+import { UPLOAD_STATE_COLORS } from '@components/States/tones'
+import { SPACING } from '@constants/theme'
+import { getHazardAppearance, type LocalHazard } from '@domain/entities/Hazard'
 import { formatHazardSummary, HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-
-const UPLOAD_STATE_COLORS: Record<UploadState, ColorName> = { failed: 'danger', pending: 'primary' }
 
 type HazardRowProps = {
   hazard: LocalHazard

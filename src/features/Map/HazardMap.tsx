@@ -4,6 +4,7 @@ import type { LocalHazard } from '@domain/entities/Hazard'
 import { clusterHazards } from '@domain/entities/HazardCluster'
 import { getCameraForBounds, type MapSize } from '@domain/entities/MapCamera'
 import { expandBounds, getEnclosingBounds, type Position } from '@domain/entities/Position'
+import type { Radar } from '@features/Radar/useRadar'
 import { useDependencies } from '@hooks/useDependencies'
 import { useLocationFix } from '@hooks/useLocationFix'
 import { router } from 'expo-router'
@@ -12,8 +13,10 @@ import { useMemo, useRef, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { ClusterSheet } from './ClusterSheet'
 import { useMapCamera } from './hooks/useMapCamera'
+import { useRadarZoom } from './hooks/useRadarZoom'
+import { useVisibleMarinas } from './hooks/useVisibleMarinas'
 import { LakeMap } from './LakeMap'
-import { buildClusterMarker, buildUserMarker } from './markers'
+import { buildClusterMarker, buildMarinaMarker, buildUserMarker, MARKER_Z_INDEX } from './markers'
 
 const CLUSTER_MARGIN_RATIO = 0.25
 const MAX_CLUSTER_ZOOM_STEP = 3
@@ -21,11 +24,12 @@ const MAX_CLUSTER_ZOOM_STEP = 3
 type HazardMapProps = {
   onLongPress: (position: Position) => void
   padding: MapPadding
+  radar: Radar
   /** The area inside `padding`. */
   size: MapSize
 }
 
-export function HazardMap({ onLongPress, padding, size }: HazardMapProps): ReactNode {
+export function HazardMap({ onLongPress, padding, radar, size }: HazardMapProps): ReactNode {
   const { hazardIndexStore, mapStore } = useDependencies()
   const mapRef = useRef<MapViewHandle>(null)
   const initialCamera = useMapCamera(mapRef, size)
@@ -35,9 +39,29 @@ export function HazardMap({ onLongPress, padding, size }: HazardMapProps): React
   const [listedHazards, setListedHazards] = useState<LocalHazard[]>()
 
   const clusters = useMemo(() => (viewport ? clusterHazards(hazardIndex, viewport) : []), [hazardIndex, viewport])
-  const hazardMarkers = useMemo(() => clusters.map(buildClusterMarker), [clusters])
+  const marinas = useVisibleMarinas(viewport)
+  const markers = useMemo(
+    () => [...clusters.map(buildClusterMarker), ...marinas.map(buildMarinaMarker)],
+    [clusters, marinas]
+  )
+  const radarOverlay = radar.status === 'ready' ? radar.player.overlay : undefined
+  // At the radar's zoom, a cluster would cover the position that the rain is judged against.
+  const userMarker = fix && {
+    ...buildUserMarker(fix.position, isStale),
+    zIndex: radarOverlay ? MARKER_Z_INDEX.selected : MARKER_Z_INDEX.user
+  }
+  useRadarZoom(mapRef, radar.status)
 
   function openMarker(markerId: string): void {
+    const marina = marinas.find(({ id }) => id === markerId)
+    if (marina) {
+      router.navigate(`/lakes/${marina.lakeId}/marinas/${marina.id}`)
+    } else {
+      openCluster(markerId)
+    }
+  }
+
+  function openCluster(markerId: string): void {
     const cluster = clusters.find(({ seed }) => seed.id === markerId)
     if (!cluster || !viewport) {
       return
@@ -62,7 +86,7 @@ export function HazardMap({ onLongPress, padding, size }: HazardMapProps): React
           fix?.accuracyMeters && !isStale ? { center: fix.position, radiusMeters: fix.accuracyMeters } : undefined
         }
         initialCamera={initialCamera}
-        markers={fix ? [...hazardMarkers, buildUserMarker(fix.position, isStale)] : hazardMarkers}
+        markers={userMarker ? [...markers, userMarker] : markers}
         onLongPress={onLongPress}
         onMarkerPress={openMarker}
         onPan={() => mapStore.setState({ isFollowingUser: false })}
@@ -70,6 +94,7 @@ export function HazardMap({ onLongPress, padding, size }: HazardMapProps): React
         padding={padding}
         ref={mapRef}
         testID="hazard-map"
+        tileOverlays={radarOverlay && [radarOverlay]}
       />
       {listedHazards && <ClusterSheet hazards={listedHazards} onClose={() => setListedHazards(undefined)} />}
     </>

@@ -14,12 +14,16 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { CoverageBanner } from './CoverageBanner'
+import { useVisibleLake } from './hooks/useVisibleLake'
+import { MapCautionBanner } from './MapCautionBanner'
 
 export function MapBanners(): ReactNode {
   const bounds = useLakeScaleBounds()
+  const lake = useVisibleLake()
 
   return (
     <>
+      {lake && <MapCautionBanner lakeId={lake.id} style={styles.banner} />}
       <CoverageBanner bounds={bounds} style={styles.banner} />
       <UnsentReportBanner />
     </>

@@ -1,6 +1,9 @@
 import { IconButton } from '@components/Buttons/IconButton'
 import { Screen } from '@components/Layout/Screen'
 import { SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
+import { RadarPanel } from '@features/Radar/RadarPanel'
+import { useRadar } from '@features/Radar/useRadar'
+import { useLayoutSize } from '@hooks/useLayoutSize'
 import { useBottomTabBarHeight } from 'expo-router/js-tabs'
 import Layers from 'lucide-react-native/icons/layers'
 import { useState, type ReactNode } from 'react'
@@ -20,7 +23,9 @@ export function MapScreen(): ReactNode {
   const topOffset = useSafeAreaInsets().top + SPACING.sm
   const screenHeight = windowSize.height - useBottomTabBarHeight()
   const topBarBottom = topOffset + TOUCH_TARGET_SIZE + SPACING.sm
-  const sheetHeights = useSheetHeights(screenHeight - topBarBottom)
+  const { radar, toggleRadar } = useRadar()
+  const radarPanel = useLayoutSize()
+  const sheetHeights = useSheetHeights(screenHeight - topBarBottom, radarPanel.height)
   const sheetTop = useSharedValue(screenHeight - sheetHeights.half)
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(false)
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false)
@@ -32,6 +37,7 @@ export function MapScreen(): ReactNode {
       <HazardMap
         onLongPress={reportAtPosition}
         padding={padding}
+        radar={radar}
         size={{ height: screenHeight - padding.top - padding.bottom, width: windowSize.width }}
       />
       <View style={[styles.topOverlay, { top: topOffset }]}>
@@ -41,8 +47,24 @@ export function MapScreen(): ReactNode {
         </View>
         <MapBanners />
       </View>
-      <MapActions maxOffset={sheetHeights.half} onReport={reportHere} screenHeight={screenHeight} sheetTop={sheetTop} />
-      <NearbySheet heights={sheetHeights} onCollapsedChange={setIsSheetCollapsed} sheetTop={sheetTop} />
+      <MapActions
+        isRadarOn={radar.status !== 'off'}
+        maxOffset={sheetHeights.half}
+        onReport={reportHere}
+        onToggleRadar={toggleRadar}
+        screenHeight={screenHeight}
+        sheetTop={sheetTop}
+      />
+      <NearbySheet
+        accessory={
+          <View onLayout={radarPanel.onLayout}>
+            <RadarPanel radar={radar} />
+          </View>
+        }
+        heights={sheetHeights}
+        onCollapsedChange={setIsSheetCollapsed}
+        sheetTop={sheetTop}
+      />
       {isLayersSheetOpen && <LayersSheet onClose={() => setIsLayersSheetOpen(false)} />}
     </Screen>
   )

@@ -2,16 +2,18 @@ import type { MapMarker } from '@/types/map'
 import {
   getClusterMarkerImage,
   getHazardMarkerImage,
+  MARINA_MARKER_IMAGE,
   STALE_USER_MARKER_IMAGE,
   USER_MARKER_IMAGE
 } from '@constants/markerImages'
 import { getHazardAppearance, type LocalHazard } from '@domain/entities/Hazard'
 import type { HazardCluster } from '@domain/entities/HazardCluster'
+import type { LocalMarina } from '@domain/entities/Marina'
 import type { Position } from '@domain/entities/Position'
 import { formatHazardStatus, HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
 
-// The user's dot is below the pins, so it never hides a hazard or takes its tap.
-export const MARKER_Z_INDEX = { active: 3, cluster: 4, gone: 2, pending: 5, selected: 6, user: 1 }
+// The user's dot and marinas are below the hazards, so they never hide one or take its tap.
+export const MARKER_Z_INDEX = { active: 4, cluster: 5, gone: 3, marina: 2, pending: 6, selected: 7, user: 1 }
 
 export function buildHazardMarker(hazard: LocalHazard): MapMarker {
   const appearance = getHazardAppearance(hazard)
@@ -36,6 +38,16 @@ export function buildClusterMarker({ hazards, seed }: HazardCluster): MapMarker 
     accessibilityLabel: `Group of ${hazards.length} hazards`,
     image: getClusterMarkerImage(hazards.length),
     zIndex: MARKER_Z_INDEX.cluster
+  }
+}
+
+export function buildMarinaMarker({ id, lat, lng, name }: LocalMarina): MapMarker {
+  return {
+    accessibilityLabel: `Marina pin, ${name}`,
+    id,
+    image: MARINA_MARKER_IMAGE,
+    position: { lat, lng },
+    zIndex: MARKER_Z_INDEX.marina
   }
 }
 

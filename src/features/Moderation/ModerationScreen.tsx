@@ -12,6 +12,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { FuelModerationCard } from './FuelModerationCard'
 import { HazardModerationCard } from './HazardModerationCard'
 
 type ListName = 'queue' | 'hidden'
@@ -47,11 +48,17 @@ export function ModerationScreen(): ReactNode {
       </View>
       <PagedList
         emptyState={<EmptyState {...EMPTY_STATES[listName]} action={{ label: 'Refresh', onPress: query.refetch }} />}
-        getKey={item => item.hazard.id}
+        getKey={item => (item.kind === 'hazard' ? item.hazard.id : item.fuelReport.id)}
         items={query.data ?? []}
         key={listName}
         query={query}
-        renderItem={item => <HazardModerationCard isInQueue={listName === 'queue'} item={item} />}
+        renderItem={item =>
+          item.kind === 'hazard' ? (
+            <HazardModerationCard isInQueue={listName === 'queue'} item={item} />
+          ) : (
+            <FuelModerationCard isInQueue={listName === 'queue'} item={item} />
+          )
+        }
       />
     </Screen>
   )

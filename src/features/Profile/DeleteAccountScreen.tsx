@@ -50,7 +50,8 @@ export function DeleteAccountScreen(): ReactNode {
           <Row leading={<IconTile icon={MapPin} />}>
             <AppText variant="bodyStrong">Stays on the map</AppText>
             <AppText color="textMuted">
-              Your hazard reports, their photos and your votes, with no link to you. Other boaters rely on them.
+              Your hazard reports, their photos, your votes and your fuel prices, with no link to you. Other boaters
+              rely on them.
             </AppText>
           </Row>
         </Card>

@@ -31,6 +31,23 @@ export function SettingsScreen(): ReactNode {
           ]}
           settingKey="distanceUnit"
         />
+        <SettingCard
+          label="Temperature"
+          options={[
+            { label: 'Fahrenheit', value: 'fahrenheit' },
+            { label: 'Celsius', value: 'celsius' }
+          ]}
+          settingKey="temperatureUnit"
+        />
+        <SettingCard
+          label="Speed"
+          options={[
+            { label: 'mph', value: 'mph' },
+            { label: 'Knots', value: 'knots' },
+            { label: 'km/h', value: 'kmh' }
+          ]}
+          settingKey="speedUnit"
+        />
       </ScrollBody>
     </Screen>
   )

@@ -3,6 +3,7 @@ import { useTheme } from '@hooks/useTheme'
 import { Tabs } from 'expo-router/js-tabs'
 import MapIcon from 'lucide-react-native/icons/map'
 import UserRound from 'lucide-react-native/icons/user-round'
+import Waves from 'lucide-react-native/icons/waves-horizontal'
 import type { ReactNode } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -10,6 +11,7 @@ const TAB_BAR_HEIGHT = 58
 
 const TABS = [
   { Icon: MapIcon, name: 'index', title: 'Map' },
+  { Icon: Waves, name: 'lake', title: 'Lake' },
   { Icon: UserRound, name: 'profile', title: 'Profile' }
 ]
 

@@ -13,18 +13,13 @@ import { formatAge } from '@utils/formatAge'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
-import { describeAction } from './describeAction'
+import { useActionDescription } from './useActionDescription'
 
 type UploadCardProps = { action: PendingAction; now: Date; onDiscard: () => void }
 
 export function UploadCard({ action, now, onDiscard }: UploadCardProps): ReactNode {
   const dependencies = useDependencies()
-  const hazardType = useStore(
-    dependencies.hazardIndexStore,
-    ({ hazards }) => hazards.find(hazard => hazard.id === action.recordId)?.type
-  )
-  const { editHref, icon, note, title } = describeAction(action, hazardType)
+  const { editHref, icon, note, title } = useActionDescription(action)
   const isFailed = isActionFailed(action)
 
   return (

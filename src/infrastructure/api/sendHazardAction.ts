@@ -1,6 +1,6 @@
 import { HAZARD_DETAIL_QUERY_KEY, OWN_HAZARDS_QUERY_KEY } from '@constants/queryKeys'
 import type { Hazard, HazardDetail } from '@domain/entities/Hazard'
-import type { PendingAction } from '@domain/entities/PendingAction'
+import type { HazardRequest, PendingAction } from '@domain/entities/PendingAction'
 import { hasErrorStatus } from '@domain/entities/RequestError'
 import type { HazardRepository } from '@domain/repositories/HazardRepository'
 import { getResponseData, type ApiClient } from '@domain/services/ApiClient'
@@ -18,7 +18,7 @@ export type SendHazardActionDependencies = {
 
 export async function sendHazardAction(
   dependencies: SendHazardActionDependencies,
-  action: PendingAction
+  action: PendingAction<HazardRequest>
 ): Promise<void> {
   const hazard = await requestHazardWrite(dependencies, action).catch((error: unknown) => {
     if (isHazardDeleted(action, error)) {
@@ -43,7 +43,7 @@ function updateCachedQueries(queryClient: QueryClient, action: PendingAction, ha
 /** Resolves to the hazard's new state, or to null when it is no longer visible. */
 async function requestHazardWrite(
   { api, photoStorage }: SendHazardActionDependencies,
-  { kind, payload, recordId }: PendingAction
+  { kind, payload, recordId }: HazardRequest
 ): Promise<Hazard | null> {
   const params = { path: { hazard_id: recordId } }
 

@@ -3,7 +3,7 @@ import type { AppServices } from '@/types/services'
 import { PRIVATE_QUERY_KEY } from '@constants/queryKeys'
 import { createOpenApiClient } from '@infrastructure/api/createOpenApiClient'
 import { createTanStackQueryClient } from '@infrastructure/api/createTanStackQueryClient'
-import { sendHazardAction } from '@infrastructure/api/sendHazardAction'
+import { sendAction } from '@infrastructure/api/sendAction'
 import { createDraftStore } from '@stores/draftStore'
 import { createHazardIndexStore } from '@stores/hazardIndexStore'
 import { createHazardStore } from '@stores/hazardStore'
@@ -42,7 +42,7 @@ export function createAppDependencies(services: AppServices): AppDependencies {
     mapStore: createMapStore(),
     pendingActionRepository,
     queryClient,
-    sendAction: action => sendHazardAction({ api, hazardRepository, photoStorage, queryClient }, action),
+    sendAction: action => sendAction({ api, hazardRepository, photoStorage, queryClient }, action),
     sessionRepository,
     settingsStore: createSettingsStore(storage),
     subscriptionStore,

@@ -26,6 +26,7 @@ import { HazardCounts } from './HazardCounts'
 import { HazardFacts } from './HazardFacts'
 import { HazardHeading } from './HazardHeading'
 import { HazardStatusBanner } from './HazardStatusBanner'
+import { LevelChangeBanner } from './LevelChangeBanner'
 import { VoteActions } from './VoteActions'
 
 type HazardDetailScreenProps = { hazardId: string }
@@ -67,6 +68,7 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
           <HazardHeading hazard={hazard} fix={fix} />
           {hazard.note && <AppText style={styles.note}>{hazard.note}</AppText>}
           <HazardStatusBanner hazard={hazard} />
+          <LevelChangeBanner hazard={hazard} />
           {isStored ? (
             <CoverageBanner bounds={getEnclosingBounds([hazard])} />
           ) : (

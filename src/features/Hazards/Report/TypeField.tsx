@@ -1,11 +1,10 @@
 import { AppText } from '@components/AppText'
-import { Touchable } from '@components/Buttons/Touchable'
 import { FieldError } from '@components/Fields/FieldError'
+import { RadioTile } from '@components/Fields/RadioTile'
 import { HazardIcon } from '@components/HazardIcon'
-import { RADIUS, SPACING, type Theme } from '@constants/theme'
+import { SPACING } from '@constants/theme'
 import { HAZARD_TYPES, type HazardType } from '@domain/entities/Hazard'
 import { HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
-import { useStyles } from '@hooks/useTheme'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -17,7 +16,6 @@ const MIN_TILE_WIDTH = 52
 type TypeFieldProps = { control: HazardFormControl }
 
 export function TypeField({ control }: TypeFieldProps): ReactNode {
-  const styles = useStyles(buildStyles)
   const { fontScale } = useWindowDimensions()
   const { field, fieldState } = useController({ control, name: 'type' })
 
@@ -26,21 +24,16 @@ export function TypeField({ control }: TypeFieldProps): ReactNode {
       <AppText variant="bodyStrong">What is it?</AppText>
       <View aria-label="Hazard type" role="radiogroup" style={styles.tiles}>
         {HAZARD_TYPES.map(type => (
-          <Touchable
-            aria-checked={type === field.value}
+          <RadioTile
+            isInvalid={fieldState.invalid}
+            isSelected={type === field.value}
             key={type}
-            onPress={() => field.onChange(type)}
-            role="radio"
-            style={[
-              styles.tile,
-              { flexBasis: MIN_TILE_WIDTH * fontScale },
-              fieldState.invalid && styles.invalidTile,
-              type === field.value && styles.selectedTile
-            ]}
+            onSelect={() => field.onChange(type)}
+            style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
           >
             <HazardIcon size={40} type={type} />
             <AppText variant="captionStrong">{TILE_LABELS[type]}</AppText>
-          </Touchable>
+          </RadioTile>
         ))}
       </View>
       <FieldError message={fieldState.error?.message} />
@@ -48,23 +41,7 @@ export function TypeField({ control }: TypeFieldProps): ReactNode {
   )
 }
 
-const buildStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    field: { gap: SPACING.sm },
-    invalidTile: { borderColor: colors.danger },
-    selectedTile: {
-      backgroundColor: colors.primaryTint,
-      borderColor: colors.primary,
-      boxShadow: `0 0 0 1px ${colors.primary}`
-    },
-    tile: {
-      alignItems: 'center',
-      borderColor: colors.controlBorder,
-      borderRadius: RADIUS.control,
-      borderWidth: 1,
-      flexGrow: 1,
-      gap: SPACING.xs,
-      paddingVertical: 10
-    },
-    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 }
-  })
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 }
+})

@@ -1,6 +1,7 @@
 import { isTransientError } from '@domain/entities/RequestError'
 import { useDependencies } from '@hooks/useDependencies'
 import { useQueries, type UseQueryResult } from '@tanstack/react-query'
+import { hasLastFetchFailed } from '@utils/queryState'
 import { useEffect } from 'react'
 import { buildBoundaryQuery, buildCellQuery, buildHazardQuery } from '../syncQueries'
 import { useActiveArea } from './useActiveArea'
@@ -30,7 +31,6 @@ export function useLakeSync(): void {
   useLiveUpdates(lakes)
 }
 
-// A query without data clears `error` while it refetches; the timestamps still show that its last run failed.
-function hasTransientFailure({ dataUpdatedAt, error, errorUpdatedAt }: UseQueryResult): boolean {
-  return errorUpdatedAt > dataUpdatedAt && (error === null || isTransientError(error))
+function hasTransientFailure(query: UseQueryResult): boolean {
+  return hasLastFetchFailed(query) && (query.error === null || isTransientError(query.error))
 }

@@ -1,6 +1,8 @@
 import { AppText } from '@components/AppText'
+import { Artwork } from '@components/Artwork'
 import { HazardIcon } from '@components/HazardIcon'
 import { Row } from '@components/Layout/Row'
+import { MARINA_PIN_PATHS, MARINA_VIEW_BOX_SIZE } from '@constants/marinaGlyph'
 import { SPACING } from '@constants/theme'
 import { HAZARD_TYPES, type HazardAppearance, type HazardType } from '@domain/entities/Hazard'
 import { HAZARD_TYPE_NAMES, UPLOAD_STATE_LABELS } from '@domain/formatting/formatHazard'
@@ -21,6 +23,12 @@ export function PinLegend(): ReactNode {
           <AppText variant="caption">{label}</AppText>
         </Row>
       ))}
+      <Row
+        leading={<Artwork paths={MARINA_PIN_PATHS} size={32} viewBoxSize={MARINA_VIEW_BOX_SIZE} />}
+        style={styles.entry}
+      >
+        <AppText variant="caption">Marina</AppText>
+      </Row>
     </View>
   )
 }

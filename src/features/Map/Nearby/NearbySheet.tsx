@@ -21,24 +21,28 @@ const HANDLE_HEIGHT = 16
 const HEADER_HEIGHT = 44
 const HALF_HEIGHT = 244
 const MAX_HALF_HEIGHT_RATIO = 0.36
+const MIN_SNAP_DISTANCE = 8
 const SNAP_INDEX = { collapsed: 0, full: 2, half: 1 }
 
 type SheetHeights = Record<keyof typeof SNAP_INDEX, number>
 
-export function useSheetHeights(availableHeight: number): SheetHeights {
-  const collapsed = HANDLE_HEIGHT + HEADER_HEIGHT * Math.min(useWindowDimensions().fontScale, 2)
+/** `accessoryHeight` is that of the sheet's accessory, which is visible at every snap point. */
+export function useSheetHeights(availableHeight: number, accessoryHeight: number): SheetHeights {
+  const collapsed = HANDLE_HEIGHT + accessoryHeight + HEADER_HEIGHT * Math.min(useWindowDimensions().fontScale, 2)
   const half = Math.round(Math.min(HALF_HEIGHT, availableHeight * MAX_HALF_HEIGHT_RATIO))
 
-  return { collapsed, full: availableHeight, half }
+  return { collapsed, full: availableHeight, half: Math.max(half, collapsed + MIN_SNAP_DISTANCE) }
 }
 
 type NearbySheetProps = {
+  /** Shown above the list's header. */
+  accessory: ReactNode
   heights: SheetHeights
   onCollapsedChange: (isCollapsed: boolean) => void
   sheetTop: SharedValue<number>
 }
 
-export function NearbySheet({ heights, onCollapsedChange, sheetTop }: NearbySheetProps): ReactNode {
+export function NearbySheet({ accessory, heights, onCollapsedChange, sheetTop }: NearbySheetProps): ReactNode {
   const styles = useStyles(buildStyles)
   const sheetRef = useRef<BottomSheet>(null)
   const [isExpanded, setIsExpanded] = useState(false)
@@ -62,6 +66,7 @@ export function NearbySheet({ heights, onCollapsedChange, sheetTop }: NearbyShee
       ref={sheetRef}
       snapPoints={[heights.collapsed, heights.half, heights.full]}
     >
+      {accessory}
       <NearbyList
         isExpanded={isExpanded}
         onToggle={() => sheetRef.current?.snapToIndex(isExpanded ? SNAP_INDEX.half : SNAP_INDEX.full)}

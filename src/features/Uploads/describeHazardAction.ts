@@ -1,8 +1,7 @@
 import type { HazardType } from '@domain/entities/Hazard'
-import type { PendingAction } from '@domain/entities/PendingAction'
+import type { HazardRequest } from '@domain/entities/PendingAction'
 import { HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
 import type { Href } from 'expo-router'
-import type { LucideIcon } from 'lucide-react-native'
 import Camera from 'lucide-react-native/icons/camera'
 import Check from 'lucide-react-native/icons/check'
 import CircleOff from 'lucide-react-native/icons/circle-off'
@@ -10,8 +9,7 @@ import Flag from 'lucide-react-native/icons/flag'
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
-
-export type ActionDescription = { editHref?: Href; icon: LucideIcon; note?: string | null; title: string }
+import type { ActionDescription } from './ActionDescription'
 
 const VOTE_DESCRIPTIONS = {
   confirm: { icon: Check, label: 'confirmed' },
@@ -20,7 +18,10 @@ const VOTE_DESCRIPTIONS = {
 }
 
 /** `hazardType` is that of the action's record, where the phone has it loaded. */
-export function describeAction({ kind, payload, recordId }: PendingAction, hazardType?: HazardType): ActionDescription {
+export function describeHazardAction(
+  { kind, payload, recordId }: HazardRequest,
+  hazardType?: HazardType
+): ActionDescription {
   const hazardName = hazardType ? HAZARD_TYPE_NAMES[hazardType] : 'Hazard'
   const editHref: Href = `/hazards/${recordId}/edit`
 

@@ -1,0 +1,89 @@
+import { AppText } from '@components/AppText'
+import { HourlyChart } from '@components/Charts/HourlyChart'
+import { SPACING } from '@constants/theme'
+import type { DetailedForecastDay } from '@domain/entities/Forecast'
+import { formatHour } from '@domain/formatting/formatLocalTime'
+import { formatCondition, formatDaySummary, formatSunTime } from '@domain/formatting/formatWeather'
+import { useWeatherUnits } from '@hooks/useWeatherUnits'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import {
+  buildCloudRow,
+  buildNightBands,
+  buildPrecipitationRow,
+  buildPressureRow,
+  buildTemperatureRow,
+  buildWindRow
+} from './weatherChartRows'
+
+const MIDDAY_INDEX = 12
+
+const SUN_EVENTS = [
+  { field: 'dawn', label: 'First light' },
+  { field: 'sunrise', label: 'Sunrise' },
+  { field: 'sunset', label: 'Sunset' },
+  { field: 'dusk', label: 'Last light' }
+] as const
+
+type DayDetailProps = { day: DetailedForecastDay; dayName: string; isToday: boolean }
+
+export function DayDetail({ day, dayName, isToday }: DayDetailProps): ReactNode {
+  const units = useWeatherUnits()
+  const { hours } = day
+  const [scrubbedIndex, setScrubbedIndex] = useState(isToday ? 0 : MIDDAY_INDEX)
+  // Today loses an hour every hour.
+  const selectedIndex = Math.min(scrubbedIndex, hours.length - 1)
+  const selectedHour = hours[selectedIndex]
+
+  return (
+    <View style={styles.detail}>
+      <AppText color="textMuted" variant="caption">
+        {formatDaySummary(day, units)}
+      </AppText>
+      <View style={styles.spacedRow}>
+        <AppText maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.selectedHour} variant="bodyStrong">
+          {selectedHour && `${formatHour(selectedHour.start)} · ${formatCondition(selectedHour.condition)}`}
+        </AppText>
+        <AppText aria-hidden color="textMuted" maxFontSizeMultiplier={1} variant="footnote">
+          Drag the chart
+        </AppText>
+      </View>
+      <HourlyChart
+        bands={buildNightBands(hours)}
+        hourStarts={hours.map(hour => hour.start)}
+        label={`${dayName}, hour by hour`}
+        onSelect={setScrubbedIndex}
+        rows={[
+          buildWindRow(hours, units.speedUnit),
+          buildPrecipitationRow(hours),
+          buildTemperatureRow(hours, units.temperatureUnit),
+          buildPressureRow(hours),
+          buildCloudRow(hours)
+        ]}
+        selectedIndex={selectedIndex}
+      />
+      <View style={styles.spacedRow}>
+        {SUN_EVENTS.map(({ field, label }) => (
+          <View accessible key={field}>
+            <AppText color="textMuted" variant="footnote">
+              {label}
+            </AppText>
+            <AppText variant="captionStrong">{formatSunTime(day[field])}</AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  detail: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  selectedHour: { flex: 1 },
+  spacedRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    justifyContent: 'space-between'
+  }
+})

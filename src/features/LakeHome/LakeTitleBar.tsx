@@ -1,0 +1,48 @@
+import { AppText } from '@components/AppText'
+import { Touchable } from '@components/Buttons/Touchable'
+import { Badge } from '@components/States/Badge'
+import { SPACING } from '@constants/theme'
+import type { Lake } from '@domain/entities/Lake'
+import { useTheme } from '@hooks/useTheme'
+import { router } from 'expo-router'
+import BadgeCheck from 'lucide-react-native/icons/badge-check'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import type { ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+const MIN_LARGE_TITLE_WINDOW_WIDTH = 360
+
+type LakeTitleBarProps = { lake: Lake }
+
+export function LakeTitleBar({ lake }: LakeTitleBarProps): ReactNode {
+  const { colors } = useTheme()
+  const titleVariant = useWindowDimensions().width >= MIN_LARGE_TITLE_WINDOW_WIDTH ? 'title' : 'heading'
+
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        aria-label={`${lake.name}, ${lake.region}. Change lake`}
+        onPress={() => router.navigate('/lake-search')}
+        style={styles.button}
+      >
+        <View style={styles.titleRow}>
+          <AppText maxFontSizeMultiplier={1.3} numberOfLines={2} style={styles.title} variant={titleVariant}>
+            {lake.name}
+          </AppText>
+          <ChevronDown color={colors.textMuted} size={20} />
+        </View>
+        <AppText color="textMuted" maxFontSizeMultiplier={1.3} numberOfLines={1} variant="caption">
+          {lake.region}
+        </AppText>
+      </Touchable>
+      {lake.supported && <Badge icon={BadgeCheck} label="Supported" tone="neutral" />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  button: { flex: 1, paddingBottom: SPACING.md, paddingTop: SPACING.sm },
+  title: { flexShrink: 1 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs }
+})

@@ -1,0 +1,16 @@
+import type { Lake } from '@domain/entities/Lake'
+import { ConditionsTab } from '@features/Conditions/ConditionsTab'
+import { MarinasTab } from '@features/Marinas/MarinasTab'
+import type { ComponentType } from 'react'
+
+/**
+ * `/lake?tab=<name>` opens the tab. `Content` renders its cards into the screen's scroll view, and pull to refresh
+ * refetches its queries whose key starts with `getLakeQueryKey(lake.id)`.
+ */
+export type LakeTab = { Content: ComponentType<{ lake: Lake }>; label: string; name: string }
+
+/** The first tab is the default. */
+export const LAKE_TABS: [LakeTab, ...LakeTab[]] = [
+  { Content: ConditionsTab, label: 'Conditions', name: 'conditions' },
+  { Content: MarinasTab, label: 'Marinas & Fuel', name: 'marinas' }
+]

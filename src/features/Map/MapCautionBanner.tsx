@@ -1,0 +1,27 @@
+import type { BannerProps } from '@components/States/Banner'
+import { findCurrentCautions, isForecastOutdated } from '@domain/entities/Forecast'
+import { CautionBanner } from '@features/Conditions/CautionBanner'
+import { useForecast } from '@features/Conditions/useForecast'
+import { useNow } from '@hooks/useNow'
+import { formatAge } from '@utils/formatAge'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+
+type MapCautionBannerProps = Pick<BannerProps, 'style'> & { lakeId: string }
+
+export function MapCautionBanner({ lakeId, style }: MapCautionBannerProps): ReactNode {
+  const now = useNow()
+  const { forecast } = useForecast(lakeId, now)
+
+  return (
+    forecast && (
+      <CautionBanner
+        action={{ label: 'View', onPress: () => router.navigate('/lake?tab=conditions') }}
+        cautions={findCurrentCautions(forecast.cautions, now)}
+        note={isForecastOutdated(forecast, now) ? `Forecast saved ${formatAge(forecast.fetchedAt.utc, now)}.` : null}
+        now={now}
+        style={style}
+      />
+    )
+  )
+}

@@ -1,0 +1,6 @@
+import type { WeatherUnits } from '@domain/entities/Settings'
+import { useSetting } from './useSetting'
+
+export function useWeatherUnits(): WeatherUnits {
+  return { speedUnit: useSetting('speedUnit'), temperatureUnit: useSetting('temperatureUnit') }
+}

@@ -1,0 +1,14 @@
+import { isFuelAction, type PendingAction } from '@domain/entities/PendingAction'
+import { sendFuelAction, type SendFuelActionDependencies } from './sendFuelAction'
+import { sendHazardAction, type SendHazardActionDependencies } from './sendHazardAction'
+
+type SendActionDependencies = SendFuelActionDependencies & SendHazardActionDependencies
+
+/** Passes `action` to the sender of its record type. */
+export function sendAction(dependencies: SendActionDependencies, action: PendingAction): Promise<void> {
+  if (isFuelAction(action)) {
+    return sendFuelAction(dependencies, action)
+  }
+
+  return sendHazardAction(dependencies, action)
+}
