@@ -67,7 +67,8 @@ def test_every_variable_is_read_by_its_recorded_name(read_recording):
         "precipitation_mm": 0,
         "precipitation_probability_percent": 0,
         "condition": "clear",
-        "caution_kinds": [],
+        # The recorded speeds are in km/h, and exceed the thresholds once relabeled as m/s.
+        "caution_kinds": ["wind", "gusts"],
     }
 
 
