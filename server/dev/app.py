@@ -11,6 +11,7 @@ from dev.providers.fakes import create_fake_transports
 from dev.providers.router import router as providers_router
 from dev.router import router
 from dev.settings import DevSettings
+from tests.fakes.fish_identifier import FakeFishIdentifier
 
 LOOPBACK_HOSTS = ("127.0.0.1", "::1", "localhost")
 LOOPBACK_HOST_PATTERN = r"localhost|127\.0\.0\.1|\[::1\]"
@@ -27,7 +28,13 @@ def create_dev_app(settings: DevSettings | None = None) -> FastAPI:
     settings = settings or load_settings(DevSettings)
     clock = SystemClock()
     transports = {} if settings.dev_live_providers else create_fake_transports(clock)
-    providers = create_providers(settings, clock=clock, mail_sender=ConsoleMailSender(), transports=transports)
+    providers = create_providers(
+        settings,
+        clock=clock,
+        mail_sender=ConsoleMailSender(),
+        fish_identifier=FakeFishIdentifier(),
+        transports=transports,
+    )
     app = create_app(settings, providers)
     app.state.fake_transports = transports
     app.include_router(router)

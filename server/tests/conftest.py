@@ -16,16 +16,27 @@ from covewatch.database import Base, open_session_factory
 from covewatch.database_admin import drop_database
 from covewatch.providers import create_providers
 from covewatch.settings import Settings
+from covewatch.species.models import FishSpecies
 from dev.databases import build_unique_database_url, create_temporary_database
 from dev.providers.fakes import create_fake_transports
 from dev.settings import DEV_BILLING_SETTINGS
 from tests.accounts.factories import create_user
 from tests.billing.api import send_event
 from tests.fakes.clock import FakeClock
+from tests.fakes.fish_identifier import FakeFishIdentifier
 from tests.fakes.mail import FakeMailSender
 from tests.hazards.api import post_vote, report_hazard
 from tests.lakes.factories import create_lake
 from tests.marinas.factories import create_marina
+
+# DELETE on a table with few rows takes microseconds, whereas TRUNCATE recreates the files of each table and index.
+RESET_STATEMENT = text(
+    ";".join(
+        f"DELETE FROM {table.name}"
+        for table in reversed(Base.metadata.sorted_tables)
+        if table is not FishSpecies.__table__
+    )
+)
 
 
 @pytest.fixture(scope="session")
@@ -42,9 +53,9 @@ async def shared_session_factory(database_url):
 
 @pytest.fixture
 async def session_factory(shared_session_factory):
-    """A session factory on an empty database."""
+    """A session factory on a database that has only the rows of its migrations."""
     async with shared_session_factory.begin() as session:
-        await session.execute(text(f"TRUNCATE {', '.join({'users', *Base.metadata.tables})} CASCADE"))
+        await session.execute(RESET_STATEMENT)
     return shared_session_factory
 
 
@@ -70,8 +81,15 @@ def transports(clock):
 
 
 @pytest.fixture
-def providers(settings, clock, mail_sender, transports):
-    return create_providers(settings, clock=clock, mail_sender=mail_sender, transports=transports)
+def fish_identifier():
+    return FakeFishIdentifier()
+
+
+@pytest.fixture
+def providers(settings, clock, mail_sender, fish_identifier, transports):
+    return create_providers(
+        settings, clock=clock, mail_sender=mail_sender, fish_identifier=fish_identifier, transports=transports
+    )
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ import subprocess
 import sys
 from pathlib import Path
 
-from covewatch.settings import BillingSettings, SmtpSettings
+from covewatch.settings import BillingSettings, FishIdSettings, SmtpSettings
 from dev.settings import DevSettings
 from tests.helpers import WAIT_TIMEOUT_SECONDS
 
@@ -17,7 +17,9 @@ DEV_COMMAND = [sys.executable, "-m", "dev"]
 def list_variable_names():
     smtp_names = [f"smtp_{name}" for name in SmtpSettings.model_fields]
     billing_names = [f"billing_{name}" for name in BillingSettings.model_fields]
-    return [name.upper() for name in [*DevSettings.model_fields, *smtp_names, *billing_names] if name != "billing"]
+    fish_id_names = [f"fish_id_{name}" for name in FishIdSettings.model_fields]
+    top_level_names = [name for name in DevSettings.model_fields if name not in ("billing", "fish_id")]
+    return [name.upper() for name in [*top_level_names, *smtp_names, *billing_names, *fish_id_names]]
 
 
 def build_environment(**variables):

@@ -3,7 +3,8 @@ from datetime import datetime, timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.fishing.models import WaterClarity
-from covewatch.fishing.service import set_clarity
+from covewatch.fishing.schemas import FishingGuideUpdate
+from covewatch.fishing.service import update_guide
 from covewatch.lakes.models import Lake
 from covewatch.levels.models import LakeGauge
 from covewatch.levels.observations import ReadingValues
@@ -25,7 +26,7 @@ CLARITIES_BY_LAKE_NAME = {
 async def load_demo_conditions(session: AsyncSession, *, lake: Lake, now: datetime) -> None:
     """Call this after the lake's hazards are saved, so that they get their levels."""
     if clarity := CLARITIES_BY_LAKE_NAME.get(lake.name):
-        await set_clarity(session, lake_id=lake.id, clarity=clarity, now=now - CLARITY_AGE)
+        await update_guide(session, lake_id=lake.id, changes=FishingGuideUpdate(clarity=clarity), now=now - CLARITY_AGE)
     if gauge := GAUGES_BY_LAKE_NAME.get(lake.name):
         lake.normal_pool_ft = gauge.normal_pool_ft
         session.add(

@@ -15,6 +15,7 @@ from covewatch.schemas import ApiModel
 from covewatch.upstream.models import CacheEntry
 from covewatch.weather.service import FORECAST_CACHE_POLICY
 from dev.providers.transport import FailureMode, FakeTransport
+from tests.fakes.fish_identifier import FakeFishIdentifier, IdentifierFailureMode
 
 MAX_CACHE_AGE_MINUTES = 7 * 24 * 60
 RADAR_NAMESPACES = (FRAME_LIST_CACHE_POLICY.namespace, SOURCE_TILE_CACHE_POLICY.namespace)
@@ -26,6 +27,26 @@ class ProviderUpdate(ApiModel):
     failure_mode: FailureMode | None
     # Weather only: makes every cached forecast this old.
     cache_age_minutes: int | None = Field(default=None, ge=0, le=MAX_CACHE_AGE_MINUTES)
+
+
+class IdentifierUpdate(ApiModel):
+    failure_mode: IdentifierFailureMode | None
+
+
+class IdentifierState(ApiModel):
+    failure_mode: IdentifierFailureMode
+    call_count: int
+
+
+@router.get("/fishId")
+async def get_fake_identifier(request: Request) -> IdentifierState:
+    return IdentifierState.model_validate(request.app.state.providers.fish_identifier)
+
+
+@router.put("/fishId", status_code=HTTPStatus.NO_CONTENT)
+async def update_fake_identifier(body: IdentifierUpdate, request: Request) -> None:
+    identifier: FakeFishIdentifier = request.app.state.providers.fish_identifier
+    identifier.failure_mode = body.failure_mode or IdentifierFailureMode.NONE
 
 
 @router.put("/{name}", status_code=HTTPStatus.NO_CONTENT)

@@ -15,11 +15,13 @@ from covewatch.billing.router import router as billing_router
 from covewatch.body_limit import BodyLimitMiddleware
 from covewatch.cache_control import NoStoreMiddleware
 from covewatch.capabilities.router import router as capabilities_router
+from covewatch.catches.router import router as catches_router
 from covewatch.curation.router import router as curation_router
 from covewatch.database import open_session_factory
 from covewatch.error_handlers import register_error_handlers
 from covewatch.events.listener import run_revision_listener
 from covewatch.events.router import router as events_router
+from covewatch.fish_ids.router import router as fish_ids_router
 from covewatch.fishing.router import router as fishing_router
 from covewatch.hazards.router import router as hazards_router
 from covewatch.health.router import router as health_router
@@ -30,11 +32,14 @@ from covewatch.levels.router import router as levels_router
 from covewatch.logs import AccessLogMiddleware
 from covewatch.marinas.router import router as marinas_router
 from covewatch.moderation.router import router as moderation_router
+from covewatch.planner.router import outlook_router, plans_router
 from covewatch.providers import Providers
 from covewatch.radar.router import router as radar_router
 from covewatch.schemas import API_PREFIX, ErrorResponse
 from covewatch.settings import Settings
+from covewatch.species.router import router as species_router
 from covewatch.weather.router import router as weather_router
+from covewatch.zones.router import router as zones_router
 
 # On a page of hazards, level 9 takes six times the CPU to save a sixth of the size.
 GZIP_LEVEL = 2
@@ -51,7 +56,13 @@ API_ROUTERS = (
     levels_router,
     weather_router,
     radar_router,
+    species_router,
     fishing_router,
+    zones_router,
+    outlook_router,
+    plans_router,
+    fish_ids_router,
+    catches_router,
     marinas_router,
     curation_router,
     moderation_router,

@@ -58,7 +58,7 @@ class ConflictError(ApiError):
 
 class ClientIdConflictError(ConflictError):
     code = "client_id_conflict"
-    message = "This report was already sent from another account."
+    message = "This was already sent from another account."
 
 
 class GoneError(ApiError):
@@ -77,6 +77,13 @@ class InvalidInputError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_input"
     message = "Check what you entered and try again."
+
+
+class InvalidFieldError(InvalidInputError):
+    """One field fails a check that its schema cannot make. `field_name` is its name in JSON."""
+
+    def __init__(self, field_name: str, message: str) -> None:
+        super().__init__(message, field_errors={field_name: message})
 
 
 class RateLimitError(ApiError):

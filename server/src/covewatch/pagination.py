@@ -2,10 +2,12 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
+from datetime import datetime
 from typing import Generic, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
+from sqlalchemy import ColumnElement, SQLColumnExpression, true, tuple_
 
 from covewatch.errors import InvalidInputError
 from covewatch.schemas import ApiModel, Timestamp
@@ -45,6 +47,16 @@ def decode_cursor(cursor: str, cursor_class: type[CursorT]) -> CursorT:
         return cursor_class.model_validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:
         raise InvalidCursorError from error
+
+
+def build_cursor_condition(
+    cursor: str | None, time_column: SQLColumnExpression[datetime], id_column: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Match the rows that follow a `TimestampCursor` in a list with the newest first."""
+    if cursor is None:
+        return true()
+    last_key = decode_cursor(cursor, TimestampCursor)
+    return tuple_(time_column, id_column) < (last_key.timestamp, last_key.id)
 
 
 def split_page(

@@ -7,6 +7,7 @@ from enum import StrEnum
 from httpx import AsyncBaseTransport
 
 from covewatch.clock import Clock
+from covewatch.fish_ids.identifier import FishIdentifier
 from covewatch.levels.usgs import USGS_TIMEOUT_SECONDS, UsgsAdapter
 from covewatch.mail.sender import MailSender
 from covewatch.radar.rainviewer import RainViewerAdapter
@@ -28,10 +29,17 @@ class Providers:
     weather: OpenMeteoAdapter
     radar: RainViewerAdapter
     levels: UsgsAdapter
+    # None while Fish ID is not configured.
+    fish_identifier: FishIdentifier | None
 
 
 def create_providers(
-    settings: Settings, *, clock: Clock, mail_sender: MailSender, transports: Mapping[ProviderName, AsyncBaseTransport]
+    settings: Settings,
+    *,
+    clock: Clock,
+    mail_sender: MailSender,
+    fish_identifier: FishIdentifier | None,
+    transports: Mapping[ProviderName, AsyncBaseTransport],
 ) -> Providers:
     """An adapter without an entry in `transports` uses the network."""
     weather_client = ProviderClient(
@@ -57,4 +65,5 @@ def create_providers(
         weather=OpenMeteoAdapter(weather_client),
         radar=RainViewerAdapter(radar_client),
         levels=UsgsAdapter(levels_client),
+        fish_identifier=fish_identifier,
     )

@@ -1,6 +1,7 @@
 """Base classes and field types shared by every feature's request and response schemas."""
 
 import re
+from collections.abc import Hashable
 from datetime import UTC, datetime, timedelta, tzinfo
 from typing import Annotated, Self
 
@@ -9,6 +10,8 @@ from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 from pydantic_core import PydanticCustomError
 from sqlalchemy import Result
+
+from covewatch.times import TimeRange
 
 API_PREFIX = "/v1"
 
@@ -50,6 +53,17 @@ class LocalTime(ApiModel):
     utc_offset_minutes: int
 
 
+class LocalTimeRange(ApiModel):
+    """Includes `start` and excludes `end`."""
+
+    start: LocalTime
+    end: LocalTime
+
+    @property
+    def utc_range(self) -> TimeRange:
+        return TimeRange(self.start.utc, self.end.utc)
+
+
 class Attribution(ApiModel):
     """The credit that a provider's licence requires beside its data."""
 
@@ -60,6 +74,20 @@ class Attribution(ApiModel):
 def build_local_time(time: datetime, time_zone: tzinfo) -> LocalTime:
     offset = time.astimezone(time_zone).utcoffset() or timedelta()
     return LocalTime(utc=time.astimezone(UTC), utc_offset_minutes=offset // timedelta(minutes=1))
+
+
+def build_optional_local_time(time: datetime | None, time_zone: tzinfo) -> LocalTime | None:
+    return build_local_time(time, time_zone) if time else None
+
+
+def build_local_time_range(time_range: TimeRange, time_zone: tzinfo) -> LocalTimeRange:
+    return LocalTimeRange(
+        start=build_local_time(time_range.start, time_zone), end=build_local_time(time_range.end, time_zone)
+    )
+
+
+def remove_duplicates(items: list[Hashable]) -> list[Hashable]:
+    return list(dict.fromkeys(items))
 
 
 def normalize_text(value: object) -> object:
@@ -85,6 +113,7 @@ def flush_to_zero(degrees: float) -> float:
 # Every string that a client sends needs this validator. List it after the length constraints, as in
 # `Annotated[str, Field(max_length=280), NORMALIZED_TEXT]`, so that they apply to the trimmed text.
 NORMALIZED_TEXT = BeforeValidator(normalize_text)
+UNIQUE_ITEMS = AfterValidator(remove_duplicates)
 
 Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False), AfterValidator(flush_to_zero)]

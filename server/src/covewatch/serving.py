@@ -8,6 +8,7 @@ from fastapi import FastAPI
 
 from covewatch.app import create_app
 from covewatch.clock import SystemClock
+from covewatch.fish_ids.chat_completions import create_chat_completions_identifier
 from covewatch.logs import LOGGING_CONFIG
 from covewatch.mail.smtp import SmtpMailSender
 from covewatch.providers import create_providers
@@ -24,8 +25,14 @@ WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
-    mail_sender = SmtpMailSender(load_settings(SmtpSettings))
-    return create_app(settings, create_providers(settings, clock=SystemClock(), mail_sender=mail_sender, transports={}))
+    providers = create_providers(
+        settings,
+        clock=SystemClock(),
+        mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+        fish_identifier=create_chat_completions_identifier(settings.fish_id) if settings.fish_id else None,
+        transports={},
+    )
+    return create_app(settings, providers)
 
 
 def run_server(app_factory_path: str, *, host: str, port: int, worker_count: int) -> None:

@@ -15,11 +15,18 @@ from covewatch.errors import ConfigurationError
 
 # Below the app's 15 s request timeout, so that the app receives the cached forecast after a provider timeout.
 MAX_WEATHER_TIMEOUT_SECONDS = 10
+# Leaves part of the same 15 s for the upload and the conversion of the photo.
+MAX_FISH_ID_TIMEOUT_SECONDS = 12
 
 
 def validate_page_url(url: str) -> str:
     """A page is at an absolute URL, or at a path on the API's own origin."""
     return url if url.startswith("/") else str(HttpUrl(url))
+
+
+def remove_version_path(url: HttpUrl) -> HttpUrl:
+    """Model servers document their base URL both with and without the final `/v1`."""
+    return HttpUrl(str(url).rstrip("/").removesuffix("/v1"))
 
 
 PageUrl = Annotated[str, AfterValidator(validate_page_url)]
@@ -55,6 +62,13 @@ class BillingSettings(BaseModel, frozen=True):
     currency: str = Field(default="USD", pattern="^[A-Z]{3}$")
 
 
+class FishIdSettings(BaseModel, frozen=True):
+    url: Annotated[HttpUrl, AfterValidator(remove_version_path)]
+    model: str
+    api_key: SecretStr | None = None
+    timeout_seconds: float = Field(default=10, gt=0, le=MAX_FISH_ID_TIMEOUT_SECONDS)
+
+
 class Settings(DatabaseSettings):
     """Settings of the API."""
 
@@ -68,6 +82,8 @@ class Settings(DatabaseSettings):
     sign_in_requests_per_minute: int = Field(default=10, ge=1)
     # None while no BILLING_* variable is set.
     billing: BillingSettings | None = None
+    # None while no FISH_ID_* variable is set.
+    fish_id: FishIdSettings | None = None
 
     open_meteo_url: HttpUrl = HttpUrl("https://api.open-meteo.com")
     open_meteo_api_key: SecretStr | None = None

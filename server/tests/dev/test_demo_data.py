@@ -10,7 +10,7 @@ from covewatch.hazards.models import Hazard, HazardStatus, HazardType
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary
 from covewatch.levels.queries import get_lake_levels
 from covewatch.marinas.models import FuelReport
-from covewatch.weather.service import get_weather
+from covewatch.weather.service import find_weather
 from dev.databases import create_temporary_database
 from dev.demo_data.loader import load_demo_data
 
@@ -168,7 +168,7 @@ async def test_fuel_reports_have_no_author_and_include_stale_ones(session):
     ("lake_name", "has_thunder"), [("Heron Reservoir", True), ("Osprey Lake", False), ("Loon Pond", False)]
 )
 async def test_fake_thunder_is_only_on_heron_reservoir(session, providers, clock, lake_name, has_thunder):
-    weather = await get_weather(session, providers=providers, lake=await load_lake(session, lake_name))
+    weather = await find_weather(session, providers=providers, lake=await load_lake(session, lake_name))
 
     hours = weather.data.list_remaining_hours(clock.get_current_time())[:12]
     assert ("thunderstorm" in [hour.condition for hour in hours]) is has_thunder

@@ -124,7 +124,7 @@ async def test_image_work_holds_no_database_connection(app, author_client, hazar
         connection_counts.append(get_engine(app).pool.checkedout())
         return await process_photo(upload)
 
-    monkeypatch.setattr("covewatch.hazards.photos.process_photo", record_connections_and_process)
+    monkeypatch.setattr("covewatch.photos.attachments.process_photo", record_connections_and_process)
 
     await put_photo(author_client, hazard, build_jpeg())
 
@@ -136,7 +136,7 @@ async def test_deletion_during_an_upload_leaves_no_files(author_client, settings
         await delete_hazard(author_client, hazard)
         return await process_photo(upload)
 
-    monkeypatch.setattr("covewatch.hazards.photos.process_photo", delete_hazard_and_process)
+    monkeypatch.setattr("covewatch.photos.attachments.process_photo", delete_hazard_and_process)
 
     response = await put_photo(author_client, hazard, build_jpeg())
 

@@ -8,6 +8,7 @@ from covewatch.accounts.schemas import User, UserUpdate
 from covewatch.auth.dependencies import UserDep
 from covewatch.database import SessionDep
 from covewatch.dependencies import NowDep
+from covewatch.photos.http import PhotoStorageDep
 
 router = APIRouter(tags=["account"])
 
@@ -25,6 +26,6 @@ async def update_current_user(body: UserUpdate, user: UserDep, session: SessionD
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
-async def delete_current_user(user: UserDep, session: SessionDep, now: NowDep) -> None:
-    """The user's hazards, votes and fuel reports stay without an author."""
-    await delete_account(session, user_id=user.id, now=now)
+async def delete_current_user(user: UserDep, session: SessionDep, storage: PhotoStorageDep, now: NowDep) -> None:
+    """Deletes catches, fish IDs, their photos and plans. Hazards, votes and fuel reports stay without an author."""
+    await delete_account(session, storage=storage, user_id=user.id, now=now)

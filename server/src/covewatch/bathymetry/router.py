@@ -1,3 +1,4 @@
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -12,9 +13,9 @@ from covewatch.bathymetry.tiles import get_tile_png
 from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.dependencies import SettingsDep
 from covewatch.schemas import Latitude, Longitude
+from covewatch.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
 
-PNG_MEDIA_TYPE = "image/png"
-PNG_RESPONSE_SPEC = {"content": {PNG_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
+TILE_MAX_AGE = timedelta(days=365)
 
 TileIndex = Annotated[int, Path(ge=0, lt=1 << MAX_ZOOM)]
 
@@ -50,7 +51,7 @@ async def get_depth_tile(
     png = await get_tile_png(
         session_factory, data_directory=settings.data_directory, lake_id=lake_id, chart_id=chart_id, tile=Tile(z, x, y)
     )
-    return Response(png, media_type=PNG_MEDIA_TYPE, headers={"Cache-Control": "public, max-age=31536000, immutable"})
+    return build_tile_response(png, max_age=TILE_MAX_AGE)
 
 
 @router.get("/moderation/lakes/{lake_id}/bathymetry", dependencies=[Depends(require_moderator)])

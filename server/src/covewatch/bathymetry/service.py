@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
 
@@ -35,8 +36,21 @@ async def get_public_chart(session: AsyncSession, *, lake_id: UUID) -> DepthChar
     return await _require_chart(session, await find_public_chart(session, lake_id=lake_id), lake_id)
 
 
+async def load_public_tile_urls(session: AsyncSession, *, lakes: Sequence[Lake]) -> dict[UUID, str]:
+    """Map the id of each of `lakes` that has a public chart to its tile URL template."""
+    lake_ids = [lake.id for lake in lakes if lake.supported]
+    if not lake_ids:
+        return {}
+    charts = await session.scalars(select(DepthChart).where(DepthChart.lake_id.in_(lake_ids), DepthChart.is_published))
+    return {chart.lake_id: _build_tile_url_template(chart) for chart in charts}
+
+
+async def find_chart(session: AsyncSession, *, lake_id: UUID) -> DepthChart | None:
+    return (await session.scalars(select(DepthChart).filter_by(lake_id=lake_id))).one_or_none()
+
+
 async def get_chart_for_review(session: AsyncSession, *, lake_id: UUID) -> DepthChart:
-    return await _require_chart(session, await session.scalar(select(DepthChart).filter_by(lake_id=lake_id)), lake_id)
+    return await _require_chart(session, await find_chart(session, lake_id=lake_id), lake_id)
 
 
 async def set_chart_published(session: AsyncSession, *, lake_id: UUID, is_published: bool) -> DepthChart:
@@ -77,7 +91,7 @@ def build_block_query(tile: Tile) -> Select[UUID, DepthChartBlock]:
 def serialize_chart(chart: DepthChart) -> schemas.DepthChart:
     return schemas.DepthChart(
         version=chart.version,
-        tile_url_template=f"{API_PREFIX}/lakes/{chart.lake_id}/bathymetry/{chart.id}/{{z}}/{{x}}/{{y}}.png",
+        tile_url_template=_build_tile_url_template(chart),
         min_zoom=MIN_ZOOM,
         max_zoom=MAX_ZOOM,
         source=chart.source,
@@ -90,6 +104,10 @@ def serialize_chart(chart: DepthChart) -> schemas.DepthChart:
         unsurveyed_color=UNSURVEYED_COLOR,
         bands=list_depth_bands(chart.max_depth_ft),
     )
+
+
+def _build_tile_url_template(chart: DepthChart) -> str:
+    return f"{API_PREFIX}/lakes/{chart.lake_id}/bathymetry/{chart.id}/{{z}}/{{x}}/{{y}}.png"
 
 
 async def _require_chart(session: AsyncSession, row: RowT | None, lake_id: UUID) -> RowT:

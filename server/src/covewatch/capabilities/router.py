@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from covewatch.dependencies import SettingsDep
+from covewatch.dependencies import ProvidersDep, SettingsDep
 from covewatch.schemas import ApiModel
 
 router = APIRouter(tags=["capabilities"])
@@ -10,8 +10,9 @@ class Capabilities(ApiModel):
     """Which optional services the operator has configured."""
 
     billing: bool
+    fish_id: bool
 
 
 @router.get("/capabilities")
-async def get_capabilities(settings: SettingsDep) -> Capabilities:
-    return Capabilities(billing=settings.billing is not None)
+async def get_capabilities(settings: SettingsDep, providers: ProvidersDep) -> Capabilities:
+    return Capabilities(billing=settings.billing is not None, fish_id=providers.fish_identifier is not None)

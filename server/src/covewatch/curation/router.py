@@ -1,10 +1,11 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Depends
 
 from covewatch.auth.dependencies import require_moderator
-from covewatch.curation import service
-from covewatch.curation.schemas import LakeCuration, LakeCurationUpdate
+from covewatch.curation import gauges, marinas, service
+from covewatch.curation.schemas import GaugeTest, LakeCuration, LakeCurationUpdate, MarinaCreate
 from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.dependencies import NowDep, ProvidersDep
 from covewatch.lakes.dependencies import LakeDep
@@ -12,6 +13,9 @@ from covewatch.levels.ingestion import ingest_lake_gauge
 from covewatch.levels.queries import get_lake_levels
 from covewatch.levels.schemas import GaugeUpdate, LakeLevels, LevelReadingCreate
 from covewatch.levels.service import add_manual_reading, delete_gauge, set_gauge
+from covewatch.marinas.schemas import MarinaSummary
+from covewatch.zones.schemas import FishingZone, FishingZoneCreate
+from covewatch.zones.service import create_zone, delete_zone, replace_zone
 
 router = APIRouter(prefix="/moderation/lakes/{lake_id}", tags=["moderation"], dependencies=[Depends(require_moderator)])
 
@@ -52,8 +56,56 @@ async def delete_lake_gauge(lake: LakeDep, session: SessionDep, now: NowDep) -> 
     await delete_gauge(session, lake_id=lake.id, now=now)
 
 
+@router.post("/gauge-tests")
+async def run_gauge_test(
+    body: GaugeUpdate, lake: LakeDep, session: SessionDep, providers: ProvidersDep, now: NowDep
+) -> GaugeTest:
+    """Asks USGS for a gauge's latest reading, and saves nothing. Errors: 503 `levels_unavailable`."""
+    # Release the connection during the provider call.
+    await session.commit()
+    return await gauges.run_gauge_test(usgs=providers.levels, lake=lake, candidate=body, now=now)
+
+
 @router.post("/level-readings", status_code=HTTPStatus.CREATED)
 async def create_level_reading(body: LevelReadingCreate, lake: LakeDep, session: SessionDep, now: NowDep) -> LakeLevels:
     """`readAt` is capped at the server's time. A manual reading with the same `readAt` is replaced."""
     await add_manual_reading(session, lake_id=lake.id, reading=body, now=now)
     return await get_lake_levels(session, lake=lake, now=now)
+
+
+@router.post("/marinas", status_code=HTTPStatus.CREATED)
+async def create_marina(body: MarinaCreate, lake: LakeDep, session: SessionDep) -> MarinaSummary:
+    """Errors: 422 `marina_not_on_lake`."""
+    return MarinaSummary.model_validate(await marinas.create_marina(session, lake_id=lake.id, fields=body))
+
+
+@router.put("/marinas/{marina_id}")
+async def replace_marina(marina_id: UUID, body: MarinaCreate, lake: LakeDep, session: SessionDep) -> MarinaSummary:
+    """Keeps the marina's fuel reports."""
+    marina = await marinas.replace_marina(session, lake_id=lake.id, marina_id=marina_id, fields=body)
+    return MarinaSummary.model_validate(marina)
+
+
+@router.delete("/marinas/{marina_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_marina(marina_id: UUID, lake: LakeDep, session: SessionDep) -> None:
+    """Deletes its fuel reports too. Succeeds also if the lake has no such marina."""
+    await marinas.delete_marina(session, lake_id=lake.id, marina_id=marina_id)
+
+
+@router.post("/zones", status_code=HTTPStatus.CREATED)
+async def create_fishing_zone(body: FishingZoneCreate, lake: LakeDep, session: SessionDep) -> FishingZone:
+    """Errors: 422 `invalid_zone_polygon`, whose message says that the ring crosses itself or misses the lake."""
+    return await create_zone(session, lake_id=lake.id, fields=body)
+
+
+@router.put("/zones/{zone_id}")
+async def replace_fishing_zone(
+    zone_id: UUID, body: FishingZoneCreate, lake: LakeDep, session: SessionDep
+) -> FishingZone:
+    return await replace_zone(session, lake_id=lake.id, zone_id=zone_id, fields=body)
+
+
+@router.delete("/zones/{zone_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_fishing_zone(zone_id: UUID, lake: LakeDep, session: SessionDep) -> None:
+    """Succeeds also if the lake has no such zone."""
+    await delete_zone(session, lake_id=lake.id, zone_id=zone_id)

@@ -9,6 +9,7 @@ from covewatch.accounts.models import User
 from covewatch.database import Base
 from covewatch.lakes.models import Lake
 from covewatch.moderation.models import ModeratedItem, ModerationItemKind, build_moderation_indexes
+from covewatch.photos.models import PhotoMixin
 
 STATUS_EXPRESSION = "CASE WHEN hidden_at IS NOT NULL THEN 'hidden' WHEN is_gone THEN 'gone' ELSE 'active' END"
 
@@ -33,7 +34,7 @@ class VoteKind(StrEnum):
     FLAG = "flag"
 
 
-class Hazard(ModeratedItem):
+class Hazard(PhotoMixin, ModeratedItem):
     __tablename__ = "hazards"
     __table_args__ = (
         UniqueConstraint("lake_id", "revision"),
@@ -57,9 +58,6 @@ class Hazard(ModeratedItem):
     depth_ft: Mapped[float | None]
     # Maintained by `levels/hazard_levels.py`.
     level_ft_at_report: Mapped[float | None]
-    photo_id: Mapped[UUID | None]
-    # SHA-256 of the uploaded file, which identifies a replayed upload.
-    photo_checksum: Mapped[str | None]
 
     confirm_count: Mapped[int] = mapped_column(server_default="0")
     gone_count: Mapped[int] = mapped_column(server_default="0")

@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.models import User
 from covewatch.hazards import schemas
 from covewatch.hazards.models import Hazard, HazardVote, VoteKind
 from covewatch.lakes.models import Lake
-from covewatch.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, decode_cursor, split_page
+from covewatch.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, build_cursor_condition, split_page
 
 # Lists select these columns, because loading ORM entities takes several times as long.
 HAZARD_COLUMNS = [Hazard.__table__.columns[field_name] for field_name in schemas.Hazard.model_fields]
@@ -32,14 +32,10 @@ async def list_own_hazards(session: AsyncSession, *, author_id: UUID, cursor: st
     statement = (
         select(*HAZARD_COLUMNS, Lake.name.label("lake_name"))
         .join_from(Hazard, Lake)
-        .where(Hazard.author_id == author_id)
+        .where(Hazard.author_id == author_id, build_cursor_condition(cursor, Hazard.created_at, Hazard.id))
         .order_by(Hazard.created_at.desc(), Hazard.id.desc())
         .limit(DEFAULT_PAGE_SIZE + 1)
     )
-    if cursor is not None:
-        last_key = decode_cursor(cursor, TimestampCursor)
-        statement = statement.where(tuple_(Hazard.created_at, Hazard.id) < (last_key.timestamp, last_key.id))
-
     items, next_cursor = split_page(
         schemas.OwnHazard.validate_rows(await session.execute(statement)),
         page_size=DEFAULT_PAGE_SIZE,

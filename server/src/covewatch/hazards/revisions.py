@@ -36,7 +36,7 @@ async def reserve_revision(session: AsyncSession, *, lake_id: UUID) -> int:
 
 
 async def record_hazard_changes(session: AsyncSession, *, hazards: Iterable[Hazard], now: datetime) -> None:
-    """Give each of `hazards` a new revision of its lake."""
+    """Write new or changed `hazards`, each with a new revision of its lake."""
     hazards_by_lake_id = defaultdict(list)
     for hazard in hazards:
         hazards_by_lake_id[hazard.lake_id].append(hazard)
@@ -47,6 +47,7 @@ async def record_hazard_changes(session: AsyncSession, *, hazards: Iterable[Haza
         for hazard, revision in zip(lake_hazards, revisions, strict=True):
             hazard.revision = revision
             hazard.updated_at = now
+        session.add_all(lake_hazards)
     await session.flush()
 
 

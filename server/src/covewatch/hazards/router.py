@@ -66,6 +66,7 @@ async def get_hazard(hazard_id: UUID, viewer: OptionalUserDep, session: SessionD
 
 @router.patch("/hazards/{hazard_id}")
 async def update_hazard(hazard_id: UUID, body: HazardUpdate, user: UserDep, session: SessionDep, now: NowDep) -> Hazard:
+    """A move of more than 25 m clears the confirm and gone votes."""
     hazard = await service.update_hazard(session, hazard_id=hazard_id, author_id=user.id, changes=body, now=now)
     return Hazard.model_validate(hazard)
 
@@ -86,7 +87,7 @@ async def create_hazard_vote(
     now: NowDep,
 ) -> VoteResult:
     """A repeated vote succeeds and changes nothing."""
-    outcome = await votes.cast_vote(session, hazard_id=hazard_id, user_id=user.id, kind=body.kind, now=now)
+    outcome = await votes.cast_vote(session, hazard_id=hazard_id, user_id=user.id, vote=body, now=now)
     detail = await queries.build_hazard_detail(session, hazard=outcome.hazard, viewer=user)
     if outcome.has_triggered_auto_hide:
         item_description = f"A hazard ({detail.type}) on {detail.lake_name}"
@@ -100,18 +101,16 @@ async def upload_hazard_photo(
     hazard_id: UUID, file: UploadFile, user: UserDep, session: SessionDep, storage: PhotoStorageDep, now: NowDep
 ) -> Hazard:
     """Replaces the photo with a JPEG or PNG. Sending the same file again changes nothing."""
-    hazard = await photos.attach_photo(
-        session, storage=storage, hazard_id=hazard_id, author_id=user.id, upload=await file.read(), now=now
-    )
-    return Hazard.model_validate(hazard)
+    attachment = photos.build_attachment(session, storage=storage, hazard_id=hazard_id, author_id=user.id, now=now)
+    return Hazard.model_validate(await attachment.set_photo(await file.read()))
 
 
 @router.delete("/hazards/{hazard_id}/photo")
 async def delete_hazard_photo(
     hazard_id: UUID, user: UserDep, session: SessionDep, storage: PhotoStorageDep, now: NowDep
 ) -> Hazard:
-    hazard = await photos.remove_photo(session, storage=storage, hazard_id=hazard_id, author_id=user.id, now=now)
-    return Hazard.model_validate(hazard)
+    attachment = photos.build_attachment(session, storage=storage, hazard_id=hazard_id, author_id=user.id, now=now)
+    return Hazard.model_validate(await attachment.remove_photo())
 
 
 @router.get("/hazards/{hazard_id}/photo", response_class=Response, responses={HTTPStatus.OK: JPEG_RESPONSE_SPEC})

@@ -5,6 +5,8 @@ MAX_NOTE_LENGTH = 280
 MIN_DEPTH_FT = -30
 MAX_DEPTH_FT = 200
 MIN_GONE_VOTE_COUNT = 3
+# The app's duplicate radius. A hazard that moves farther is no longer the one that users voted on.
+MAX_SAME_POSITION_DISTANCE_METERS = 25
 
 
 def has_gone_majority(*, gone_count: int, confirm_count: int) -> bool:

@@ -8,8 +8,8 @@ from pydantic.json_schema import SkipJsonSchema
 from covewatch.hazards.models import HazardStatus, HazardType, VoteKind
 from covewatch.hazards.rules import MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT
 from covewatch.pagination import Page
-from covewatch.photos.storage import PhotoSize
-from covewatch.schemas import API_PREFIX, NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
+from covewatch.photos.schemas import RecordWithPhoto
+from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
 
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), NORMALIZED_TEXT]
 DepthFt = Annotated[float, Field(ge=MIN_DEPTH_FT, le=MAX_DEPTH_FT, description="Negative above the surface.")]
@@ -37,10 +37,12 @@ class HazardUpdate(ApiModel):
 
 class VoteCreate(ApiModel):
     kind: VoteKind
+    observed_at: Timestamp | None = Field(default=None, description="When the user voted. Capped at the server's time.")
 
 
-class Hazard(ApiModel):
-    id: UUID
+class Hazard(RecordWithPhoto):
+    collection_path = "/hazards"
+
     lake_id: UUID
     author_id: UUID | None
     type: HazardType
@@ -59,24 +61,10 @@ class Hazard(ApiModel):
     created_at: datetime
     updated_at: datetime
     revision: int
-    photo_id: UUID | None = Field(exclude=True)
 
     @computed_field
     def client_id(self) -> UUID:
         return self.id
-
-    @computed_field
-    def photo_url(self) -> str | None:
-        return self._build_photo_url(PhotoSize.FULL)
-
-    @computed_field
-    def thumbnail_url(self) -> str | None:
-        return self._build_photo_url(PhotoSize.THUMBNAIL)
-
-    def _build_photo_url(self, size: PhotoSize) -> str | None:
-        if self.photo_id is None:
-            return None
-        return f"{API_PREFIX}/hazards/{self.id}/photo?size={size}&version={self.photo_id}"
 
 
 class OwnHazard(Hazard):

@@ -21,7 +21,10 @@ from covewatch.hazards.revisions import (
     record_hazard_move,
     reserve_revision,
 )
+from covewatch.hazards.rules import MAX_SAME_POSITION_DISTANCE_METERS
 from covewatch.hazards.schemas import HazardCreate, HazardUpdate
+from covewatch.hazards.votes import clear_position_votes
+from covewatch.lakes.geometry import WGS84_ELLIPSOID
 from covewatch.lakes.placement import find_lake_id_for_position
 from covewatch.levels.hazard_levels import find_level_ft
 from covewatch.photos.storage import PhotoStorage
@@ -71,6 +74,7 @@ async def update_hazard(
     lng = hazard.lng if changes.lng is None else changes.lng
     has_moved = (lat, lng) != (hazard.lat, hazard.lng)
     lake_id = await _get_lake_id_for_position(session, lat=lat, lng=lng) if has_moved else hazard.lake_id
+    move_distance_meters = WGS84_ELLIPSOID.line_length([hazard.lng, lng], [hazard.lat, lat])
 
     hazard.lat, hazard.lng = lat, lng
     hazard.type = changes.type or hazard.type
@@ -84,6 +88,8 @@ async def update_hazard(
         await record_hazard_move(session, hazard=hazard, new_lake_id=lake_id, now=now)
     elif session.is_modified(hazard):
         await record_hazard_change(session, hazard=hazard, now=now)
+    if move_distance_meters > MAX_SAME_POSITION_DISTANCE_METERS:
+        await clear_position_votes(session, hazard=hazard)
     return hazard
 
 

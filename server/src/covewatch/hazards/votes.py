@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +14,7 @@ from covewatch.hazards.errors import OwnHazardVoteError
 from covewatch.hazards.models import Hazard, HazardVote, VoteKind
 from covewatch.hazards.revisions import record_hazard_change
 from covewatch.hazards.rules import has_gone_majority
+from covewatch.hazards.schemas import VoteCreate
 from covewatch.moderation.rules import apply_flag
 
 
@@ -23,31 +25,43 @@ class VoteOutcome:
 
 
 async def cast_vote(
-    session: AsyncSession, *, hazard_id: UUID, user_id: UUID, kind: VoteKind, now: datetime
+    session: AsyncSession, *, hazard_id: UUID, user_id: UUID, vote: VoteCreate, now: datetime
 ) -> VoteOutcome:
-    """Count a user's first vote of `kind`. A repeated vote changes nothing."""
+    """Count a user's first vote of each kind. A repeated vote changes nothing."""
     await lock_user(session, user_id=user_id)
     hazard = await get_hazard(session, hazard_id=hazard_id, for_update=True)
     if hazard.author_id == user_id:
         raise OwnHazardVoteError
 
-    statement = insert(HazardVote).values(hazard_id=hazard_id, user_id=user_id, kind=kind, created_at=now)
+    statement = insert(HazardVote).values(hazard_id=hazard_id, user_id=user_id, kind=vote.kind, created_at=now)
     if await session.scalar(statement.on_conflict_do_nothing().returning(HazardVote.id)) is None:
         return VoteOutcome(hazard, has_triggered_auto_hide=False)
 
-    contribution_kind = ContributionKind.FLAG if kind is VoteKind.FLAG else ContributionKind.VOTE
+    contribution_kind = ContributionKind.FLAG if vote.kind is VoteKind.FLAG else ContributionKind.VOTE
     await record_contribution(session, user_id=user_id, kind=contribution_kind, now=now)
     was_auto_hidden = hazard.is_auto_hidden
-    _apply_vote(hazard, kind, now)
+    _apply_vote(hazard, vote, now)
     await record_hazard_change(session, hazard=hazard, now=now)
     return VoteOutcome(hazard, has_triggered_auto_hide=hazard.is_auto_hidden and not was_auto_hidden)
 
 
-def _apply_vote(hazard: Hazard, kind: VoteKind, now: datetime) -> None:
-    match kind:
+async def clear_position_votes(session: AsyncSession, *, hazard: Hazard) -> None:
+    """Delete the confirm and gone votes, which describe a position. Flags describe the report, so they stay.
+
+    Call this after the hazard has its new revision: account deletion also locks lakes before votes.
+    """
+    hazard.confirm_count = hazard.gone_count = 0
+    hazard.last_confirmed_at = None
+    hazard.is_gone = False
+    await session.execute(delete(HazardVote).where(HazardVote.hazard_id == hazard.id, HazardVote.kind != VoteKind.FLAG))
+
+
+def _apply_vote(hazard: Hazard, vote: VoteCreate, now: datetime) -> None:
+    match vote.kind:
         case VoteKind.CONFIRM:
+            observed_at = min(vote.observed_at or now, now)
             hazard.confirm_count += 1
-            hazard.last_confirmed_at = now
+            hazard.last_confirmed_at = max(hazard.last_confirmed_at or observed_at, observed_at)
             hazard.is_gone = False
         case VoteKind.GONE:
             hazard.gone_count += 1

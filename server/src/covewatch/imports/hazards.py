@@ -1,6 +1,5 @@
 """Stores imported hazards. A repeated import updates their attributes, and never their status or votes."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -12,7 +11,7 @@ from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.hazards.models import Hazard, HazardTombstone, HazardType
-from covewatch.hazards.revisions import reserve_revisions
+from covewatch.hazards.revisions import record_hazard_changes
 from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.hazard_records import HazardRecord, build_hazard_record, select_hazard_fields
 from covewatch.imports.locking import acquire_import_lock
@@ -74,22 +73,8 @@ async def import_hazards(
         else:
             report.counts[Outcome.UPDATED if hazard.id in existing_hazards else Outcome.CREATED] += 1
             changed_hazards.append(hazard)
-    await save_hazards(session, hazards=changed_hazards, now=now)
+    await record_hazard_changes(session, hazards=changed_hazards, now=now)
     return report
-
-
-async def save_hazards(session: AsyncSession, *, hazards: Sequence[Hazard], now: datetime) -> None:
-    """Write new or changed `hazards`, each with a new revision of its lake."""
-    hazards_by_lake_id = defaultdict(list)
-    for hazard in hazards:
-        hazards_by_lake_id[hazard.lake_id].append(hazard)
-    for lake_id, lake_hazards in sorted(hazards_by_lake_id.items()):
-        revisions = await reserve_revisions(session, lake_id=lake_id, count=len(lake_hazards))
-        for hazard, revision in zip(lake_hazards, revisions, strict=True):
-            hazard.revision = revision
-            hazard.updated_at = now
-    session.add_all(hazards)
-    await session.flush()
 
 
 def _extract_points(features: list[Feature], report: ImportReport) -> list[tuple[Feature, Position]]:

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends, Query
 from covewatch.database import SessionDep
 from covewatch.errors import InvalidInputError
 from covewatch.lakes import service
+from covewatch.lakes.coordinates import check_coordinate_pair
 from covewatch.lakes.schemas import Bounds, Lake, LakeBoundary, LakePage, Position
 from covewatch.pagination import DEFAULT_PAGE_SIZE
 from covewatch.schemas import NORMALIZED_TEXT, Latitude, Longitude
@@ -30,11 +31,8 @@ async def parse_bbox(bbox: Annotated[str | None, Query(description="west,south,e
 
 
 async def parse_origin(lat: Latitude | None = None, lng: Longitude | None = None) -> Position | None:
-    if lat is None and lng is None:
-        return None
-    if lat is None or lng is None:
-        raise InvalidInputError(field_errors={"lat" if lat is None else "lng": "Enter both latitude and longitude."})
-    return Position(lat=lat, lng=lng)
+    check_coordinate_pair(lat=lat, lng=lng)
+    return None if lat is None or lng is None else Position(lat=lat, lng=lng)
 
 
 @router.get("")

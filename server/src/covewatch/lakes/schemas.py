@@ -29,6 +29,9 @@ class Lake(ApiModel):
     area_acres: float
     supported: bool
     normal_pool_ft: float | None
+    bathymetry_tile_url: Annotated[
+        str | None, Field(description="The chart's `tileUrlTemplate`, if it is published and the lake is supported.")
+    ]
     boundary_version: Annotated[int, Field(description="Changes when an import changes the shoreline.")]
     source: Annotated[str | None, Field(description="Credit for the shoreline.")]
 

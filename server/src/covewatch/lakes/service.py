@@ -7,6 +7,7 @@ from shapely.geometry import mapping
 from sqlalchemy import ColumnElement, Double, exists, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.bathymetry.service import load_public_tile_urls
 from covewatch.lakes import schemas
 from covewatch.lakes.dependencies import require_lake
 from covewatch.lakes.errors import LakeNotFoundError
@@ -59,11 +60,14 @@ async def list_lakes(
         page_size=page_size,
         get_sort_key=lambda _lake: LakeCursor(offset=offset + page_size),
     )
-    return schemas.LakePage(items=[_serialize_lake(lake) for lake in lakes], next_cursor=next_cursor)
+    tile_urls = await load_public_tile_urls(session, lakes=lakes)
+    items = [_serialize_lake(lake, tile_urls) for lake in lakes]
+    return schemas.LakePage(items=items, next_cursor=next_cursor)
 
 
 async def get_lake(session: AsyncSession, *, lake_id: UUID) -> schemas.Lake:
-    return _serialize_lake(await require_lake(lake_id, session))
+    lake = await require_lake(lake_id, session)
+    return _serialize_lake(lake, await load_public_tile_urls(session, lakes=[lake]))
 
 
 async def get_lake_boundary(session: AsyncSession, *, lake_id: UUID) -> schemas.LakeBoundary:
@@ -98,7 +102,7 @@ def _build_intersection_condition(bounds: schemas.Bounds) -> ColumnElement[bool]
     )
 
 
-def _serialize_lake(lake: Lake) -> schemas.Lake:
+def _serialize_lake(lake: Lake, tile_urls_by_lake_id: dict[UUID, str]) -> schemas.Lake:
     return schemas.Lake(
         id=lake.id,
         name=lake.name,
@@ -109,6 +113,7 @@ def _serialize_lake(lake: Lake) -> schemas.Lake:
         area_acres=lake.area_acres,
         supported=lake.supported,
         normal_pool_ft=lake.normal_pool_ft,
+        bathymetry_tile_url=tile_urls_by_lake_id.get(lake.id),
         boundary_version=lake.boundary_version,
         source=lake.source,
     )

@@ -19,6 +19,12 @@ class GaugeDataError(CovewatchError):
     """A gauge's rows cannot be interpreted. Moderators read the message."""
 
 
+class AmbiguousSeriesError(GaugeDataError):
+    def __init__(self, series_ids: Sequence[str]) -> None:
+        super().__init__(f"This site reports several series. Choose one: {', '.join(series_ids)}.")
+        self.series_ids = series_ids
+
+
 @dataclass(frozen=True, kw_only=True)
 class ReadingValues:
     read_at: datetime
@@ -64,7 +70,7 @@ def _get_live_series_id(rows: Sequence[Observation]) -> str:
     newest_time = max(row.time for row in rows)
     series_ids = sorted({row.time_series_id for row in rows if newest_time - row.time <= MAX_CURRENT_READING_AGE})
     if len(series_ids) > 1:
-        raise GaugeDataError(f"This site reports several series. Choose one: {', '.join(series_ids)}.")
+        raise AmbiguousSeriesError(series_ids)
     return series_ids[0]
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from covewatch.lakes.models import Lake
 from covewatch.levels import schemas
 from covewatch.levels.models import LakeGauge, LakeLevelReading
+from covewatch.levels.observations import ReadingValues
 from covewatch.levels.rules import (
     HISTORY_PERIOD,
     MAX_CURRENT_READING_AGE,
@@ -27,13 +28,17 @@ async def find_gauge(session: AsyncSession, *, lake_id: UUID) -> LakeGauge | Non
     return (await session.scalars(statement)).one_or_none()
 
 
-async def get_lake_levels(session: AsyncSession, *, lake: Lake, now: datetime) -> schemas.LakeLevels:
+async def find_latest_reading(session: AsyncSession, *, lake: Lake) -> schemas.LevelReading | None:
     latest = await session.scalar(select(LakeLevelReading).filter_by(lake_id=lake.id).order_by(*NEWEST_FIRST).limit(1))
+    return serialize_reading(latest, lake) if latest else None
+
+
+async def get_lake_levels(session: AsyncSession, *, lake: Lake, now: datetime) -> schemas.LakeLevels:
     return schemas.LakeLevels(
         lake_id=lake.id,
         has_gauge=await find_gauge(session, lake_id=lake.id) is not None,
         normal_pool_ft=lake.normal_pool_ft,
-        latest=_serialize_reading(latest, lake) if latest else None,
+        latest=await find_latest_reading(session, lake=lake),
         series=await _list_series_points(session, lake, now),
     )
 
@@ -53,7 +58,7 @@ async def _list_series_points(session: AsyncSession, lake: Lake, now: datetime) 
     ]
 
 
-def _serialize_reading(reading: LakeLevelReading, lake: Lake) -> schemas.LevelReading:
+def serialize_reading(reading: LakeLevelReading | ReadingValues, lake: Lake) -> schemas.LevelReading:
     return schemas.LevelReading(
         read_at=build_local_time(reading.read_at, ZoneInfo(lake.time_zone)),
         level_ft=reading.level_ft,

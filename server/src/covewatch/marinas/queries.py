@@ -12,11 +12,16 @@ from covewatch.marinas.models import FuelReport, FuelReportFlag, FuelType, Marin
 RECENT_REPORT_COUNT = 5
 
 
+async def list_marina_summaries(session: AsyncSession, *, lake_id: UUID) -> list[schemas.MarinaSummary]:
+    marinas = await session.scalars(select(Marina).filter_by(lake_id=lake_id).order_by(Marina.name, Marina.id))
+    return [schemas.MarinaSummary.model_validate(marina) for marina in marinas]
+
+
 async def list_marinas(session: AsyncSession, *, lake_id: UUID, viewer: User | None) -> schemas.MarinaPage:
     reports_by_marina_id = defaultdict(list)
     for report in await _list_recent_reports(session, lake_id, viewer):
         reports_by_marina_id[report.marina_id].append(report)
-    marinas = await session.scalars(select(Marina).filter_by(lake_id=lake_id).order_by(Marina.name, Marina.id))
+    marinas = await list_marina_summaries(session, lake_id=lake_id)
     items = [_serialize_marina(marina, reports_by_marina_id[marina.id]) for marina in marinas]
     return schemas.MarinaPage(items=items, next_cursor=None)
 
@@ -48,17 +53,9 @@ async def _list_recent_reports(
     ]
 
 
-def _serialize_marina(marina: Marina, reports: Sequence[schemas.MarinaFuelReport]) -> schemas.Marina:
+def _serialize_marina(marina: schemas.MarinaSummary, reports: Sequence[schemas.MarinaFuelReport]) -> schemas.Marina:
     fuels = [
         schemas.MarinaFuel(fuel_type=fuel_type, reports=[report for report in reports if report.fuel_type is fuel_type])
         for fuel_type in FuelType
     ]
-    return schemas.Marina(
-        id=marina.id,
-        lake_id=marina.lake_id,
-        name=marina.name,
-        lat=marina.lat,
-        lng=marina.lng,
-        services=marina.services,
-        fuels=[fuel for fuel in fuels if fuel.reports],
-    )
+    return schemas.Marina(**dict(marina), fuels=[fuel for fuel in fuels if fuel.reports])

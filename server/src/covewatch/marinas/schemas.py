@@ -58,13 +58,16 @@ class MarinaFuel(ApiModel):
     reports: list[MarinaFuelReport] = Field(description="1 to 5, newest first. Only its author gets a hidden report.")
 
 
-class Marina(ApiModel):
+class MarinaSummary(ApiModel):
     id: UUID
     lake_id: UUID
     name: str
     lat: float
     lng: float
     services: list[str]
+
+
+class Marina(MarinaSummary):
     fuels: list[MarinaFuel] = Field(description="The fuel types that have a report.")
 
 

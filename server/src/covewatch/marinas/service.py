@@ -34,7 +34,8 @@ async def create_fuel_report(
             raise ClientIdConflictError
         return existing_report, False
 
-    if await session.get(Marina, marina_id) is None:
+    # FOR KEY SHARE, so that a moderator cannot delete the marina before the insert.
+    if await session.get(Marina, marina_id, with_for_update={"read": True, "key_share": True}) is None:
         raise MarinaNotFoundError
     reported_at = min(report.reported_at or now, now)
     has_conflicting_report = exists().where(

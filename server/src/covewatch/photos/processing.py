@@ -25,6 +25,12 @@ async def process_photo(upload: bytes) -> dict[PhotoSize, bytes]:
     return await asyncio.get_running_loop().run_in_executor(_executor, _convert_photo, upload)
 
 
+async def downscale_jpeg(jpeg: bytes, *, max_edge_pixels: int) -> bytes:
+    """`jpeg` must be a result of `process_photo`."""
+    image = Image.open(BytesIO(jpeg))
+    return await asyncio.get_running_loop().run_in_executor(_executor, _encode_jpeg, image, max_edge_pixels)
+
+
 def _convert_photo(upload: bytes) -> dict[PhotoSize, bytes]:
     try:
         image = _decode_image(upload)
@@ -33,7 +39,7 @@ def _convert_photo(upload: bytes) -> dict[PhotoSize, bytes]:
     except Exception as error:
         # On corrupt data Pillow raises OSError, SyntaxError, ValueError, IndexError, struct.error and others.
         raise InvalidPhotoError from error
-    return {size: _encode_jpeg(image.resize(_fit_dimensions(image, size))) for size in PhotoSize}
+    return {size: _encode_jpeg(image, MAX_EDGE_PIXELS_BY_SIZE[size]) for size in PhotoSize}
 
 
 def _decode_image(upload: bytes) -> Image.Image:
@@ -46,7 +52,7 @@ def _decode_image(upload: bytes) -> Image.Image:
         image = image.point(lambda value: value / 257).convert("L")
 
     # `draft` makes a large JPEG decode at a fraction of its resolution, which saves time and memory.
-    dimensions = _fit_dimensions(image, PhotoSize.FULL)
+    dimensions = _fit_dimensions(image, MAX_EDGE_PIXELS_BY_SIZE[PhotoSize.FULL])
     image.draft(None, dimensions)
     upright_image = ImageOps.exif_transpose(image.resize(dimensions, reducing_gap=2)).convert("RGBA")
 
@@ -56,12 +62,12 @@ def _decode_image(upload: bytes) -> Image.Image:
     return flattened_image
 
 
-def _fit_dimensions(image: Image.Image, size: PhotoSize) -> tuple[int, int]:
-    scale = min(1, MAX_EDGE_PIXELS_BY_SIZE[size] / max(image.size))
+def _fit_dimensions(image: Image.Image, max_edge_pixels: int) -> tuple[int, int]:
+    scale = min(1, max_edge_pixels / max(image.size))
     return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
-def _encode_jpeg(image: Image.Image) -> bytes:
+def _encode_jpeg(image: Image.Image, max_edge_pixels: int) -> bytes:
     output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    image.resize(_fit_dimensions(image, max_edge_pixels)).save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

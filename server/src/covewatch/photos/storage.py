@@ -2,8 +2,7 @@
 
 import asyncio
 import os
-from collections.abc import Mapping
-from contextlib import suppress
+from collections.abc import Mapping, Sequence
 from enum import StrEnum
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -35,6 +34,9 @@ class PhotoStorage:
                 await asyncio.to_thread(os.fsync, file.fileno())
         return photo_id
 
+    async def copy_photo(self, photo_id: UUID) -> UUID:
+        return await self.save_photo({size: await self.read_photo(photo_id, size) for size in PhotoSize})
+
     async def read_photo(self, photo_id: UUID, size: PhotoSize) -> bytes:
         try:
             async with aiofiles.open(self._get_path(photo_id, size), "rb") as file:
@@ -43,10 +45,16 @@ class PhotoStorage:
             raise PhotoNotFoundError from error
 
     async def delete_photo(self, photo_id: UUID) -> None:
-        """Call this only after the transaction that removed the reference has committed."""
-        for size in PhotoSize:
-            with suppress(FileNotFoundError):
-                await aiofiles.os.remove(self._get_path(photo_id, size))
+        await self.delete_photos([photo_id])
+
+    async def delete_photos(self, photo_ids: Sequence[UUID]) -> None:
+        """Call this only after the transaction that removed the references has committed."""
+        await asyncio.to_thread(self._delete_files, photo_ids)
+
+    def _delete_files(self, photo_ids: Sequence[UUID]) -> None:
+        for photo_id in photo_ids:
+            for size in PhotoSize:
+                self._get_path(photo_id, size).unlink(missing_ok=True)
 
     def _get_path(self, photo_id: UUID, size: PhotoSize) -> Path:
         return self._root_directory / photo_id.hex[:2] / f"{photo_id}-{size}.jpg"

@@ -8,10 +8,7 @@ from covewatch.dependencies import NowDep, ProvidersDep
 from covewatch.radar import service
 from covewatch.radar.schemas import RadarFramePage
 from covewatch.radar.tiles import TileIndex
-
-PNG_MEDIA_TYPE = "image/png"
-PNG_RESPONSE_SPEC = {"content": {PNG_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
-TILE_CACHE_CONTROL = f"public, max-age={service.FRAME_RETENTION.total_seconds():.0f}, immutable"
+from covewatch.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
 
 router = APIRouter(prefix="/radar", tags=["radar"])
 
@@ -33,4 +30,4 @@ async def get_radar_tile(
 ) -> Response:
     """A translucent 256 px tile at zoom 3 to 19."""
     png = await service.get_tile(session, providers=providers, frame_id=frame_id, index=TileIndex(z, x, y))
-    return Response(png, media_type=PNG_MEDIA_TYPE, headers={"Cache-Control": TILE_CACHE_CONTROL})
+    return build_tile_response(png, max_age=service.FRAME_RETENTION)

@@ -45,13 +45,21 @@ class ProviderClient:
 
     async def fetch_content(self, url: httpx.URL | str) -> bytes:
         headers = {"X-Api-Key": self.api_key.get_secret_value()} if self.api_key else {}
+        return await self._send_request("GET", url, headers=headers)
+
+    async def post_json(self, url: httpx.URL, *, body: Mapping[str, object], headers: Mapping[str, str]) -> bytes:
+        return await self._send_request("POST", url, headers=headers, body=body)
+
+    async def _send_request(
+        self, method: str, url: httpx.URL | str, *, headers: Mapping[str, str], body: Mapping[str, object] | None = None
+    ) -> bytes:
         try:
             # The timeouts of httpx apply to each read, so they do not limit a body that arrives slowly.
             async with (
                 asyncio.timeout(self.timeout_seconds),
                 httpx.AsyncClient(transport=self.transport, verify=_load_ssl_context(), timeout=None) as client,
             ):
-                response = await client.get(url, headers=headers)
+                response = await client.request(method, url, headers=headers, json=body)
         except TimeoutError as error:
             raise ProviderError(f"no response within {self.timeout_seconds:g} s") from error
         except (httpx.HTTPError, httpx.InvalidURL) as error:
@@ -64,7 +72,7 @@ class ProviderClient:
         return response.content
 
 
-def parse_response(content: bytes, model_class: type[ModelT]) -> ModelT:
+def parse_response(content: bytes | str, model_class: type[ModelT]) -> ModelT:
     try:
         return model_class.model_validate_json(content)
     except ValidationError as error:

@@ -1,10 +1,11 @@
 """A forecast as it is cached, independent of the provider. None means unknown, never zero."""
 
+from bisect import bisect_left, bisect_right
 from datetime import date, datetime
 
 from pydantic import BaseModel
 
-from covewatch.times import ONE_HOUR
+from covewatch.times import TimeRange
 from covewatch.weather.schemas import DetailedForecastHour
 
 
@@ -27,5 +28,10 @@ class WeatherData(BaseModel):
 
     def list_remaining_hours(self, now: datetime) -> list[DetailedForecastHour]:
         """Start with the hour that contains `now`."""
-        one_hour_ago = now - ONE_HOUR
-        return [hour for hour in self.hours if hour.start.utc > one_hour_ago]
+        return self.list_hours(TimeRange(now, self.hours[-1].end_time))
+
+    def list_hours(self, time_range: TimeRange) -> list[DetailedForecastHour]:
+        """Return the hours that overlap `time_range`."""
+        start_index = bisect_right(self.hours, time_range.start, key=lambda hour: hour.end_time)
+        end_index = bisect_left(self.hours, time_range.end, key=lambda hour: hour.start.utc)
+        return self.hours[start_index:end_index]

@@ -6,7 +6,7 @@ from covewatch.dependencies import NowDep, ProvidersDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.weather.schemas import Forecast
 from covewatch.weather.serialization import build_forecast
-from covewatch.weather.service import get_weather
+from covewatch.weather.service import ForecastUnavailableError, find_weather
 
 router = APIRouter(prefix="/lakes/{lake_id}", tags=["weather"])
 
@@ -16,5 +16,7 @@ async def get_forecast(
     lake: LakeDep, is_pro: IsProDep, session: SessionDep, providers: ProvidersDep, now: NowDep
 ) -> Forecast:
     """The token is optional. A 503 if the provider is unavailable and no cached forecast covers the current hour."""
-    weather = await get_weather(session, providers=providers, lake=lake)
+    weather = await find_weather(session, providers=providers, lake=lake)
+    if weather is None:
+        raise ForecastUnavailableError
     return build_forecast(weather, lake=lake, is_pro=is_pro, now=now)

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, datetime, timedelta, tzinfo
 from enum import StrEnum
 
 BASIC_HOUR_COUNT = 24
@@ -40,6 +40,11 @@ class CautionKind(StrEnum):
     THUNDER = "thunder"
     WIND = "wind"
     GUSTS = "gusts"
+
+
+def list_detailed_dates(now: datetime, time_zone: tzinfo) -> list[date]:
+    today = now.astimezone(time_zone).date()
+    return [today + timedelta(days=day_offset) for day_offset in range(DETAILED_DAY_COUNT)]
 
 
 def get_condition(weather_code: int | None) -> WeatherCondition | None:

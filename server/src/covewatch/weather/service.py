@@ -37,14 +37,14 @@ class CachedWeather:
     is_fallback: bool
 
 
-async def get_weather(session: AsyncSession, *, providers: Providers, lake: Lake) -> CachedWeather:
-    """Commits `session`. The result has at least one hour that has not ended."""
+async def find_weather(session: AsyncSession, *, providers: Providers, lake: Lake) -> CachedWeather | None:
+    """Commits `session`. Return None unless there is a forecast with an hour that has not ended."""
     cached = await _get_cached_forecast(session, providers, lake, is_client_request=True)
     if cached is None:
-        raise ForecastUnavailableError
+        return None
     data = WeatherData.model_validate_json(cached.content)
     if data.hours[-1].end_time <= providers.clock.get_current_time():
-        raise ForecastUnavailableError
+        return None
     return CachedWeather(data, cached.fetched_at, is_fallback=cached.is_expired)
 
 

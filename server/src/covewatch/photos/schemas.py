@@ -1,0 +1,33 @@
+from typing import ClassVar
+from uuid import UUID
+
+from pydantic import Field, computed_field
+
+from covewatch.photos.storage import PhotoSize
+from covewatch.schemas import API_PREFIX, ApiModel
+
+
+def build_photo_url(record_path: str, *, photo_id: UUID, size: PhotoSize) -> str:
+    return f"{API_PREFIX}{record_path}/photo?size={size}&version={photo_id}"
+
+
+class RecordWithPhoto(ApiModel):
+    """A response whose optional photo is served at `{collection_path}/{id}/photo`."""
+
+    collection_path: ClassVar[str]
+
+    id: UUID
+    photo_id: UUID | None = Field(exclude=True)
+
+    @computed_field
+    def photo_url(self) -> str | None:
+        return self._build_url(PhotoSize.FULL)
+
+    @computed_field
+    def thumbnail_url(self) -> str | None:
+        return self._build_url(PhotoSize.THUMBNAIL)
+
+    def _build_url(self, size: PhotoSize) -> str | None:
+        if self.photo_id is None:
+            return None
+        return build_photo_url(f"{self.collection_path}/{self.id}", photo_id=self.photo_id, size=size)

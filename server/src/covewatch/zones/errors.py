@@ -1,0 +1,13 @@
+from covewatch.errors import InvalidFieldError, NotFoundError
+
+
+class ZoneNotFoundError(NotFoundError):
+    code = "zone_not_found"
+    message = "We couldn't find that fishing zone."
+
+
+class InvalidZonePolygonError(InvalidFieldError):
+    code = "invalid_zone_polygon"
+
+    def __init__(self, message: str) -> None:
+        super().__init__("polygon", message)
