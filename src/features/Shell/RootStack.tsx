@@ -1,19 +1,19 @@
 import { useUser } from '@hooks/useSession'
 import { useSetting } from '@hooks/useSetting'
-import { useTheme } from '@hooks/useTheme'
 import { Stack, type NativeStackNavigationOptions } from 'expo-router'
 import type { ReactNode } from 'react'
+import { useStackScreenOptions } from './useStackScreenOptions'
 
 // A natively presented modal would cover the toasts on iOS, so modal screens are cards that slide up.
 const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', gestureEnabled: false }
 
 export function RootStack(): ReactNode {
-  const { colors } = useTheme()
+  const screenOptions = useStackScreenOptions()
   const user = useUser()
   const isOnboarded = useSetting('onboardingStep') === 'done'
 
   return (
-    <Stack screenOptions={{ contentStyle: { backgroundColor: colors.canvas }, headerShown: false }}>
+    <Stack screenOptions={screenOptions}>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
@@ -34,7 +34,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
         <Stack.Protected guard={user?.role === 'moderator'}>
-          <Stack.Screen name="moderation/index" />
+          <Stack.Screen name="moderation" />
         </Stack.Protected>
       </Stack.Protected>
       <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
