@@ -6,4 +6,4 @@ export const MAX_MAP_ZOOM = 19
  * Markers are drawn above every overlay. Water is below 0 because iOS resets a tile overlay to 0 when it applies
  * `urlTemplate` after `zIndex`.
  */
-export const OVERLAY_Z_INDEX = { accuracyCircle: 3, radar: 2, water: -1 }
+export const OVERLAY_Z_INDEX = { accuracyCircle: 5, depthChart: 1, polygon: 3, polyline: 4, radar: 2, water: -1 }

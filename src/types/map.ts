@@ -1,6 +1,6 @@
 import type { Theme } from '@constants/theme'
 import type { Bounds, Position } from '@domain/entities/Position'
-import type { MultiPolygon } from 'geojson'
+import type { MultiPolygon, Polygon } from 'geojson'
 import type { Ref } from 'react'
 import type { ImageRequireSource } from 'react-native'
 
@@ -27,6 +27,12 @@ export type MapMarker = {
 
 export type WaterPolygon = { geometry: MultiPolygon; id: string }
 
+/** `fillColor` carries its alpha. Each ring of `geometry` ends with its first position. */
+export type MapPolygon = { fillColor: string; geometry: MultiPolygon | Polygon; id: string; strokeColor: string }
+
+/** `positions` has at least two entries; `width` is in points. */
+export type MapPolyline = { color: string; id: string; positions: Position[]; width: number }
+
 /** PNG tiles of 256 points with their alpha baked in. `urlTemplate` has `{z}`, `{x}` and `{y}` and serves every zoom. */
 export type TileOverlay = { urlTemplate: string; zIndex: number }
 
@@ -44,14 +50,20 @@ export type MapViewProps = {
   isSatellite: boolean
   markers: MapMarker[]
   onLongPress?: (position: Position) => void
-  onMarkerDragEnd?: (position: Position) => void
+  onMarkerDragEnd?: (position: Position, markerId: string) => void
   onMarkerPress?: (markerId: string) => void
   /** Called when the user drags the map, never for `moveCamera`. */
   onPan?: () => void
+  /** When set, it is called instead of `onPress` for a press inside one of `polygons`. */
+  onPolygonPress?: (polygonId: string, position: Position) => void
   onPress?: (position: Position) => void
   /** Called once the map is ready and after each camera movement ends. */
   onViewportChange?: (viewport: MapViewport) => void
   padding?: MapPadding
+  /** Drawn above the tile overlays. */
+  polygons?: MapPolygon[]
+  /** Drawn above `polygons`. */
+  polylines?: MapPolyline[]
   ref?: Ref<MapViewHandle>
   testID: string
   theme: Theme

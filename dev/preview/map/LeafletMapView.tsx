@@ -1,5 +1,6 @@
 import type { MapViewProps } from '@/types/map'
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@constants/map'
+import { dispatchMapPress } from '@domain/entities/MapPolygon'
 import type { Position } from '@domain/entities/Position'
 import { Map as LeafletMap, SVG } from 'leaflet'
 import 'leaflet/dist/leaflet.css'
@@ -16,6 +17,7 @@ import { addPressListeners } from './addPressListeners'
 import { getViewport, setCamera } from './camera'
 import { LeafletAccuracyCircle } from './LeafletAccuracyCircle'
 import { LeafletMarker } from './LeafletMarker'
+import { LeafletShapes } from './LeafletShapes'
 import { LeafletTileOverlay } from './LeafletTileOverlay'
 import { LeafletWaterPolygon } from './LeafletWaterPolygon'
 
@@ -34,9 +36,12 @@ export function LeafletMapView({
   onMarkerDragEnd,
   onMarkerPress,
   onPan,
+  onPolygonPress,
   onPress,
   onViewportChange,
   padding = NO_PADDING,
+  polygons,
+  polylines,
   ref,
   testID,
   theme,
@@ -50,7 +55,9 @@ export function LeafletMapView({
 
   const handleLongPress = useEffectEvent((position: Position) => onLongPress?.(position))
   const handlePan = useEffectEvent(() => onPan?.())
-  const handlePress = useEffectEvent((position: Position) => onPress?.(position))
+  const handlePress = useEffectEvent((position: Position) =>
+    dispatchMapPress(position, { onPolygonPress, onPress, polygons })
+  )
   const reportViewport = useEffectEvent((movedMap: LeafletMap) => {
     if (movedMap.getSize().y > 0) {
       onViewportChange?.(getViewport(movedMap, padding))
@@ -115,6 +122,7 @@ export function LeafletMapView({
           {tileOverlays?.map(overlay => (
             <LeafletTileOverlay {...overlay} key={overlay.urlTemplate} map={map} />
           ))}
+          <LeafletShapes map={map} polygons={polygons} polylines={polylines} />
           {accuracyCircle && <LeafletAccuracyCircle {...accuracyCircle} color={theme.colors.primary} map={map} />}
           {markers.map(marker => (
             <LeafletMarker

@@ -17,7 +17,7 @@ const Z_INDEX_STEP = 10_000
 export function LeafletMarker({ map, marker, onDragEnd, onPress }: LeafletMarkerProps): ReactNode {
   const { accessibilityLabel, id, image, isDraggable = false, position, zIndex } = marker
   const [layer] = useState(() => new Marker(position, { autoPanOnFocus: false, icon: createIcon(image) }))
-  const handleDragEnd = useEffectEvent(() => onDragEnd?.(toPosition(layer.getLatLng())))
+  const handleDragEnd = useEffectEvent(() => onDragEnd?.(toPosition(layer.getLatLng()), id))
   const handlePress = useEffectEvent(() => onPress?.(id))
 
   useEffect(() => {

@@ -9,6 +9,7 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useLocationFix } from '@hooks/useLocationFix'
 import { router } from 'expo-router'
 import clamp from 'lodash/clamp'
+import round from 'lodash/round'
 import { useMemo, useRef, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { ClusterSheet } from './ClusterSheet'
@@ -20,6 +21,8 @@ import { buildClusterMarker, buildMarinaMarker, buildUserMarker, MARKER_Z_INDEX 
 
 const CLUSTER_MARGIN_RATIO = 0.25
 const MAX_CLUSTER_ZOOM_STEP = 3
+// About 100 m, so that the clusters are not computed again for every GPS fix.
+const CLUSTER_POSITION_DECIMALS = 3
 
 type HazardMapProps = {
   onLongPress: (position: Position) => void
@@ -38,7 +41,13 @@ export function HazardMap({ onLongPress, padding, radar, size }: HazardMapProps)
   const { fix, isStale } = useLocationFix()
   const [listedHazards, setListedHazards] = useState<LocalHazard[]>()
 
-  const clusters = useMemo(() => (viewport ? clusterHazards(hazardIndex, viewport) : []), [hazardIndex, viewport])
+  const userLat = fix ? round(fix.position.lat, CLUSTER_POSITION_DECIMALS) : null
+  const userLng = fix ? round(fix.position.lng, CLUSTER_POSITION_DECIMALS) : null
+  const clusters = useMemo(() => {
+    const userPosition = userLat === null || userLng === null ? null : { lat: userLat, lng: userLng }
+
+    return viewport ? clusterHazards(hazardIndex, viewport, userPosition) : []
+  }, [hazardIndex, userLat, userLng, viewport])
   const marinas = useVisibleMarinas(viewport)
   const markers = useMemo(
     () => [...clusters.map(buildClusterMarker), ...marinas.map(buildMarinaMarker)],

@@ -1,5 +1,6 @@
 import type { MapPadding, MapViewProps } from '@/types/map'
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, OVERLAY_Z_INDEX } from '@constants/map'
+import { buildPolygonOutlines, dispatchMapPress } from '@domain/entities/MapPolygon'
 import type { Position } from '@domain/entities/Position'
 import sortBy from 'lodash/sortBy'
 import { useCallback, useEffect, useRef } from 'react'
@@ -16,6 +17,8 @@ import MapView, {
 import { convertToLatLng, convertToPosition } from './googleCoordinates'
 import { buildGoogleMapStyle } from './googleMapStyle'
 import { GoogleMarker } from './GoogleMarker'
+import { GooglePolygonFill } from './GooglePolygonFill'
+import { GooglePolyline } from './GooglePolyline'
 import { GoogleWaterPolygon } from './GoogleWaterPolygon'
 import { useGoogleCamera } from './useGoogleCamera'
 import { useGoogleViewport } from './useGoogleViewport'
@@ -35,9 +38,12 @@ export function GoogleMapView({
   onMarkerDragEnd,
   onMarkerPress,
   onPan,
+  onPolygonPress,
   onPress,
   onViewportChange,
   padding = NO_PADDING,
+  polygons = [],
+  polylines = [],
   ref,
   testID,
   theme,
@@ -54,7 +60,10 @@ export function GoogleMapView({
   useEffect(() => {
     onMarkerDragEndRef.current = onMarkerDragEnd
   }, [onMarkerDragEnd])
-  const handleMarkerDragEnd = useCallback((position: Position) => onMarkerDragEndRef.current?.(position), [])
+  const handleMarkerDragEnd = useCallback(
+    (position: Position, markerId: string) => onMarkerDragEndRef.current?.(position, markerId),
+    []
+  )
 
   function handleMapReady() {
     camera.handleMapReady()
@@ -70,7 +79,7 @@ export function GoogleMapView({
   function handlePress({ nativeEvent }: MapPressEvent) {
     // A marker's press event bubbles to the map.
     if (nativeEvent.action !== 'marker-press') {
-      onPress?.(convertToPosition(nativeEvent.coordinate))
+      dispatchMapPress(convertToPosition(nativeEvent.coordinate), { onPolygonPress, onPress, polygons })
     }
   }
 
@@ -131,6 +140,12 @@ export function GoogleMapView({
         {tileOverlays?.map(({ urlTemplate, zIndex }) => (
           // iOS does not apply a changed `urlTemplate`, so each template is its own overlay.
           <UrlTile key={urlTemplate} urlTemplate={urlTemplate} zIndex={zIndex} />
+        ))}
+        {sortBy(polygons, 'id').map(({ fillColor, geometry, id }) => (
+          <GooglePolygonFill fillColor={fillColor} geometry={geometry} key={id} />
+        ))}
+        {sortBy([...polygons.flatMap(buildPolygonOutlines), ...polylines], 'id').map(polyline => (
+          <GooglePolyline {...polyline} key={polyline.id} />
         ))}
         {accuracyCircle && (
           <Circle

@@ -10,7 +10,7 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 }
 
 type GoogleMarkerProps = {
   marker: MapMarker
-  onDragEnd: (position: Position) => void
+  onDragEnd: (position: Position, markerId: string) => void
 }
 
 /** Props are compared by value, so a new but equal `marker` object does not render. */
@@ -27,7 +27,7 @@ export const GoogleMarker = memo(function GoogleMarker({ marker, onDragEnd }: Go
       coordinate={convertToLatLng(marker.position)}
       draggable={marker.isDraggable ?? false}
       identifier={marker.id}
-      onDragEnd={event => onDragEnd(convertToPosition(event.nativeEvent.coordinate))}
+      onDragEnd={event => onDragEnd(convertToPosition(event.nativeEvent.coordinate), marker.id)}
       tracksViewChanges={false}
       zIndex={marker.zIndex}
     />

@@ -1,7 +1,9 @@
 import { OVERLAY_Z_INDEX } from '@constants/map'
-import type { MultiPolygon, Position as GeoJsonPosition } from 'geojson'
+import { listPolygonParts } from '@domain/entities/MapPolygon'
+import type { MultiPolygon } from 'geojson'
 import { memo, useMemo } from 'react'
-import { Polygon, type LatLng } from 'react-native-maps'
+import { Polygon } from 'react-native-maps'
+import { convertToLatLng } from './googleCoordinates'
 
 const SHORELINE_WIDTH = 1.5
 
@@ -16,9 +18,12 @@ export const GoogleWaterPolygon = memo(function GoogleWaterPolygon({
   geometry,
   shorelineColor
 }: GoogleWaterPolygonProps) {
-  const parts = useMemo(() => geometry.coordinates.map(convertPolygon), [geometry])
+  const parts = useMemo(
+    () => listPolygonParts(geometry).map(rings => rings.map(ring => ring.map(convertToLatLng))),
+    [geometry]
+  )
 
-  return parts.map(({ exterior, holes }, index) => (
+  return parts.map(([exterior = [], ...holes], index) => (
     <Polygon
       coordinates={exterior}
       fillColor={fillColor}
@@ -31,11 +36,3 @@ export const GoogleWaterPolygon = memo(function GoogleWaterPolygon({
     />
   ))
 })
-
-function convertPolygon([exterior = [], ...holes]: GeoJsonPosition[][]) {
-  return { exterior: convertRing(exterior), holes: holes.map(convertRing) }
-}
-
-function convertRing(ring: GeoJsonPosition[]): LatLng[] {
-  return ring.map(([longitude = 0, latitude = 0]) => ({ latitude, longitude }))
-}

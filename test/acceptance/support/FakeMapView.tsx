@@ -1,4 +1,5 @@
 import type { MapCamera, MapViewport, MapViewProps } from '@/types/map'
+import { dispatchMapPress } from '@domain/entities/MapPolygon'
 import type { Position } from '@domain/entities/Position'
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
@@ -16,9 +17,12 @@ export function FakeMapView({
   onMarkerDragEnd,
   onMarkerPress,
   onPan,
+  onPolygonPress,
   onPress,
   onViewportChange,
   padding,
+  polygons = [],
+  polylines = [],
   ref,
   testID,
   tileOverlays = []
@@ -44,14 +48,17 @@ export function FakeMapView({
       onPan?.()
       setCamera({ center, zoom })
     },
-    onMapPress: onPress,
+    onMapPress: (position: Position) => dispatchMapPress(position, { onPolygonPress, onPress, polygons }),
+    polygons,
+    polylines,
     tileOverlays
   }
 
   return (
     <View testID={testID} {...(isInteractive ? mapProps : { camera })}>
       {markers.map(marker => {
-        const markerProps = { marker, onDragEnd: marker.isDraggable ? onMarkerDragEnd : undefined }
+        const handleDragEnd = (position: Position) => onMarkerDragEnd?.(position, marker.id)
+        const markerProps = { marker, onDragEnd: marker.isDraggable ? handleDragEnd : undefined }
 
         return (
           <Pressable

@@ -1,4 +1,4 @@
-import type { MapCamera, MapMarker, TileOverlay } from '@/types/map'
+import type { MapCamera, MapMarker, MapPolygon, MapPolyline, TileOverlay } from '@/types/map'
 import type { Position } from '@domain/entities/Position'
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
@@ -19,6 +19,8 @@ export async function findMap(testID: string) {
       within(map)
         .queryAllByTestId('map-marker')
         .map(element => element.props.marker),
+    listPolygons: (): MapPolygon[] => map.props.polygons,
+    listPolylines: (): MapPolyline[] => map.props.polylines,
     listTileOverlays: (): TileOverlay[] => map.props.tileOverlays,
     longPressAt: (position: Position) => fireEvent(map, 'mapLongPress', position),
     panTo: (center: Position, zoom?: number) => fireEvent(map, 'mapPan', center, zoom),

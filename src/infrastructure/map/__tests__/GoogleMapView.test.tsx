@@ -1,4 +1,4 @@
-import type { WaterPolygon } from '@/types/map'
+import type { MapPolygon, WaterPolygon } from '@/types/map'
 import { DARK_THEME, LIGHT_THEME } from '@constants/theme'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
@@ -124,6 +124,51 @@ describe('water', () => {
   })
 })
 
+describe('polygons and polylines', () => {
+  const polygon: MapPolygon = {
+    fillColor: '#00FF0033',
+    geometry: { coordinates: [buildRing(-68.3, 45.1, 1)], type: 'Polygon' },
+    id: 'zone-1',
+    strokeColor: '#00FF00'
+  }
+
+  it('fills a polygon and outlines it with a polyline', () => {
+    renderGoogleMap({ polygons: [polygon] })
+
+    const { coordinates, fillColor } = screen.getByTestId('polygon').props
+    expect(fillColor).toBe('#00FF0033')
+    expect(screen.getByTestId('polyline').props).toMatchObject({ coordinates, strokeColor: '#00FF00' })
+  })
+
+  it('draws a polyline', () => {
+    renderGoogleMap({ polylines: [{ color: '#0000FF', id: 'line-1', positions: [POSITION, POSITION], width: 1 }] })
+
+    expect(screen.getByTestId('polyline').props).toMatchObject({
+      coordinates: [COORDINATE, COORDINATE],
+      strokeWidth: 1
+    })
+  })
+
+  it('calls only onPolygonPress for a press inside a polygon', async () => {
+    const handlers = { onPolygonPress: jest.fn(), onPress: jest.fn() }
+    renderGoogleMap({ ...handlers, polygons: [polygon] })
+
+    await emitMapEvent('onPress', { nativeEvent: { coordinate: COORDINATE } })
+
+    expect(handlers.onPolygonPress).toHaveBeenCalledWith('zone-1', POSITION)
+    expect(handlers.onPress).not.toHaveBeenCalled()
+  })
+
+  it('calls onPress inside a polygon when onPolygonPress is not set', async () => {
+    const onPress = jest.fn()
+    renderGoogleMap({ onPress, polygons: [polygon] })
+
+    await emitMapEvent('onPress', { nativeEvent: { coordinate: COORDINATE } })
+
+    expect(onPress).toHaveBeenCalledWith(POSITION)
+  })
+})
+
 describe('markers', () => {
   it('centers a static image on the position', () => {
     renderGoogleMap({ markers: [buildMarker({ image: { size: 48, source: 9 }, position: POSITION })] })
@@ -195,14 +240,14 @@ describe('events', () => {
     expect(onMarkerPress).toHaveBeenCalledWith('hazard-1')
   })
 
-  it('calls the latest onMarkerDragEnd with the new position', () => {
+  it('calls the latest onMarkerDragEnd with the new position and the marker id', () => {
     const onMarkerDragEnd = jest.fn()
-    const { updateProps } = renderGoogleMap({ markers: [buildMarker({ isDraggable: true })] })
+    const { updateProps } = renderGoogleMap({ markers: [buildMarker({ id: 'pin', isDraggable: true })] })
     updateProps({ onMarkerDragEnd })
 
     fireEvent(screen.getByTestId('marker'), 'dragEnd', { nativeEvent: { coordinate: COORDINATE } })
 
-    expect(onMarkerDragEnd).toHaveBeenCalledWith(POSITION)
+    expect(onMarkerDragEnd).toHaveBeenCalledWith(POSITION, 'pin')
   })
 
   it.each([

@@ -1,6 +1,13 @@
 import { useImperativeHandle, type Ref } from 'react'
 import { View } from 'react-native'
-import type { MapCircleProps, MapMarkerProps, MapPolygonProps, MapUrlTileProps, MapViewProps } from 'react-native-maps'
+import type {
+  MapCircleProps,
+  MapMarkerProps,
+  MapPolygonProps,
+  MapPolylineProps,
+  MapUrlTileProps,
+  MapViewProps
+} from 'react-native-maps'
 
 export const nativeMap = { animateCamera: jest.fn(), getMapBoundaries: jest.fn(), setCamera: jest.fn() }
 
@@ -11,6 +18,8 @@ export const Circle = jest.fn((props: MapCircleProps) => <View {...props} testID
 export const Marker = jest.fn((props: MapMarkerProps) => <View {...props} testID="marker" />)
 
 export const Polygon = jest.fn((props: MapPolygonProps) => <View {...props} testID="polygon" />)
+
+export const Polyline = jest.fn((props: MapPolylineProps) => <View {...props} testID="polyline" />)
 
 export const UrlTile = jest.fn((props: MapUrlTileProps) => <View {...props} testID="url-tile" />)
 
