@@ -10,7 +10,7 @@ declare global {
   var IS_REACT_ACT_ENVIRONMENT: boolean | undefined
 }
 
-const QUERY_PERSISTER_THROTTLE_MS = 1000
+const MAX_QUERY_PERSISTER_DELAY_MS = 2000
 
 const consoleErrors: string[] = []
 
@@ -33,4 +33,4 @@ afterEach(async () => {
 })
 
 // The persister's timer cannot be cancelled, and jest reports a leak if it is pending when the worker exits.
-afterAll(() => setTimeout(QUERY_PERSISTER_THROTTLE_MS))
+afterAll(() => setTimeout(MAX_QUERY_PERSISTER_DELAY_MS))
