@@ -35,7 +35,10 @@ export function useHazard(hazardId: string): {
   const wasStoredRef = useRef(isStored)
   useEffect(() => {
     if (wasStoredRef.current && !isStored) {
-      void queryClient.resetQueries({ queryKey: [...HAZARD_DETAIL_QUERY_KEY, hazardId] })
+      const queryKey = [...HAZARD_DETAIL_QUERY_KEY, hazardId]
+      // A detail that already says "removed" is only refetched: a reset would flash the skeleton over that message.
+      void queryClient.invalidateQueries({ predicate: query => query.state.data === null, queryKey })
+      void queryClient.resetQueries({ predicate: query => query.state.data !== null, queryKey })
     }
     wasStoredRef.current = isStored
   }, [hazardId, isStored, queryClient])
