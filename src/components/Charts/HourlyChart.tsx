@@ -1,4 +1,4 @@
-import { SPACING, type ColorName } from '@constants/theme'
+import { FONT_FAMILY, SPACING, type ColorName } from '@constants/theme'
 import { getLocalHour, type LocalTime } from '@domain/entities/LocalTime'
 import { formatHour } from '@domain/formatting/formatLocalTime'
 import { useLayoutSize } from '@hooks/useLayoutSize'
@@ -13,6 +13,7 @@ import { getHourCenterX, HourlyPlot, type HourlySeries } from './HourlyPlot'
 
 const AXIS_LABEL_WIDTH = 48
 const AXIS_LABEL_OVERHANG = 8
+const MIN_AXIS_LABEL_DISTANCE = 40
 const MAX_AXIS_LABEL_COUNT = 5
 const AXIS_STEPS_HOURS = [1, 2, 3, 6, 12]
 
@@ -88,14 +89,14 @@ export function HourlyChart({
           </View>
         ))}
       </View>
-      <HourAxis hourStarts={hourStarts} width={width} />
+      <HourAxis hourStarts={hourStarts} selectedIndex={selectedIndex} width={width} />
     </Scrubber>
   )
 }
 
-type HourAxisProps = { hourStarts: LocalTime[]; width: number }
+type HourAxisProps = { hourStarts: LocalTime[]; selectedIndex: number; width: number }
 
-function HourAxis({ hourStarts, width }: HourAxisProps): ReactNode {
+function HourAxis({ hourStarts, selectedIndex, width }: HourAxisProps): ReactNode {
   const stepHours = AXIS_STEPS_HOURS.find(step => hourStarts.length / step <= MAX_AXIS_LABEL_COUNT) ?? 24
 
   function getLabelLeft(index: number): number {
@@ -104,12 +105,23 @@ function HourAxis({ hourStarts, width }: HourAxisProps): ReactNode {
     return clamp(left, -AXIS_LABEL_OVERHANG, width - AXIS_LABEL_WIDTH + AXIS_LABEL_OVERHANG)
   }
 
+  function isLabelShown(start: LocalTime, index: number): boolean {
+    const isClearOfCursor = Math.abs(getLabelLeft(index) - getLabelLeft(selectedIndex)) >= MIN_AXIS_LABEL_DISTANCE
+
+    return index === selectedIndex || (getLocalHour(start) % stepHours === 0 && isClearOfCursor)
+  }
+
   return (
     <View style={styles.axis}>
       {hourStarts.map(
         (start, index) =>
-          getLocalHour(start) % stepHours === 0 && (
-            <ChartLabel isCentered key={start.utc} style={[styles.axisLabel, { left: getLabelLeft(index) }]}>
+          isLabelShown(start, index) && (
+            <ChartLabel
+              color={index === selectedIndex ? 'text' : 'textMuted'}
+              isCentered
+              key={start.utc}
+              style={[styles.axisLabel, index === selectedIndex && styles.cursorLabel, { left: getLabelLeft(index) }]}
+            >
               {formatHour(start)}
             </ChartLabel>
           )
@@ -122,6 +134,7 @@ const styles = StyleSheet.create({
   axis: { height: 24 },
   axisLabel: { position: 'absolute', top: SPACING.xs, width: AXIS_LABEL_WIDTH },
   band: { borderRadius: SPACING.xs, bottom: 0, position: 'absolute', top: 0 },
+  cursorLabel: { fontFamily: FONT_FAMILY.bold },
   rowHeader: {
     flexDirection: 'row',
     justifyContent: 'space-between',

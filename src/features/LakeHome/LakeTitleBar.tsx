@@ -3,20 +3,19 @@ import { Touchable } from '@components/Buttons/Touchable'
 import { Badge } from '@components/States/Badge'
 import { SPACING } from '@constants/theme'
 import type { Lake } from '@domain/entities/Lake'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-
-const MIN_LARGE_TITLE_WINDOW_WIDTH = 360
+import { StyleSheet, View } from 'react-native'
 
 type LakeTitleBarProps = { lake: Lake }
 
 export function LakeTitleBar({ lake }: LakeTitleBarProps): ReactNode {
   const { colors } = useTheme()
-  const titleVariant = useWindowDimensions().width >= MIN_LARGE_TITLE_WINDOW_WIDTH ? 'title' : 'heading'
+  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title'
 
   return (
     <View style={styles.bar}>

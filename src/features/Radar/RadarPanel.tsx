@@ -19,7 +19,7 @@ import { RadarLegend } from './RadarLegend'
 import type { Radar, RadarPlayer } from './useRadar'
 
 const FAILURE_DESCRIPTIONS: Record<RadarFailure, string> = {
-  offline: 'Radar needs a signal. Rain isn’t shown.',
+  offline: 'No signal, so rain isn’t shown.',
   requestFailed: 'Rain isn’t shown. Check official sources.',
   stale: 'The latest image is too old to show. Check official sources.'
 }
