@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { OSPREY_LAKE_POSITION, PELICAN_RESERVOIR_POSITION } from '../../dev/demoPositions'
-import { enterText, pressButton, signIn, waitForTextRemoval } from './support/actions'
+import { enterText, pressButton, pressTab, signIn, waitForTextRemoval } from './support/actions'
 import { backend } from './support/backend'
 import { createTestContext } from './support/createTestContext'
 import { findMap } from './support/findMap'
@@ -57,7 +57,7 @@ describe('fuel reports', () => {
     await testContext.updateSimulation({ isOnline: false })
     await reportPrice('5.49')
 
-    await pressButton(/^Profile/)
+    await pressTab('Profile')
     await pressButton(/^Uploads/)
     await pressButton('Edit')
     await submitPrice('4.59')

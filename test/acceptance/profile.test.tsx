@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import {
   enterText,
   pressButton,
+  pressTab,
   pressRadio,
   signIn,
   startReport,
@@ -25,7 +26,7 @@ async function startSignOutWithPendingReport() {
   await testContext.updateSimulation({ isOnline: false })
   await startReport()
   await submitReport()
-  await pressButton(/^Profile/)
+  await pressTab('Profile')
   await pressButton('Sign out')
 
   return testContext

@@ -92,6 +92,7 @@ export function buildLake({ centroid = ORIGIN, ...overrides }: Partial<Lake> = {
     centroid,
     id: 'lake-1',
     name: 'Square Lake',
+    normalPoolFt: null,
     region: 'Maine',
     source: null,
     supported: false,

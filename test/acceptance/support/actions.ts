@@ -9,6 +9,11 @@ export async function pressRadio(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }))
 }
 
+/** A tab of the bottom bar has the role `button` on iOS. */
+export async function pressTab(title: string): Promise<void> {
+  fireEvent.press(await screen.findByRole(/^(button|tab)$/, { name: new RegExp(`^${title}(,|$)`) }))
+}
+
 /** Moves a scrubber by one item, as a screen reader does. */
 export async function adjustScrubber(label: string | RegExp, actionName: 'increment' | 'decrement'): Promise<void> {
   fireEvent(await screen.findByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } })
