@@ -58,7 +58,7 @@ describe('profile', () => {
     await pressButton('Settings')
     await pressRadio('Feet and miles')
     await pressButton('Back')
-    await pressButton(/^Map/)
+    await pressTab('Map')
 
     expect(await screen.findByText('1 within 3.1 mi')).toBeOnTheScreen()
   })
