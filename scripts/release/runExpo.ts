@@ -37,6 +37,8 @@ export function runExpo(projectDirectory: string, args: string[], overrides: Par
       EXPO_NO_DOTENV: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
+      // Otherwise the CLI may broadcast a DHCP request to find the machine's network address.
+      EXPO_UNSTABLE_HEADLESS: '1',
       TEMP: CACHE_DIRECTORY,
       TMPDIR: CACHE_DIRECTORY
     },
