@@ -3,10 +3,11 @@
 import asyncio
 import os
 import socket
+from datetime import datetime
 from pathlib import Path
 
 import pytest
-from httpx import ASGITransport, AsyncClient
+from httpx import ASGITransport, AsyncClient, Response
 from sqlalchemy import text
 
 from covewatch.accounts.models import UserRole
@@ -28,6 +29,7 @@ from tests.fakes.mail import FakeMailSender
 from tests.hazards.api import post_vote, report_hazard
 from tests.lakes.factories import create_lake
 from tests.marinas.factories import create_marina
+from tests.weather.responses import build_calm_body
 
 # DELETE on a table with few rows takes microseconds, whereas TRUNCATE recreates the files of each table and index.
 RESET_STATEMENT = text(
@@ -78,6 +80,14 @@ def mail_sender():
 @pytest.fixture
 def transports(clock):
     return create_fake_transports(clock)
+
+
+@pytest.fixture
+def forecast_body(transports):
+    """The body that the provider returns, which a test may change. `START_TIME` is 07:00 on its second day."""
+    body = build_calm_body(datetime.fromisoformat("2026-05-31T00:00-05:00"))
+    transports["weather"].build_response = lambda _request: Response(200, json=body)
+    return body
 
 
 @pytest.fixture
@@ -163,6 +173,11 @@ def clients_by_role(client, author_client, other_user_client, moderator_client):
 @pytest.fixture
 async def lake(session):
     return await create_lake(session)
+
+
+@pytest.fixture
+async def supported_lake(session):
+    return await create_lake(session, supported=True)
 
 
 @pytest.fixture

@@ -2,15 +2,33 @@ import asyncio
 import socket
 from collections import Counter
 from contextlib import asynccontextmanager, contextmanager
+from datetime import datetime, timedelta
 
 import uvicorn
 from sqlalchemy import event, func, select
 
 WAIT_TIMEOUT_SECONDS = 60
+FILES_PER_PHOTO = 2
 
 
 def get_status_and_code(response):
     return response.status_code, response.json()["code"]
+
+
+def get_status_and_field_names(response):
+    return response.status_code, list(response.json()["fieldErrors"])
+
+
+def format_local_time(local_time):
+    return f"{datetime.fromisoformat(local_time['utc']) + timedelta(minutes=local_time['utcOffsetMinutes']):%H:%M}"
+
+
+def format_local_range(time_range):
+    return f"{format_local_time(time_range['start'])}-{format_local_time(time_range['end'])}"
+
+
+def count_photo_files(settings):
+    return len(list(settings.data_directory.rglob("*.jpg")))
 
 
 def get_item_ids(page):

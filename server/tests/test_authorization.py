@@ -1,6 +1,8 @@
 import pytest
 
+from tests.billing.api import expire_subscription
 from tests.hazards.api import build_report, fetch_delta
+from tests.helpers import get_status_and_code
 from tests.photos.factories import build_jpeg
 
 AUTHOR_REQUESTS = [
@@ -19,6 +21,18 @@ MODERATOR_REQUESTS = [
     ("PUT", "/v1/moderation/lakes/{lakeId}/gauge", {"json": {"siteId": "USGS-1", "parameterCode": "62614"}}),
     ("DELETE", "/v1/moderation/lakes/{lakeId}/gauge", {}),
     ("POST", "/v1/moderation/lakes/{lakeId}/level-readings", {"json": {"levelFt": 400, "source": "Dam"}}),
+    ("POST", "/v1/moderation/lakes/{lakeId}/gauge-tests", {"json": {}}),
+    ("POST", "/v1/moderation/lakes/{lakeId}/marinas", {"json": {}}),
+    ("PUT", "/v1/moderation/lakes/{lakeId}/marinas/{id}", {"json": {}}),
+    ("DELETE", "/v1/moderation/lakes/{lakeId}/marinas/{id}", {}),
+    ("POST", "/v1/moderation/lakes/{lakeId}/zones", {"json": {}}),
+    ("PUT", "/v1/moderation/lakes/{lakeId}/zones/{id}", {"json": {}}),
+    ("DELETE", "/v1/moderation/lakes/{lakeId}/zones/{id}", {}),
+]
+PRO_REQUESTS = [
+    ("GET", "/v1/lakes/{lakeId}/zones", {}),
+    ("GET", "/v1/lakes/{lakeId}/day-outlook", {}),
+    ("POST", "/v1/day-plans", {"json": {}}),
 ]
 USER_REQUESTS = [
     ("DELETE", "/v1/auth/sessions/current", {}),
@@ -33,14 +47,39 @@ USER_REQUESTS = [
     ("POST", "/v1/billing/portal-sessions", {}),
     ("POST", "/v1/marinas/{id}/fuel-reports", {"json": {}}),
     ("POST", "/v1/fuel-reports/{id}/flags", {}),
+    ("GET", "/v1/day-plans", {}),
+    ("GET", "/v1/fish-ids", {}),
+    ("POST", "/v1/fish-ids", {}),
+    ("GET", "/v1/fish-ids/quota", {}),
+    ("GET", "/v1/catches", {}),
+    ("POST", "/v1/catches", {"json": {}}),
+    ("GET", "/v1/catches/summary", {}),
 ]
 
 
-@pytest.mark.parametrize(("method", "path", "options"), USER_REQUESTS + AUTHOR_REQUESTS + MODERATOR_REQUESTS)
+@pytest.mark.parametrize(
+    ("method", "path", "options"), USER_REQUESTS + PRO_REQUESTS + AUTHOR_REQUESTS + MODERATOR_REQUESTS
+)
 async def test_guest_must_sign_in(client, hazard, method, path, options):
     response = await client.request(method, path.format_map(hazard), **options)
 
     assert (response.status_code, response.headers["WWW-Authenticate"]) == (401, "Bearer")
+
+
+@pytest.mark.parametrize(("method", "path", "options"), PRO_REQUESTS)
+async def test_free_user_needs_pro(author_client, supported_lake, method, path, options):
+    response = await author_client.request(method, path.format(lakeId=supported_lake.id), **options)
+
+    assert get_status_and_code(response) == (403, "pro_required")
+
+
+@pytest.mark.parametrize(("method", "path", "options"), PRO_REQUESTS)
+async def test_lapsed_user_needs_pro(pro_client, supported_lake, method, path, options):
+    await expire_subscription(pro_client)
+
+    response = await pro_client.request(method, path.format(lakeId=supported_lake.id), **options)
+
+    assert get_status_and_code(response) == (403, "pro_required")
 
 
 @pytest.mark.parametrize("role", ["other_user", "moderator"])
@@ -65,6 +104,7 @@ async def test_only_a_moderator_can_moderate(author_client, hazard, method, path
         ("PUT", "/dev/subscription"),
         ("POST", "/dev/billing/checkout"),
         ("PUT", "/dev/providers/weather"),
+        ("GET", "/dev/providers/fishId"),
     ],
 )
 async def test_production_app_has_no_dev_routes(client, method, path):

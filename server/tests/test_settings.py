@@ -1,6 +1,10 @@
+from types import NoneType
+
 import pytest
 
 from covewatch.errors import ConfigurationError
+from covewatch.fish_ids.chat_completions import ChatCompletionsIdentifier
+from covewatch.serving import create_production_app
 from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
 from tests.processes import SERVER_DIRECTORY, list_variable_names
 
@@ -106,3 +110,23 @@ def test_error_names_the_variable_of_an_optional_service(monkeypatch, billing_va
 @pytest.mark.parametrize("name", list_variable_names())
 def test_example_file_lists_the_variable(name):
     assert f"\n{name}=" in (SERVER_DIRECTORY / ".env.example").read_text()
+
+
+def test_fish_id_url_needs_a_model(monkeypatch):
+    monkeypatch.setenv("FISH_ID_URL", "http://127.0.0.1:8080")
+
+    with pytest.raises(ConfigurationError, match="FISH_ID_MODEL is not set"):
+        load_settings(Settings)
+
+
+@pytest.mark.parametrize(
+    ("fish_id_lines", "expected_class"),
+    [("", NoneType), ("FISH_ID_URL=http://127.0.0.1:8080\nFISH_ID_MODEL=test-model", ChatCompletionsIdentifier)],
+)
+def test_production_has_the_real_identifier_or_none(tmp_path, fish_id_lines, expected_class):
+    required_lines = (
+        f"DATABASE_URL=postgresql:///covewatch\nJWT_SECRET={'s' * 32}\nSMTP_HOST=localhost\nSMTP_SENDER=a@b"
+    )
+    (tmp_path / ".env").write_text(f"{required_lines}\n{fish_id_lines}")
+
+    assert isinstance(create_production_app().state.providers.fish_identifier, expected_class)

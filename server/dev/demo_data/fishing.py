@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from shapely import Point, Polygon, affinity
+from shapely import MultiPolygon, Point, Polygon, affinity
 from shapely.geometry import mapping
 from shapely.ops import nearest_points
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -145,7 +145,7 @@ async def load_demo_fishing(session: AsyncSession, *, terrain: Terrain, lake_id:
         await create_zone(session, lake_id=lake_id, fields=fields)
 
 
-def _build_outline(zone: DemoZone, water: Polygon) -> Polygon:
+def _build_outline(zone: DemoZone, water: Polygon | MultiPolygon) -> Polygon:
     center, _ = nearest_points(water, zone.center)
     ellipse = affinity.rotate(affinity.scale(center.buffer(1), *zone.radii_meters), zone.rotation_degrees)
     largest_part = max(extract_polygons(ellipse.intersection(water)), key=lambda part: part.area)

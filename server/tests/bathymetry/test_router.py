@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.bathymetry.factories import build_soundings, get_position, write_soundings
+from tests.curation.api import curate_lake, fetch_curation
 from tests.helpers import get_status_and_code
 
 PUBLIC_PATHS = ["/v1/lakes/{}/bathymetry", "/v1/lakes/{}/depth?lat=45&lng=-90"]
@@ -103,3 +104,21 @@ async def test_review_requires_a_moderator(clients_by_role, lake, method, role, 
     response = await clients_by_role[role].request(method, MODERATION_PATH.format(lake.id), json={"isPublished": False})
 
     assert response.status_code == status_code
+
+
+async def test_lake_has_the_tile_url_of_its_chart(client, lake, chart):
+    expected_url = (await client.get(f"/v1/lakes/{lake.id}/bathymetry")).json()["tileUrlTemplate"]
+
+    assert (await client.get(f"/v1/lakes/{lake.id}")).json()["bathymetryTileUrl"] == expected_url
+    assert (await client.get("/v1/lakes")).json()["items"][0]["bathymetryTileUrl"] == expected_url
+
+
+@pytest.mark.parametrize(("is_supported", "is_published"), [(True, False), (False, True)])
+async def test_chart_that_is_not_public_is_only_in_the_curation(
+    moderator_client, lake, chart, set_published, is_supported, is_published
+):
+    await set_published(is_published)
+    await curate_lake(moderator_client, lake, supported=is_supported)
+
+    assert (await moderator_client.get(f"/v1/lakes/{lake.id}")).json()["bathymetryTileUrl"] is None
+    assert (await fetch_curation(moderator_client, lake))["depthChart"]["isPublished"] is is_published

@@ -43,10 +43,14 @@ async def post_event_body(client, body, headers):
     return await client.post("/v1/billing/events", content=body, headers={"Content-Type": "application/json"} | headers)
 
 
-async def post_event(client, **fields):
+async def post_event(client, *, signed_at=START_TIME, **fields):
     body = await build_event_body(client, **fields)
-    return await post_event_body(client, body, sign_body(body))
+    return await post_event_body(client, body, sign_body(body, signed_at=signed_at))
 
 
 async def send_event(client, **fields):
     return (await post_event(client, **fields)).raise_for_status().json()["outcome"]
+
+
+async def expire_subscription(client):
+    await send_event(client, status="expired", occurredAt=START_TIME + timedelta(seconds=1))

@@ -34,6 +34,15 @@ async def test_new_lake_has_nothing_curated(moderator_client, curation_path, lak
         "clarity": None,
         "clarityUpdatedAt": None,
         "gauge": None,
+        "name": "Test Lake",
+        "region": "Wisconsin",
+        "latestLevel": None,
+        "depthChart": None,
+        "species": [],
+        "approaches": [],
+        "baits": [],
+        "marinas": [],
+        "zones": [],
     }
 
 
@@ -163,6 +172,8 @@ async def test_invalid_reading_names_its_field(post_reading, field_name, value):
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [field_name])
 
 
-@pytest.mark.parametrize("path", ["moderation/lakes/{}", "lakes/{}/levels", "lakes/{}/clarity", "lakes/{}/marinas"])
+@pytest.mark.parametrize(
+    "path", ["moderation/lakes/{}", "lakes/{}/levels", "lakes/{}/clarity", "lakes/{}/marinas", "lakes/{}/fishing"]
+)
 async def test_unknown_lake_is_a_404(moderator_client, path):
     assert get_status_and_code(await moderator_client.get(f"/v1/{path.format(uuid4())}")) == (404, "lake_not_found")

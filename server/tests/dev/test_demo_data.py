@@ -6,11 +6,14 @@ import pytest
 from sqlalchemy import func, select
 
 from covewatch.database import open_session_factory
+from covewatch.fishing.service import get_guide
 from covewatch.hazards.models import Hazard, HazardStatus, HazardType
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary
 from covewatch.levels.queries import get_lake_levels
 from covewatch.marinas.models import FuelReport
 from covewatch.weather.service import find_weather
+from covewatch.zones.models import FishingZone
+from covewatch.zones.service import list_zones
 from dev.databases import create_temporary_database
 from dev.demo_data.loader import load_demo_data
 
@@ -172,3 +175,20 @@ async def test_fake_thunder_is_only_on_heron_reservoir(session, providers, clock
 
     hours = weather.data.list_remaining_hours(clock.get_current_time())[:12]
     assert ("thunderstorm" in [hour.condition for hour in hours]) is has_thunder
+
+
+@pytest.mark.parametrize(
+    ("lake_name", "expected_counts"), [("Heron Reservoir", (7, 5)), ("Loon Pond", (4, 1)), ("Kingfisher Lake", (0, 0))]
+)
+async def test_lake_has_its_fish_and_zones(session, lake_name, expected_counts):
+    lake = await load_lake(session, lake_name)
+
+    guide, zones = await get_guide(session, lake=lake), await list_zones(session, lake_id=lake.id)
+
+    assert (len(guide.species), len(zones)) == expected_counts
+
+
+async def test_two_zones_are_near_the_dev_position(session):
+    is_nearby = build_distance_meters(FishingZone.polygon, DEV_POSITION) < 600
+
+    assert await session.scalar(select(func.count(FishingZone.id)).where(is_nearby)) == 2

@@ -1,5 +1,8 @@
+import pytest
+
 from dev.app import create_dev_app
 from dev.settings import DevSettings
+from tests.fish_ids.api import post_fish_id
 from tests.weather.api import fetch_forecast, request_forecast
 
 
@@ -30,6 +33,16 @@ async def test_radar_outage_applies_to_the_next_request(client):
     await update_provider(client, "radar", failureMode="unavailable")
 
     assert (await client.get("/v1/radar/frames")).status_code == 503
+
+
+@pytest.mark.parametrize(("failure_mode", "expected_status"), [("none", 201), ("no_fish", 422), ("unavailable", 503)])
+async def test_fake_identifier_follows_its_mode_and_counts_calls(client, failure_mode, expected_status):
+    token = (await client.post("/dev/sessions", json={"email": "angler@example.com"})).json()["token"]
+    client.headers["Authorization"] = f"Bearer {token}"
+    await update_provider(client, "fishId", failureMode=failure_mode)
+
+    assert (await post_fish_id(client)).status_code == expected_status
+    assert (await client.get("/dev/providers/fishId")).json() == {"failureMode": failure_mode, "callCount": 1}
 
 
 def test_live_providers_have_no_fake_transport(settings):

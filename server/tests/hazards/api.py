@@ -17,8 +17,8 @@ async def post_report(client, **fields):
     return await client.post("/v1/hazards", json=build_report(**fields))
 
 
-async def post_vote(client, hazard, kind):
-    return await client.post(f"{get_hazard_path(hazard)}/votes", json={"kind": kind})
+async def post_vote(client, hazard, kind, **fields):
+    return await client.post(f"{get_hazard_path(hazard)}/votes", json={"kind": kind, **fields})
 
 
 async def post_decision(client, hazard, decision):

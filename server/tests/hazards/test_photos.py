@@ -5,14 +5,8 @@ import pytest
 from covewatch.photos.limits import MAX_PHOTO_SIZE_BYTES
 from covewatch.photos.processing import process_photo
 from tests.hazards.api import delete_hazard, fetch_delta, get_hazard_path, put_photo
-from tests.helpers import get_engine, get_status_and_code, send_in_parallel
+from tests.helpers import FILES_PER_PHOTO, count_photo_files, get_engine, get_status_and_code, send_in_parallel
 from tests.photos.factories import build_camera_jpeg, build_jpeg, decode_image
-
-FILES_PER_PHOTO = 2
-
-
-def count_photo_files(settings):
-    return len(list(settings.data_directory.rglob("*.jpg")))
 
 
 @pytest.fixture

@@ -116,3 +116,24 @@ async def test_confirm_on_a_hidden_hazard_counts_without_unhiding(author_client,
 
     detail = await fetch_hazard(author_client, auto_hidden_hazard)
     assert (detail["status"], detail["confirmCount"]) == ("hidden", 1)
+
+
+@pytest.mark.parametrize(
+    ("observed_at", "expected_time"),
+    [("2026-06-02T09:00:00Z", "2026-06-02T09:00:00Z"), ("2030-01-01T00:00:00Z", "2026-06-06T12:00:00Z")],
+)
+async def test_late_confirm_keeps_its_time_up_to_now(other_user_client, clock, hazard, observed_at, expected_time):
+    clock.advance_time(timedelta(days=5))
+
+    response = await post_vote(other_user_client, hazard, "confirm", observedAt=observed_at)
+
+    assert response.json()["hazard"]["lastConfirmedAt"] == expected_time
+
+
+async def test_late_confirm_keeps_the_time_of_a_newer_one(other_user_client, moderator_client, clock, hazard):
+    clock.advance_time(timedelta(days=5))
+    await post_vote(moderator_client, hazard, "confirm")
+
+    response = await post_vote(other_user_client, hazard, "confirm", observedAt="2026-06-02T09:00:00Z")
+
+    assert response.json()["hazard"]["lastConfirmedAt"] == "2026-06-06T12:00:00Z"

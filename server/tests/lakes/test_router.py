@@ -26,6 +26,7 @@ async def test_guest_reads_a_lake(client, session):
         "areaAcres": pytest.approx(866.1, abs=0.1),
         "supported": True,
         "normalPoolFt": None,
+        "bathymetryTileUrl": None,
         "boundaryVersion": 1,
         "source": "USGS",
     }

@@ -36,3 +36,8 @@ def set_hourly_values(body, *, hours_ahead, **values):
     index = body["hourly"]["time"].index((START_TIME + timedelta(hours=hours_ahead)).timestamp())
     for name, value in values.items():
         body["hourly"][name][index] = value
+
+
+def set_all_hourly_values(body, **values):
+    for name, value in values.items():
+        body["hourly"][name] = [value] * len(body["hourly"]["time"])

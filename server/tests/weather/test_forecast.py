@@ -10,7 +10,7 @@ from tests.lakes.factories import create_lake
 from tests.weather.api import fetch_forecast, request_forecast
 from tests.weather.responses import build_calm_body, set_hourly_values
 
-pytestmark = pytest.mark.usefixtures("provider_body")
+pytestmark = pytest.mark.usefixtures("forecast_body")
 
 PRO_FIELD_PATTERN = re.compile("Gust|pressure|cloudCover|dawn|dusk")
 
@@ -96,9 +96,9 @@ async def test_subscriber_gets_the_rest_of_today_and_six_more_days(pro_client, l
     ],
 )
 async def test_hour_takes_instant_values_from_its_row_and_totals_from_the_next(
-    pro_client, lake, provider_body, variable, row_hours_ahead, field_name
+    pro_client, lake, forecast_body, variable, row_hours_ahead, field_name
 ):
-    set_hourly_values(provider_body, hours_ahead=row_hours_ahead, **{variable: 7})
+    set_hourly_values(forecast_body, hours_ahead=row_hours_ahead, **{variable: 7})
 
     assert (await fetch_forecast(pro_client, lake))["detailedDays"][0]["hours"][0][field_name] == 7
 
@@ -107,15 +107,15 @@ async def test_hour_takes_instant_values_from_its_row_and_totals_from_the_next(
     ("weather_code", "expected"),
     [(1, "clear"), (45, "fog"), (66, "freezing_rain"), (81, "rain"), (86, "snow"), (97, "thunderstorm"), (4, None)],
 )
-async def test_condition_follows_the_weather_code(client, lake, provider_body, weather_code, expected):
-    set_hourly_values(provider_body, hours_ahead=1, weather_code=weather_code)
+async def test_condition_follows_the_weather_code(client, lake, forecast_body, weather_code, expected):
+    set_hourly_values(forecast_body, hours_ahead=1, weather_code=weather_code)
 
     assert (await fetch_forecast(client, lake))["hours"][0]["condition"] == expected
 
 
-async def test_day_summarizes_its_hours(pro_client, lake, provider_body):
-    set_hourly_values(provider_body, hours_ahead=25, temperature_2m=11, precipitation=0.1, wind_speed_10m=6)
-    set_hourly_values(provider_body, hours_ahead=30, temperature_2m=27, precipitation=0.2, wind_gusts_10m=9)
+async def test_day_summarizes_its_hours(pro_client, lake, forecast_body):
+    set_hourly_values(forecast_body, hours_ahead=25, temperature_2m=11, precipitation=0.1, wind_speed_10m=6)
+    set_hourly_values(forecast_body, hours_ahead=30, temperature_2m=27, precipitation=0.2, wind_gusts_10m=9)
 
     day = (await fetch_forecast(pro_client, lake))["detailedDays"][1]
 
@@ -123,8 +123,8 @@ async def test_day_summarizes_its_hours(pro_client, lake, provider_body):
     assert (day["maxWindSpeedMps"], day["maxWindGustMps"]) == (6, 9)
 
 
-async def test_null_after_the_first_day_is_neither_calm_nor_dry(pro_client, lake, provider_body):
-    set_hourly_values(provider_body, hours_ahead=48, wind_speed_10m=None, precipitation=None)
+async def test_null_after_the_first_day_is_neither_calm_nor_dry(pro_client, lake, forecast_body):
+    set_hourly_values(forecast_body, hours_ahead=48, wind_speed_10m=None, precipitation=None)
 
     day = (await fetch_forecast(pro_client, lake))["detailedDays"][2]
 
@@ -137,9 +137,9 @@ async def test_null_after_the_first_day_is_neither_calm_nor_dry(pro_client, lake
     [("2026-03-06T00:00-06:00", 23, (-360, -300)), ("2025-10-31T00:00-05:00", 25, (-300, -360))],
 )
 async def test_offset_changes_within_a_dst_day(
-    pro_client, lake, clock, provider_body, first_midnight, expected_hour_count, expected_offsets_minutes
+    pro_client, lake, clock, forecast_body, first_midnight, expected_hour_count, expected_offsets_minutes
 ):
-    provider_body.update(build_calm_body(datetime.fromisoformat(first_midnight)))
+    forecast_body.update(build_calm_body(datetime.fromisoformat(first_midnight)))
     clock.current_time = datetime.fromisoformat(first_midnight) + timedelta(hours=36)
 
     hours = (await fetch_forecast(pro_client, lake))["detailedDays"][1]["hours"]
@@ -157,8 +157,8 @@ async def test_twilight_is_civil_twilight_of_the_local_date(pro_client, lake):
 
 
 @pytest.mark.parametrize("daylight_seconds", [0, 86_400])
-async def test_polar_night_and_day_have_no_sunrise_or_sunset(client, lake, provider_body, daylight_seconds):
-    daily = provider_body["daily"]
+async def test_polar_night_and_day_have_no_sunrise_or_sunset(client, lake, forecast_body, daylight_seconds):
+    daily = forecast_body["daily"]
     daily["sunrise"][1], daily["sunset"][1] = daily["time"][1], daily["time"][1] + daylight_seconds
 
     day = (await fetch_forecast(client, lake))["days"][0]

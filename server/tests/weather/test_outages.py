@@ -29,7 +29,7 @@ BODY_CORRUPTIONS = {
 
 
 @pytest.fixture
-async def expired_forecast(client, lake, clock, provider_body):
+async def expired_forecast(client, lake, clock, forecast_body):
     forecast = await fetch_forecast(client, lake)
     clock.advance_time(timedelta(minutes=31))
     return forecast
@@ -53,8 +53,8 @@ async def test_timeout_serves_the_cached_forecast(app, client, lake, settings, c
 
 
 @pytest.mark.parametrize("corrupt_body", BODY_CORRUPTIONS.values(), ids=BODY_CORRUPTIONS)
-async def test_bad_body_does_not_replace_the_cache(client, lake, provider_body, expired_forecast, corrupt_body):
-    corrupt_body(provider_body)
+async def test_bad_body_does_not_replace_the_cache(client, lake, forecast_body, expired_forecast, corrupt_body):
+    corrupt_body(forecast_body)
 
     assert await fetch_forecast(client, lake) == expired_forecast | {"isFallback": True}
 

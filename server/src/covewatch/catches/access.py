@@ -14,7 +14,7 @@ async def find_own_catch(session: AsyncSession, *, catch_id: UUID, user_id: UUID
     """Return None if the user never had `catch_id`. Raise `CatchDeletedError` if they deleted it."""
     statement = select(Catch).filter_by(id=catch_id, user_id=user_id).execution_options(populate_existing=True)
     catch = await session.scalar(statement)
-    if catch is None and await session.get(CatchTombstone, (user_id, catch_id)):
+    if catch is None and await session.get(CatchTombstone, (user_id, catch_id)) is not None:
         raise CatchDeletedError
     return catch
 

@@ -50,7 +50,7 @@ def _detect_change(plan: DayPlan, forecast: LakeForecast, outlook: schemas.DayOu
     # the window over the hours that were ahead at `saved_at` isolates the effect of the forecast.
     recomputed_window = _get_window_range(build_day_outlook(forecast, local_date=plan.date, now=plan.saved_at))
     remaining_window = remove_elapsed_hours(plan.best_window)
-    if remove_elapsed_hours(recomputed_window) == remaining_window:
+    if plan.best_window and remove_elapsed_hours(recomputed_window) == remaining_window:
         return BestWindowChange.UNCHANGED
     return classify_window_change(saved=remaining_window or plan.best_window, current=_get_window_range(outlook))
 
