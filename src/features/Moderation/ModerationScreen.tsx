@@ -1,6 +1,8 @@
 import { SegmentedControl, type SegmentOption } from '@components/Fields/SegmentedControl'
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { ListRow } from '@components/Lists/ListRow'
+import { ListSection } from '@components/Lists/ListSection'
 import { PagedList } from '@components/Lists/PagedList'
 import { EmptyState } from '@components/States/EmptyState'
 import { MEMORY_ONLY_QUERY_META, MODERATION_QUERY_KEY } from '@constants/queryKeys'
@@ -8,8 +10,10 @@ import { SPACING } from '@constants/theme'
 import { getResponseData } from '@domain/services/ApiClient'
 import { useDependencies } from '@hooks/useDependencies'
 import { usePagedQuery } from '@hooks/usePagedQuery'
+import { router } from 'expo-router'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import Waves from 'lucide-react-native/icons/waves-horizontal'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FuelModerationCard } from './FuelModerationCard'
@@ -43,7 +47,10 @@ export function ModerationScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Moderation" />
-      <View style={styles.listPicker}>
+      <View style={styles.controls}>
+        <ListSection>
+          <ListRow icon={Waves} label="Curate a lake" onPress={() => router.navigate('/moderation/lakes')} />
+        </ListSection>
         <SegmentedControl label="List" onChange={setListName} options={LIST_OPTIONS} value={listName} />
       </View>
       <PagedList
@@ -65,5 +72,5 @@ export function ModerationScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  listPicker: { paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }
+  controls: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }
 })

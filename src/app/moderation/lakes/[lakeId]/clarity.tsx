@@ -1,0 +1,1 @@
+export { ClarityScreen as default } from '@features/Curation/Fishing/ClarityScreen'

@@ -1,0 +1,1 @@
+export { DepthChartScreen as default } from '@features/Curation/Lake/DepthChartScreen'

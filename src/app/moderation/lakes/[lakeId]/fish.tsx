@@ -1,0 +1,1 @@
+export { FishListScreen as default } from '@features/Curation/Fishing/FishListScreen'

@@ -1,0 +1,1 @@
+export { GaugeScreen as default } from '@features/Curation/Levels/GaugeScreen'

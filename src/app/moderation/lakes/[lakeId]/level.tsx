@@ -1,0 +1,1 @@
+export { ManualLevelScreen as default } from '@features/Curation/Levels/ManualLevelScreen'

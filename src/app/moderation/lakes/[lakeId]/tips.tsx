@@ -1,0 +1,1 @@
+export { TipsScreen as default } from '@features/Curation/Fishing/TipsScreen'

@@ -1,0 +1,1 @@
+export { CurationSearchScreen as default } from '@features/Curation/CurationSearchScreen'

@@ -1,0 +1,29 @@
+import type { ApiSchemas } from '@/types/api'
+import type { LevelReading } from '@domain/entities/LakeLevel'
+
+export type LakeCuration = ApiSchemas['LakeCuration']
+
+const DATUM_MISMATCH_THRESHOLD_FT = 30
+
+/** Whether each part of a complete lake is set. */
+export function getCurationChecklist(curation: LakeCuration) {
+  return {
+    clarity: curation.clarity !== null,
+    depthChart: curation.depthChart?.isPublished ?? false,
+    fish: curation.species.length > 0,
+    level: curation.latestLevel !== null,
+    marinas: curation.marinas.length > 0,
+    normalPool: curation.normalPoolFt !== null,
+    tips: curation.approaches.length > 0 && curation.baits.length > 0,
+    zones: curation.zones.length > 0
+  }
+}
+
+/** The server loads a new gauge's readings after it has answered the request that saved the gauge. */
+export function isIngestionPending({ gauge }: LakeCuration): boolean {
+  return gauge !== null && gauge.ingestedAt === null && gauge.ingestionError === null
+}
+
+export function isDatumMismatchLikely({ differenceFromNormalPoolFt }: LevelReading): boolean {
+  return Math.abs(differenceFromNormalPoolFt ?? 0) >= DATUM_MISMATCH_THRESHOLD_FT
+}

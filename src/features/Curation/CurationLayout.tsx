@@ -1,0 +1,47 @@
+import { Screen } from '@components/Layout/Screen'
+import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { ScrollBody } from '@components/Layout/ScrollBody'
+import { CardSkeleton } from '@components/States/CardSkeleton'
+import { ErrorState } from '@components/States/ErrorState'
+import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoader'
+import { useStackScreenOptions } from '@features/Shell/useStackScreenOptions'
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
+import { CuratedLakeContext, useCuratedLakeQuery } from './useCuratedLake'
+
+const FORM_ROUTE_NAMES = ['clarity', 'details', 'fish', 'gauge', 'level', 'marina', 'tips', 'zone']
+
+type CurationLayoutProps = { lakeId: string }
+
+/** Loads the lake once for all its curation screens. */
+export function CurationLayout({ lakeId }: CurationLayoutProps): ReactNode {
+  const screenOptions = useStackScreenOptions()
+  const query = useCuratedLakeQuery(lakeId)
+  useLakeBoundaryLoader(lakeId)
+
+  if (!query.data) {
+    return (
+      <Screen>
+        <ScreenHeader title="Curate lake" />
+        <ScrollBody>
+          {query.isError ? (
+            <ErrorState error={query.error} onRetry={query.refetch} />
+          ) : (
+            <CardSkeleton bodyHeights={[180, 60, 60]} />
+          )}
+        </ScrollBody>
+      </Screen>
+    )
+  }
+
+  return (
+    <CuratedLakeContext value={{ ...query.data, query }}>
+      <Stack screenOptions={screenOptions}>
+        <Stack.Screen name="index" />
+        {FORM_ROUTE_NAMES.map(name => (
+          <Stack.Screen key={name} name={name} options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
+        ))}
+      </Stack>
+    </CuratedLakeContext>
+  )
+}

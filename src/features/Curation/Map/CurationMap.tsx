@@ -1,0 +1,64 @@
+import type { MapMarker, MapPolygon } from '@/types/map'
+import { OVERLAY_Z_INDEX } from '@constants/map'
+import { MARINA_MARKER_IMAGE } from '@constants/markerImages'
+import type { LakeCuration } from '@domain/curation/LakeCuration'
+import { getCameraForBounds } from '@domain/entities/MapCamera'
+import { expandBounds, type Bounds } from '@domain/entities/Position'
+import { LakeMap, type LakeMapProps } from '@features/Map/LakeMap'
+import { MARKER_Z_INDEX } from '@features/Map/markers'
+import { useDependencies } from '@hooks/useDependencies'
+import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { useCuratedLake } from '../useCuratedLake'
+
+const BOUNDS_MARGIN_RATIO = 0.06
+const PANEL_MAP_HEIGHT_RATIO = 0.5
+const ZONE_FILL_ALPHA_HEX = '40'
+
+export type CurationMapProps = Omit<LakeMapProps, 'initialCamera' | 'tileOverlays'> & {
+  /** The area that the map opens on. Defaults to the whole lake. */
+  bounds?: Bounds
+  /** In points. Defaults to an estimate for a map above a `MapPanel`. */
+  height?: number
+}
+
+/** The curated lake with its depth chart, also one that boaters cannot see. */
+export function CurationMap({ bounds, height, ...mapProps }: CurationMapProps): ReactNode {
+  const { apiUrl } = useDependencies()
+  const { curation, lake } = useCuratedLake()
+  const { depthChart } = curation
+  const windowSize = useWindowDimensions()
+  const size = { height: height ?? windowSize.height * PANEL_MAP_HEIGHT_RATIO, width: windowSize.width }
+
+  return (
+    <LakeMap
+      initialCamera={getCameraForBounds(expandBounds(bounds ?? lake.bounds, BOUNDS_MARGIN_RATIO), size)}
+      tileOverlays={
+        depthChart ? [{ urlTemplate: apiUrl + depthChart.tileUrlTemplate, zIndex: OVERLAY_Z_INDEX.depthChart }] : []
+      }
+      {...mapProps}
+    />
+  )
+}
+
+export function buildMarinaPin({
+  id,
+  lat,
+  lng,
+  name
+}: Omit<LakeCuration['marinas'][number], 'lakeId' | 'services'>): MapMarker {
+  return {
+    accessibilityLabel: `Marina pin, ${name}`,
+    id,
+    image: MARINA_MARKER_IMAGE,
+    position: { lat, lng },
+    zIndex: MARKER_Z_INDEX.marina
+  }
+}
+
+export function buildZoneShape(
+  { id, polygon }: Pick<LakeCuration['zones'][number], 'id' | 'polygon'>,
+  color: string
+): MapPolygon {
+  return { fillColor: color + ZONE_FILL_ALPHA_HEX, geometry: polygon, id, strokeColor: color }
+}
