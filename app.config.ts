@@ -57,10 +57,9 @@ function listPlugins(environment: NodeJS.ProcessEnv, isDevelopment: boolean): Ex
     [
       'expo-image-picker',
       {
-        cameraPermission:
-          'Covewatch uses the camera when you add a photo to a report, so other boaters know what to look for.',
+        cameraPermission: 'Covewatch uses the camera when you photograph a hazard, a catch or a fish to identify.',
         microphonePermission: false,
-        photosPermission: 'Covewatch uses only the photos that you choose to add to a report.'
+        photosPermission: 'Covewatch uses only the photos that you choose for a report, a catch or a fish ID.'
       }
     ],
     [

@@ -1,4 +1,4 @@
-type DevRequest = { apiUrl: string; body: unknown; headers?: Record<string, string>; method: string; path: string }
+type DevRequest = { apiUrl: string; body?: unknown; headers?: Record<string, string>; method: string; path: string }
 
 /** Calls a route that only the dev server has, and that the generated API types therefore lack. */
 export async function sendDevRequest(

@@ -4,12 +4,15 @@ import type { LocationPermission } from '@domain/services/LocationProvider'
 import { createJSONStorage, persist } from 'zustand/middleware'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { HERON_RESERVOIR_POSITION } from '../demoPositions'
+import type { IdentifierFailureMode } from '../devIdentifier'
 import type { FailureMode, ProviderName } from '../setDevProvider'
 
 /** The state of the simulated device. The dev menu and the tests write it; the fakes read it. */
 export type Simulation = {
   accuracyMeters: number | null
   checkoutOutcome: 'paid' | 'pending' | 'canceled'
+  /** What the dev menu last sent to the dev server. No fake reads it. */
+  identifierFailureMode: IdentifierFailureMode
   isBoatRunning: boolean
   isOnline: boolean
   isPhotoAccessDenied: boolean
@@ -28,6 +31,7 @@ export type SimulationStore = StoreApi<Simulation>
 const DEFAULT_SIMULATION: Simulation = {
   accuracyMeters: 5,
   checkoutOutcome: 'paid',
+  identifierFailureMode: 'none',
   isBoatRunning: false,
   isOnline: true,
   isPhotoAccessDenied: false,

@@ -3,6 +3,7 @@ import type { SimulationStore } from './createSimulationStore'
 
 export function createSwitchablePhotoPicker(simulationStore: SimulationStore, photoPicker: PhotoPicker): PhotoPicker {
   return {
+    ...photoPicker,
     pickPhoto: async source =>
       simulationStore.getState().isPhotoAccessDenied ? { status: 'denied' } : photoPicker.pickPhoto(source)
   }

@@ -6,6 +6,7 @@ import Wrench from 'lucide-react-native/icons/wrench'
 import type { SimulationStore } from '../fakes/createSimulationStore'
 import { PROVIDER_NAMES } from '../setDevProvider'
 import { DeviceSection } from './DeviceSection'
+import { IdentifierSection } from './IdentifierSection'
 import { LocationSection } from './LocationSection'
 import { ProviderSection } from './ProviderSection'
 import { SubscriptionSection } from './SubscriptionSection'
@@ -46,6 +47,7 @@ export function DevMenu({ hasDeviceLocation = false, simulationStore }: DevMenuP
         {PROVIDER_NAMES.map(name => (
           <ProviderSection key={name} name={name} simulationStore={simulationStore} />
         ))}
+        <IdentifierSection simulationStore={simulationStore} />
       </ModalSheet>
     </SafeAreaProvider>
   )

@@ -7,6 +7,11 @@ export function useUser(): User | null {
   return useStore(useDependencies().sessionRepository, state => state.user)
 }
 
+/** Whether requests carry a token. */
+export function useHasSession(): boolean {
+  return useStore(useDependencies().sessionRepository, state => state.token !== null)
+}
+
 export function useIsSessionExpired(): boolean {
   return useStore(useDependencies().sessionRepository, state => state.user !== null && state.token === null)
 }

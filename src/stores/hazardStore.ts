@@ -4,11 +4,11 @@ import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import flatten from 'lodash/flatten'
 import { createStore } from 'zustand'
 import type { ReadableStore } from './createPersistedStore'
+import { readShards, writeShardChanges } from './shards'
 import { readStoredValue, writeStoredValue, type StoredFormat } from './storedValue'
 
 /** Holds the loaded lakes; the others stay in storage. */
 type HazardState = {
-  /** In the order of `SHARD_NAMES`. */
   shardsByLakeId: Record<string, Hazard[][]>
   syncStatesByLakeId: Record<string, LakeSyncState | undefined>
 }
@@ -16,45 +16,23 @@ type HazardState = {
 export type HazardStore = ReadableStore<HazardState> &
   HazardRepository & { setLoadedLakes: (lakeIds: string[]) => void }
 
-// A lake is sharded by the first digit of the hazard id, so one change rewrites a sixteenth of it.
-const SHARD_NAMES = [...'0123456789abcdef']
-
 export function createHazardStore(storage: KeyValueStorage): HazardStore {
   const store = createStore<HazardState>(() => ({ shardsByLakeId: {}, syncStatesByLakeId: {} }))
 
   function listShards(lakeId: string): Hazard[][] {
-    return (
-      store.getState().shardsByLakeId[lakeId] ??
-      SHARD_NAMES.map(shardName => readStoredValue(storage, getShardFormat(lakeId, shardName)) ?? [])
-    )
+    return store.getState().shardsByLakeId[lakeId] ?? readShards(storage, getHazardsFormat(lakeId))
   }
 
   function getSyncState(lakeId: string): LakeSyncState | undefined {
     return readStoredValue(storage, getSyncStateFormat(lakeId))
   }
 
-  const saveChanges: HazardRepository['saveChanges'] = (lakeId, changes) => {
-    const changedIds = new Set([...changes.removedIds, ...changes.hazards.map(hazard => hazard.id)])
-    if (changedIds.size === 0) {
+  const saveChanges: HazardRepository['saveChanges'] = (lakeId, { hazards: records, removedIds }) => {
+    if (records.length === 0 && removedIds.length === 0) {
       return
     }
 
-    const changedShardNames = new Set([...changedIds].map(getShardName))
-    const previousShards = listShards(lakeId)
-    const shards = SHARD_NAMES.map((shardName, shardIndex) => {
-      const previousShard = previousShards[shardIndex] ?? []
-      if (!changedShardNames.has(shardName)) {
-        return previousShard
-      }
-
-      const shard = [
-        ...previousShard.filter(hazard => !changedIds.has(hazard.id)),
-        ...changes.hazards.filter(hazard => getShardName(hazard.id) === shardName)
-      ]
-      writeStoredValue(storage, getShardFormat(lakeId, shardName), shard)
-
-      return shard
-    })
+    const shards = writeShardChanges(storage, getHazardsFormat(lakeId), listShards(lakeId), { records, removedIds })
 
     const { shardsByLakeId } = store.getState()
     if (lakeId in shardsByLakeId) {
@@ -83,12 +61,8 @@ export function createHazardStore(storage: KeyValueStorage): HazardStore {
   }
 }
 
-function getShardName(hazardId: string): string {
-  return hazardId.charAt(0)
-}
-
-function getShardFormat(lakeId: string, shardName: string): StoredFormat<Hazard[]> {
-  return { key: `hazards.${lakeId}.${shardName}`, version: 1 }
+function getHazardsFormat(lakeId: string): StoredFormat<Hazard[]> {
+  return { key: `hazards.${lakeId}`, version: 1 }
 }
 
 function getSyncStateFormat(lakeId: string): StoredFormat<LakeSyncState> {

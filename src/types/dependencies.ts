@@ -1,6 +1,9 @@
+import type { CatchDraft } from '@domain/entities/CatchDraft'
+import type { HazardDraft } from '@domain/entities/HazardDraft'
 import type { ApiClient } from '@domain/services/ApiClient'
 import type { Billing } from '@domain/services/Billing'
 import type { QueueDependencies } from '@domain/useCases/queue/processPendingActions'
+import type { CatchStore } from '@stores/catchStore'
 import type { DraftStore } from '@stores/draftStore'
 import type { HazardIndexStore } from '@stores/hazardIndexStore'
 import type { HazardStore } from '@stores/hazardStore'
@@ -19,8 +22,10 @@ import type { AppServices } from './services'
 export type AppDependencies = AppServices & {
   api: ApiClient
   billing: Billing
+  catchDraftRepository: DraftStore<CatchDraft>
+  catchRepository: CatchStore
   clearPrivateCaches: () => void
-  draftStore: DraftStore
+  draftStore: DraftStore<HazardDraft>
   hazardIndexStore: HazardIndexStore
   hazardRepository: HazardStore
   lakeRepository: LakeStore

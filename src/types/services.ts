@@ -8,7 +8,11 @@ import type { PhotoPicker } from '@domain/services/PhotoPicker'
 import type { PhotoStorage } from '@domain/services/PhotoStorage'
 import type { TokenStorage } from '@domain/services/TokenStorage'
 import type { ComponentType } from 'react'
+import type { DateTimePickerProps } from './dateTimePicker'
 import type { MapViewProps } from './map'
+
+/** A text file. Android chooses the receiving apps by `mimeType`, and iOS by `uniformTypeIdentifier`. */
+export type SharedFile = { content: string; mimeType: string; name: string; uniformTypeIdentifier: string }
 
 export type BillingContext = { api: ApiClient; apiUrl: string; getToken: () => string | null }
 
@@ -17,10 +21,13 @@ export type AppServices = {
   /** The server's origin, without the `/v1` prefix or a trailing slash. */
   apiUrl: string
   appVersion: string
+  /** Deletes cached photos and exported files, which can be private. */
+  clearFileCaches: () => Promise<void>
   connectivity: Connectivity
   createBilling: (context: BillingContext) => Billing
   createUuid: () => string
   createWebSocket: (url: string) => WebSocket
+  DateTimePicker: ComponentType<DateTimePickerProps>
   errorReporter: ErrorReporter
   fetch: (request: Request, init: { signal: AbortSignal }) => Promise<Response>
   locationProvider: LocationProvider
@@ -29,6 +36,7 @@ export type AppServices = {
   openAppSettings: () => Promise<void>
   photoPicker: PhotoPicker
   photoStorage: PhotoStorage
+  shareFile: (file: SharedFile) => Promise<void>
   shareText: (text: string) => Promise<void>
   storage: KeyValueStorage
   tokenStorage: TokenStorage

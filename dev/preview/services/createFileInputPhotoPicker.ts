@@ -11,7 +11,8 @@ export function createFileInputPhotoPicker(): PhotoPicker {
       const file = await chooseImageFile()
 
       return file ? { status: 'picked', uri: await encodeJpegDataUri(file) } : { status: 'canceled' }
-    }
+    },
+    recoverPhoto: async () => ({ status: 'canceled' })
   }
 }
 

@@ -1,4 +1,4 @@
-import type { AppServices } from '@/types/services'
+import type { AppServices, SharedFile } from '@/types/services'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import { randomUUID } from 'expo-crypto'
 import packageJson from '../../../package.json'
@@ -13,6 +13,7 @@ import { createSwitchablePhotoPicker } from '../../fakes/createSwitchablePhotoPi
 import { getDevApiUrl } from '../../getDevApiUrl'
 import { API_URL_STORAGE_KEY } from '../apiUrlStorageKey'
 import { LeafletMapView } from '../map/LeafletMapView'
+import { BrowserDateTimePicker } from './BrowserDateTimePicker'
 import { createFileInputPhotoPicker } from './createFileInputPhotoPicker'
 
 export function createPreviewServices(storage: KeyValueStorage, simulationStore: SimulationStore): AppServices {
@@ -26,8 +27,11 @@ export function createPreviewServices(storage: KeyValueStorage, simulationStore:
     }),
     apiUrl: storage.getString(API_URL_STORAGE_KEY) ?? getDevApiUrl(location.hostname),
     appVersion: packageJson.version,
+    // A page cannot clear the browser's cache.
+    clearFileCaches: async () => {},
     createBilling: context => createFakeBilling(simulationStore, context, openBrowserTab),
     createUuid: randomUUID,
+    DateTimePicker: BrowserDateTimePicker,
     errorReporter: { captureError: error => console.error(error) },
     locationProvider: createSimulatedLocationProvider(simulationStore, now),
     MapView: LeafletMapView,
@@ -35,10 +39,19 @@ export function createPreviewServices(storage: KeyValueStorage, simulationStore:
     openAppSettings: async () => alert('A phone opens Settings here. Change permissions in the dev menu.'),
     photoPicker: createSwitchablePhotoPicker(simulationStore, createFileInputPhotoPicker()),
     photoStorage: createDataUriPhotoStorage(storage, randomUUID),
+    shareFile: downloadFile,
     shareText: async text => alert(`A phone opens the share sheet here, with:\n\n${text}`),
     storage,
     tokenStorage: createPlaintextTokenStorage(storage)
   }
+}
+
+async function downloadFile({ content, mimeType, name }: SharedFile): Promise<void> {
+  const link = document.createElement('a')
+  link.download = name
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }))
+  link.click()
+  URL.revokeObjectURL(link.href)
 }
 
 /** A browser cannot follow the redirect to the app's scheme, so this resolves when the preview has the focus again. */

@@ -10,16 +10,18 @@ import { IconButton } from '../Buttons/IconButton'
 type ScreenHeaderProps = {
   /** Shows a close button in place of the back button. */
   isModal?: boolean
+  /** Replaces the navigation to the previous screen. */
+  onBack?: () => void
   title?: string
   trailing?: ReactNode
 }
 
-export function ScreenHeader({ isModal, title, trailing }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ isModal, onBack, title, trailing }: ScreenHeaderProps): ReactNode {
   const goBack = useGoBack()
 
   return (
     <View style={styles.header}>
-      <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? 'Close' : 'Back'} onPress={goBack} />
+      <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? 'Close' : 'Back'} onPress={onBack ?? goBack} />
       <View style={styles.title}>
         {title && (
           <AppText role="heading" variant="heading">

@@ -11,6 +11,7 @@ import { Touchable } from '../Buttons/Touchable'
 import { PhotoImage } from './PhotoImage'
 
 type ExpandablePhotoProps = {
+  fallback?: Photo | null
   label: string
   photo: Photo
   style: StyleProp<ViewStyle>
@@ -18,14 +19,14 @@ type ExpandablePhotoProps = {
   thumbnail?: Photo | null
 }
 
-export function ExpandablePhoto({ label, photo, style, thumbnail }: ExpandablePhotoProps): ReactNode {
+export function ExpandablePhoto({ fallback, label, photo, style, thumbnail }: ExpandablePhotoProps): ReactNode {
   const insets = useSafeAreaInsets()
   const [isExpanded, setIsExpanded] = useState(false)
 
   return (
     <>
       <Touchable aria-label="View photo full screen" onPress={() => setIsExpanded(true)}>
-        <PhotoImage label={label} photo={thumbnail ?? photo} style={style} />
+        <PhotoImage fallback={fallback} label={label} photo={thumbnail ?? photo} style={style} />
       </Touchable>
       {isExpanded && (
         <Modal
@@ -36,7 +37,13 @@ export function ExpandablePhoto({ label, photo, style, thumbnail }: ExpandablePh
         >
           <ThemeContext value={DARK_THEME}>
             <StatusBar style="light" />
-            <PhotoImage contentFit="contain" label={label} photo={photo} style={styles.fullScreenPhoto} />
+            <PhotoImage
+              contentFit="contain"
+              fallback={fallback}
+              label={label}
+              photo={photo}
+              style={styles.fullScreenPhoto}
+            />
             <IconButton
               icon={X}
               isFloating

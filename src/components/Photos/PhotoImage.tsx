@@ -11,12 +11,14 @@ import { useStore } from 'zustand'
 
 type PhotoImageProps = {
   contentFit?: 'cover' | 'contain'
+  /** Shown when `photo` cannot be loaded, such as a thumbnail that is still cached. */
+  fallback?: Photo | null
   label: string
   photo: Photo
   style: StyleProp<ViewStyle>
 }
 
-export function PhotoImage({ contentFit = 'cover', label, photo, style }: PhotoImageProps): ReactNode {
+export function PhotoImage({ contentFit = 'cover', fallback, label, photo, style }: PhotoImageProps): ReactNode {
   const { apiUrl, photoStorage, sessionRepository } = useDependencies()
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
@@ -29,7 +31,9 @@ export function PhotoImage({ contentFit = 'cover', label, photo, style }: PhotoI
 
   // A change of connectivity loads the image again.
   if (failedAttempt?.uri === uri && failedAttempt.isOnline === isOnline) {
-    return (
+    return fallback ? (
+      <PhotoImage contentFit={contentFit} label={label} photo={fallback} style={style} />
+    ) : (
       <View accessible aria-label="Photo unavailable" role="img" style={[styles.frame, style]}>
         <ImageOff color={colors.textMuted} size={24} />
       </View>
@@ -40,7 +44,7 @@ export function PhotoImage({ contentFit = 'cover', label, photo, style }: PhotoI
     <View style={[styles.frame, style]}>
       <Image
         accessibilityLabel={label}
-        cachePolicy={isPrivate ? 'memory' : 'disk'}
+        cachePolicy="memory-disk"
         contentFit={contentFit}
         onError={() => setFailedAttempt({ isOnline, uri })}
         recyclingKey={uri}

@@ -1,67 +1,20 @@
-import type { Photo } from '@domain/entities/Photo'
-import type { PhotoSource } from '@domain/services/PhotoPicker'
-import { useDependencies } from '@hooks/useDependencies'
-import { useMutation } from '@tanstack/react-query'
-import Camera from 'lucide-react-native/icons/camera'
-import Images from 'lucide-react-native/icons/images'
+import type { LocalPhoto } from '@domain/entities/Photo'
 import type { ReactNode } from 'react'
 import { Button } from '../Buttons/Button'
 import { ModalSheet } from '../Sheets/ModalSheet'
-import { Banner } from '../States/Banner'
-import { ErrorBanner } from '../States/ErrorBanner'
-
-const DENIED_TEXTS: Record<PhotoSource, { description: string; title: string }> = {
-  camera: { description: 'Allow Covewatch to use the camera to take a photo.', title: 'Camera access is off' },
-  gallery: { description: 'Allow Covewatch to see your photos to choose one.', title: 'Photo access is off' }
-}
+import { PhotoSourceButtons } from './PhotoSourceButtons'
 
 type PhotoSourceSheetProps = {
   onClose: () => void
-  onPick: (photo: Photo) => void
+  onPick: (photo: LocalPhoto) => void
   onRemove?: () => void
 }
 
 // The sheet stays open under the system picker: iOS cannot present one while a modal is being dismissed.
 export function PhotoSourceSheet({ onClose, onPick, onRemove }: PhotoSourceSheetProps): ReactNode {
-  const { openAppSettings, photoPicker, photoStorage } = useDependencies()
-  const pickMutation = useMutation({
-    mutationFn: async (source: PhotoSource) => {
-      const result = await photoPicker.pickPhoto(source)
-      if (result.status === 'picked') {
-        onPick({ kind: 'local', path: await photoStorage.savePhoto(result.uri) })
-      }
-
-      return result.status
-    }
-  })
-  const activeSource = pickMutation.isPending ? pickMutation.variables : null
-
   return (
     <ModalSheet onClose={onClose} title={onRemove ? 'Change photo' : 'Add a photo'}>
-      {pickMutation.data === 'denied' && (
-        <Banner
-          {...DENIED_TEXTS[pickMutation.variables]}
-          action={{ label: 'Open Settings', onPress: openAppSettings }}
-          icon={Camera}
-          tone="info"
-        />
-      )}
-      <ErrorBanner error={pickMutation.error} />
-      <Button
-        icon={Camera}
-        isDisabled={activeSource === 'gallery'}
-        isLoading={activeSource === 'camera'}
-        label="Take a photo"
-        onPress={() => pickMutation.mutate('camera')}
-      />
-      <Button
-        icon={Images}
-        isDisabled={activeSource === 'camera'}
-        isLoading={activeSource === 'gallery'}
-        label="Choose from gallery"
-        onPress={() => pickMutation.mutate('gallery')}
-        variant="secondary"
-      />
+      <PhotoSourceButtons onPick={onPick} />
       {onRemove && <Button label="Remove photo" onPress={onRemove} variant="plain" />}
     </ModalSheet>
   )

@@ -1,5 +1,5 @@
 import type { ColorName } from '@constants/theme'
-import type { UploadState } from '@domain/entities/Hazard'
+import type { UploadState } from '@domain/entities/LocalRecord'
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger'
 

@@ -2,7 +2,7 @@ import type { ApiSchemas } from '@/types/api'
 import { parseDecimal } from '@utils/parseDecimal'
 import round from 'lodash/round'
 import { z } from 'zod'
-import type { UploadState } from './Hazard'
+import type { UploadState } from './LocalRecord'
 
 export type FuelType = ApiSchemas['FuelType']
 

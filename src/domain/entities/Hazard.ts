@@ -1,4 +1,5 @@
 import type { ApiSchemas } from '@/types/api'
+import { getRecordPhoto, type LocalRecord, type PhotoSize } from './LocalRecord'
 import type { Photo } from './Photo'
 
 export type Hazard = ApiSchemas['Hazard']
@@ -15,28 +16,11 @@ export type VoteKind = ApiSchemas['VoteKind']
 /** The fields that the author enters and can edit. */
 export type HazardFields = Pick<Hazard, 'depthFt' | 'lat' | 'lng' | 'note' | 'type'>
 
-export type UploadState = 'pending' | 'failed'
-
 /** A hazard as screens show it: the server's record, if it has one, with the user's pending actions applied. */
 export type LocalHazard = HazardFields &
-  Pick<
-    Hazard,
-    | 'authorId'
-    | 'confirmCount'
-    | 'goneCount'
-    | 'id'
-    | 'lastConfirmedAt'
-    | 'observedAt'
-    | 'photoUrl'
-    | 'source'
-    | 'status'
-    | 'thumbnailUrl'
-  > &
-  Partial<Pick<Hazard, 'lakeId' | 'levelFtAtReport'>> & {
-    pendingPhotoPath?: string
-    pendingVotes?: VoteKind[]
-    uploadState?: UploadState
-  }
+  LocalRecord &
+  Pick<Hazard, 'authorId' | 'confirmCount' | 'goneCount' | 'lastConfirmedAt' | 'observedAt' | 'source' | 'status'> &
+  Partial<Pick<Hazard, 'lakeId' | 'levelFtAtReport'>> & { pendingVotes?: VoteKind[] }
 
 export type HazardAppearance = 'active' | 'gone' | 'pending'
 
@@ -56,12 +40,6 @@ export function getHazardAppearance({ status, uploadState }: LocalHazard): Hazar
   return status === 'active' ? 'active' : 'gone'
 }
 
-export function getHazardPhoto(hazard: LocalHazard, size: 'full' | 'thumbnail' = 'full'): Photo | null {
-  if (hazard.pendingPhotoPath) {
-    return { kind: 'local', path: hazard.pendingPhotoPath }
-  }
-
-  const url = size === 'full' ? hazard.photoUrl : hazard.thumbnailUrl
-
-  return url ? { isPrivate: hazard.status === 'hidden', kind: 'uploaded', url } : null
+export function getHazardPhoto(hazard: LocalHazard, size: PhotoSize = 'full'): Photo | null {
+  return getRecordPhoto(hazard, size, hazard.status === 'hidden')
 }

@@ -1,8 +1,8 @@
-import { countCodePoints } from '@utils/countCodePoints'
 import { parseDecimal } from '@utils/parseDecimal'
 import { z } from 'zod'
 import { getHazardPhoto, HAZARD_TYPES, MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT, type LocalHazard } from './Hazard'
 import { isFixReliable, type LocationFix } from './LocationFix'
+import { buildNoteSchema } from './Note'
 import { photoSchema } from './Photo'
 
 const FEET_SUFFIX_PATTERN = /(ft\.?|feet|foot|['’])\s*$/i
@@ -31,10 +31,7 @@ const positionSourceSchema = z.union([
 export const hazardFormSchema = z
   .object({
     depth: depthSchema,
-    note: z
-      .string()
-      .trim()
-      .refine(note => countCodePoints(note) <= MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters`),
+    note: buildNoteSchema(MAX_NOTE_LENGTH),
     photo: photoSchema.nullable(),
     position: z.object({ lat: z.number(), lng: z.number() }),
     positionSource: positionSourceSchema,

@@ -1,3 +1,5 @@
+import type { CatchFields } from './Catch'
+import type { FishIdReference } from './FishId'
 import type { FuelReportFields } from './FuelReport'
 import type { HazardFields, VoteKind } from './Hazard'
 
@@ -23,8 +25,16 @@ export type FuelRequest = { recordId: string } & (
   | { kind: 'flagFuelReport'; payload: { marina: MarinaReference } }
 )
 
+export type CatchRequest = { recordId: string } & (
+  | { kind: 'createCatch'; payload: { fields: CatchFields; fishId: FishIdReference | null } }
+  | { kind: 'updateCatch'; payload: { fields: CatchFields } }
+  | { kind: 'deleteCatch'; payload: null }
+  | { kind: 'uploadCatchPhoto'; payload: { photoPath: string } }
+  | { kind: 'deleteCatchPhoto'; payload: null }
+)
+
 /** A write to the record `recordId`. A create uses `recordId` as its `clientId`. */
-export type ActionRequest = HazardRequest | FuelRequest
+export type ActionRequest = HazardRequest | FuelRequest | CatchRequest
 
 export type ActionError = { kind: 'transient' | 'rateLimited' | 'rejected'; message: string }
 
@@ -39,13 +49,32 @@ export type PendingAction<Request extends ActionRequest = ActionRequest> = Reque
   wasSent: boolean
 }
 
+const CATCH_ACTION_KINDS: ActionRequest['kind'][] = [
+  'createCatch',
+  'updateCatch',
+  'deleteCatch',
+  'uploadCatchPhoto',
+  'deleteCatchPhoto'
+]
+
+export function isCatchAction(action: PendingAction): action is PendingAction<CatchRequest> {
+  return CATCH_ACTION_KINDS.includes(action.kind)
+}
+
 export function isFuelAction(action: PendingAction): action is PendingAction<FuelRequest> {
   return action.kind === 'createFuelReport' || action.kind === 'flagFuelReport'
 }
 
 /** Returns the request that deletes the record which `action` creates, or null when it creates no deletable record. */
 export function getUndoRequest({ kind, recordId }: PendingAction): ActionRequest | null {
-  return kind === 'createHazard' ? { kind: 'deleteHazard', payload: null, recordId } : null
+  switch (kind) {
+    case 'createCatch':
+      return { kind: 'deleteCatch', payload: null, recordId }
+    case 'createHazard':
+      return { kind: 'deleteHazard', payload: null, recordId }
+    default:
+      return null
+  }
 }
 
 /** False for a fuel report, which has no later actions to hold back or cancel. */

@@ -7,3 +7,5 @@ export const photoSchema = z.discriminatedUnion('kind', [
 ])
 
 export type Photo = z.infer<typeof photoSchema>
+
+export type LocalPhoto = Extract<Photo, { kind: 'local' }>

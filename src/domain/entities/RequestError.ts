@@ -26,6 +26,10 @@ export function hasErrorStatus(error: unknown, ...statuses: number[]): error is 
   return error instanceof ApiError && statuses.includes(error.status)
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.body?.code === code
+}
+
 export function isRequestError(error: unknown): error is ApiError | NetworkError {
   return error instanceof ApiError || error instanceof NetworkError
 }

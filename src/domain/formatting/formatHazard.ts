@@ -1,4 +1,5 @@
-import type { HazardType, LocalHazard, UploadState } from '@domain/entities/Hazard'
+import type { HazardType, LocalHazard } from '@domain/entities/Hazard'
+import type { UploadState } from '@domain/entities/LocalRecord'
 import { formatAge } from '@utils/formatAge'
 import compact from 'lodash/compact'
 import { formatPosition } from './formatPosition'

@@ -5,4 +5,6 @@ export type PhotoPickResult = { status: 'picked'; uri: string } | { status: 'can
 
 export type PhotoPicker = {
   pickPhoto: (source: PhotoSource) => Promise<PhotoPickResult>
+  /** Resolves, once, to the photo of a `pickPhoto` call during which Android ended the app; otherwise to 'canceled'. */
+  recoverPhoto: () => Promise<PhotoPickResult>
 }

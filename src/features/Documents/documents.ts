@@ -47,16 +47,19 @@ Covewatch collects what it needs to run the map. It has no advertising and doesn
 We keep your email address to send sign-in codes, and the display name that you choose. Your email is never shown to other boaters.
 
 ## Your location
-Your GPS position is used on your phone while the app is open. To load nearby lakes, the app sends only your general area. While the radar is on, it asks our server for images of the area that you view. An exact position is shared when you put it in a report.
+Your GPS position is used on your phone while the app is open. To load nearby lakes, the app sends only your general area. While the radar is on, it asks our server for images of the area that you view. An exact position is sent only when you put it in a report or a catch.
 
 ## What others see
 Hazard reports are public, with their position, time, note, photo and your display name. We remove the location and camera details from every photo. Other boaters see how many votes a report has, but not who voted. Fuel prices are public with their marina and time, and moderators also see your display name.
+
+## Your catches and fish IDs
+Your catches, with their photos, positions and notes, are kept in your account and shown only to you. Moderators can’t see them. A photo that you send to Fish ID is checked by an AI model that we run, without your name or position, and is kept with its result for you alone. Signing out removes your uploaded catches from the phone.
 
 ## Other services
 Google Maps draws the base map, so Google receives the area that you view. Forecasts, radar and lake levels come through our server, so Open-Meteo, RainViewer and the USGS receive nothing about you. Crash reports go to Sentry, without your location, email or photos. Payments are made on our payment provider’s pages, and we never see your card.
 
 ## Deleting your data
-Deleting your account in Profile removes your email, name and private data. Your hazard reports, votes and fuel prices stay, with no link to you.
+Deleting your account in Profile removes your email, name, catches, fish IDs, their photos and your day plans. Your hazard reports, votes and fuel prices stay, with no link to you.
 `
 
 const CREDITS = `

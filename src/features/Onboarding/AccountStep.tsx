@@ -3,6 +3,7 @@ import { useDependencies } from '@hooks/useDependencies'
 import { router } from 'expo-router'
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
+import Fish from 'lucide-react-native/icons/fish'
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus'
 import type { ReactNode } from 'react'
 import { OnboardingPage, type OnboardingPoint } from './OnboardingPage'
@@ -10,7 +11,8 @@ import { OnboardingPage, type OnboardingPoint } from './OnboardingPage'
 const POINTS: OnboardingPoint[] = [
   { icon: MapPinPlus, markdown: '### Report what you find\nStumps, rocks, shallows and debris.' },
   { icon: BadgeCheck, markdown: '### Keep the map true\nConfirm a hazard, or say that it’s gone.' },
-  { icon: CloudUpload, markdown: '### No signal needed\nReports upload when you’re back in range.' }
+  { icon: Fish, markdown: '### Log your catches\nA private log, with fish ID from a photo.' },
+  { icon: CloudUpload, markdown: '### No signal needed\nEntries upload when you’re back in range.' }
 ]
 
 export function AccountStep(): ReactNode {

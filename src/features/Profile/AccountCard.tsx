@@ -41,7 +41,7 @@ export function GuestCard(): ReactNode {
       <Row leading={<IconTile icon={UserRound} />}>
         <AppText variant="bodyStrong">You’re browsing as a guest</AppText>
         <AppText color="textMuted" variant="caption">
-          Sign in to report and confirm hazards.
+          Sign in to report hazards and log catches.
         </AppText>
       </Row>
       <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />

@@ -43,7 +43,10 @@ export function DeleteAccountScreen(): ReactNode {
         <Card>
           <Row leading={<IconTile icon={Trash} tone="danger" />}>
             <AppText variant="bodyStrong">Deleted for good</AppText>
-            <AppText color="textMuted">Your email, your name and everything private in your account.</AppText>
+            <AppText color="textMuted">
+              Your email, your name, your catches, your fish IDs, their photos and your day plans. To keep your log,
+              export it from Catches first.
+            </AppText>
           </Row>
         </Card>
         <Card>

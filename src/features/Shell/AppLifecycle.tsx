@@ -1,3 +1,4 @@
+import { useCatchSync } from '@features/Catches/hooks/useCatchSync'
 import { useLakeSync } from '@features/Lakes/hooks/useLakeSync'
 import { useLakeTracking } from '@features/Lakes/hooks/useLakeTracking'
 import { useSessionRefresh } from '@features/SignIn/useSessionRefresh'
@@ -5,6 +6,7 @@ import { useSubscriptionRefresh } from '@features/Subscription/hooks/useSubscrip
 import { useQueueScheduler } from '@features/Uploads/useQueueScheduler'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useIsOnline } from '@hooks/useIsOnline'
+import { useSpecies } from '@hooks/useSpecies'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useLocationWatcher } from './useLocationWatcher'
@@ -22,6 +24,9 @@ export function AppLifecycle(): null {
   useQueueScheduler()
   useSessionRefresh()
   useSubscriptionRefresh()
+  // The log and the species suggestions must be on the phone before the signal is lost.
+  useCatchSync()
+  useSpecies()
 
   return null
 }

@@ -28,6 +28,12 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         <Stack.Protected guard={user !== null}>
           <Stack.Screen name="hazards/[hazardId]/edit" options={MODAL_OPTIONS} />
+          <Stack.Screen name="catches/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="catches/bests" />
+          <Stack.Screen name="catches/[catchId]/index" />
+          <Stack.Screen name="catches/[catchId]/edit" options={MODAL_OPTIONS} />
+          <Stack.Screen name="fish-id/index" />
+          <Stack.Screen name="fish-id/[fishIdId]" />
           <Stack.Screen name="uploads" />
           <Stack.Screen name="my-reports" />
           <Stack.Screen name="subscription" />

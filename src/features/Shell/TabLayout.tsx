@@ -1,6 +1,7 @@
 import { FONT_FAMILY, SPACING } from '@constants/theme'
 import { useTheme } from '@hooks/useTheme'
 import { Tabs } from 'expo-router/js-tabs'
+import Fish from 'lucide-react-native/icons/fish'
 import MapIcon from 'lucide-react-native/icons/map'
 import UserRound from 'lucide-react-native/icons/user-round'
 import Waves from 'lucide-react-native/icons/waves-horizontal'
@@ -12,6 +13,7 @@ const TAB_BAR_HEIGHT = 58
 const TABS = [
   { Icon: MapIcon, name: 'index', title: 'Map' },
   { Icon: Waves, name: 'lake', title: 'Lake' },
+  { Icon: Fish, name: 'catches', title: 'Catches' },
   { Icon: UserRound, name: 'profile', title: 'Profile' }
 ]
 

@@ -1,13 +1,13 @@
 import { HAZARD_DETAIL_QUERY_KEY, OWN_HAZARDS_QUERY_KEY } from '@constants/queryKeys'
 import type { Hazard, HazardDetail } from '@domain/entities/Hazard'
 import type { HazardRequest, PendingAction } from '@domain/entities/PendingAction'
-import { hasErrorStatus } from '@domain/entities/RequestError'
 import type { HazardRepository } from '@domain/repositories/HazardRepository'
 import { getResponseData, type ApiClient } from '@domain/services/ApiClient'
+import { createPhotoUpload } from '@domain/services/createPhotoUpload'
 import type { PhotoStorage } from '@domain/services/PhotoStorage'
 import { saveUploadResult } from '@domain/useCases/hazards/saveUploadResult'
 import type { QueryClient } from '@tanstack/react-query'
-import { createPhotoUpload } from './createPhotoUpload'
+import { resolveDeletedRecord } from './resolveDeletedRecord'
 
 export type SendHazardActionDependencies = {
   api: ApiClient
@@ -20,12 +20,7 @@ export async function sendHazardAction(
   dependencies: SendHazardActionDependencies,
   action: PendingAction<HazardRequest>
 ): Promise<void> {
-  const hazard = await requestHazardWrite(dependencies, action).catch((error: unknown) => {
-    if (isHazardDeleted(action, error)) {
-      return null
-    }
-    throw error
-  })
+  const hazard = await requestHazardWrite(dependencies, action).catch(error => resolveDeletedRecord(action, error))
 
   saveUploadResult(dependencies, action.recordId, hazard)
   updateCachedQueries(dependencies.queryClient, action, hazard)
@@ -43,7 +38,7 @@ function updateCachedQueries(queryClient: QueryClient, action: PendingAction, ha
 /** Resolves to the hazard's new state, or to null when it is no longer visible. */
 async function requestHazardWrite(
   { api, photoStorage }: SendHazardActionDependencies,
-  { kind, payload, recordId }: HazardRequest
+  { createdAt, kind, payload, recordId }: PendingAction<HazardRequest>
 ): Promise<Hazard | null> {
   const params = { path: { hazard_id: recordId } }
 
@@ -67,17 +62,10 @@ async function requestHazardWrite(
     case 'deleteHazardPhoto':
       return getResponseData(api.DELETE('/v1/hazards/{hazard_id}/photo', { params }))
     case 'voteOnHazard': {
-      const body = { kind: payload.voteKind }
+      const body = { kind: payload.voteKind, observedAt: createdAt }
       const { hazard } = await getResponseData(api.POST('/v1/hazards/{hazard_id}/votes', { body, params }))
 
       return hazard
     }
   }
-}
-
-/** A deleted hazard leaves nothing to apply. The 404 is for deleting a report whose create never arrived. */
-function isHazardDeleted(action: PendingAction, error: unknown): boolean {
-  const statuses = action.kind === 'deleteHazard' ? [404, 410] : [410]
-
-  return hasErrorStatus(error, ...statuses) && error.body !== null
 }

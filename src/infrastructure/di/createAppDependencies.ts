@@ -4,6 +4,7 @@ import { PRIVATE_QUERY_KEY } from '@constants/queryKeys'
 import { createOpenApiClient } from '@infrastructure/api/createOpenApiClient'
 import { createTanStackQueryClient } from '@infrastructure/api/createTanStackQueryClient'
 import { sendAction } from '@infrastructure/api/sendAction'
+import { createCatchStore } from '@stores/catchStore'
 import { createDraftStore } from '@stores/draftStore'
 import { createHazardIndexStore } from '@stores/hazardIndexStore'
 import { createHazardStore } from '@stores/hazardStore'
@@ -19,6 +20,7 @@ import { createToastStore } from '@stores/toastStore'
 /** Builds the stores and clients on the services that the entry point chose. */
 export function createAppDependencies(services: AppServices): AppDependencies {
   const { apiUrl, connectivity, errorReporter, photoStorage, storage, tokenStorage } = services
+  const catchRepository = createCatchStore(storage)
   const hazardRepository = createHazardStore(storage)
   const pendingActionRepository = createPendingActionStore(storage)
   const sessionRepository = createSessionStore(storage, tokenStorage)
@@ -30,11 +32,15 @@ export function createAppDependencies(services: AppServices): AppDependencies {
     ...services,
     api,
     billing: services.createBilling({ api, apiUrl, getToken: () => sessionRepository.getState().token }),
+    catchDraftRepository: createDraftStore(storage, { key: 'catchDrafts', version: 1 }),
+    catchRepository,
     clearPrivateCaches: () => {
       queryClient.removeQueries({ queryKey: PRIVATE_QUERY_KEY })
       subscriptionStore.clearSubscription()
+      catchRepository.clearCatches()
+      services.clearFileCaches().catch(errorReporter.captureError)
     },
-    draftStore: createDraftStore(storage),
+    draftStore: createDraftStore(storage, { key: 'hazardDrafts', version: 1 }),
     hazardIndexStore: createHazardIndexStore(hazardRepository, pendingActionRepository, sessionRepository),
     hazardRepository,
     lakeRepository: createLakeStore(storage),
@@ -42,7 +48,8 @@ export function createAppDependencies(services: AppServices): AppDependencies {
     mapStore: createMapStore(),
     pendingActionRepository,
     queryClient,
-    sendAction: action => sendAction({ api, hazardRepository, photoStorage, queryClient }, action),
+    sendAction: action =>
+      sendAction({ api, catchRepository, hazardRepository, photoStorage, queryClient, sessionRepository }, action),
     sessionRepository,
     settingsStore: createSettingsStore(storage),
     subscriptionStore,

@@ -2,6 +2,9 @@ import type { AppServices } from '@/types/services'
 import { createHostedCheckoutBilling } from '@infrastructure/billing/createHostedCheckoutBilling'
 import { openExpoWebBrowserPage } from '@infrastructure/billing/openExpoWebBrowserPage'
 import { createNetInfoConnectivity } from '@infrastructure/connectivity/createNetInfoConnectivity'
+import { NativeDateTimePicker } from '@infrastructure/dateTime/NativeDateTimePicker'
+import { clearExpoFileCaches } from '@infrastructure/files/clearExpoFileCaches'
+import { shareExpoFile } from '@infrastructure/files/shareExpoFile'
 import { createExpoLocationProvider } from '@infrastructure/location/createExpoLocationProvider'
 import { GoogleMapView } from '@infrastructure/map/GoogleMapView'
 import { createSentryErrorReporter } from '@infrastructure/monitoring/createSentryErrorReporter'
@@ -26,10 +29,12 @@ export function createDeviceServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     appVersion,
+    clearFileCaches: clearExpoFileCaches,
     connectivity: createNetInfoConnectivity(),
     createBilling: ({ api }) => createHostedCheckoutBilling(api, openExpoWebBrowserPage),
     createUuid: randomUUID,
     createWebSocket: url => new WebSocket(url),
+    DateTimePicker: NativeDateTimePicker,
     errorReporter,
     fetch: (request, init) => fetch(request, init),
     locationProvider: createExpoLocationProvider(errorReporter),
@@ -38,6 +43,7 @@ export function createDeviceServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     openAppSettings: () => Linking.openSettings(),
     photoPicker: createExpoPhotoPicker(),
     photoStorage: createFileSystemPhotoStorage(randomUUID),
+    shareFile: shareExpoFile,
     shareText: async message => {
       await Share.share({ message })
     },

@@ -6,7 +6,7 @@ import { reencodePhoto } from './reencodePhoto'
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 1 }
 
 export function createExpoPhotoPicker(): PhotoPicker {
-  return { pickPhoto: source => (source === 'camera' ? pickFromCamera() : pickFromGallery()) }
+  return { pickPhoto: source => (source === 'camera' ? pickFromCamera() : pickFromGallery()), recoverPhoto }
 }
 
 async function pickFromCamera(): Promise<PhotoPickResult> {
@@ -29,6 +29,12 @@ async function pickFromCamera(): Promise<PhotoPickResult> {
 /** The system picker runs in another process and needs no permission. */
 async function pickFromGallery(): Promise<PhotoPickResult> {
   return convertResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS))
+}
+
+async function recoverPhoto(): Promise<PhotoPickResult> {
+  const result = await ImagePicker.getPendingResultAsync()
+
+  return result && 'assets' in result ? convertResult(result) : { status: 'canceled' }
 }
 
 async function convertResult({ assets }: ImagePicker.ImagePickerResult): Promise<PhotoPickResult> {

@@ -1,4 +1,4 @@
-import type { AppServices } from '@/types/services'
+import type { AppServices, SharedFile } from '@/types/services'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import type { PhotoPickResult, PhotoSource } from '@domain/services/PhotoPicker'
 import { createHostedCheckoutBilling } from '@infrastructure/billing/createHostedCheckoutBilling'
@@ -14,6 +14,7 @@ import { createSwitchableNetwork } from '../../../dev/fakes/createSwitchableNetw
 import { createSwitchablePhotoPicker } from '../../../dev/fakes/createSwitchablePhotoPicker'
 import { TEST_PHOTO_PATH } from '../../support/testPhoto'
 import { testServer } from './backend'
+import { FakeDateTimePicker } from './FakeDateTimePicker'
 import { FakeMapView } from './FakeMapView'
 import { submitHostedPage } from './submitHostedPage'
 
@@ -23,17 +24,20 @@ type TestServicesOptions = Pick<AppServices, 'fetch' | 'now'> & {
   storage: KeyValueStorage
 }
 
-const TEST_PHOTO_URI = JPEG_DATA_URI_PREFIX + readFileSync(TEST_PHOTO_PATH, 'base64')
+export const TEST_PHOTO_URI = JPEG_DATA_URI_PREFIX + readFileSync(TEST_PHOTO_PATH, 'base64')
 
 export function createServiceMocks() {
   return {
     /** Fails the test through `console.error`. A test that expects a report replaces the implementation. */
     captureError: jest.fn((error: unknown) => console.error('Unexpected errorReporter.captureError:', error)),
+    clearFileCaches: jest.fn<Promise<void>, []>().mockResolvedValue(),
     openAppSettings: jest.fn<Promise<void>, []>().mockResolvedValue(),
     openHostedPage: jest.fn((url: string) => submitHostedPage(url, 'pay')),
     pickPhoto: jest
       .fn<Promise<PhotoPickResult>, [PhotoSource]>()
       .mockResolvedValue({ status: 'picked', uri: TEST_PHOTO_URI }),
+    recoverPhoto: jest.fn<Promise<PhotoPickResult>, []>().mockResolvedValue({ status: 'canceled' }),
+    shareFile: jest.fn<Promise<void>, [SharedFile]>().mockResolvedValue(),
     shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue()
   }
 }
@@ -43,15 +47,18 @@ export function createTestServices({ fetch, mocks, now, simulationStore, storage
     ...createSwitchableNetwork(simulationStore, { connectivity: ALWAYS_ONLINE_CONNECTIVITY, createWebSocket, fetch }),
     apiUrl: testServer.apiUrl,
     appVersion: packageJson.version,
+    clearFileCaches: mocks.clearFileCaches,
     createBilling: ({ api }) => createHostedCheckoutBilling(api, mocks.openHostedPage),
     createUuid: randomUUID,
+    DateTimePicker: FakeDateTimePicker,
     errorReporter: { captureError: mocks.captureError },
     locationProvider: createSimulatedLocationProvider(simulationStore, now),
     MapView: FakeMapView,
     now,
     openAppSettings: mocks.openAppSettings,
-    photoPicker: createSwitchablePhotoPicker(simulationStore, { pickPhoto: mocks.pickPhoto }),
+    photoPicker: createSwitchablePhotoPicker(simulationStore, mocks),
     photoStorage: createDataUriPhotoStorage(storage, randomUUID),
+    shareFile: mocks.shareFile,
     shareText: mocks.shareText,
     storage,
     tokenStorage: createPlaintextTokenStorage(storage)

@@ -1,6 +1,6 @@
 import type { HazardDraft, HazardSubmission } from '@domain/entities/HazardDraft'
-import type { ActionRequest } from '@domain/entities/PendingAction'
-import { enqueueActions, type QueueWriteDependencies } from '../queue/enqueueActions'
+import type { QueueWriteDependencies } from '../queue/enqueueActions'
+import { enqueueCreation } from '../queue/enqueueSubmission'
 
 export function reportHazard(
   dependencies: QueueWriteDependencies,
@@ -8,11 +8,9 @@ export function reportHazard(
   { id: recordId, observedAt }: Pick<HazardDraft, 'id' | 'observedAt'>,
   { fields, photo }: HazardSubmission
 ): void {
-  const requests: ActionRequest[] = [{ kind: 'createHazard', payload: { fields, observedAt }, recordId }]
-  if (photo?.kind === 'local') {
-    requests.push({ kind: 'uploadHazardPhoto', payload: { photoPath: photo.path }, recordId })
-  }
-
-  // A draft that is submitted twice replaces its own actions.
-  enqueueActions(dependencies, userId, requests, action => action.recordId === recordId)
+  enqueueCreation(dependencies, userId, {
+    createRequest: { kind: 'createHazard', payload: { fields, observedAt }, recordId },
+    photo,
+    recordType: 'hazard'
+  })
 }

@@ -1,9 +1,9 @@
 import { Divider } from '@components/Lists/Divider'
+import { FactRow } from '@components/Lists/FactRow'
 import { ListRow } from '@components/Lists/ListRow'
 import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
 import Flag from 'lucide-react-native/icons/flag'
 import { useState, type ReactNode } from 'react'
-import { FactRow } from './HazardFacts'
 import { useVote } from './useVote'
 
 type FlagRowProps = { hazardId: string; isFlagged: boolean }

@@ -1,16 +1,12 @@
-import { AppText } from '@components/AppText'
 import { IconButton } from '@components/Buttons/IconButton'
-import { Row } from '@components/Layout/Row'
-import { Divider } from '@components/Lists/Divider'
+import { FactRow } from '@components/Lists/FactRow'
 import { SPACING } from '@constants/theme'
 import type { LocalHazard } from '@domain/entities/Hazard'
 import { formatDepth, formatHazardShareText } from '@domain/formatting/formatHazard'
 import { formatPosition } from '@domain/formatting/formatPosition'
 import { useDependencies } from '@hooks/useDependencies'
-import { useTheme } from '@hooks/useTheme'
 import { useToast } from '@hooks/useToast'
 import { setStringAsync as copyText } from 'expo-clipboard'
-import type { LucideIcon } from 'lucide-react-native'
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line'
 import Copy from 'lucide-react-native/icons/copy'
 import Landmark from 'lucide-react-native/icons/landmark'
@@ -58,22 +54,6 @@ export function HazardFacts({ authorName, hazard }: HazardFactsProps): ReactNode
   )
 }
 
-type FactRowProps = { icon: LucideIcon; text: string; trailing?: ReactNode }
-
-export function FactRow({ icon: Icon, text, trailing }: FactRowProps): ReactNode {
-  const { colors } = useTheme()
-
-  return (
-    <>
-      <Divider />
-      <Row leading={<Icon color={colors.textMuted} size={22} />} style={styles.row} trailing={trailing}>
-        <AppText>{text}</AppText>
-      </Row>
-    </>
-  )
-}
-
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', marginRight: -SPACING.md },
-  row: { minHeight: 52 }
+  buttons: { flexDirection: 'row', marginRight: -SPACING.md }
 })

@@ -1,24 +1,18 @@
 import { Banner } from '@components/States/Banner'
 import type { LocalHazard } from '@domain/entities/Hazard'
-import { router } from 'expo-router'
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import CloudUpload from 'lucide-react-native/icons/cloud-upload'
+import { UploadStateBanner } from '@features/Uploads/UploadStateBanner'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Info from 'lucide-react-native/icons/info'
 import type { ReactNode } from 'react'
 
-const UPLOADS_ACTION = { label: 'Uploads', onPress: () => router.navigate('/uploads') }
-
 type HazardStatusBannerProps = { hazard: LocalHazard }
 
 export function HazardStatusBanner({ hazard }: HazardStatusBannerProps): ReactNode {
-  switch (hazard.uploadState ?? hazard.status) {
-    case 'failed':
-      return <Banner action={UPLOADS_ACTION} icon={CircleAlert} title="Your changes couldn’t be sent" tone="danger" />
-    case 'pending':
-      return (
-        <Banner action={UPLOADS_ACTION} icon={CloudUpload} title="Saved on your phone until it’s sent" tone="info" />
-      )
+  if (hazard.uploadState) {
+    return <UploadStateBanner uploadState={hazard.uploadState} />
+  }
+
+  switch (hazard.status) {
     case 'hidden':
       return (
         <Banner

@@ -1,0 +1,1 @@
+export { LogCatchScreen as default } from '@features/Catches/Form/LogCatchScreen'

@@ -1,0 +1,1 @@
+export { FishIdScreen as default } from '@features/FishId/FishIdScreen'

@@ -1,0 +1,26 @@
+import { useTheme } from '@hooks/useTheme'
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { AppText } from '../AppText'
+import { Row } from '../Layout/Row'
+import { Divider } from './Divider'
+
+type FactRowProps = { icon: LucideIcon; text: string; trailing?: ReactNode }
+
+export function FactRow({ icon: Icon, text, trailing }: FactRowProps): ReactNode {
+  const { colors } = useTheme()
+
+  return (
+    <>
+      <Divider />
+      <Row leading={<Icon color={colors.textMuted} size={22} />} style={styles.row} trailing={trailing}>
+        <AppText>{text}</AppText>
+      </Row>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52 }
+})

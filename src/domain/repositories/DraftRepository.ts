@@ -1,0 +1,5 @@
+export type DraftRepository<Draft> = {
+  listDrafts: () => Draft[]
+  removeDraft: (draftId: string) => void
+  saveDraft: (draft: Draft) => void
+}

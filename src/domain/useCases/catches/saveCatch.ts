@@ -1,0 +1,61 @@
+import { getCatchPhoto, type LocalCatch } from '@domain/entities/Catch'
+import type { CatchDraft, CatchSubmission } from '@domain/entities/CatchDraft'
+import type { FishIdReference } from '@domain/entities/FishId'
+import type { CatchRequest } from '@domain/entities/PendingAction'
+import type { Photo } from '@domain/entities/Photo'
+import isEqual from 'lodash/isEqual'
+import type { QueueWriteDependencies } from '../queue/enqueueActions'
+import { enqueueCreation, enqueueEdit, listRecordActions } from '../queue/enqueueSubmission'
+
+export function saveCatch(
+  dependencies: QueueWriteDependencies,
+  log: { catches: LocalCatch[]; isDownloaded: boolean },
+  draft: CatchDraft,
+  submission: CatchSubmission
+): void {
+  const currentCatch = log.catches.find(({ id }) => id === draft.id)
+  if (currentCatch || (draft.savedValues && !log.isDownloaded)) {
+    return editCatch(
+      dependencies,
+      draft,
+      submission,
+      currentCatch ? getCatchPhoto(currentCatch) : (draft.savedValues?.photo ?? null)
+    )
+  }
+
+  // The server never recreates a deleted id, so an edit of a catch that was deleted meanwhile becomes a new catch.
+  const recordId = draft.savedValues ? dependencies.createUuid() : draft.id
+  enqueueCreation(dependencies, draft.userId, {
+    createRequest: buildCreateRequest(recordId, submission, draft.fishId),
+    photo: submission.photo,
+    recordType: 'catch'
+  })
+}
+
+function editCatch(
+  dependencies: QueueWriteDependencies,
+  { id: recordId, savedValues, userId }: CatchDraft,
+  { fields, photo: submittedPhoto }: CatchSubmission,
+  currentPhoto: Photo | null
+): void {
+  const createAction = listRecordActions(dependencies, userId, recordId).find(action => action.kind === 'createCatch')
+  // A pending photo can finish uploading while the form is open, which deletes its local file.
+  const photo = isEqual(submittedPhoto, savedValues?.photo) ? currentPhoto : submittedPhoto
+
+  enqueueEdit(dependencies, userId, {
+    createRequest: createAction && buildCreateRequest(recordId, { fields, photo }, createAction.payload.fishId),
+    hasUploadedPhoto: currentPhoto?.kind === 'uploaded',
+    photo,
+    recordType: 'catch',
+    updateRequest: { kind: 'updateCatch', payload: { fields }, recordId }
+  })
+}
+
+/** Drops `fishId` when the user has replaced or removed its photo. */
+function buildCreateRequest(
+  recordId: string,
+  { fields, photo }: CatchSubmission,
+  fishId: FishIdReference | null
+): CatchRequest {
+  return { kind: 'createCatch', payload: { fields, fishId: photo?.kind === 'uploaded' ? fishId : null }, recordId }
+}

@@ -1,0 +1,81 @@
+import { AppText } from '@components/AppText'
+import { Touchable } from '@components/Buttons/Touchable'
+import { PhotoImage } from '@components/Photos/PhotoImage'
+import { PhotoSourceSheet } from '@components/Photos/PhotoSourceSheet'
+import { Badge } from '@components/States/Badge'
+import { RADIUS, SPACING } from '@constants/theme'
+import type { Photo } from '@domain/entities/Photo'
+import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
+import { useDependencies } from '@hooks/useDependencies'
+import { useTheme } from '@hooks/useTheme'
+import { useToast } from '@hooks/useToast'
+import Camera from 'lucide-react-native/icons/camera'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import { WaterBackground } from '../FishArtwork'
+import type { CatchFormControl } from './useCatchForm'
+
+type CatchPhotoFieldProps = { control: CatchFormControl; userId: string }
+
+export function CatchPhotoField({ control, userId }: CatchPhotoFieldProps): ReactNode {
+  const dependencies = useDependencies()
+  const { colors } = useTheme()
+  const { showError } = useToast()
+  const { onChange: setPhoto, value: photo } = useController({ control, name: 'photo' }).field
+  const { onChange: setIsPicking, value: isPicking } = useController({ control, name: 'isPickingPhoto' }).field
+
+  function changePhoto(nextPhoto: Photo | null): void {
+    setPhoto(nextPhoto)
+    setIsPicking(false)
+    releasePhoto(dependencies, userId, photo)
+  }
+
+  async function recoverPhoto(): Promise<void> {
+    const result = await dependencies.photoPicker.recoverPhoto()
+    if (result.status === 'picked') {
+      changePhoto({ kind: 'local', path: await dependencies.photoStorage.savePhoto(result.uri) })
+    }
+  }
+
+  const resumeInterruptedPick = useEffectEvent(() => {
+    if (isPicking) {
+      recoverPhoto().catch(showError)
+    }
+  })
+
+  useEffect(() => resumeInterruptedPick(), [])
+
+  return (
+    <>
+      <Touchable aria-label={photo ? 'Change photo' : 'Add photo'} onPress={() => setIsPicking(true)}>
+        {photo ? (
+          <>
+            <PhotoImage label="Attached photo" photo={photo} style={styles.photo} />
+            <View style={styles.badge}>
+              <Badge icon={Camera} label="Change" tone="info" />
+            </View>
+          </>
+        ) : (
+          <WaterBackground style={styles.emptyPhoto}>
+            <Camera color={colors.primary} size={32} />
+            <AppText variant="bodyStrong">Add photo</AppText>
+          </WaterBackground>
+        )}
+      </Touchable>
+      {isPicking && (
+        <PhotoSourceSheet
+          onClose={() => setIsPicking(false)}
+          onPick={changePhoto}
+          onRemove={photo ? () => changePhoto(null) : undefined}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: { bottom: SPACING.sm, position: 'absolute', right: SPACING.sm },
+  emptyPhoto: { borderRadius: RADIUS.card, minHeight: 120 },
+  photo: { aspectRatio: 16 / 9, borderRadius: RADIUS.card }
+})

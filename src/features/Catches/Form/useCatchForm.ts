@@ -1,0 +1,85 @@
+import { isCatchLimitReached } from '@domain/entities/Catch'
+import {
+  buildCatchFormSchema,
+  hasUnsavedInput,
+  type CatchDraft,
+  type CatchFormValues,
+  type CatchSubmission
+} from '@domain/entities/CatchDraft'
+import { removeCatchDrafts } from '@domain/useCases/catches/removeCatchDrafts'
+import { saveCatch } from '@domain/useCases/catches/saveCatch'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useCatches } from '@hooks/useCatches'
+import { useDependencies } from '@hooks/useDependencies'
+import { useDiscardGuard, type DiscardGuard } from '@hooks/useDiscardGuard'
+import { useProAccess } from '@hooks/useProAccess'
+import { useToast } from '@hooks/useToast'
+import { useEffect, useRef } from 'react'
+import { useForm, useWatch, type Control } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+import { useCatchSync } from '../hooks/useCatchSync'
+
+export type CatchFormControl = Control<CatchFormValues, unknown, CatchSubmission>
+
+type CatchForm = {
+  closeForm: () => void
+  control: CatchFormControl
+  guard: DiscardGuard
+  /** The size of the log without this catch. */
+  otherCatchCount: number
+  submitForm: () => void
+}
+
+export function useCatchForm(draft: CatchDraft): CatchForm {
+  const dependencies = useDependencies()
+  const { catchDraftRepository, connectivity } = dependencies
+  const catches = useCatches()
+  const { isDownloaded } = useCatchSync()
+  const { isPro, openPaywall } = useProAccess()
+  const { saveWithToast } = useToast()
+  const { control, handleSubmit, subscribe } = useForm({
+    defaultValues: draft.values,
+    mode: 'onChange',
+    resolver: zodResolver(buildCatchFormSchema(dependencies.now))
+  })
+  const guard = useDiscardGuard(
+    useWatch({ compute: (values: CatchFormValues) => hasUnsavedInput(draft, values), control })
+  )
+  // The screen still receives taps and text events while it closes.
+  const isClosedRef = useRef(false)
+  const otherCatchCount = catches.filter(({ id }) => id !== draft.id).length
+
+  useEffect(() => {
+    function storeDraft(values: CatchFormValues): void {
+      if (hasUnsavedInput(draft, values) && !isClosedRef.current) {
+        catchDraftRepository.saveDraft({ ...draft, values })
+      } else {
+        catchDraftRepository.removeDraft(draft.id)
+      }
+    }
+
+    return subscribe({ callback: ({ values }) => storeDraft(values), formState: { values: true } })
+  }, [catchDraftRepository, draft, subscribe])
+
+  function closeForm(): void {
+    isClosedRef.current = true
+    removeCatchDrafts(dependencies, ({ id }) => id === draft.id)
+    guard.closeScreen()
+  }
+
+  function saveSubmission(submission: CatchSubmission): void {
+    if (isClosedRef.current) {
+      return
+    }
+
+    Keyboard.dismiss()
+    const message = connectivity.isOnline() ? 'Catch saved' : 'Catch saved on your phone'
+    if (!draft.savedValues && isCatchLimitReached(otherCatchCount, isPro)) {
+      openPaywall('catches')
+    } else if (saveWithToast(() => saveCatch(dependencies, { catches, isDownloaded }, draft, submission), message)) {
+      closeForm()
+    }
+  }
+
+  return { closeForm, control, guard, otherCatchCount, submitForm: () => handleSubmit(saveSubmission)() }
+}

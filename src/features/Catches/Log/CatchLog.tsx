@@ -1,0 +1,118 @@
+import { AppText } from '@components/AppText'
+import { ChipButton, ChipRow } from '@components/Buttons/ChipButton'
+import { EmptyState } from '@components/States/EmptyState'
+import { SPACING } from '@constants/theme'
+import { EMPTY_CATCH_FILTER, filterCatches } from '@domain/entities/CatchFilter'
+import { getPersonalBestIds } from '@domain/entities/PersonalBest'
+import { useCatches } from '@hooks/useCatches'
+import { useNow } from '@hooks/useNow'
+import { usePullToRefresh } from '@hooks/usePullToRefresh'
+import { useTheme } from '@hooks/useTheme'
+import { FlashList } from '@shopify/flash-list'
+import { router } from 'expo-router'
+import Fish from 'lucide-react-native/icons/fish'
+import SearchX from 'lucide-react-native/icons/search-x'
+import Trophy from 'lucide-react-native/icons/trophy'
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useCatchSync } from '../hooks/useCatchSync'
+import { buildGridRows, type GridRow } from './buildGridRows'
+import { CatchTile } from './CatchTile'
+import { FilterChip } from './FilterChip'
+import { LogBanners } from './LogBanners'
+import { LogDownloadState } from './LogDownloadState'
+import { LogHeader } from './LogHeader'
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3
+
+export function CatchLog(): ReactNode {
+  const { colors } = useTheme()
+  const now = useNow()
+  const catches = useCatches()
+  const sync = useCatchSync()
+  const refreshProps = usePullToRefresh(sync.refetch)
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2
+  const [filter, setFilter] = useState(EMPTY_CATCH_FILTER)
+  const personalBestIds = useMemo(() => getPersonalBestIds(catches), [catches])
+  const rows = useMemo(() => buildGridRows(filterCatches(catches, filter), columnCount), [catches, columnCount, filter])
+
+  function renderRow(row: GridRow): ReactElement {
+    return (
+      <View>
+        {row.monthTitle && (
+          <AppText color="textMuted" role="heading" style={styles.monthTitle} variant="captionStrong">
+            {row.monthTitle}
+          </AppText>
+        )}
+        <View style={styles.row}>
+          {row.catches.map((loggedCatch, columnIndex) => (
+            // An index key lets the list recycle the tiles.
+            <CatchTile
+              isPersonalBest={personalBestIds.has(loggedCatch.id)}
+              key={columnIndex}
+              loggedCatch={loggedCatch}
+              now={now}
+            />
+          ))}
+          {row.catches.length < columnCount && <View style={styles.emptyCell} />}
+        </View>
+      </View>
+    )
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (catches.length > 0) {
+      return (
+        <EmptyState
+          action={{ label: 'Clear filters', onPress: () => setFilter(EMPTY_CATCH_FILTER) }}
+          description="Try another species or lake."
+          icon={SearchX}
+          title="No catches match"
+        />
+      )
+    }
+
+    return sync.isDownloaded ? (
+      <EmptyState
+        description="Tap Log catch when you land one. It works without a signal, and only you can see it."
+        icon={Fish}
+        title="No catches yet"
+      />
+    ) : (
+      <LogDownloadState sync={sync} />
+    )
+  }
+
+  return (
+    <FlashList
+      contentContainerStyle={styles.content}
+      data={rows}
+      keyExtractor={row => row.key}
+      ListEmptyComponent={renderEmptyState()}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <LogHeader catches={catches} isDownloaded={sync.isDownloaded} />
+          <LogBanners catchCount={catches.length} sync={sync} />
+          {catches.length > 0 && (
+            <ChipRow>
+              <ChipButton icon={Trophy} label="Bests" onPress={() => router.navigate('/catches/bests')} />
+              <FilterChip catches={catches} field="species" filter={filter} onChange={setFilter} />
+              <FilterChip catches={catches} field="lake" filter={filter} onChange={setFilter} />
+            </ChipRow>
+          )}
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.primary} />}
+      renderItem={({ item }) => renderRow(item)}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  emptyCell: { flex: 1 },
+  header: { gap: SPACING.sm, marginBottom: SPACING.xs },
+  monthTitle: { marginBottom: SPACING.sm, marginTop: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.sm }
+})

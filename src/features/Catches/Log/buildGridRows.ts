@@ -1,0 +1,20 @@
+import type { LocalCatch } from '@domain/entities/Catch'
+import dayjs from 'dayjs'
+import chunk from 'lodash/chunk'
+import groupBy from 'lodash/groupBy'
+
+/** Only the first row of a month has `monthTitle`. */
+export type GridRow = { catches: LocalCatch[]; key: string; monthTitle: string | null }
+
+/** Splits `catches`, in their order, into rows that never span two months of the phone's clock. */
+export function buildGridRows(catches: LocalCatch[], columnCount: number): GridRow[] {
+  const catchesByMonth = groupBy(catches, ({ caughtAt }) => dayjs(caughtAt).format('MMMM YYYY'))
+
+  return Object.entries(catchesByMonth).flatMap(([month, monthCatches]) =>
+    chunk(monthCatches, columnCount).map((rowCatches, rowIndex) => ({
+      catches: rowCatches,
+      key: `${month} ${rowIndex}`,
+      monthTitle: rowIndex === 0 ? month : null
+    }))
+  )
+}
