@@ -23,6 +23,7 @@ export function listMarkerDrawings(): Drawing[] {
     drawHazardPin('untyped-selected', MARKER_SIZE.selectedHazard, null, 'active'),
     ...CLUSTER_LABELS.map(drawCluster),
     drawMarinaPin(),
+    drawDepthPoint(),
     drawUserDot('user', '#1479D0'),
     drawUserDot('user-stale', '#7D8B99')
   ]
@@ -59,6 +60,15 @@ function drawCluster(label: string): Drawing {
     name: `cluster-${label.replace('+', '')}`,
     size
   }
+}
+
+function drawDepthPoint(): Drawing {
+  const crosshair = '<circle cx="18" cy="18" r="9" /><path d="M18 5v7M18 24v7M5 18h7M24 18h7" />'
+  const drawStroke = (color: string, width: number): string =>
+    `<g fill="none" stroke="${color}" stroke-linecap="round" stroke-width="${width}">${crosshair}</g>`
+  const content = addShadow(drawStroke(PIN_RIM_COLOR, 5.5) + drawStroke(LIGHT_THEME.colors.text, 2.25))
+
+  return { content, name: 'depth-point', size: MARKER_SIZE.depthPoint }
 }
 
 function drawUserDot(name: string, color: string): Drawing {

@@ -19,6 +19,7 @@ import debrisGone from '@assets/markers/debris-gone.png'
 import debrisGoneSelected from '@assets/markers/debris-gone-selected.png'
 import debrisPending from '@assets/markers/debris-pending.png'
 import debrisPendingSelected from '@assets/markers/debris-pending-selected.png'
+import depthPoint from '@assets/markers/depth-point.png'
 import marina from '@assets/markers/marina.png'
 import otherActive from '@assets/markers/other-active.png'
 import otherActiveSelected from '@assets/markers/other-active-selected.png'
@@ -92,6 +93,8 @@ const CLUSTER_BUCKETS = [
 ].map(({ minCount, source }) => ({ image: { size: MARKER_SIZE.cluster, source }, minCount }))
 
 export const MARINA_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.marina, source: marina }
+
+export const DEPTH_POINT_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.depthPoint, source: depthPoint }
 
 export const USER_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.user, source: user }
 

@@ -5,7 +5,7 @@ import { createTestContext } from './support/createTestContext'
 import { findMap } from './support/findMap'
 
 async function openMap() {
-  const testContext = await createTestContext()
+  const testContext = await createTestContext({ settings: { isDepthChartShown: false } })
   await waitForEmptyLake()
 
   return { map: await findMap('hazard-map'), testContext }

@@ -48,7 +48,7 @@ test('conditions during a weather outage', async ({ backend, openApp, page, save
   await updateSimulation({ position: KINGFISHER_LAKE_POSITION })
   await waitForText(page, 'Forecast unavailable')
   await saveScreenshot('lake-unavailable')
-  await page.getByRole('tab', { name: 'Marinas & Fuel' }).click()
+  await page.getByRole('tab', { name: 'Marinas' }).click()
   await waitForText(page, 'No marinas listed')
   await saveScreenshot('marinas-empty')
 })

@@ -8,6 +8,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
   type CSSProperties,
@@ -72,7 +73,6 @@ export function LeafletMapView({
     }
 
     const newMap = createLeafletMap(container)
-    setInitialCamera(newMap)
     newMap.on({ dragstart: () => handlePan(), moveend: () => reportViewport(newMap) })
     addPressListeners(newMap, {
       onLongPress: position => handleLongPress(position),
@@ -84,6 +84,13 @@ export function LeafletMapView({
       newMap.remove()
     }
   }, [])
+
+  // A parent's mount effect runs after the map is created, and may still change the initial camera.
+  useLayoutEffect(() => {
+    if (map) {
+      setInitialCamera(map)
+    }
+  }, [map])
 
   useEffect(() => {
     if (map) {

@@ -26,7 +26,7 @@ export type HourlyChartRow = {
   series: HourlySeries[]
 }
 
-/** Shades the hours from `startIndex` up to, but not including, `endIndex` in every row. */
+/** Shades the hours from `startIndex` up to, but not including, `endIndex` in every row. Only its top has a border. */
 export type HourlyChartBand = { borderColor?: ColorName; color: ColorName; endIndex: number; startIndex: number }
 
 type HourlyChartProps = {
@@ -68,7 +68,7 @@ export function HourlyChart({
             key={`${color}:${startIndex}`}
             style={[
               styles.band,
-              borderColor && { borderColor: colors[borderColor], borderWidth: 1 },
+              borderColor && { borderColor: colors[borderColor], borderTopWidth: 3 },
               {
                 backgroundColor: colors[color],
                 left: (startIndex * width) / hourCount,

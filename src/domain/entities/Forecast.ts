@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@/types/api'
 import maxBy from 'lodash/maxBy'
-import { getTimestampMs } from './LocalTime'
+import { getTimestampMs, hasTimePassed } from './LocalTime'
 
 export type Forecast = ApiSchemas['Forecast']
 export type ForecastDay = ApiSchemas['ForecastDay']
@@ -15,7 +15,7 @@ export type WeatherCondition = ApiSchemas['WeatherCondition']
 export type RemainingForecast = Forecast & { hours: [ForecastHour, ...ForecastHour[]] }
 
 const HOUR_MS = 3_600_000
-const BASIC_HOUR_COUNT = 24
+export const BASIC_HOUR_COUNT = 24
 // Twice the lifetime of the server's cache.
 const MAX_CURRENT_FORECAST_AGE_MS = HOUR_MS
 
@@ -25,19 +25,22 @@ const SKY_CONDITIONS: WeatherCondition[] = ['overcast', 'partly_cloudy', 'clear'
 
 /** Drops the hours and days that have ended, and the Pro fields unless `isPro`. Returns null when no hour is left. */
 export function getRemainingForecast(forecast: Forecast, now: Date, isPro: boolean): RemainingForecast | null {
-  const isHourRemaining = (hour: ForecastHour): boolean => getTimestampMs(hour.start) + HOUR_MS > now.getTime()
   const detailedDays =
     isPro && forecast.detailedDays
       ? forecast.detailedDays
-          .map(day => ({ ...day, hours: day.hours.filter(isHourRemaining) }))
+          .map(day => ({ ...day, hours: listRemainingHours(day.hours, now) }))
           .filter(day => day.hours.length > 0)
       : null
   // The detailed days reach further, so a cached Pro forecast still has 24 hours after days without a signal.
-  const hours = detailedDays?.flatMap(day => day.hours) ?? forecast.hours.filter(isHourRemaining)
+  const hours = detailedDays?.flatMap(day => day.hours) ?? listRemainingHours(forecast.hours, now)
   const days = detailedDays ?? forecast.days.filter(day => getTimestampMs(day.end) > now.getTime())
   const [firstHour, ...laterHours] = hours.slice(0, BASIC_HOUR_COUNT)
 
   return firstHour ? { ...forecast, days, detailedDays, hours: [firstHour, ...laterHours] } : null
+}
+
+export function listRemainingHours<Hour extends Pick<ForecastHour, 'start'>>(hours: Hour[], now: Date): Hour[] {
+  return hours.filter(hour => getTimestampMs(hour.start) + HOUR_MS > now.getTime())
 }
 
 export function isCurrentHour({ start }: Pick<ForecastHour, 'start'>, now: Date): boolean {
@@ -50,10 +53,17 @@ export function isForecastOutdated(forecast: Pick<Forecast, 'fetchedAt' | 'isFal
   return forecast.isFallback || now.getTime() - getTimestampMs(forecast.fetchedAt) > MAX_CURRENT_FORECAST_AGE_MS
 }
 
-/** Returns the most important current caution, then each lesser one that starts before all those listed ahead of it. */
+/** The remaining cautions that are near enough to be shown as current. */
 export function findCurrentCautions(cautions: WeatherCaution[], now: Date): WeatherCaution[] {
+  const nearCautions = cautions.filter(({ showFrom }) => Date.parse(showFrom) <= now.getTime())
+
+  return findRemainingCautions(nearCautions, now)
+}
+
+/** Returns the most important unended caution, then each lesser one that starts before all those listed ahead of it. */
+export function findRemainingCautions(cautions: WeatherCaution[], now: Date): WeatherCaution[] {
   return cautions
-    .filter(({ end, showFrom }) => Date.parse(showFrom) <= now.getTime() && now.getTime() < getTimestampMs(end))
+    .filter(({ end }) => !hasTimePassed(end, now))
     .filter(({ start }, index, currentCautions) =>
       currentCautions.slice(0, index).every(other => getTimestampMs(start) < getTimestampMs(other.start))
     )

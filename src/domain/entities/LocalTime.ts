@@ -7,6 +7,10 @@ dayjs.extend(utc)
 /** An instant, with the lake's UTC offset at that instant. */
 export type LocalTime = ApiSchemas['LocalTime']
 
+export type LocalTimeRange = ApiSchemas['LocalTimeRange']
+
+export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD'
+
 export function getTimestampMs(time: LocalTime): number {
   return Date.parse(time.utc)
 }
@@ -21,9 +25,28 @@ export function getLocalHour(time: LocalTime): number {
 }
 
 export function isOnCurrentDate(time: LocalTime, now: Date): boolean {
-  return getWallClock(time).isSame(getWallClock({ ...time, utc: now.toISOString() }), 'day')
+  return getWallClock(time).isSame(getWallClock(getCurrentLocalTime(time, now)), 'day')
 }
 
 export function isInDeviceTimeZone(time: LocalTime): boolean {
   return time.utcOffsetMinutes === -new Date(time.utc).getTimezoneOffset()
+}
+
+/** `now`, with the UTC offset of `reference`. */
+export function getCurrentLocalTime(reference: LocalTime, now: Date): LocalTime {
+  return { ...reference, utc: now.toISOString() }
+}
+
+/** The calendar date at the lake, as "2027-01-09". */
+export function getLocalDate(time: LocalTime): string {
+  return getWallClock(time).format(CALENDAR_DATE_FORMAT)
+}
+
+export function hasTimePassed(time: LocalTime, now: Date): boolean {
+  return getTimestampMs(time) <= now.getTime()
+}
+
+/** `end` is exclusive. */
+export function isInTimeRange(time: LocalTime, { end, start }: LocalTimeRange): boolean {
+  return getTimestampMs(start) <= getTimestampMs(time) && getTimestampMs(time) < getTimestampMs(end)
 }

@@ -10,9 +10,11 @@ export type OnboardingStep = 'safety' | 'account' | 'location' | 'lake' | 'done'
 
 export type Settings = {
   acceptedSafetyAt: string | null
+  areZonesShown: boolean
   baseMap: 'standard' | 'satellite'
   chosenLakeId: string | null
   distanceUnit: DistanceUnit
+  isDepthChartShown: boolean
   onboardingStep: OnboardingStep
   speedUnit: SpeedUnit
   temperatureUnit: TemperatureUnit
@@ -23,9 +25,11 @@ export type WeatherUnits = Pick<Settings, 'speedUnit' | 'temperatureUnit'>
 
 export const DEFAULT_SETTINGS: Settings = {
   acceptedSafetyAt: null,
+  areZonesShown: true,
   baseMap: 'standard',
   chosenLakeId: null,
   distanceUnit: 'metric',
+  isDepthChartShown: true,
   onboardingStep: 'safety',
   speedUnit: 'mph',
   temperatureUnit: 'fahrenheit',

@@ -16,21 +16,25 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-type ForecastUnavailableProps = { error: Error | null; onRetry: () => void }
+type ForecastUnavailableProps = {
+  error: Error | null
+  /** A banner, for a tab that has other content to show. */
+  isCompact?: boolean
+  onRetry: () => void
+}
 
-export function ForecastUnavailable({ error, onRetry }: ForecastUnavailableProps): ReactNode {
-  return (
-    <EmptyState
-      action={{ label: 'Retry', onPress: onRetry }}
-      description={
-        error instanceof NetworkError
-          ? 'There’s no signal, and no current forecast is saved on this phone.'
-          : 'The weather service isn’t answering.'
-      }
-      icon={CloudOff}
-      title="Forecast unavailable – check official sources"
-    />
-  )
+export function ForecastUnavailable({ error, isCompact, onRetry }: ForecastUnavailableProps): ReactNode {
+  const messageProps = {
+    action: { label: 'Retry', onPress: onRetry },
+    description:
+      error instanceof NetworkError
+        ? 'There’s no signal, and no current forecast is saved on this phone.'
+        : 'The weather service isn’t answering.',
+    icon: CloudOff,
+    title: 'Forecast unavailable – check official sources'
+  }
+
+  return isCompact ? <Banner {...messageProps} tone="warning" /> : <EmptyState {...messageProps} />
 }
 
 type ForecastAgeBannerProps = { forecast: Pick<Forecast, 'fetchedAt' | 'isFallback'>; now: Date; query: UseQueryResult }

@@ -9,7 +9,7 @@ import { buildPollingOptions } from '@utils/queryState'
 import compact from 'lodash/compact'
 import maxBy from 'lodash/maxBy'
 
-const POLL_INTERVAL_MS = 600_000
+export const FORECAST_POLL_INTERVAL_MS = 600_000
 
 /** `forecast` is null when the phone has none, or none that reaches `now`. */
 export function useForecast(
@@ -28,7 +28,7 @@ export function useForecast(
 
 function buildForecastQuery(api: ApiClient, lakeId: string, isPro: boolean): UseQueryOptions<Forecast> {
   return {
-    ...buildPollingOptions(POLL_INTERVAL_MS),
+    ...buildPollingOptions(FORECAST_POLL_INTERVAL_MS),
     queryFn: () => getResponseData(api.GET('/v1/lakes/{lake_id}/forecast', { params: { path: { lake_id: lakeId } } })),
     queryKey: [...getLakeQueryKey(lakeId), 'forecast', { isPro }]
   }

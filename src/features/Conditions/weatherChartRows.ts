@@ -20,7 +20,7 @@ const MIN_PRESSURE_SPAN_HPA = 8
 const WIND_PLOT_HEIGHT = 76
 const PLOT_HEIGHT = 40
 
-export function buildNightBands(hours: ForecastHour[]): HourlyChartBand[] {
+export function buildNightBands(hours: Pick<ForecastHour, 'isDay'>[]): HourlyChartBand[] {
   return findIndexRuns(hours, hour => hour.isDay === false).map(run => ({ ...run, color: 'night' }))
 }
 

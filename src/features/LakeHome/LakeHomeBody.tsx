@@ -3,6 +3,7 @@ import { getLakeQueryKey, PRIVATE_QUERY_KEY } from '@constants/queryKeys'
 import { DARK_THEME, SPACING, TOUCH_TARGET_SIZE, type Theme } from '@constants/theme'
 import type { Lake } from '@domain/entities/Lake'
 import { LevelPanel } from '@features/Levels/LevelPanel'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useLayoutSize } from '@hooks/useLayoutSize'
 import { usePullToRefresh } from '@hooks/usePullToRefresh'
 import { useStyles } from '@hooks/useTheme'
@@ -24,6 +25,11 @@ export function LakeHomeBody({ lake, tab }: LakeHomeBodyProps): ReactNode {
   const scrollOffsetRef = useRef(0)
   const viewport = useLayoutSize()
   const levelPanel = useLayoutSize()
+  const isNarrowWindow = useIsNarrowWindow()
+  const tabs = LAKE_TABS.map(({ label, name, narrowLabel }) => ({
+    label: isNarrowWindow ? (narrowLabel ?? label) : label,
+    name
+  }))
   const refreshProps = usePullToRefresh(() => {
     const queryKeys = [getLakeQueryKey(lake.id), [...PRIVATE_QUERY_KEY, ...getLakeQueryKey(lake.id)]]
 
@@ -54,7 +60,7 @@ export function LakeHomeBody({ lake, tab }: LakeHomeBodyProps): ReactNode {
         <View onLayout={levelPanel.onLayout}>
           <LevelPanel lakeId={lake.id} />
         </View>
-        <TabStrip onSelect={name => router.setParams({ tab: name })} selectedName={tab.name} tabs={LAKE_TABS} />
+        <TabStrip onSelect={name => router.setParams({ tab: name })} selectedName={tab.name} tabs={tabs} />
         <View style={[styles.content, { minHeight: Math.max(0, viewport.height - TOUCH_TARGET_SIZE) }]}>
           <tab.Content lake={lake} />
         </View>

@@ -23,7 +23,7 @@ export function LakeHomeScreen({ tabName }: LakeHomeScreenProps): ReactNode {
         <ScrollBody contentStyle={styles.centered}>
           <EmptyState
             action={{ label: 'Find a lake', onPress: () => router.navigate('/lake-search') }}
-            description="See its water level, forecast, marinas and fuel prices."
+            description="See its water level, forecast, fishing, marinas and fuel prices."
             icon={Waves}
             title="Choose a lake"
           />

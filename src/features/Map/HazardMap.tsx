@@ -1,14 +1,22 @@
 import type { MapPadding, MapViewHandle } from '@/types/map'
+import { Divider } from '@components/Lists/Divider'
 import { MAX_MAP_ZOOM } from '@constants/map'
 import type { LocalHazard } from '@domain/entities/Hazard'
 import { clusterHazards } from '@domain/entities/HazardCluster'
 import { getCameraForBounds, type MapSize } from '@domain/entities/MapCamera'
 import { expandBounds, getEnclosingBounds, type Position } from '@domain/entities/Position'
+import { DepthReadout } from '@features/DepthChart/DepthReadout'
+import type { DepthSelection } from '@features/DepthChart/useDepthPoint'
 import type { Radar } from '@features/Radar/useRadar'
+import { buildZonePolygon } from '@features/Zones/buildZonePolygon'
+import { useVisibleZones } from '@features/Zones/useVisibleZones'
+import { ZoneSheet } from '@features/Zones/ZoneSheet'
 import { useDependencies } from '@hooks/useDependencies'
 import { useLocationFix } from '@hooks/useLocationFix'
+import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import clamp from 'lodash/clamp'
+import compact from 'lodash/compact'
 import round from 'lodash/round'
 import { useMemo, useRef, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
@@ -17,7 +25,13 @@ import { useMapCamera } from './hooks/useMapCamera'
 import { useRadarZoom } from './hooks/useRadarZoom'
 import { useVisibleMarinas } from './hooks/useVisibleMarinas'
 import { LakeMap } from './LakeMap'
-import { buildClusterMarker, buildMarinaMarker, buildUserMarker, MARKER_Z_INDEX } from './markers'
+import {
+  buildClusterMarker,
+  buildDepthPointMarker,
+  buildMarinaMarker,
+  buildUserMarker,
+  MARKER_Z_INDEX
+} from './markers'
 
 const CLUSTER_MARGIN_RATIO = 0.25
 const MAX_CLUSTER_ZOOM_STEP = 3
@@ -25,6 +39,7 @@ const MAX_CLUSTER_ZOOM_STEP = 3
 const CLUSTER_POSITION_DECIMALS = 3
 
 type HazardMapProps = {
+  depthSelection: DepthSelection
   onLongPress: (position: Position) => void
   padding: MapPadding
   radar: Radar
@@ -32,7 +47,7 @@ type HazardMapProps = {
   size: MapSize
 }
 
-export function HazardMap({ onLongPress, padding, radar, size }: HazardMapProps): ReactNode {
+export function HazardMap({ depthSelection, onLongPress, padding, radar, size }: HazardMapProps): ReactNode {
   const { hazardIndexStore, mapStore } = useDependencies()
   const mapRef = useRef<MapViewHandle>(null)
   const initialCamera = useMapCamera(mapRef, size)
@@ -60,6 +75,22 @@ export function HazardMap({ onLongPress, padding, radar, size }: HazardMapProps)
     zIndex: radarOverlay ? MARKER_Z_INDEX.selected : MARKER_Z_INDEX.user
   }
   useRadarZoom(mapRef, radar.status)
+
+  const theme = useTheme()
+  const { zones } = useVisibleZones()
+  const [openedZoneId, setOpenedZoneId] = useState<string>()
+  const openedZone = zones?.find(({ id }) => id === openedZoneId)
+  const { clearPoint, point: depthPoint, selectPoint } = depthSelection
+
+  function openZone(zoneId: string, position: Position): void {
+    setOpenedZoneId(zoneId)
+    selectPoint(position)
+  }
+
+  function closeZone(): void {
+    setOpenedZoneId(undefined)
+    clearPoint()
+  }
 
   function openMarker(markerId: string): void {
     const marina = marinas.find(({ id }) => id === markerId)
@@ -94,18 +125,32 @@ export function HazardMap({ onLongPress, padding, radar, size }: HazardMapProps)
         accuracyCircle={
           fix?.accuracyMeters && !isStale ? { center: fix.position, radiusMeters: fix.accuracyMeters } : undefined
         }
+        hasDepthNotice={false}
         initialCamera={initialCamera}
-        markers={userMarker ? [...markers, userMarker] : markers}
+        markers={compact([...markers, userMarker, depthPoint && buildDepthPointMarker(depthPoint.position)])}
         onLongPress={onLongPress}
         onMarkerPress={openMarker}
         onPan={() => mapStore.setState({ isFollowingUser: false })}
+        onPolygonPress={openZone}
+        onPress={selectPoint}
         onViewportChange={nextViewport => mapStore.setState({ viewport: nextViewport })}
         padding={padding}
+        polygons={zones?.map(zone => buildZonePolygon(zone, theme))}
         ref={mapRef}
         testID="hazard-map"
         tileOverlays={radarOverlay && [radarOverlay]}
       />
       {listedHazards && <ClusterSheet hazards={listedHazards} onClose={() => setListedHazards(undefined)} />}
+      {openedZone && (
+        <ZoneSheet onClose={closeZone} zone={openedZone}>
+          {depthPoint && (
+            <>
+              <Divider />
+              <DepthReadout point={depthPoint} />
+            </>
+          )}
+        </ZoneSheet>
+      )}
     </>
   )
 }

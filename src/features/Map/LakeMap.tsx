@@ -1,14 +1,27 @@
-import type { MapViewProps } from '@/types/map'
+import type { MapViewport, MapViewProps } from '@/types/map'
+import { SPACING } from '@constants/theme'
+import { useDepthOverlays } from '@features/DepthChart/useDepthOverlays'
 import { useDependencies } from '@hooks/useDependencies'
 import { useSetting } from '@hooks/useSetting'
 import { useTheme } from '@hooks/useTheme'
-import { useMemo, type ReactNode } from 'react'
+import unionBy from 'lodash/unionBy'
+import { useMemo, useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
+import { LayerNotice } from './LayerNotice'
 
-export type LakeMapProps = Omit<MapViewProps, 'isSatellite' | 'theme' | 'waterPolygons'>
+export type LakeMapProps = Omit<MapViewProps, 'isSatellite' | 'theme' | 'waterPolygons'> & {
+  /** False for a screen that says in its own banners when the depth chart is missing. */
+  hasDepthNotice?: boolean
+}
 
-/** The map view in the user's theme and base map, with the water of every loaded lake. */
-export function LakeMap(mapViewProps: LakeMapProps): ReactNode {
+/** The map view in the user's theme and base map, with the water of every loaded lake and the depth charts in view. */
+export function LakeMap({
+  hasDepthNotice = true,
+  onViewportChange,
+  tileOverlays,
+  ...mapViewProps
+}: LakeMapProps): ReactNode {
   const { lakeRepository, MapView } = useDependencies()
   const theme = useTheme()
   const baseMap = useSetting('baseMap')
@@ -20,6 +33,32 @@ export function LakeMap(mapViewProps: LakeMapProps): ReactNode {
       ),
     [boundariesByLakeId]
   )
+  const [viewport, setViewport] = useState<MapViewport | null>(null)
+  const depthCharts = useDepthOverlays(viewport)
 
-  return <MapView isSatellite={baseMap === 'satellite'} theme={theme} waterPolygons={waterPolygons} {...mapViewProps} />
+  function trackViewport(nextViewport: MapViewport): void {
+    setViewport(nextViewport)
+    onViewportChange?.(nextViewport)
+  }
+
+  return (
+    <>
+      <MapView
+        isSatellite={baseMap === 'satellite'}
+        onViewportChange={trackViewport}
+        theme={theme}
+        tileOverlays={unionBy(depthCharts.overlays, tileOverlays, 'urlTemplate')}
+        waterPolygons={waterPolygons}
+        {...mapViewProps}
+      />
+      {hasDepthNotice && depthCharts.isUnavailable && (
+        <LayerNotice layerName="Depth chart" style={[styles.notice, { bottom: mapViewProps.padding?.bottom ?? 0 }]} />
+      )}
+    </>
+  )
 }
+
+const styles = StyleSheet.create({
+  // On the right, because the bottom left corner holds Google's logo.
+  notice: { margin: SPACING.sm, position: 'absolute', right: 0 }
+})

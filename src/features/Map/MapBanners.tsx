@@ -1,8 +1,10 @@
 import { Banner } from '@components/States/Banner'
 import { FLOATING_SHADOW } from '@constants/theme'
 import { isActionFailed } from '@domain/entities/PendingAction'
+import { useDepthOverlays } from '@features/DepthChart/useDepthOverlays'
 import { useLakeScaleBounds } from '@features/Lakes/hooks/useActiveArea'
 import { SessionExpiredBanner } from '@features/SignIn/SessionExpiredBanner'
+import { useVisibleZones } from '@features/Zones/useVisibleZones'
 import { useDependencies } from '@hooks/useDependencies'
 import { usePendingActions } from '@hooks/usePendingActions'
 import { useIsSessionExpired, useUser } from '@hooks/useSession'
@@ -15,6 +17,7 @@ import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { CoverageBanner } from './CoverageBanner'
 import { useVisibleLake } from './hooks/useVisibleLake'
+import { LayerNotice } from './LayerNotice'
 import { MapCautionBanner } from './MapCautionBanner'
 
 export function MapBanners(): ReactNode {
@@ -26,6 +29,20 @@ export function MapBanners(): ReactNode {
       {lake && <MapCautionBanner lakeId={lake.id} style={styles.banner} />}
       <CoverageBanner bounds={bounds} style={styles.banner} />
       <UnsentReportBanner />
+      <LayerNotices />
+    </>
+  )
+}
+
+function LayerNotices(): ReactNode {
+  const viewport = useStore(useDependencies().mapStore, state => state.viewport)
+  const depthCharts = useDepthOverlays(viewport)
+  const zones = useVisibleZones()
+
+  return (
+    <>
+      {depthCharts.isUnavailable && <LayerNotice layerName="Depth chart" />}
+      {zones.isUnavailable && <LayerNotice layerName="Fishing zones" />}
     </>
   )
 }

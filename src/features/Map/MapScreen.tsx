@@ -1,6 +1,8 @@
 import { IconButton } from '@components/Buttons/IconButton'
 import { Screen } from '@components/Layout/Screen'
 import { SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
+import { DepthPanel } from '@features/DepthChart/DepthPanel'
+import { useDepthPoint } from '@features/DepthChart/useDepthPoint'
 import { RadarPanel } from '@features/Radar/RadarPanel'
 import { useRadar } from '@features/Radar/useRadar'
 import { useLayoutSize } from '@hooks/useLayoutSize'
@@ -24,8 +26,9 @@ export function MapScreen(): ReactNode {
   const screenHeight = windowSize.height - useBottomTabBarHeight()
   const topBarBottom = topOffset + TOUCH_TARGET_SIZE + SPACING.sm
   const { radar, toggleRadar } = useRadar()
-  const radarPanel = useLayoutSize()
-  const sheetHeights = useSheetHeights(screenHeight - topBarBottom, radarPanel.height)
+  const depthSelection = useDepthPoint()
+  const accessory = useLayoutSize()
+  const sheetHeights = useSheetHeights(screenHeight - topBarBottom, accessory.height)
   const sheetTop = useSharedValue(screenHeight - sheetHeights.half)
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(false)
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false)
@@ -35,6 +38,7 @@ export function MapScreen(): ReactNode {
   return (
     <Screen background="mapLand" isFullBleed>
       <HazardMap
+        depthSelection={depthSelection}
         onLongPress={reportAtPosition}
         padding={padding}
         radar={radar}
@@ -57,7 +61,8 @@ export function MapScreen(): ReactNode {
       />
       <NearbySheet
         accessory={
-          <View onLayout={radarPanel.onLayout}>
+          <View onLayout={accessory.onLayout}>
+            {depthSelection.point && <DepthPanel onClose={depthSelection.clearPoint} point={depthSelection.point} />}
             <RadarPanel radar={radar} />
           </View>
         }

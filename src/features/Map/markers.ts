@@ -1,5 +1,6 @@
 import type { MapMarker } from '@/types/map'
 import {
+  DEPTH_POINT_MARKER_IMAGE,
   getClusterMarkerImage,
   getHazardMarkerImage,
   MARINA_MARKER_IMAGE,
@@ -13,7 +14,16 @@ import type { Position } from '@domain/entities/Position'
 import { formatHazardStatus, HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
 
 // The user's dot and marinas are below the hazards, so they never hide one or take its tap.
-export const MARKER_Z_INDEX = { active: 4, cluster: 5, gone: 3, marina: 2, pending: 6, selected: 7, user: 1 }
+export const MARKER_Z_INDEX = {
+  active: 4,
+  cluster: 5,
+  depthPoint: 0,
+  gone: 3,
+  marina: 2,
+  pending: 6,
+  selected: 7,
+  user: 1
+}
 
 export function buildHazardMarker(hazard: LocalHazard): MapMarker {
   const appearance = getHazardAppearance(hazard)
@@ -48,6 +58,16 @@ export function buildMarinaMarker({ id, lat, lng, name }: LocalMarina): MapMarke
     image: MARINA_MARKER_IMAGE,
     position: { lat, lng },
     zIndex: MARKER_Z_INDEX.marina
+  }
+}
+
+export function buildDepthPointMarker(position: Position): MapMarker {
+  return {
+    accessibilityLabel: 'Position of the depth shown',
+    id: 'depthPoint',
+    image: DEPTH_POINT_MARKER_IMAGE,
+    position,
+    zIndex: MARKER_Z_INDEX.depthPoint
   }
 }
 

@@ -4,9 +4,10 @@ import { IconButton } from '@components/Buttons/IconButton'
 import { Scrubber } from '@components/Fields/Scrubber'
 import { Row } from '@components/Layout/Row'
 import { Banner } from '@components/States/Banner'
-import { SPACING, type Theme } from '@constants/theme'
+import type { Theme } from '@constants/theme'
 import type { RadarFailure } from '@domain/entities/Radar'
 import { formatFrameAge, formatFrameTime } from '@domain/formatting/formatRadar'
+import { AccessoryPanel } from '@features/Map/Nearby/AccessoryPanel'
 import { useNow } from '@hooks/useNow'
 import { useStyles } from '@hooks/useTheme'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
@@ -27,14 +28,12 @@ const FAILURE_DESCRIPTIONS: Record<RadarFailure, string> = {
 type RadarPanelProps = { radar: Radar }
 
 export function RadarPanel({ radar }: RadarPanelProps): ReactNode {
-  const styles = useStyles(buildStyles)
-
   if (radar.status === 'off') {
     return null
   }
 
   return (
-    <View style={styles.panel}>
+    <AccessoryPanel>
       {radar.status === 'loading' && <Banner icon={RadarIcon} title="Loading radar…" tone="info" />}
       {radar.status === 'unavailable' && (
         <Banner
@@ -46,7 +45,7 @@ export function RadarPanel({ radar }: RadarPanelProps): ReactNode {
         />
       )}
       {radar.status === 'ready' && <RadarControls player={radar.player} />}
-    </View>
+    </AccessoryPanel>
   )
 }
 
@@ -111,15 +110,6 @@ function RadarControls({ player }: RadarControlsProps): ReactNode {
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     elapsedTick: { backgroundColor: colors.primary },
-    panel: {
-      borderBottomColor: colors.border,
-      borderBottomWidth: 1,
-      gap: SPACING.sm,
-      marginBottom: SPACING.xs,
-      marginHorizontal: SPACING.lg,
-      paddingBottom: SPACING.md,
-      paddingTop: SPACING.xs
-    },
     playButton: { backgroundColor: colors.primary },
     selectedTick: { height: 20 },
     spacedRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },

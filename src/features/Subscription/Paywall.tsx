@@ -21,6 +21,7 @@ import { useSubscriptionRefresh } from './hooks/useSubscriptionRefresh'
 import { LapseBanner } from './LapseBanner'
 import { PlanComparison } from './PlanComparison'
 import { PlanPicker } from './PlanPicker'
+import { RestoreButton } from './RestoreButton'
 
 const HEADLINES: Record<ProFeature, string> = {
   catches: 'Keep every catch you land',
@@ -31,10 +32,14 @@ const HEADLINES: Record<ProFeature, string> = {
   zones: 'See where the fish hold'
 }
 
-type PaywallProps = { feature: ProFeature | undefined }
+type PaywallProps = {
+  feature: ProFeature | undefined
+  /** Renders into the parent's scroll view, with the purchase ahead of the comparison. */
+  isInline?: boolean
+}
 
 /** The paywall without a header. Render it in the dark theme. */
-export function Paywall({ feature }: PaywallProps): ReactNode {
+export function Paywall({ feature, isInline }: PaywallProps): ReactNode {
   const { billing } = useDependencies()
   const user = useUser()
   const isConfigured = useCapabilities().data?.billing !== false
@@ -65,8 +70,8 @@ export function Paywall({ feature }: PaywallProps): ReactNode {
     </>
   )
 
-  return (
-    <ScrollBody contentStyle={styles.content} footer={footer}>
+  const introduction = (
+    <>
       <Row leading={<Logo size={34} />}>
         <AppText color="primary" variant="bodyStrong">
           Covewatch Pro
@@ -84,8 +89,27 @@ export function Paywall({ feature }: PaywallProps): ReactNode {
         />
       )}
       <LapseBanner />
+    </>
+  )
+  const planPicker = isConfigured && <PlanPicker offersQuery={offersQuery} onChange={setPlan} value={plan} />
+
+  if (isInline) {
+    return (
+      <>
+        {introduction}
+        {planPicker}
+        {footer}
+        <PlanComparison />
+        <RestoreButton label="Restore purchase" />
+      </>
+    )
+  }
+
+  return (
+    <ScrollBody contentStyle={styles.content} footer={footer}>
+      {introduction}
       <PlanComparison />
-      {isConfigured && <PlanPicker offersQuery={offersQuery} onChange={setPlan} value={plan} />}
+      {planPicker}
     </ScrollBody>
   )
 }

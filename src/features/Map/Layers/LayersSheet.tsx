@@ -1,5 +1,7 @@
 import { AppText } from '@components/AppText'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
+import { DepthChartSection } from '@features/DepthChart/DepthChartSection'
+import { ZonesToggle } from '@features/Zones/ZonesToggle'
 import { useChosenLake } from '@hooks/useChosenLake'
 import type { ReactNode } from 'react'
 import { BaseMapPicker } from './BaseMapPicker'
@@ -13,6 +15,12 @@ export function LayersSheet({ onClose }: LayersSheetProps): ReactNode {
   return (
     <ModalSheet onClose={onClose} title="Map layers">
       <BaseMapPicker />
+      {lake?.supported && (
+        <>
+          <DepthChartSection lake={lake} />
+          <ZonesToggle lake={lake} onOpenPaywall={onClose} />
+        </>
+      )}
       <AppText color="textMuted" role="heading" variant="captionStrong">
         Pins
       </AppText>

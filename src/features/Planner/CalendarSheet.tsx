@@ -1,0 +1,72 @@
+import { AppText } from '@components/AppText'
+import { ModalSheet } from '@components/Sheets/ModalSheet'
+import { FONT_FAMILY, SPACING, TYPOGRAPHY, type Theme } from '@constants/theme'
+import { CALENDAR_DATE_FORMAT } from '@domain/entities/LocalTime'
+import { useStyles, useTheme } from '@hooks/useTheme'
+import dayjs from 'dayjs'
+import type { ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import CalendarPicker from 'react-native-calendar-picker'
+
+// Of the picker's width. Its default days fill little of their cells and are too small for a thumb.
+const DAY_HEIGHT_RATIO = 0.1
+const DAY_WIDTH_RATIO = 0.125
+
+type CalendarSheetProps = {
+  dates: string[]
+  onClose: () => void
+  onSelect: (date: string) => void
+  selectedDate: string
+}
+
+/** The picker works in the phone's time zone, so each lake-local date is passed as the phone's midnight of that date. */
+export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: CalendarSheetProps): ReactNode {
+  const { colors } = useTheme()
+  const styles = useStyles(buildStyles)
+  const width = useWindowDimensions().width - 2 * SPACING.lg
+  const dayStyle = {
+    backgroundColor: colors.canvas,
+    minHeight: width * DAY_HEIGHT_RATIO,
+    minWidth: width * DAY_WIDTH_RATIO
+  }
+
+  function selectDate(date: Date): void {
+    onSelect(dayjs(date).format(CALENDAR_DATE_FORMAT))
+    onClose()
+  }
+
+  return (
+    <ModalSheet onClose={onClose} title="Choose a day">
+      <CalendarPicker
+        customDatesStyles={() => ({ style: dayStyle })}
+        dayLabelsWrapper={styles.weekdays}
+        disabledDatesTextStyle={styles.disabledDay}
+        initialDate={dayjs(selectedDate).toDate()}
+        maxDate={dayjs(dates.at(-1)).toDate()}
+        minDate={dayjs(dates[0]).toDate()}
+        nextTitleStyle={styles.monthButton}
+        onDateChange={selectDate}
+        previousTitleStyle={styles.monthButton}
+        restrictMonthNavigation
+        selectedDayStyle={[dayStyle, styles.selectedDay]}
+        selectedDayTextStyle={styles.selectedDayText}
+        selectedStartDate={dayjs(selectedDate).toDate()}
+        textStyle={styles.text}
+        width={width}
+      />
+      <AppText color="textMuted" isCentered variant="caption">
+        You can plan today and the next six days.
+      </AppText>
+    </ModalSheet>
+  )
+}
+
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    disabledDay: { color: colors.textMuted, fontFamily: FONT_FAMILY.medium, opacity: 0.6 },
+    monthButton: { color: colors.primary },
+    selectedDay: { backgroundColor: colors.primaryTint, borderColor: colors.primary, borderWidth: 2 },
+    selectedDayText: { color: colors.text },
+    text: { color: colors.text, fontFamily: FONT_FAMILY.semibold, fontSize: TYPOGRAPHY.body.fontSize },
+    weekdays: { borderColor: colors.border }
+  })

@@ -1,0 +1,73 @@
+import { AppText } from '@components/AppText'
+import { Button } from '@components/Buttons/Button'
+import { ButtonRow } from '@components/Buttons/ButtonRow'
+import { ListRow } from '@components/Lists/ListRow'
+import { ErrorBanner } from '@components/States/ErrorBanner'
+import { getRemainingComparison, getSavedWindow, isPlanPast, type DayPlan } from '@domain/entities/DayPlan'
+import { formatPlanShareText, formatPlanWindow } from '@domain/formatting/formatDayPlan'
+import { formatDateTime } from '@domain/formatting/formatLocalTime'
+import { CautionBanner } from '@features/Conditions/CautionBanner'
+import { useDependencies } from '@hooks/useDependencies'
+import { useNow } from '@hooks/useNow'
+import { useMutation } from '@tanstack/react-query'
+import { formatAge } from '@utils/formatAge'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Share from 'lucide-react-native/icons/share'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { usePlanMutation } from './usePlanMutation'
+import { WindowChangeBanner } from './WindowChangeBanner'
+
+type PlanDetailsProps = { onDelete: () => void; onEditNotes: () => void; onUpdated: () => void; plan: DayPlan }
+
+export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDetailsProps): ReactNode {
+  const { api, shareText } = useDependencies()
+  const now = useNow()
+  const comparison = getRemainingComparison(plan, now)
+  const sharing = useMutation({ mutationFn: () => shareText(formatPlanShareText(plan, now)) })
+  const windowUpdate = usePlanMutation({
+    lakeId: plan.lakeId,
+    onSuccess: onUpdated,
+    sendRequest: () => api.POST('/v1/day-plans', { body: { date: plan.date, lakeId: plan.lakeId } }),
+    successMessage: 'Plan updated'
+  })
+
+  return (
+    <>
+      {comparison && <CautionBanner cautions={comparison.cautions} now={now} />}
+      <View accessible>
+        <AppText color="textMuted" variant="caption">
+          Best window, saved {formatAge(plan.savedAt, now)}
+        </AppText>
+        <AppText maxFontSizeMultiplier={1.4} variant="figureLarge">
+          {formatPlanWindow(getSavedWindow(plan))}
+        </AppText>
+        {!isPlanPast(plan, now) && (
+          <AppText color={comparison ? 'textMuted' : 'caution'} variant="caption">
+            {comparison
+              ? `Checked against the forecast of ${formatDateTime(comparison.fetchedAt)}`
+              : 'Not checked against a current forecast'}
+          </AppText>
+        )}
+      </View>
+      <WindowChangeBanner now={now} plan={plan} />
+      <AppText color={plan.notes ? 'text' : 'textMuted'} selectable>
+        {plan.notes ?? 'No notes.'}
+      </AppText>
+      <ErrorBanner error={windowUpdate.error ?? sharing.error} />
+      {comparison && comparison.change !== 'unchanged' && (
+        <Button
+          isLoading={windowUpdate.isPending}
+          label="Update to the latest forecast"
+          onPress={windowUpdate.mutate}
+        />
+      )}
+      <ButtonRow>
+        <Button icon={Pencil} label="Edit notes" onPress={onEditNotes} variant="secondary" />
+        <Button icon={Share} label="Share" onPress={sharing.mutate} variant="secondary" />
+      </ButtonRow>
+      <ListRow icon={Trash} isDestructive label="Delete plan" onPress={onDelete} />
+    </>
+  )
+}
