@@ -1,7 +1,7 @@
 import { applyHazardActions } from '@domain/entities/applyHazardActions'
 import type { Hazard } from '@domain/entities/Hazard'
 import { createHazardIndex, type HazardIndex } from '@domain/entities/HazardIndex'
-import { isActionFailed, type PendingAction } from '@domain/entities/PendingAction'
+import { isActionFailed, isCatchAction, type PendingAction } from '@domain/entities/PendingAction'
 import flatten from 'lodash/flatten'
 import sortBy from 'lodash/sortBy'
 import { createStore } from 'zustand'
@@ -22,7 +22,7 @@ export function createHazardIndexStore(
   function listUserActions(): PendingAction[] {
     const { user } = sessionStore.getState()
 
-    return user ? pendingActionStore.listActions(user.id) : []
+    return user ? pendingActionStore.listActions(user.id).filter(action => !isCatchAction(action)) : []
   }
 
   // Sync times and attempt counts change far more often than the values that the index depends on.

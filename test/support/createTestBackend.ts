@@ -2,14 +2,15 @@ import type { ApiSchemas } from '@/types/api'
 import type { paths } from '@/types/api.generated'
 import { getResponseData } from '@domain/services/ApiClient'
 import { randomUUID } from 'node:crypto'
-import { readFileSync } from 'node:fs'
 import createClient from 'openapi-fetch'
 import { z } from 'zod'
 import { createDevSession, type TestLogin } from '../../dev/createDevSession'
 import { LOON_POND_POSITION } from '../../dev/demoPositions'
+import { getDevIdentifier, setDevIdentifier, type IdentifierFailureMode } from '../../dev/devIdentifier'
 import { PROVIDER_NAMES, setDevProvider, type DevProvider, type ProviderName } from '../../dev/setDevProvider'
 import { setDevSubscription, type DevSubscription } from '../../dev/setDevSubscription'
-import { TEST_PHOTO_PATH } from './testPhoto'
+import { createAnglerActions } from './createAnglerActions'
+import { buildPhotoForm, TEST_PHOTO_PATH } from './testPhoto'
 
 export type TestBackend = ReturnType<typeof createTestBackend>
 
@@ -39,6 +40,7 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
     const api = createApiClient({ Authorization: `Bearer ${session.token}` })
 
     return {
+      ...createAnglerActions(api),
       api,
       flagFuelReport: (reportId: string) =>
         api.POST('/v1/fuel-reports/{fuel_report_id}/flags', { params: { path: { fuel_report_id: reportId } } }),
@@ -58,7 +60,7 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
           api.PUT('/v1/hazards/{hazard_id}/photo', {
             ...buildHazardOptions(hazardId),
             body: { file: TEST_PHOTO_PATH },
-            bodySerializer: ({ file }) => buildPhotoForm(file)
+            bodySerializer: () => buildPhotoForm()
           })
         ),
       voteOnHazard: (hazardId: string, kind: ApiSchemas['VoteKind']) =>
@@ -85,13 +87,17 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
 
   const guestApi = createApiClient()
 
-  async function buildLakeOptions(lakeName: string) {
+  async function getLake(lakeName: string) {
     const [lake] = (await getResponseData(guestApi.GET('/v1/lakes', { params: { query: { query: lakeName } } }))).items
     if (!lake) {
       throw new Error(`No demo lake is named ${lakeName}`)
     }
 
-    return { params: { path: { lake_id: lake.id } } }
+    return lake
+  }
+
+  async function buildLakeOptions(lakeName: string) {
+    return { params: { path: { lake_id: (await getLake(lakeName)).id } } }
   }
 
   async function getForecast(lakeName: string) {
@@ -111,12 +117,36 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
     return setDevProvider(apiUrl, name, provider, fetch)
   }
 
-  /** A failure mode lives in the server's process, so it outlives a database reset. */
-  async function resetProviders(): Promise<void> {
-    await Promise.all(PROVIDER_NAMES.map(name => setProvider(name, { failureMode: 'none' })))
+  function setIdentifier(failureMode: IdentifierFailureMode): Promise<void> {
+    return setDevIdentifier(apiUrl, failureMode, fetch)
   }
 
-  return { createUser, getForecast, getSignInCode, guestApi, listFuelReports, listMail, resetProviders, setProvider }
+  /** Counts from the start of the server, so compare two readings. */
+  async function countIdentifierCalls(): Promise<number> {
+    return (await getDevIdentifier(apiUrl, fetch)).callCount
+  }
+
+  /** A failure mode lives in the server's process, so it outlives a database reset. */
+  async function resetProviders(): Promise<void> {
+    await Promise.all([
+      setIdentifier('none'),
+      ...PROVIDER_NAMES.map(name => setProvider(name, { failureMode: 'none' }))
+    ])
+  }
+
+  return {
+    countIdentifierCalls,
+    createUser,
+    getForecast,
+    getLake,
+    getSignInCode,
+    guestApi,
+    listFuelReports,
+    listMail,
+    resetProviders,
+    setIdentifier,
+    setProvider
+  }
 }
 
 export function createUniqueEmail(): string {
@@ -125,11 +155,4 @@ export function createUniqueEmail(): string {
 
 function buildHazardOptions(hazardId: string) {
   return { params: { path: { hazard_id: hazardId } } }
-}
-
-function buildPhotoForm(photoPath: string): FormData {
-  const form = new FormData()
-  form.append('file', new Blob([new Uint8Array(readFileSync(photoPath))], { type: 'image/jpeg' }), 'photo.jpg')
-
-  return form
 }

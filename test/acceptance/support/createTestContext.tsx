@@ -38,7 +38,7 @@ export async function createTestContext({ url = '/', ...deviceOptions }: DeviceO
       return remainingValues
     }
 
-    return { killApp, simulationStore }
+    return { killApp, simulationStore, storedValues }
   }
 
   const seededValues = new Map<string, string>()
@@ -56,6 +56,7 @@ export async function createTestContext({ url = '/', ...deviceOptions }: DeviceO
     advanceClock(durationMs: number) {
       clockOffsetMs += durationMs
     },
+    listStoredValues: () => [...app.storedValues.values()],
     mocks,
     async restartApp(launchUrl = '/') {
       app = await launchApp(await app.killApp(), launchUrl)

@@ -1,6 +1,7 @@
 import type { ApiSchemas } from '@/types/api'
 import type { Catch } from '@domain/entities/Catch'
 import type { CatchRepository } from '@domain/repositories/CatchRepository'
+import uniqBy from 'lodash/uniqBy'
 
 export type SyncCatchesDependencies = {
   catchRepository: CatchRepository
@@ -24,7 +25,8 @@ export async function syncCatches(dependencies: SyncCatchesDependencies): Promis
     return syncCatches(dependencies)
   }
 
-  catchRepository.saveChanges({ records: catches, removedIds: storedCatches.map(({ id }) => id) })
+  // A catch whose time is edited during the download can be on two pages.
+  catchRepository.saveChanges({ records: uniqBy(catches, 'id'), removedIds: storedCatches.map(({ id }) => id) })
   catchRepository.markSynced(version, now())
 }
 

@@ -9,7 +9,7 @@ const PICKER_RESULT: ImagePicker.ImagePickerResult = {
   canceled: false
 }
 
-const { pickPhoto } = createExpoPhotoPicker()
+const { pickPhoto, recoverPhoto } = createExpoPhotoPicker()
 
 function setCameraPermission(status: ImagePicker.PermissionStatus) {
   jest
@@ -50,6 +50,16 @@ it('returns denied when the camera launch is refused a permission', async () => 
   jest.mocked(ImagePicker.launchCameraAsync).mockRejectedValue(error)
 
   await expect(pickPhoto('camera')).resolves.toEqual({ status: 'denied' })
+})
+
+it.each([
+  [PICKER_RESULT, { status: 'picked', uri: 'file:///cache/photo.jpg' }],
+  [{ code: 'ERR_FAILED', message: 'Failed' }, { status: 'canceled' }],
+  [null, { status: 'canceled' }]
+])('recovers the pending result %j as %j', async (pendingResult, expected) => {
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(pendingResult)
+
+  await expect(recoverPhoto()).resolves.toEqual(expected)
 })
 
 it('rejects with any other camera error', async () => {

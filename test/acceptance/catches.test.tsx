@@ -1,0 +1,285 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import dayjs from 'dayjs'
+import { LAND_POSITION, LOON_POND_POSITION } from '../../dev/demoPositions'
+import type { TestUser } from '../support/createTestBackend'
+import {
+  attachPhoto,
+  enterText,
+  pressButton,
+  pressRadio,
+  pressTab,
+  waitForEmptyLake,
+  waitForLabelRemoval,
+  waitForTextRemoval
+} from './support/actions'
+import { backend } from './support/backend'
+import { createTestContext } from './support/createTestContext'
+import { TEST_PHOTO_URI } from './support/createTestServices'
+import { findMap } from './support/findMap'
+
+/** Resolves once the log is downloaded. */
+async function openLog(user: TestUser) {
+  const testContext = await createTestContext({ url: '/catches', user })
+  await screen.findByText(/^\d+ (\/ 25|catch)/)
+
+  return testContext
+}
+
+async function startCatch(speciesName = 'Walleye') {
+  await pressButton('Log catch')
+  await enterText('Species', speciesName)
+}
+
+async function saveCatch(label = 'Save catch') {
+  await pressButton(label)
+  await waitForLabelRemoval('Length in inches')
+}
+
+describe('acceptance check 5: free catch limit', () => {
+  it('blocks the 26th catch with the paywall, and the counter shows "25 / 25"', async () => {
+    const user = await backend.createUser()
+    await user.logCatches(25)
+    await openLog(user)
+
+    await startCatch()
+    await pressButton('Save catch')
+    expect(await screen.findByText('Keep every catch you land')).toBeOnTheScreen()
+    await pressButton('Close')
+    await pressButton('Close')
+    await pressButton('Discard catch')
+
+    expect(await screen.findByText('25 / 25')).toBeOnTheScreen()
+    expect(await user.listCatches()).toHaveLength(25)
+  })
+})
+
+describe('catch limit', () => {
+  it('counts a pending catch', async () => {
+    const user = await backend.createUser()
+    await user.logCatches(24)
+    const testContext = await openLog(user)
+    await testContext.updateSimulation({ isOnline: false })
+
+    await startCatch()
+    await saveCatch()
+
+    expect(await screen.findByText('25 / 25')).toBeOnTheScreen()
+    expect(screen.getByText('Your log is full')).toBeOnTheScreen()
+  })
+
+  it('keeps the form through a purchase and then saves the 26th catch', async () => {
+    const user = await backend.createUser()
+    await user.logCatches(25)
+    await openLog(user)
+
+    await startCatch()
+    await pressButton('Save catch')
+    await screen.findByRole('radio', { name: /Annual/ })
+    await pressButton('Continue with Annual')
+    await saveCatch()
+
+    await waitFor(async () => expect(await user.listCatches()).toHaveLength(26))
+  })
+
+  it('keeps a queued catch that the server refuses', async () => {
+    const user = await backend.createUser()
+    const testContext = await openLog(user)
+    await testContext.updateSimulation({ isOnline: false })
+    await startCatch()
+    await saveCatch()
+
+    await user.logCatches(25)
+    await testContext.updateSimulation({ isOnline: true })
+    await screen.findByText('26 / 25')
+    await pressTab('Profile')
+    await pressButton('1 not uploaded')
+
+    expect(await screen.findByText('Walleye catch')).toBeOnTheScreen()
+  })
+
+  it('lets a lapsed user edit a log that is over the limit', async () => {
+    const user = await backend.createUser({ plan: 'pro_monthly' })
+    await user.logCatches(26)
+    await user.logCatch({ speciesName: 'Walleye' })
+    await user.setSubscription({ status: 'expired' })
+    await openLog(user)
+    await screen.findByText('27 / 25')
+
+    await pressButton('Walleye')
+    await pressButton('Edit')
+    await enterText('Weight in pounds', '4,5')
+    await saveCatch('Save changes')
+
+    await waitFor(async () => expect((await user.listCatches())[0]).toMatchObject({ weightLb: 4.5 }))
+  })
+})
+
+describe('Log Catch', () => {
+  it('uploads an offline catch once, with its photo and position, after a double tap and a restart', async () => {
+    const user = await backend.createUser()
+    const testContext = await createTestContext({ user })
+    await waitForEmptyLake()
+    await testContext.updateSimulation({ isOnline: false })
+    await pressTab('Catches')
+
+    await startCatch()
+    await attachPhoto()
+    const saveButton = screen.getByRole('button', { name: 'Save catch' })
+    fireEvent.press(saveButton)
+    fireEvent.press(saveButton)
+    await screen.findByText('Pending upload')
+    await testContext.restartApp('/catches')
+    await screen.findByText('Pending upload')
+    await testContext.updateSimulation({ isOnline: true })
+    await waitForTextRemoval('Pending upload')
+
+    expect(await user.listCatches()).toMatchObject([
+      { ...LOON_POND_POSITION, lakeName: 'Loon Pond', photoUrl: expect.any(String), speciesName: 'Walleye' }
+    ])
+  })
+
+  it('saves a suggested species, a chosen lake, a position on the map and an earlier time', async () => {
+    const user = await backend.createUser()
+    await createTestContext({ position: LAND_POSITION, url: '/catches', user })
+
+    await startCatch('largem')
+    await pressButton('Largemouth bass')
+    await pressButton('Time')
+    await enterText('Date and time', '2025-05-04T11:30:00Z')
+    await pressButton('Lake')
+    await enterText('Lake name', 'Loon')
+    await pressButton(/Loon Pond/)
+    await pressButton('Position')
+    const map = await findMap('catch-position-map')
+    map.pressAt(LOON_POND_POSITION)
+    await pressButton('Use this position')
+    await saveCatch()
+
+    await waitFor(async () =>
+      expect(await user.listCatches()).toMatchObject([
+        {
+          caughtAt: '2025-05-04T11:30:00Z',
+          lakeName: 'Loon Pond',
+          lat: expect.closeTo(LOON_POND_POSITION.lat, 5),
+          speciesName: 'Largemouth bass'
+        }
+      ])
+    )
+  })
+
+  it('shows each error beside its field and keeps the input', async () => {
+    await openLog(await backend.createUser())
+
+    await startCatch()
+    await enterText('Length in inches', '101')
+    await pressButton('Time')
+    await enterText('Date and time', dayjs().add(1, 'hour').toISOString())
+    await pressButton('Save catch')
+
+    expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen()
+    expect(await screen.findByText('Choose a time that isn’t in the future')).toBeOnTheScreen()
+    expect(screen.getByDisplayValue('Walleye')).toBeOnTheScreen()
+  })
+
+  it('restores the form and the photo after the app is killed behind the camera', async () => {
+    const testContext = await openLog(await backend.createUser())
+    testContext.mocks.pickPhoto.mockResolvedValue({ status: 'canceled' })
+    testContext.mocks.recoverPhoto.mockResolvedValue({ status: 'picked', uri: TEST_PHOTO_URI })
+    await startCatch()
+    await pressButton('Add photo')
+    await pressButton('Take a photo')
+
+    await testContext.restartApp('/catches')
+    await pressButton('Finish')
+
+    expect(await screen.findByLabelText('Attached photo')).toBeOnTheScreen()
+    expect(screen.getByDisplayValue('Walleye')).toBeOnTheScreen()
+  })
+
+  it('leaves no draft after a save', async () => {
+    await openLog(await backend.createUser())
+
+    await startCatch()
+    await saveCatch()
+
+    await screen.findByText('1 / 25')
+    expect(screen.queryByText('You have an unfinished catch')).toBeNull()
+  })
+})
+
+describe('the log without a signal', () => {
+  async function restartOffline() {
+    const user = await backend.createUser()
+    await user.logCatch({ speciesName: 'Walleye', weightLb: 3 })
+    await user.logCatch({ note: '=1+1', speciesName: 'Walleye', weightLb: 6 })
+    await user.logCatch({ speciesName: 'Bluegill' })
+    const testContext = await openLog(user)
+    await testContext.updateSimulation({ isOnline: false })
+    await testContext.restartApp('/catches')
+    await screen.findByText('Couldn’t refresh')
+
+    return { testContext, user }
+  }
+
+  it('filters by species', async () => {
+    await restartOffline()
+
+    await pressButton('All species')
+    await pressRadio('Bluegill')
+
+    await waitForTextRemoval('Walleye')
+    expect(screen.getByText('Not measured')).toBeOnTheScreen()
+  })
+
+  it('lists personal bests', async () => {
+    await restartOffline()
+
+    await pressButton('Bests')
+
+    expect(await screen.findByRole('button', { name: 'Best of 2 catches' })).toHaveTextContent(/6 lb/)
+  })
+
+  it('exports a CSV file in which a formula stays text', async () => {
+    const { testContext } = await restartOffline()
+
+    await pressButton('Export log as CSV')
+
+    expect(testContext.mocks.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ content: expect.stringContaining("Walleye,,6,,,,'=1+1"), mimeType: 'text/csv' })
+    )
+  })
+
+  it('deletes a catch at once and on the server after a reconnect', async () => {
+    const { testContext, user } = await restartOffline()
+
+    await pressButton('Bluegill')
+    await pressButton('Delete')
+    await pressButton('Delete catch')
+    await screen.findByText('2 / 25')
+    await testContext.updateSimulation({ isOnline: true })
+
+    await waitFor(async () => expect(await user.listCatches()).toHaveLength(2))
+  })
+
+  it('removes the log and cached photos at sign-out', async () => {
+    const { testContext } = await restartOffline()
+
+    await pressTab('Profile')
+    await pressButton('Sign out')
+    await pressButton('Yes, sign out')
+
+    await waitFor(() => expect(testContext.mocks.clearFileCaches).toHaveBeenCalled())
+    expect(testContext.listStoredValues().join()).not.toContain('=1+1')
+  })
+})
+
+it('loads only a thumbnail in the grid', async () => {
+  const user = await backend.createUser()
+  await user.uploadCatchPhoto((await user.logCatch()).id)
+
+  await openLog(user)
+
+  expect((await screen.findByLabelText('Photo')).props.source).toMatchObject([
+    { uri: expect.stringContaining('size=thumbnail') }
+  ])
+})
