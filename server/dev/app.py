@@ -2,6 +2,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from covewatch.app import create_app
+from covewatch.checksums import MD5_HEADER, SIZE_HEADER
 from covewatch.clock import SystemClock
 from covewatch.providers import create_providers
 from covewatch.settings import load_settings
@@ -9,6 +10,7 @@ from dev.billing.pages import router as billing_pages_router
 from dev.mail import ConsoleMailSender
 from dev.providers.fakes import create_fake_transports
 from dev.providers.router import router as providers_router
+from dev.push import ConsolePushSender
 from dev.router import router
 from dev.settings import DevSettings
 from tests.fakes.fish_identifier import FakeFishIdentifier
@@ -33,6 +35,7 @@ def create_dev_app(settings: DevSettings | None = None) -> FastAPI:
         clock=clock,
         mail_sender=ConsoleMailSender(),
         fish_identifier=FakeFishIdentifier(),
+        push_sender=ConsolePushSender(),
         transports=transports,
     )
     app = create_app(settings, providers)
@@ -45,6 +48,6 @@ def create_dev_app(settings: DevSettings | None = None) -> FastAPI:
         allow_origin_regex=build_preview_origin_pattern(settings.host),
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Retry-After"],
+        expose_headers=["Retry-After", "Content-Disposition", MD5_HEADER, SIZE_HEADER],
     )
     return app

@@ -1,6 +1,7 @@
 """Routes that exist only in the dev entry."""
 
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query, Request
 
@@ -19,6 +20,7 @@ from covewatch.mail.sender import MailMessage
 from covewatch.schemas import ApiModel
 from dev.billing.events import SubscriptionUpdate, update_subscription
 from dev.mail import ConsoleMailSender
+from dev.push import ConsolePushSender
 
 TEST_EMAIL_SUFFIX = "@example.com"
 DISPLAY_NAMES_BY_ROLE = {UserRole.USER: "Test boater", UserRole.MODERATOR: "Test moderator"}
@@ -38,6 +40,17 @@ class DevSession(ApiModel):
 
 class Mailbox(ApiModel):
     items: list[MailMessage]
+
+
+class PushLogEntry(ApiModel):
+    title: str
+    body: str
+    data: dict[str, str]
+    tokens: list[str]
+
+
+class PushLog(ApiModel):
+    items: list[PushLogEntry]
 
 
 @router.post("/sessions")
@@ -69,3 +82,15 @@ async def update_dev_subscription(
 async def list_mail(request: Request, to: Annotated[Email, Query()]) -> Mailbox:
     mail_sender: ConsoleMailSender = request.app.state.providers.mail_sender
     return Mailbox(items=mail_sender.list_messages(to=to))
+
+
+@router.get("/push")
+async def list_push_sends(request: Request, user_id: Annotated[UUID, Query(alias="userId")]) -> PushLog:
+    push_sender: ConsolePushSender = request.app.state.providers.push_sender
+    items = [
+        PushLogEntry(
+            title=payload.title, body=payload.body, data=payload.data, tokens=[token.token for token in payload.tokens]
+        )
+        for payload in push_sender.list_payloads(user_id=user_id)
+    ]
+    return PushLog(items=items)

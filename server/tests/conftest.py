@@ -26,6 +26,7 @@ from tests.billing.api import send_event
 from tests.fakes.clock import FakeClock
 from tests.fakes.fish_identifier import FakeFishIdentifier
 from tests.fakes.mail import FakeMailSender
+from tests.fakes.push import FakePushSender
 from tests.hazards.api import post_vote, report_hazard
 from tests.lakes.factories import create_lake
 from tests.marinas.factories import create_marina
@@ -96,9 +97,19 @@ def fish_identifier():
 
 
 @pytest.fixture
-def providers(settings, clock, mail_sender, fish_identifier, transports):
+def push_sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def providers(settings, clock, mail_sender, fish_identifier, push_sender, transports):
     return create_providers(
-        settings, clock=clock, mail_sender=mail_sender, fish_identifier=fish_identifier, transports=transports
+        settings,
+        clock=clock,
+        mail_sender=mail_sender,
+        fish_identifier=fish_identifier,
+        push_sender=push_sender,
+        transports=transports,
     )
 
 

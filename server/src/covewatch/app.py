@@ -8,6 +8,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from covewatch.accounts.router import router as accounts_router
+from covewatch.alerts.router import router as alerts_router
 from covewatch.auth.address_limit import create_address_limiter
 from covewatch.auth.router import router as auth_router
 from covewatch.bathymetry.router import router as bathymetry_router
@@ -32,6 +33,7 @@ from covewatch.levels.router import router as levels_router
 from covewatch.logs import AccessLogMiddleware
 from covewatch.marinas.router import router as marinas_router
 from covewatch.moderation.router import router as moderation_router
+from covewatch.offline_packs.router import router as offline_packs_router
 from covewatch.planner.router import outlook_router, plans_router
 from covewatch.providers import Providers
 from covewatch.radar.router import router as radar_router
@@ -48,6 +50,7 @@ API_ROUTERS = (
     capabilities_router,
     auth_router,
     accounts_router,
+    alerts_router,
     billing_router,
     lakes_router,
     bathymetry_router,
@@ -64,6 +67,7 @@ API_ROUTERS = (
     fish_ids_router,
     catches_router,
     marinas_router,
+    offline_packs_router,
     curation_router,
     moderation_router,
 )

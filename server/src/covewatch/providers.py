@@ -6,6 +6,7 @@ from enum import StrEnum
 
 from httpx import AsyncBaseTransport
 
+from covewatch.alerts.sender import PushSender
 from covewatch.clock import Clock
 from covewatch.fish_ids.identifier import FishIdentifier
 from covewatch.levels.usgs import USGS_TIMEOUT_SECONDS, UsgsAdapter
@@ -31,6 +32,8 @@ class Providers:
     levels: UsgsAdapter
     # None while Fish ID is not configured.
     fish_identifier: FishIdentifier | None
+    # None while hazard alerts are not configured.
+    push_sender: PushSender | None
 
 
 def create_providers(
@@ -39,6 +42,7 @@ def create_providers(
     clock: Clock,
     mail_sender: MailSender,
     fish_identifier: FishIdentifier | None,
+    push_sender: PushSender | None,
     transports: Mapping[ProviderName, AsyncBaseTransport],
 ) -> Providers:
     """An adapter without an entry in `transports` uses the network."""
@@ -66,4 +70,5 @@ def create_providers(
         radar=RainViewerAdapter(radar_client),
         levels=UsgsAdapter(levels_client),
         fish_identifier=fish_identifier,
+        push_sender=push_sender,
     )

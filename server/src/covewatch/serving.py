@@ -6,6 +6,7 @@ import logging.config
 import uvicorn
 from fastapi import FastAPI
 
+from covewatch.alerts.sender import create_push_sender
 from covewatch.app import create_app
 from covewatch.clock import SystemClock
 from covewatch.fish_ids.chat_completions import create_chat_completions_identifier
@@ -30,6 +31,7 @@ def create_production_app() -> FastAPI:
         clock=SystemClock(),
         mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
         fish_identifier=create_chat_completions_identifier(settings.fish_id) if settings.fish_id else None,
+        push_sender=create_push_sender(settings.push_sender_factory) if settings.push_sender_factory else None,
         transports={},
     )
     return create_app(settings, providers)

@@ -1,11 +1,21 @@
 """Configuration from environment variables. `.env.example` lists them."""
 
+from collections.abc import Callable
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
 from psycopg import ProgrammingError
 from psycopg.conninfo import conninfo_to_dict
-from pydantic import AfterValidator, BaseModel, Field, HttpUrl, SecretStr, ValidationError, field_validator
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    Field,
+    HttpUrl,
+    ImportString,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
 from pydantic_core import PydanticCustomError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
@@ -84,6 +94,8 @@ class Settings(DatabaseSettings):
     billing: BillingSettings | None = None
     # None while no FISH_ID_* variable is set.
     fish_id: FishIdSettings | None = None
+    # Given as `module:function`. Hazard alerts are off without it.
+    push_sender_factory: ImportString[Callable[[], object]] | None = None
 
     open_meteo_url: HttpUrl = HttpUrl("https://api.open-meteo.com")
     open_meteo_api_key: SecretStr | None = None

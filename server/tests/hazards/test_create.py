@@ -34,6 +34,7 @@ async def test_report_creates_an_active_hazard(author_client, lake):
         "note": "By the dock",
         "depthFt": 1.5,
         "levelFtAtReport": None,
+        "levelFtAtDepth": None,
         "photoUrl": None,
         "thumbnailUrl": None,
         "status": "active",

@@ -45,7 +45,12 @@ async def test_outage_serves_the_cached_forecast_with_its_time(client, lake, tra
 async def test_timeout_serves_the_cached_forecast(app, client, lake, settings, clock, transports, expired_forecast):
     short_timeout_settings = settings.model_copy(update={"weather_timeout_seconds": 0.01})
     app.state.providers = create_providers(
-        short_timeout_settings, clock=clock, mail_sender=None, fish_identifier=None, transports=transports
+        short_timeout_settings,
+        clock=clock,
+        mail_sender=None,
+        push_sender=None,
+        fish_identifier=None,
+        transports=transports,
     )
     transports["weather"].failure_mode = FailureMode.TIMEOUT
 

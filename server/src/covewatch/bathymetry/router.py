@@ -10,6 +10,7 @@ from covewatch.bathymetry import service
 from covewatch.bathymetry.grid import MAX_ZOOM, MIN_ZOOM, Tile
 from covewatch.bathymetry.schemas import ChartedDepth, DepthChart, DepthChartUpdate
 from covewatch.bathymetry.tiles import get_tile_png
+from covewatch.checksums import CHECKSUM_HEADERS_SPEC, build_checksum_headers
 from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.dependencies import SettingsDep
 from covewatch.schemas import Latitude, Longitude
@@ -36,7 +37,7 @@ async def get_charted_depth(session: SessionDep, lake_id: UUID, lat: Latitude, l
 @router.get(
     "/lakes/{lake_id}/bathymetry/{chart_id}/{z}/{x}/{y}.png",
     response_class=Response,
-    responses={HTTPStatus.OK.value: PNG_RESPONSE_SPEC},
+    responses={HTTPStatus.OK.value: {**PNG_RESPONSE_SPEC, "headers": CHECKSUM_HEADERS_SPEC}},
 )
 async def get_depth_tile(
     session_factory: SessionFactoryDep,
@@ -51,7 +52,9 @@ async def get_depth_tile(
     png = await get_tile_png(
         session_factory, data_directory=settings.data_directory, lake_id=lake_id, chart_id=chart_id, tile=Tile(z, x, y)
     )
-    return build_tile_response(png, max_age=TILE_MAX_AGE)
+    response = build_tile_response(png, max_age=TILE_MAX_AGE)
+    response.headers.update(build_checksum_headers(png))
+    return response
 
 
 @router.get("/moderation/lakes/{lake_id}/bathymetry", dependencies=[Depends(require_moderator)])

@@ -11,8 +11,13 @@ class Capabilities(ApiModel):
 
     billing: bool
     fish_id: bool
+    push: bool
 
 
 @router.get("/capabilities")
 async def get_capabilities(settings: SettingsDep, providers: ProvidersDep) -> Capabilities:
-    return Capabilities(billing=settings.billing is not None, fish_id=providers.fish_identifier is not None)
+    return Capabilities(
+        billing=settings.billing is not None,
+        fish_id=providers.fish_identifier is not None,
+        push=providers.push_sender is not None,
+    )

@@ -44,7 +44,7 @@ async def set_lake_gauge(
     providers: ProvidersDep,
     now: NowDep,
 ) -> LakeCuration:
-    """Ingestion starts after the response. A new offset shifts the stored readings; another series replaces them."""
+    """Ingestion starts after the response. A new offset shifts the stored readings; another series archives them."""
     await set_gauge(session, lake_id=lake.id, changes=body, now=now)
     background_tasks.add_task(ingest_lake_gauge, session_factory, providers, lake_id=lake.id)
     return await service.get_lake_curation(session, lake=lake)
@@ -52,7 +52,7 @@ async def set_lake_gauge(
 
 @router.delete("/gauge", status_code=HTTPStatus.NO_CONTENT)
 async def delete_lake_gauge(lake: LakeDep, session: SessionDep, now: NowDep) -> None:
-    """Deletes the gauge's readings too. Manual readings stay."""
+    """Archives the gauge's readings until it is set again. Manual readings stay."""
     await delete_gauge(session, lake_id=lake.id, now=now)
 
 

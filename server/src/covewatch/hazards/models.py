@@ -56,8 +56,11 @@ class Hazard(PhotoMixin, ModeratedItem):
     lng: Mapped[float]
     note: Mapped[str | None]
     depth_ft: Mapped[float | None]
-    # Maintained by `levels/hazard_levels.py`.
+    # NULL while `depth_ft` is the one that was observed at `observed_at`.
+    depth_edited_at: Mapped[datetime | None]
+    # Both are maintained by `levels/hazard_levels.py`.
     level_ft_at_report: Mapped[float | None]
+    level_ft_at_depth: Mapped[float | None]
 
     confirm_count: Mapped[int] = mapped_column(server_default="0")
     gone_count: Mapped[int] = mapped_column(server_default="0")

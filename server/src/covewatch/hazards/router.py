@@ -1,13 +1,15 @@
+import asyncio
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Query, Response, UploadFile
 
+from covewatch.alerts.delivery import send_hazard_alerts
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
-from covewatch.database import SessionDep
+from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.dependencies import NowDep, ProvidersDep
-from covewatch.hazards import access, photos, queries, service, sync, votes
+from covewatch.hazards import access, gpx, photos, queries, service, sync, votes
 from covewatch.hazards.schemas import (
     Hazard,
     HazardCreate,
@@ -18,6 +20,7 @@ from covewatch.hazards.schemas import (
     VoteCreate,
     VoteResult,
 )
+from covewatch.lakes.dependencies import require_lake
 from covewatch.moderation.alerts import build_auto_hide_alerts, send_alerts
 from covewatch.photos.errors import PhotoNotFoundError
 from covewatch.photos.http import JPEG_RESPONSE_SPEC, PhotoStorageDep, build_photo_response
@@ -37,6 +40,18 @@ async def get_hazard_delta(
     return await sync.get_hazard_delta(session, lake_id=lake_id, since_revision=since_revision, cursor=cursor)
 
 
+@router.get("/lakes/{lake_id}/hazards.gpx", response_class=Response, responses={HTTPStatus.OK: gpx.GPX_RESPONSE_SPEC})
+async def export_hazards_gpx(lake_id: UUID, session: SessionDep, now: NowDep) -> Response:
+    """One GPX 1.1 waypoint for each hazard that is not hidden."""
+    lake = await require_lake(lake_id, session)
+    hazards = await queries.list_public_hazards(session, lake_id=lake.id)
+    # Release the connection while the document is rendered.
+    await session.commit()
+    content = await asyncio.to_thread(gpx.render_gpx, hazards, lake_name=lake.name, now=now)
+    headers = {"Content-Disposition": f'attachment; filename="{gpx.build_file_name(lake.name)}"'}
+    return Response(content, media_type=gpx.GPX_MEDIA_TYPE, headers=headers)
+
+
 @router.get("/me/hazards")
 async def list_own_hazards(user: UserDep, session: SessionDep, cursor: str | None = None) -> OwnHazardPage:
     """Newest first, including hidden hazards."""
@@ -49,11 +64,22 @@ async def list_own_hazards(user: UserDep, session: SessionDep, cursor: str | Non
     responses={HTTPStatus.OK: {"model": Hazard, "description": "A replay of an earlier `clientId`"}},
 )
 async def create_hazard(
-    body: HazardCreate, response: Response, user: UserDep, session: SessionDep, now: NowDep
+    body: HazardCreate,
+    response: Response,
+    background_tasks: BackgroundTasks,
+    user: UserDep,
+    session: SessionDep,
+    session_factory: SessionFactoryDep,
+    providers: ProvidersDep,
+    now: NowDep,
 ) -> Hazard:
     hazard, is_created = await service.create_hazard(session, author_id=user.id, report=body, now=now)
     if not is_created:
         response.status_code = HTTPStatus.OK
+    elif providers.push_sender is not None:
+        background_tasks.add_task(
+            send_hazard_alerts, session_factory, push_sender=providers.push_sender, hazard=hazard, now=now
+        )
     return Hazard.model_validate(hazard)
 
 

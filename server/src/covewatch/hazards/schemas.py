@@ -33,6 +33,10 @@ class HazardUpdate(ApiModel):
     lng: Longitude | SkipJsonSchema[None] = None
     note: Note | None = None
     depth_ft: DepthFt | None = None
+    edited_at: Timestamp | None = Field(
+        default=None,
+        description="When the user made the edit, which dates a changed depth. Capped at the server's time.",
+    )
 
 
 class VoteCreate(ApiModel):
@@ -51,6 +55,9 @@ class Hazard(RecordWithPhoto):
     note: str | None
     depth_ft: float | None
     level_ft_at_report: float | None = Field(description="The lake level nearest to `observedAt`, within 24 hours.")
+    level_ft_at_depth: float | None = Field(
+        description="The lake level when `depthFt` was reported or last changed. Estimate today's depth from this one."
+    )
     status: HazardStatus
     confirm_count: int
     gone_count: int

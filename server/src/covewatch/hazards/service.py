@@ -26,7 +26,7 @@ from covewatch.hazards.schemas import HazardCreate, HazardUpdate
 from covewatch.hazards.votes import clear_position_votes
 from covewatch.lakes.geometry import WGS84_ELLIPSOID
 from covewatch.lakes.placement import find_lake_id_for_position
-from covewatch.levels.hazard_levels import find_level_ft
+from covewatch.levels.hazard_levels import assign_hazard_levels, find_level_ft
 from covewatch.photos.storage import PhotoStorage
 
 
@@ -55,6 +55,7 @@ async def create_hazard(
         note=report.note or None,
         depth_ft=report.depth_ft,
         level_ft_at_report=level_ft,
+        level_ft_at_depth=None if report.depth_ft is None else level_ft,
         observed_at=observed_at,
         created_at=now,
         updated_at=now,
@@ -80,13 +81,15 @@ async def update_hazard(
     hazard.type = changes.type or hazard.type
     if "note" in changes.model_fields_set:
         hazard.note = changes.note or None
-    if "depth_ft" in changes.model_fields_set:
+    if "depth_ft" in changes.model_fields_set and changes.depth_ft != hazard.depth_ft:
         hazard.depth_ft = changes.depth_ft
+        hazard.depth_edited_at = max(hazard.observed_at, min(changes.edited_at or now, now))
 
     if lake_id != hazard.lake_id:
-        hazard.level_ft_at_report = await find_level_ft(session, lake_id=lake_id, observed_at=hazard.observed_at)
+        await assign_hazard_levels(session, hazard=hazard, lake_id=lake_id)
         await record_hazard_move(session, hazard=hazard, new_lake_id=lake_id, now=now)
     elif session.is_modified(hazard):
+        await assign_hazard_levels(session, hazard=hazard, lake_id=lake_id)
         await record_hazard_change(session, hazard=hazard, now=now)
     if move_distance_meters > MAX_SAME_POSITION_DISTANCE_METERS:
         await clear_position_votes(session, hazard=hazard)

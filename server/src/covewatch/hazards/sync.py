@@ -33,9 +33,32 @@ async def get_hazard_delta(
     """`session` must not have begun a transaction. `cursor` takes precedence over `since_revision`."""
     if cursor is not None:
         since_revision = decode_cursor(cursor, DeltaCursor).revision
+    await _begin_snapshot(session)
+    return await _read_page(session, lake_id, since_revision)
 
-    # One snapshot for all queries, so that the lake's revision describes exactly the rows that are read.
+
+async def get_complete_hazard_delta(session: AsyncSession, *, lake_id: UUID) -> schemas.HazardDelta:
+    """Return every page since revision 0 as one. `session` must not have begun a transaction."""
+    await _begin_snapshot(session)
+    # Converting all rows at once would block the event loop for most of a second on a large lake.
+    pages = [await _read_page(session, lake_id, since_revision=0)]
+    while pages[-1].next_cursor is not None:
+        pages.append(await _read_page(session, lake_id, pages[-1].revision))
+    return schemas.HazardDelta(
+        items=[hazard for page in pages for hazard in page.items],
+        removed_ids=[hazard_id for page in pages for hazard_id in page.removed_ids],
+        revision=pages[-1].revision,
+        sync_epoch=pages[-1].sync_epoch,
+        next_cursor=None,
+    )
+
+
+async def _begin_snapshot(session: AsyncSession) -> None:
+    """Use one snapshot for all queries, so that the lake's revision describes exactly the rows that are read."""
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
+async def _read_page(session: AsyncSession, lake_id: UUID, since_revision: int) -> schemas.HazardDelta:
     lake_row = (await session.execute(select(Lake.hazard_revision, SYNC_EPOCH).where(Lake.id == lake_id))).first()
     if lake_row is None:
         raise LakeNotFoundError

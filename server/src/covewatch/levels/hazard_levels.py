@@ -1,9 +1,9 @@
-"""`levelFtAtReport`: the reading nearest to a hazard's `observedAt`, if there is one within 24 hours."""
+"""A hazard's levels: the readings nearest to the times of its report and of its depth, each within 24 hours."""
 
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, func, literal, select
+from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, case, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.hazards.models import Hazard
@@ -11,34 +11,53 @@ from covewatch.hazards.revisions import record_hazard_changes
 from covewatch.levels.models import LakeLevelReading
 from covewatch.levels.rules import MAX_HAZARD_READING_INTERVAL
 
+# Never before `observed_at`.
+DEPTH_TIME = func.coalesce(Hazard.depth_edited_at, Hazard.observed_at)
+
 
 async def find_level_ft(session: AsyncSession, *, lake_id: UUID, observed_at: datetime) -> float | None:
     return await session.scalar(select(_build_level_expression(lake_id, literal(observed_at, DateTime(timezone=True)))))
+
+
+async def assign_hazard_levels(session: AsyncSession, *, hazard: Hazard, lake_id: UUID) -> None:
+    """Call this after editing `hazard`. `lake_id` is its lake after the edit."""
+    await session.flush()
+    result = await session.execute(select(*_build_hazard_level_expressions(lake_id)).where(Hazard.id == hazard.id))
+    hazard.level_ft_at_report, hazard.level_ft_at_depth = result.one()
 
 
 async def update_hazard_levels(
     session: AsyncSession, *, lake_id: UUID, readings_changed_since: datetime, now: datetime
 ) -> None:
     """Call this after changing readings, because a gauge can publish a reading hours after a report."""
-    level_ft = _build_level_expression(lake_id, Hazard.observed_at)
+    report_level_ft, depth_level_ft = _build_hazard_level_expressions(lake_id)
     result = await session.execute(
-        select(Hazard, level_ft)
+        select(Hazard, report_level_ft, depth_level_ft)
         .where(
             Hazard.lake_id == lake_id,
             # An imported hazard's time can be that of the import, and its depth can refer to a chart datum.
             Hazard.source.is_(None),
-            Hazard.observed_at >= readings_changed_since - MAX_HAZARD_READING_INTERVAL,
-            Hazard.level_ft_at_report.is_distinct_from(level_ft),
+            readings_changed_since - MAX_HAZARD_READING_INTERVAL <= DEPTH_TIME,
+            Hazard.level_ft_at_report.is_distinct_from(report_level_ft)
+            | Hazard.level_ft_at_depth.is_distinct_from(depth_level_ft),
         )
         .order_by(Hazard.id)
         .with_for_update(key_share=True, of=Hazard)
         .execution_options(populate_existing=True)
     )
     hazards = []
-    for hazard, new_level_ft in result:
-        hazard.level_ft_at_report = new_level_ft
+    for hazard, level_ft_at_report, level_ft_at_depth in result:
+        hazard.level_ft_at_report, hazard.level_ft_at_depth = level_ft_at_report, level_ft_at_depth
         hazards.append(hazard)
     await record_hazard_changes(session, hazards=hazards, now=now)
+
+
+def _build_hazard_level_expressions(lake_id: UUID) -> tuple[ColumnElement[float], ColumnElement[float]]:
+    """Return the values of `level_ft_at_report` and `level_ft_at_depth`."""
+    return (
+        _build_level_expression(lake_id, Hazard.observed_at),
+        case((Hazard.depth_ft.is_not(None), _build_level_expression(lake_id, DEPTH_TIME))),
+    )
 
 
 def _build_level_expression(lake_id: UUID, observed_at: SQLColumnExpression[datetime]) -> ColumnElement[float]:

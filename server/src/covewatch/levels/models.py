@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ForeignKey, Text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from covewatch.database import Base
@@ -23,7 +23,15 @@ class LakeGauge(Base):
     ingestion_error: Mapped[str | None]
 
 
-class LakeLevelReading(Base):
+class ReadingMetadataMixin:
+    source: Mapped[str]
+    is_provisional: Mapped[bool]
+    qualifiers: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # NULL for a manual reading, and where the series is unknown.
+    time_series_id: Mapped[str | None]
+
+
+class LakeLevelReading(ReadingMetadataMixin, Base):
     __tablename__ = "lake_level_readings"
 
     lake_id: Mapped[UUID] = mapped_column(ForeignKey(Lake.id, ondelete="CASCADE"), primary_key=True)
@@ -31,6 +39,19 @@ class LakeLevelReading(Base):
     is_manual: Mapped[bool] = mapped_column(primary_key=True)
     # In the datum of the lake's normal pool.
     level_ft: Mapped[float]
-    source: Mapped[str]
-    is_provisional: Mapped[bool]
-    qualifiers: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
+class ArchivedLevelReading(ReadingMetadataMixin, Base):
+    """A reading of a series that the lake no longer uses."""
+
+    __tablename__ = "archived_level_readings"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    lake_id: Mapped[UUID] = mapped_column(ForeignKey(Lake.id, ondelete="CASCADE"), index=True)
+    # Not a foreign key: it groups the readings of a gauge that has been deleted.
+    gauge_id: Mapped[UUID]
+    site_id: Mapped[str]
+    parameter_code: Mapped[str]
+    read_at: Mapped[datetime]
+    # Without the gauge's datum offset.
+    gauge_value_ft: Mapped[float]

@@ -33,6 +33,7 @@ class ReadingValues:
     is_manual: bool
     is_provisional: bool
     qualifiers: list[str]
+    time_series_id: str | None = None
 
 
 def extract_readings(observations: Iterable[Observation], gauge: LakeGauge, now: datetime) -> list[ReadingValues]:
@@ -85,4 +86,5 @@ def _build_reading(row: Observation, gauge: LakeGauge) -> ReadingValues:
         is_manual=False,
         is_provisional=row.approval_status != "Approved",
         qualifiers=row.qualifier or [],
+        time_series_id=row.time_series_id,
     )

@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Numeric, cast, delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.database import acquire_advisory_lock
+from covewatch.levels.archive import archive_readings, restore_readings
 from covewatch.levels.hazard_levels import update_hazard_levels
 from covewatch.levels.models import LakeGauge, LakeLevelReading
 from covewatch.levels.observations import ReadingValues
@@ -17,7 +17,7 @@ from covewatch.levels.rules import LEVEL_DECIMAL_PLACES
 from covewatch.levels.schemas import GaugeUpdate, LevelReadingCreate
 from covewatch.times import UNIX_EPOCH
 
-REVISABLE_COLUMN_NAMES = ("level_ft", "source", "is_provisional", "qualifiers")
+REVISABLE_COLUMN_NAMES = ("level_ft", "source", "is_provisional", "qualifiers", "time_series_id")
 
 
 async def lock_lake_levels(session: AsyncSession, *, lake_id: UUID) -> None:
@@ -59,29 +59,34 @@ async def add_manual_reading(
 
 
 async def set_gauge(session: AsyncSession, *, lake_id: UUID, changes: GaugeUpdate, now: datetime) -> None:
-    """A new offset shifts the stored readings. Another series deletes them, because its datum can differ."""
+    """A new offset shifts the stored readings. Another series archives them, because its datum can differ."""
     await lock_lake_levels(session, lake_id=lake_id)
     gauge = await find_gauge(session, lake_id=lake_id)
     if gauge is None or _get_series_key(gauge) != _get_series_key(changes):
-        await delete_gauge(session, lake_id=lake_id, now=now)
-        session.add(LakeGauge(lake_id=lake_id, **dict(changes)))
+        await _remove_gauge(session, gauge)
+        gauge = LakeGauge(lake_id=lake_id, **dict(changes))
+        session.add(gauge)
     elif gauge.datum_offset_ft != changes.datum_offset_ft:
-        shifted_level_ft = LakeLevelReading.level_ft + (changes.datum_offset_ft - gauge.datum_offset_ft)
+        await archive_readings(session, gauge=gauge)
         gauge.datum_offset_ft = changes.datum_offset_ft
-        await session.execute(
-            update(LakeLevelReading)
-            .filter_by(lake_id=lake_id, is_manual=False)
-            .values(level_ft=func.round(cast(shifted_level_ft, Numeric), LEVEL_DECIMAL_PLACES))
-        )
-        await update_hazard_levels(session, lake_id=lake_id, readings_changed_since=UNIX_EPOCH, now=now)
+    else:
+        return
+    await restore_readings(session, gauge=gauge)
+    await update_hazard_levels(session, lake_id=lake_id, readings_changed_since=UNIX_EPOCH, now=now)
 
 
 async def delete_gauge(session: AsyncSession, *, lake_id: UUID, now: datetime) -> None:
-    """Manual readings stay."""
+    """Archive the gauge's readings. Manual readings stay."""
     await lock_lake_levels(session, lake_id=lake_id)
-    await session.execute(delete(LakeGauge).filter_by(lake_id=lake_id))
-    await session.execute(delete(LakeLevelReading).filter_by(lake_id=lake_id, is_manual=False))
+    await _remove_gauge(session, await find_gauge(session, lake_id=lake_id))
     await update_hazard_levels(session, lake_id=lake_id, readings_changed_since=UNIX_EPOCH, now=now)
+
+
+async def _remove_gauge(session: AsyncSession, gauge: LakeGauge | None) -> None:
+    if gauge is not None:
+        await archive_readings(session, gauge=gauge)
+        await session.delete(gauge)
+        await session.flush()
 
 
 def _get_series_key(gauge: LakeGauge | GaugeUpdate) -> tuple[str, str, str | None]:

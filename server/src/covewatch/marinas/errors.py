@@ -1,4 +1,4 @@
-from covewatch.errors import ForbiddenError, InvalidInputError, NotFoundError
+from covewatch.errors import ForbiddenError, GoneError, InvalidInputError, NotFoundError
 
 
 class MarinaNotFoundError(NotFoundError):
@@ -19,3 +19,13 @@ class FuelReportTooSoonError(InvalidInputError):
 class OwnFuelReportFlagError(ForbiddenError):
     code = "own_fuel_report_flag"
     message = "You can't flag your own report."
+
+
+class NotFuelReportAuthorError(ForbiddenError):
+    code = "not_fuel_report_author"
+    message = "You can only correct your own fuel prices."
+
+
+class FuelReportReplacedError(GoneError):
+    code = "fuel_report_replaced"
+    message = "You've already corrected this fuel price."

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Numeric, Text, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric, Text, UniqueConstraint, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from covewatch.accounts.models import User
@@ -36,7 +37,11 @@ class Marina(Base):
 
 class FuelReport(ModeratedItem):
     __tablename__ = "fuel_reports"
-    __table_args__ = (Index(None, "marina_id", "fuel_type", "reported_at"), *build_moderation_indexes())
+    __table_args__ = (
+        Index(None, "marina_id", "fuel_type", "reported_at"),
+        Index(None, "replaced_ids", postgresql_using="gin"),
+        *build_moderation_indexes(),
+    )
 
     item_kind = ModerationItemKind.FUEL_REPORT
 
@@ -46,6 +51,8 @@ class FuelReport(ModeratedItem):
     price_per_gal: Mapped[float] = mapped_column(Numeric(5, 3, asdecimal=False))
     reported_at: Mapped[datetime]
     created_at: Mapped[datetime]
+    # A correction changes the row's `id` to its own `clientId`. These are the earlier ones.
+    replaced_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
 
     @property
     def status(self) -> FuelReportStatus:
@@ -57,6 +64,6 @@ class FuelReportFlag(Base):
     __table_args__ = (UniqueConstraint("fuel_report_id", "user_id"),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    fuel_report_id: Mapped[UUID] = mapped_column(ForeignKey("fuel_reports.id", ondelete="CASCADE"))
+    fuel_report_id: Mapped[UUID] = mapped_column(ForeignKey("fuel_reports.id", ondelete="CASCADE", onupdate="CASCADE"))
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"), index=True)
     created_at: Mapped[datetime]

@@ -28,7 +28,7 @@ async def list_marinas(lake_id: UUID, viewer: OptionalUserDep, session: SessionD
 async def create_fuel_report(
     marina_id: UUID, body: FuelReportCreate, response: Response, user: UserDep, session: SessionDep, now: NowDep
 ) -> FuelReport:
-    """`reportedAt` is capped at the server's time."""
+    """`reportedAt` is capped at the server's time. A replay of a report that has been corrected is a 410."""
     report, is_created = await service.create_fuel_report(
         session, marina_id=marina_id, author_id=user.id, report=body, now=now
     )

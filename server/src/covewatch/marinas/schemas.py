@@ -32,6 +32,11 @@ class FuelReportCreate(ApiModel):
         AfterValidator(validate_price),
     ]
     reported_at: Timestamp | None = None
+    replaces_id: UUID | None = Field(
+        default=None,
+        description="The `clientId` of the user's report that this one corrects; after several corrections, the first "
+        "one. It need not have reached the server. Flags and a hide carry over.",
+    )
 
 
 class FuelReport(ApiModel):

@@ -12,5 +12,4 @@ router = APIRouter(prefix="/lakes/{lake_id}", tags=["fishing"])
 @router.get("/zones", dependencies=[Depends(require_pro_user)])
 async def list_fishing_zones(lake: LakeDep, session: SessionDep) -> FishingZonePage:
     """Pro only. Every zone in one page, by name. An unsupported lake has none."""
-    zones = await service.list_zones(session, lake_id=lake.id) if lake.supported else []
-    return FishingZonePage(items=zones, next_cursor=None)
+    return await service.list_public_zones(session, lake=lake)

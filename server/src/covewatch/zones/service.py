@@ -6,7 +6,7 @@ from shapely.geometry import mapping
 from sqlalchemy import delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from covewatch.lakes.models import WGS84_SRID, LakeSubdivision
+from covewatch.lakes.models import WGS84_SRID, Lake, LakeSubdivision
 from covewatch.lakes.schemas import Position
 from covewatch.species.schemas import FishSpecies
 from covewatch.species.service import check_species_exist, load_species_by_id
@@ -19,6 +19,11 @@ from covewatch.zones.rules import build_zone_polygon
 async def list_zones(session: AsyncSession, *, lake_id: UUID) -> list[schemas.FishingZone]:
     statement = select(FishingZone).filter_by(lake_id=lake_id).order_by(FishingZone.name, FishingZone.id)
     return await _serialize_zones(session, (await session.scalars(statement)).all())
+
+
+async def list_public_zones(session: AsyncSession, *, lake: Lake) -> schemas.FishingZonePage:
+    zones = await list_zones(session, lake_id=lake.id) if lake.supported else []
+    return schemas.FishingZonePage(items=zones, next_cursor=None)
 
 
 async def create_zone(

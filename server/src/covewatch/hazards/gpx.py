@@ -1,0 +1,108 @@
+"""Writes hazards as GPX 1.1 waypoints for chartplotters."""
+
+import re
+from collections.abc import Container, Iterable
+from datetime import datetime
+from xml.etree.ElementTree import Element, SubElement, indent, tostring
+from zlib import crc32
+
+from covewatch.hazards.models import HazardStatus, HazardType
+from covewatch.hazards.rules import LABELS_BY_HAZARD_TYPE
+from covewatch.hazards.schemas import Hazard
+from covewatch.lakes.names import normalize_name
+
+GPX_MEDIA_TYPE = "application/gpx+xml"
+GPX_RESPONSE_SPEC = {"content": {GPX_MEDIA_TYPE: {"schema": {"type": "string"}}}}
+GPX_NAMESPACE = "http://www.topografix.com/GPX/1/1"
+SAFETY_NOTICE = (
+    "Community reports from Covewatch. Not every hazard is marked. Check official charts and keep a lookout."
+)
+
+# A prefix, a hyphen and 5 hex digits fit the 10 characters to which some chartplotters truncate a name.
+NAME_CODE_COUNT = 16**5
+NAME_PREFIXES_BY_TYPE = {
+    HazardType.STUMP: "STMP",
+    HazardType.ROCK: "ROCK",
+    HazardType.SHALLOW: "SHAL",
+    HazardType.DEBRIS: "DEBR",
+    HazardType.OTHER: "HAZD",
+}
+# GPX defines no symbols. These are Garmin's names.
+SYMBOLS_BY_TYPE = {
+    HazardType.STUMP: "Stump",
+    HazardType.ROCK: "Reef",
+    HazardType.SHALLOW: "Danger Area",
+    HazardType.DEBRIS: "Shipwreck",
+    HazardType.OTHER: "Skull and Crossbones",
+}
+GONE_SYMBOL = "Waypoint"
+# XML 1.0 cannot hold most control characters, U+FFFE or U+FFFF, even as character references.
+SEPARATOR_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufffe\uffff]+")
+
+
+def build_file_name(lake_name: str) -> str:
+    """The name is ASCII, so that it needs no encoding in a header."""
+    return "-".join([*re.findall("[a-z0-9]+", normalize_name(lake_name)), "hazards.gpx"])
+
+
+def render_gpx(hazards: Iterable[Hazard], *, lake_name: str, now: datetime) -> bytes:
+    """`hazards` must be oldest first, so that a new hazard never takes the name of an earlier one."""
+    root = Element("gpx", version="1.1", creator="Covewatch", xmlns=GPX_NAMESPACE)
+    metadata = SubElement(root, "metadata")
+    _add_text_elements(metadata, name=f"{lake_name} hazards", desc=SAFETY_NOTICE, time=_format_time(now))
+    used_names: set[str] = set()
+    for hazard in hazards:
+        name = _find_unused_name(hazard, used_names)
+        used_names.add(name)
+        _add_waypoint(root, hazard, name)
+    indent(root)
+    document: bytes = tostring(root, encoding="UTF-8", xml_declaration=True)
+    return document
+
+
+def _find_unused_name(hazard: Hazard, used_names: Container[str]) -> str:
+    """Derive the name from the id, so that a hazard has the same name in the next export."""
+    code = crc32(hazard.id.bytes)
+    while (name := f"{NAME_PREFIXES_BY_TYPE[hazard.type]}-{code % NAME_CODE_COUNT:05X}") in used_names:
+        code += 1
+    return name
+
+
+def _add_waypoint(root: Element, hazard: Hazard, name: str) -> None:
+    description = _describe_hazard(hazard)
+    # The schema fixes this order. Some devices show `cmt` and others `desc`.
+    _add_text_elements(
+        SubElement(root, "wpt", lat=f"{hazard.lat:.7f}", lon=f"{hazard.lng:.7f}"),
+        time=_format_time(hazard.observed_at),
+        name=name,
+        cmt=description,
+        desc=description,
+        src=hazard.source or "Covewatch",
+        sym=GONE_SYMBOL if hazard.status is HazardStatus.GONE else SYMBOLS_BY_TYPE[hazard.type],
+        type=hazard.type,
+    )
+
+
+def _describe_hazard(hazard: Hazard) -> str:
+    facts = [LABELS_BY_HAZARD_TYPE[hazard.type]]
+    if hazard.status is HazardStatus.GONE:
+        facts.append("marked gone")
+    if hazard.depth_ft is not None:
+        facts.append(f"{_describe_depth(hazard.depth_ft)} when reported")
+    summary = ", ".join(facts)
+    return f"{summary}: {hazard.note}" if hazard.note else summary
+
+
+def _describe_depth(depth_ft: float) -> str:
+    if depth_ft == 0:
+        return "at the surface"
+    return f"{abs(depth_ft):g} ft {'below' if depth_ft > 0 else 'above'} the surface"
+
+
+def _add_text_elements(parent: Element, **texts_by_tag: str) -> None:
+    for tag, text in texts_by_tag.items():
+        SubElement(parent, tag).text = SEPARATOR_PATTERN.sub(" ", text).strip()
+
+
+def _format_time(time: datetime) -> str:
+    return f"{time:%Y-%m-%dT%H:%M:%SZ}"

@@ -1,0 +1,79 @@
+"""Assembles a pack's data document with the functions that serve the lake's own routes."""
+
+import asyncio
+from datetime import datetime
+
+from covewatch.bathymetry.contours import list_contours
+from covewatch.bathymetry.models import DepthChart
+from covewatch.bathymetry.schemas import DepthContour
+from covewatch.bathymetry.service import find_public_chart, serialize_chart
+from covewatch.database import SessionFactory
+from covewatch.fishing.schemas import LakeFishing
+from covewatch.fishing.service import get_clarity, get_lake_fishing
+from covewatch.hazards.schemas import HazardDelta
+from covewatch.hazards.sync import get_complete_hazard_delta
+from covewatch.lakes.models import Lake
+from covewatch.lakes.service import get_lake, get_lake_boundary
+from covewatch.levels.queries import get_lake_levels
+from covewatch.marinas.queries import list_marinas
+from covewatch.offline_packs.errors import OfflinePackChangedError
+from covewatch.offline_packs.manifest import get_chart_version
+from covewatch.offline_packs.schemas import PACK_FORMAT_VERSION, OfflinePackData
+from covewatch.providers import Providers
+from covewatch.weather.schemas import Forecast
+from covewatch.weather.serialization import build_forecast
+from covewatch.weather.service import find_weather
+from covewatch.zones.service import list_public_zones
+
+
+async def build_pack_data(
+    session_factory: SessionFactory, *, providers: Providers, lake: Lake, chart_version: int | None, now: datetime
+) -> OfflinePackData:
+    """Raise `OfflinePackChangedError` if `chart_version` is given and is not the current one."""
+    async with session_factory() as session:
+        chart = await find_public_chart(session, lake_id=lake.id)
+    if chart_version not in (None, get_chart_version(chart)):
+        raise OfflinePackChangedError
+
+    # In sequence, a provider timeout and a large lake could together exceed the app's 15 s request timeout.
+    (forecast, fishing), hazards, contours = await asyncio.gather(
+        _load_forecast_and_fishing(session_factory, providers, lake, now),
+        _load_hazards(session_factory, lake),
+        _load_contours(session_factory, chart),
+    )
+    async with session_factory() as session:
+        return OfflinePackData(
+            format_version=PACK_FORMAT_VERSION,
+            assembled_at=now,
+            lake=await get_lake(session, lake_id=lake.id),
+            boundary=await get_lake_boundary(session, lake_id=lake.id),
+            hazards=hazards,
+            # A viewer would also get their own hidden fuel reports.
+            marinas=await list_marinas(session, lake_id=lake.id, viewer=None),
+            levels=await get_lake_levels(session, lake=lake, now=now),
+            clarity=await get_clarity(session, lake=lake),
+            forecast=forecast,
+            fishing=fishing,
+            zones=await list_public_zones(session, lake=lake),
+            depth_chart=serialize_chart(chart) if chart else None,
+            contours=contours,
+        )
+
+
+async def _load_forecast_and_fishing(
+    session_factory: SessionFactory, providers: Providers, lake: Lake, now: datetime
+) -> tuple[Forecast | None, LakeFishing]:
+    async with session_factory() as session:
+        weather = await find_weather(session, providers=providers, lake=lake)
+        fishing = await get_lake_fishing(session, providers=providers, lake=lake, is_pro=True, now=now)
+    return build_forecast(weather, lake=lake, is_pro=True, now=now) if weather else None, fishing
+
+
+async def _load_hazards(session_factory: SessionFactory, lake: Lake) -> HazardDelta:
+    async with session_factory() as session:
+        return await get_complete_hazard_delta(session, lake_id=lake.id)
+
+
+async def _load_contours(session_factory: SessionFactory, chart: DepthChart | None) -> list[DepthContour]:
+    async with session_factory() as session:
+        return await list_contours(session, chart=chart) if chart else []

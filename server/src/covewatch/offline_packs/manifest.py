@@ -1,0 +1,114 @@
+"""Lists a pack's tiles and estimates its size. It calls no provider and renders only a sample of the tiles."""
+
+import asyncio
+from collections.abc import Sequence
+from pathlib import Path
+from statistics import mean
+from uuid import UUID
+
+from sqlalchemy import Integer, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from covewatch.bathymetry.contours import CONTOUR_VERTEX_BUDGET
+from covewatch.bathymetry.grid import MIN_ZOOM, Tile
+from covewatch.bathymetry.models import DepthChart, DepthChartContour
+from covewatch.bathymetry.service import find_public_chart, serialize_chart
+from covewatch.bathymetry.tiles import get_tile_png, list_water_tiles
+from covewatch.database import SessionFactory
+from covewatch.hazards.models import Hazard
+from covewatch.lakes.models import LakeBoundary
+from covewatch.offline_packs.schemas import (
+    PACK_FORMAT_VERSION,
+    OfflinePackManifest,
+    OfflinePackTile,
+    OfflinePackTileSet,
+)
+
+MAX_PACK_ZOOM = 16
+MAX_PACK_TILE_COUNT = 2000
+SAMPLE_TILE_COUNT = 24
+
+# Typical sizes in JSON. The base size is mostly the forecast and the fishing outlook.
+BASE_DATA_SIZE_BYTES = 150_000
+HAZARD_SIZE_BYTES = 620
+VERTEX_SIZE_BYTES = 23
+
+
+async def build_manifest(
+    session_factory: SessionFactory, *, data_directory: Path, lake_id: UUID
+) -> OfflinePackManifest:
+    async with session_factory() as session:
+        chart = await find_public_chart(session, lake_id=lake_id)
+        data_size_bytes = await _estimate_data_size_bytes(session, lake_id, chart)
+        tiles = await list_pack_tiles(session, chart=chart) if chart else []
+
+    tile_set, tiles_size_bytes = None, 0
+    if chart and tiles:
+        tile_set = _build_tile_set(chart, tiles)
+        tiles_size_bytes = await _estimate_tiles_size_bytes(session_factory, data_directory, chart, tiles)
+    return OfflinePackManifest(
+        format_version=PACK_FORMAT_VERSION,
+        lake_id=lake_id,
+        chart_version=get_chart_version(chart),
+        estimated_size_bytes=data_size_bytes + tiles_size_bytes,
+        estimated_data_size_bytes=data_size_bytes,
+        tile_set=tile_set,
+    )
+
+
+def get_chart_version(chart: DepthChart | None) -> int:
+    return chart.version if chart else 0
+
+
+async def list_pack_tiles(
+    session: AsyncSession, *, chart: DepthChart, max_tile_count: int = MAX_PACK_TILE_COUNT
+) -> list[Tile]:
+    """Return whole zoom levels, from the lowest up to the last one that fits `max_tile_count`."""
+    tiles: list[Tile] = []
+    for zoom in range(MIN_ZOOM, MAX_PACK_ZOOM + 1):
+        zoom_tiles = await list_water_tiles(session, chart=chart, zoom=zoom)
+        if len(tiles) + len(zoom_tiles) > max_tile_count:
+            break
+        tiles += zoom_tiles
+    return tiles
+
+
+def _build_tile_set(chart: DepthChart, tiles: Sequence[Tile]) -> OfflinePackTileSet:
+    return OfflinePackTileSet(
+        tile_url_template=serialize_chart(chart).tile_url_template,
+        min_zoom=tiles[0].zoom,
+        max_zoom=tiles[-1].zoom,
+        tiles=[OfflinePackTile(z=tile.zoom, x=tile.x, y=tile.y) for tile in tiles],
+    )
+
+
+async def _estimate_tiles_size_bytes(
+    session_factory: SessionFactory, data_directory: Path, chart: DepthChart, tiles: Sequence[Tile]
+) -> int:
+    async def measure_tile_size(tile: Tile) -> int:
+        png = await get_tile_png(
+            session_factory, data_directory=data_directory, lake_id=chart.lake_id, chart_id=chart.id, tile=tile
+        )
+        return len(png)
+
+    # Evenly spaced indexes weight each zoom by its tile count, and hit the tile cache on the next request.
+    sample_count = min(SAMPLE_TILE_COUNT, len(tiles))
+    sample_tiles = [tiles[int((index + 0.5) * len(tiles) / sample_count)] for index in range(sample_count)]
+    return round(mean(await asyncio.gather(*map(measure_tile_size, sample_tiles))) * len(tiles))
+
+
+async def _estimate_data_size_bytes(session: AsyncSession, lake_id: UUID, chart: DepthChart | None) -> int:
+    hazard_count = await session.scalar(
+        select(func.count()).where(Hazard.lake_id == lake_id, Hazard.hidden_at.is_(None))
+    )
+    boundary_vertex_count = await session.scalar(
+        select(func.ST_NPoints(LakeBoundary.simplified_geometry)).where(LakeBoundary.lake_id == lake_id)
+    )
+    vertex_count = (boundary_vertex_count or 0) + (await _count_contour_vertices(session, chart) if chart else 0)
+    return BASE_DATA_SIZE_BYTES + (hazard_count or 0) * HAZARD_SIZE_BYTES + vertex_count * VERTEX_SIZE_BYTES
+
+
+async def _count_contour_vertices(session: AsyncSession, chart: DepthChart) -> int:
+    statement = select(func.sum(func.ST_NPoints(DepthChartContour.geometry), type_=Integer))
+    vertex_count = await session.scalar(statement.where(DepthChartContour.chart_id == chart.id))
+    return min(vertex_count or 0, CONTOUR_VERTEX_BUDGET)
