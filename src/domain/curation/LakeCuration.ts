@@ -1,5 +1,4 @@
 import type { ApiSchemas } from '@/types/api'
-import type { LevelReading } from '@domain/entities/LakeLevel'
 
 export type LakeCuration = ApiSchemas['LakeCuration']
 
@@ -24,6 +23,6 @@ export function isIngestionPending({ gauge }: LakeCuration): boolean {
   return gauge !== null && gauge.ingestedAt === null && gauge.ingestionError === null
 }
 
-export function isDatumMismatchLikely({ differenceFromNormalPoolFt }: LevelReading): boolean {
-  return Math.abs(differenceFromNormalPoolFt ?? 0) >= DATUM_MISMATCH_THRESHOLD_FT
+export function isDatumMismatchLikely(levelFt: number, { normalPoolFt }: LakeCuration): boolean {
+  return normalPoolFt !== null && Math.abs(levelFt - normalPoolFt) >= DATUM_MISMATCH_THRESHOLD_FT
 }

@@ -30,7 +30,7 @@ function buildFeetSchema(minFt: number, maxFt: number, example: string): z.ZodTy
   return z
     .string()
     .transform(parseFeet)
-    .pipe(z.number(`Enter a number of feet, like ${example}`).min(minFt, rangeMessage).max(maxFt, rangeMessage))
+    .pipe(z.number(`Enter feet without commas, like ${example}`).min(minFt, rangeMessage).max(maxFt, rangeMessage))
 }
 
 /** Also accepts a unit, a plus sign, a typographic minus, and a thousands comma that a decimal point disambiguates. */

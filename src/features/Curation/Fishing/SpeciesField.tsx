@@ -2,10 +2,8 @@ import { AppText } from '@components/AppText'
 import { TextField } from '@components/Fields/TextField'
 import { ErrorState } from '@components/States/ErrorState'
 import { ListSkeleton } from '@components/States/ListSkeleton'
-import { getResponseData } from '@domain/services/ApiClient'
-import { useDependencies } from '@hooks/useDependencies'
+import { useSpecies } from '@hooks/useSpecies'
 import { useTheme } from '@hooks/useTheme'
-import { useQuery } from '@tanstack/react-query'
 import unionBy from 'lodash/unionBy'
 import Search from 'lucide-react-native/icons/search'
 import { useState, type ReactNode } from 'react'
@@ -23,14 +21,10 @@ type SpeciesFieldProps = {
 }
 
 export function SpeciesField({ error, label, onChange, speciesIds, suggestionScope }: SpeciesFieldProps): ReactNode {
-  const { api } = useDependencies()
   const { colors } = useTheme()
   const lakeSpecies = useCuratedLake().curation.species
   const [searchText, setSearchText] = useState('')
-  const query = useQuery({
-    queryFn: async () => (await getResponseData(api.GET('/v1/species'))).items,
-    queryKey: ['speciesCatalog']
-  })
+  const query = useSpecies()
   const searchTerm = searchText.trim().toLowerCase()
   const visibleSpecies = unionBy(lakeSpecies, query.data, 'id').filter(species =>
     searchTerm

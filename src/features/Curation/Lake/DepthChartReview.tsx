@@ -5,6 +5,7 @@ import { FigureRow } from '@components/FigureRow'
 import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
 import { Banner } from '@components/States/Banner'
 import { formatFeet } from '@domain/formatting/formatLevel'
+import { DepthLegend } from '@features/DepthChart/DepthLegend'
 import { useDependencies } from '@hooks/useDependencies'
 import { useNow } from '@hooks/useNow'
 import { formatAge } from '@utils/formatAge'
@@ -70,6 +71,7 @@ export function DepthChartReview({ chart }: DepthChartReviewProps): ReactNode {
       {chart.isPublished && !curation.supported && (
         <Banner icon={EyeOff} title="Boaters will see it once the lake is supported" tone="info" />
       )}
+      <DepthLegend chart={chart} />
       <FigureRow
         figures={[
           { label: 'deepest', value: formatFeet(chart.maxDepthFt) },

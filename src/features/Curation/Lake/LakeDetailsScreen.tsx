@@ -33,6 +33,9 @@ export function LakeDetailsScreen(): ReactNode {
       successMessage="Details saved"
       title="Lake details"
     >
+      <FieldGroup hint="Boaters see the depth chart, fishing guide and zones only on a supported lake." label="Status">
+        <SegmentedControl label="Status" onChange={field.onChange} options={SUPPORTED_OPTIONS} value={field.value} />
+      </FieldGroup>
       <FormTextField autoCapitalize="words" control={form.control} label="Name" name="name" />
       <FormTextField autoCapitalize="words" control={form.control} label="Region" name="region" />
       <FeetField
@@ -41,9 +44,6 @@ export function LakeDetailsScreen(): ReactNode {
         label="Normal pool (optional)"
         name="normalPoolFt"
       />
-      <FieldGroup hint="Boaters see the depth chart, fishing guide and zones only on a supported lake." label="Status">
-        <SegmentedControl label="Status" onChange={field.onChange} options={SUPPORTED_OPTIONS} value={field.value} />
-      </FieldGroup>
     </CurationForm>
   )
 }

@@ -1,9 +1,7 @@
 import type { ApiSchemas } from '@/types/api'
 import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
-import { Banner } from '@components/States/Banner'
 import { formatGaugeSite } from '@domain/curation/formatCuration'
-import { isDatumMismatchLikely } from '@domain/curation/LakeCuration'
 import { gaugeFormSchema } from '@domain/curation/lakeForms'
 import { formatFeet } from '@domain/formatting/formatLevel'
 import { zodResolver } from '@hookform/resolvers/zod'
@@ -11,13 +9,13 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useNow } from '@hooks/useNow'
 import { formatAge } from '@utils/formatAge'
 import Pencil from 'lucide-react-native/icons/pencil'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { CurationForm } from '../Form/CurationForm'
 import { FieldGroup } from '../Form/FieldGroup'
 import { RadioList } from '../Form/RadioList'
 import { useCuratedLake } from '../useCuratedLake'
+import { DatumWarning } from './DatumWarning'
 import { GaugeTestStep } from './GaugeTestStep'
 import { DEFAULT_PARAMETER_CODE } from './ParameterField'
 import { ReadingCard } from './ReadingCard'
@@ -86,14 +84,7 @@ export function GaugeScreen(): ReactNode {
         </FieldGroup>
       )}
       {reading && <ReadingCard label="Latest reading" reading={reading} />}
-      {reading && isDatumMismatchLikely(reading) && (
-        <Banner
-          description="Check the site, the measurement and the offset."
-          icon={TriangleAlert}
-          title="That’s a long way from normal pool"
-          tone="warning"
-        />
-      )}
+      <DatumWarning advice="Check the site, the measurement and the offset." levelFt={reading?.levelFt} />
       <AppText color="textMuted">
         Compare this with the level that the lake’s operator publishes.
         {gauge && ` Choosing another site, measurement or sensor replaces the readings from ${formatGaugeSite(gauge)}.`}

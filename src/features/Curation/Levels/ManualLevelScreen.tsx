@@ -1,15 +1,21 @@
 import { AppText } from '@components/AppText'
+import { levelSchema } from '@domain/curation/fieldSchemas'
 import { manualLevelFormSchema } from '@domain/curation/lakeForms'
 import { formatFeet } from '@domain/formatting/formatLevel'
 import { zodResolver } from '@hookform/resolvers/zod'
+import { useDebouncedValue } from '@hooks/useDebouncedValue'
 import { useDependencies } from '@hooks/useDependencies'
 import dayjs from 'dayjs'
 import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
+import { useForm, useWatch } from 'react-hook-form'
 import { CurationForm } from '../Form/CurationForm'
 import { FeetField, HintedTextField } from '../Form/HintedTextField'
 import { useCuratedLake } from '../useCuratedLake'
+import { DatumWarning } from './DatumWarning'
 import { ReadingCard } from './ReadingCard'
+
+// The first digits of a correct level are far from normal pool too.
+const WARNING_DELAY_MS = 1000
 
 export function ManualLevelScreen(): ReactNode {
   const { api, now } = useDependencies()
@@ -19,6 +25,7 @@ export function ManualLevelScreen(): ReactNode {
     defaultValues: { ageHours: '', levelFt: '', source: latestLevel?.isManual ? latestLevel.source : '' },
     resolver: zodResolver(manualLevelFormSchema)
   })
+  const levelText = useDebouncedValue(useWatch({ control: form.control, name: 'levelFt' }), WARNING_DELAY_MS)
 
   return (
     <CurationForm
@@ -33,13 +40,13 @@ export function ManualLevelScreen(): ReactNode {
       successMessage="Level saved"
       title="Enter a level"
     >
-      {latestLevel && <ReadingCard label="Boaters now see" reading={latestLevel} />}
       <FeetField
         control={form.control}
         hint={`The elevation of the surface.${normalPoolFt === null ? '' : ` Normal pool is ${formatFeet(normalPoolFt)}.`}`}
         label="Lake level"
         name="levelFt"
       />
+      <DatumWarning advice="Check it: depth estimates depend on it." levelFt={levelSchema.safeParse(levelText).data} />
       <HintedTextField
         autoCapitalize="words"
         control={form.control}
@@ -55,6 +62,7 @@ export function ManualLevelScreen(): ReactNode {
         name="ageHours"
         trailing={<AppText color="textMuted">hours ago</AppText>}
       />
+      {latestLevel && <ReadingCard label="Boaters now see" reading={latestLevel} />}
     </CurationForm>
   )
 }

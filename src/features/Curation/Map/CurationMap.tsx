@@ -1,11 +1,9 @@
-import type { MapMarker, MapPolygon } from '@/types/map'
+import type { MapPolygon } from '@/types/map'
 import { OVERLAY_Z_INDEX } from '@constants/map'
-import { MARINA_MARKER_IMAGE } from '@constants/markerImages'
 import type { LakeCuration } from '@domain/curation/LakeCuration'
 import { getCameraForBounds } from '@domain/entities/MapCamera'
 import { expandBounds, type Bounds } from '@domain/entities/Position'
 import { LakeMap, type LakeMapProps } from '@features/Map/LakeMap'
-import { MARKER_Z_INDEX } from '@features/Map/markers'
 import { useDependencies } from '@hooks/useDependencies'
 import type { ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
@@ -39,21 +37,6 @@ export function CurationMap({ bounds, height, ...mapProps }: CurationMapProps): 
       {...mapProps}
     />
   )
-}
-
-export function buildMarinaPin({
-  id,
-  lat,
-  lng,
-  name
-}: Omit<LakeCuration['marinas'][number], 'lakeId' | 'services'>): MapMarker {
-  return {
-    accessibilityLabel: `Marina pin, ${name}`,
-    id,
-    image: MARINA_MARKER_IMAGE,
-    position: { lat, lng },
-    zIndex: MARKER_Z_INDEX.marina
-  }
 }
 
 export function buildZoneShape(

@@ -4,6 +4,7 @@ import { FieldError } from '@components/Fields/FieldError'
 import { FormTextField } from '@components/Fields/FormTextField'
 import { marinaFormSchema } from '@domain/curation/marinaForm'
 import { getBoundsAround } from '@domain/entities/Position'
+import { buildMarinaMarker } from '@features/Map/markers'
 import { NotFoundScreen } from '@features/Shell/NotFoundScreen'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useDependencies } from '@hooks/useDependencies'
@@ -14,7 +15,7 @@ import { CheckboxChips } from '../Form/CheckboxChips'
 import { CurationForm } from '../Form/CurationForm'
 import { FieldGroup } from '../Form/FieldGroup'
 import { HintedTextField } from '../Form/HintedTextField'
-import { buildMarinaPin, CurationMap } from '../Map/CurationMap'
+import { CurationMap } from '../Map/CurationMap'
 import { MapPanel } from '../Map/MapPanel'
 import { MapPreviewField } from '../Map/MapPreviewField'
 import { useCuratedLake } from '../useCuratedLake'
@@ -51,10 +52,18 @@ export function MarinaEditorScreen({ marinaId }: MarinaEditorScreenProps): React
 
   const params = marina && { path: { ...path, marina_id: marina.id } }
   const position = positionField.value
+  const draftMarina = {
+    fuelReports: [],
+    id: 'draft',
+    lakeId: curation.lakeId,
+    name: 'New marina',
+    services: [],
+    ...marina
+  }
   const mapProps = position
     ? {
         bounds: getBoundsAround(position, MAP_RADIUS_METERS),
-        markers: [{ ...buildMarinaPin({ ...position, id: 'position', name: 'this marina' }), isDraggable: isPlacing }]
+        markers: [{ ...buildMarinaMarker({ ...draftMarina, ...position }), isDraggable: isPlacing }]
       }
     : { markers: [] }
 

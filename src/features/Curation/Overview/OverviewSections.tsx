@@ -50,7 +50,7 @@ export function OverviewSections(): ReactNode {
       )}
       <ListSection title="Lake">
         <ListRow
-          accessory={<StatusMark isSet={checklist.normalPool} />}
+          accessory={checklist.normalPool ? <StatusMark isSet /> : <Badge label="Incomplete" tone="neutral" />}
           description={formatDetailsSummary(curation)}
           icon={Waves}
           label="Details"

@@ -4,11 +4,12 @@ import { Row } from '@components/Layout/Row'
 import { Badge } from '@components/States/Badge'
 import { SPACING } from '@constants/theme'
 import { getCurationChecklist } from '@domain/curation/LakeCuration'
+import { buildZonePolygon } from '@features/Zones/buildZonePolygon'
 import { useTheme } from '@hooks/useTheme'
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { buildMarinaPin, buildZoneShape, CurationMap } from '../Map/CurationMap'
+import { CurationMap } from '../Map/CurationMap'
 import { useCuratedLake } from '../useCuratedLake'
 
 const MAP_HEIGHT = 150
@@ -25,7 +26,8 @@ const CHECKLIST_ITEMS = [
 ] as const
 
 export function SummaryCard(): ReactNode {
-  const { colors } = useTheme()
+  const theme = useTheme()
+  const { colors } = theme
   const { curation } = useCuratedLake()
   const checklist = getCurationChecklist(curation)
   const missingLabels = CHECKLIST_ITEMS.filter(({ key }) => !checklist[key]).map(({ label }) => label)
@@ -37,8 +39,8 @@ export function SummaryCard(): ReactNode {
         <CurationMap
           height={MAP_HEIGHT}
           isInteractive={false}
-          markers={curation.marinas.map(buildMarinaPin)}
-          polygons={curation.zones.map(zone => buildZoneShape(zone, colors.success))}
+          markers={[]}
+          polygons={curation.zones.map(zone => buildZonePolygon(zone, theme))}
           testID="overview-map"
         />
       </View>

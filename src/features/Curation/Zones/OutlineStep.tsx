@@ -37,7 +37,7 @@ export function OutlineStep({ bounds, onChange, onDone, otherZones, vertices }: 
   const { error, success: isValid } = verticesSchema.safeParse(vertices)
   const errorMessage = vertices.length >= MIN_VERTEX_COUNT ? error?.issues[0]?.message : undefined
   const statusText = getStatusText(vertices.length, editor.selectedIndex, errorMessage)
-  const color = errorMessage ? colors.danger : colors.success
+  const color = errorMessage ? colors.danger : colors.mapZone
   useAnnouncement(statusText)
 
   return (

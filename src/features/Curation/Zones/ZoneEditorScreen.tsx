@@ -86,7 +86,7 @@ export function ZoneEditorScreen({ zoneId }: ZoneEditorScreenProps): ReactNode {
         label="Outline"
         markers={[]}
         onEdit={() => setIsDrawing(true)}
-        polygons={[buildZoneShape({ id: 'outline', polygon: convertToPolygon(vertices) }, colors.success)]}
+        polygons={[buildZoneShape({ id: 'outline', polygon: convertToPolygon(vertices) }, colors.mapZone)]}
       />
       <FormTextField control={form.control} label="Name" name="name" />
       <FormTextField
