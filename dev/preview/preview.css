@@ -41,3 +41,8 @@ div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone applies `thumbColor` in both states; react-native-web turns the thumb of an active switch teal. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -42,7 +42,7 @@ export const LIGHT_THEME: Theme = { colors: lightColors, name: 'light' }
 
 export const DARK_THEME: Theme = {
   colors: {
-    bestWindow: 'rgba(127, 217, 180, 0.09)',
+    bestWindow: 'rgba(127, 217, 180, 0.13)',
     border: '#2B4157',
     canvas: '#0D1B2A',
     caution: '#FFC65C',

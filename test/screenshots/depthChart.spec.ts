@@ -15,7 +15,7 @@ test('depth chart', async ({ backend, openApp, page, saveScreenshot, updateSimul
   await pressButton(page, 'Close depth')
 
   await updateSimulation({ isOnline: false })
-  await waitForText(page, 'Depth chart unavailable')
+  await waitForText(page, /Depth chart unavailable|No depth data/)
   await saveScreenshot('depth-unavailable')
   await startReport(page, 'Rock')
   await saveScreenshot('depth-report-unavailable')

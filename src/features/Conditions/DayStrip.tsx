@@ -2,6 +2,7 @@ import { AppText } from '@components/AppText'
 import { Touchable } from '@components/Buttons/Touchable'
 import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import { formatCalendarDate } from '@domain/formatting/formatLocalTime'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useStyles } from '@hooks/useTheme'
 import dayjs from 'dayjs'
 import type { ReactNode } from 'react'
@@ -17,6 +18,7 @@ type DayStripProps = {
 
 export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: DayStripProps): ReactNode {
   const styles = useStyles(buildStyles)
+  const isNarrowWindow = useIsNarrowWindow()
 
   return (
     <ScrollView
@@ -34,10 +36,10 @@ export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: D
           key={date}
           onPress={() => onSelect(date)}
           role="radio"
-          style={styles.touchTarget}
+          style={[styles.touchTarget, isNarrowWindow && styles.narrowTouchTarget]}
         >
           <View style={[styles.day, date === selectedDate && styles.selectedDay]}>
-            <AppText maxFontSizeMultiplier={1.3} variant="caption">
+            <AppText maxFontSizeMultiplier={1.3} variant={isNarrowWindow ? 'footnote' : 'caption'}>
               {dayjs(date).format('ddd')}
             </AppText>
             <AppText maxFontSizeMultiplier={1.3} variant="figure">
@@ -60,11 +62,11 @@ const buildStyles = ({ colors }: Theme) =>
       borderRadius: RADIUS.control,
       borderWidth: 1.5,
       paddingBottom: 6,
-      paddingHorizontal: 2,
       paddingTop: SPACING.xs
     },
     days: { flexGrow: 1 },
     dot: { backgroundColor: colors.primary, borderRadius: 3, bottom: 2, height: 5, position: 'absolute', width: 5 },
+    narrowTouchTarget: { minWidth: 34 },
     selectedDay: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
     touchTarget: { flexGrow: 1, minWidth: 44, paddingHorizontal: 2 }
   })

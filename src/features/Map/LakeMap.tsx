@@ -52,7 +52,7 @@ export function LakeMap({
         {...mapViewProps}
       />
       {hasDepthNotice && depthCharts.isUnavailable && (
-        <LayerNotice layerName="Depth chart" style={[styles.notice, { bottom: mapViewProps.padding?.bottom ?? 0 }]} />
+        <LayerNotice layerName="depthChart" style={[styles.notice, { bottom: mapViewProps.padding?.bottom ?? 0 }]} />
       )}
     </>
   )

@@ -41,8 +41,8 @@ function LayerNotices(): ReactNode {
 
   return (
     <>
-      {depthCharts.isUnavailable && <LayerNotice layerName="Depth chart" />}
-      {zones.isUnavailable && <LayerNotice layerName="Fishing zones" />}
+      {depthCharts.isUnavailable && <LayerNotice layerName="depthChart" />}
+      {zones.isUnavailable && <LayerNotice layerName="zones" />}
     </>
   )
 }

@@ -63,7 +63,12 @@ export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: Calend
 
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    disabledDay: { color: colors.textMuted, fontFamily: FONT_FAMILY.medium, opacity: 0.6 },
+    disabledDay: {
+      color: colors.textMuted,
+      fontFamily: FONT_FAMILY.medium,
+      fontSize: TYPOGRAPHY.caption.fontSize,
+      opacity: 0.6
+    },
     monthButton: { color: colors.primary },
     selectedDay: { backgroundColor: colors.primaryTint, borderColor: colors.primary, borderWidth: 2 },
     selectedDayText: { color: colors.text },

@@ -46,7 +46,7 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
         {!isPlanPast(plan, now) && (
           <AppText color={comparison ? 'textMuted' : 'caution'} variant="caption">
             {comparison
-              ? `Checked against the forecast of ${formatDateTime(comparison.fetchedAt)}`
+              ? `Latest forecast: ${formatDateTime(comparison.fetchedAt)}`
               : 'Not checked against a current forecast'}
           </AppText>
         )}
