@@ -176,7 +176,7 @@ describe('Log Catch', () => {
     await enterText('Date and time', dayjs().add(1, 'hour').toISOString())
     await pressButton('Save catch')
 
-    expect(await screen.findByText('Enter a number from 0 to 100')).toBeOnTheScreen()
+    expect(await screen.findByText('Enter 0 to 100 inches')).toBeOnTheScreen()
     expect(await screen.findByText('Choose a time that isn’t in the future')).toBeOnTheScreen()
     expect(screen.getByDisplayValue('Walleye')).toBeOnTheScreen()
   })

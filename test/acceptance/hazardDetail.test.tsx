@@ -1,5 +1,6 @@
 import { getHazardMarkerImage } from '@constants/markerImages'
 import { screen, waitFor } from '@testing-library/react-native'
+import dayjs from 'dayjs'
 import { voteAsNewUsers } from '../support/voteAsNewUsers'
 import { enterText, pressButton, pressRadio } from './support/actions'
 import { backend } from './support/backend'
@@ -19,6 +20,17 @@ async function openDetailFromPin() {
 
   return testContext
 }
+
+it('dates a confirmation from when it was cast, not from its upload', async () => {
+  const author = await backend.createUser()
+  const { id } = await author.reportHazard({ observedAt: dayjs().subtract(1, 'day').toISOString() })
+  const testContext = await openDetailFromPin()
+  testContext.advanceClock(-3 * 3_600_000)
+
+  await pressButton(/^Confirm/)
+
+  await waitFor(async () => expect(dayjs().diff((await author.getHazard(id)).lastConfirmedAt, 'hour')).toBe(3))
+})
 
 describe('acceptance check 2: hazard hidden by flags', () => {
   it('leaves the map on the third flag', async () => {

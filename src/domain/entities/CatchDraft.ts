@@ -52,7 +52,7 @@ export function buildCatchFormSchema(now: () => Date): z.ZodType<CatchSubmission
         .refine(time => !dayjs(time).isAfter(now(), 'minute'), 'Choose a time that isn’t in the future'),
       isPickingPhoto: z.boolean(),
       lake: z.object({ id: z.string(), name: z.string() }).nullable(),
-      lengthText: buildMeasurementSchema(MAX_LENGTH_IN, INCHES_SUFFIX_PATTERN),
+      lengthText: buildMeasurementSchema(MAX_LENGTH_IN, 'inches', INCHES_SUFFIX_PATTERN),
       note: buildNoteSchema(MAX_CATCH_NOTE_LENGTH),
       photo: photoSchema.nullable(),
       position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
@@ -64,7 +64,7 @@ export function buildCatchFormSchema(now: () => Date): z.ZodType<CatchSubmission
           name => countCodePoints(name) <= MAX_SPECIES_NAME_LENGTH,
           `Keep the name to ${MAX_SPECIES_NAME_LENGTH} characters`
         ),
-      weightText: buildMeasurementSchema(MAX_WEIGHT_LB, POUNDS_SUFFIX_PATTERN)
+      weightText: buildMeasurementSchema(MAX_WEIGHT_LB, 'pounds', POUNDS_SUFFIX_PATTERN)
     })
     .transform(
       ({ caughtAt, lake, lengthText: lengthIn, note, photo, position, speciesName, weightText: weightLb }) => ({
@@ -84,7 +84,11 @@ export function buildCatchFormSchema(now: () => Date): z.ZodType<CatchSubmission
     )
 }
 
-function buildMeasurementSchema(maxValue: number, unitSuffixPattern: RegExp): z.ZodType<number | null, string> {
+function buildMeasurementSchema(
+  maxValue: number,
+  unitName: string,
+  unitSuffixPattern: RegExp
+): z.ZodType<number | null, string> {
   return z.string().transform((text, context) => {
     if (text.trim() === '') {
       return null
@@ -92,7 +96,7 @@ function buildMeasurementSchema(maxValue: number, unitSuffixPattern: RegExp): z.
 
     const value = parseDecimal(text.replace(unitSuffixPattern, ''))
     if (value === null || value < 0 || value > maxValue) {
-      context.addIssue({ code: 'custom', message: `Enter a number from 0 to ${maxValue}` })
+      context.addIssue({ code: 'custom', message: `Enter 0 to ${maxValue} ${unitName}` })
 
       return z.NEVER
     }

@@ -102,5 +102,5 @@ function getSubmitLabel({ error, isPending }: Identification): string {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  photo: { aspectRatio: 1.6, borderRadius: RADIUS.card }
+  photo: { borderRadius: RADIUS.card, flexGrow: 1, maxHeight: 280, minHeight: 160 }
 })

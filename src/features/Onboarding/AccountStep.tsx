@@ -2,17 +2,15 @@ import { Button } from '@components/Buttons/Button'
 import { useDependencies } from '@hooks/useDependencies'
 import { router } from 'expo-router'
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
-import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import Fish from 'lucide-react-native/icons/fish'
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus'
 import type { ReactNode } from 'react'
 import { OnboardingPage, type OnboardingPoint } from './OnboardingPage'
 
 const POINTS: OnboardingPoint[] = [
-  { icon: MapPinPlus, markdown: '### Report what you find\nStumps, rocks, shallows and debris.' },
+  { icon: MapPinPlus, markdown: '### Report what you find\nStumps, rocks and shallows, even without a signal.' },
   { icon: BadgeCheck, markdown: '### Keep the map true\nConfirm a hazard, or say that it’s gone.' },
-  { icon: Fish, markdown: '### Log your catches\nA private log, with fish ID from a photo.' },
-  { icon: CloudUpload, markdown: '### No signal needed\nEntries upload when you’re back in range.' }
+  { icon: Fish, markdown: '### Log your catches\nA private log, with fish ID.' }
 ]
 
 export function AccountStep(): ReactNode {

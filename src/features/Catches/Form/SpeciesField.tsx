@@ -2,33 +2,24 @@ import { ChipButton, ChipRow } from '@components/Buttons/ChipButton'
 import { TextField } from '@components/Fields/TextField'
 import { SPACING } from '@constants/theme'
 import { suggestSpeciesNames } from '@domain/entities/SpeciesName'
+import { useFishing } from '@features/Fishing/useFishing'
 import { useCatches } from '@hooks/useCatches'
 import { useSpecies } from '@hooks/useSpecies'
-import union from 'lodash/union'
+import uniq from 'lodash/uniq'
 import { useMemo, type ReactNode } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import type { CatchFormControl } from './useCatchForm'
 
 type SpeciesFieldProps = { control: CatchFormControl }
 
-/** Suggests the user's recent species first, then the catalogue. Any other name is accepted. */
+/** Suggests the user's recent species, then the lake's known fish, then the catalogue. Any other name is accepted. */
 export function SpeciesField({ control }: SpeciesFieldProps): ReactNode {
-  const catches = useCatches()
-  const catalogue = useSpecies().data
+  const lake = useWatch({ control, name: 'lake' })
   const {
     field: { onChange, ref, value },
     fieldState
   } = useController({ control, name: 'speciesName' })
-  const names = useMemo(
-    () =>
-      union(
-        catches.map(({ speciesName }) => speciesName),
-        catalogue?.map(({ commonName }) => commonName)
-      ),
-    [catalogue, catches]
-  )
-  const suggestions = suggestSpeciesNames(names, value)
 
   return (
     <View>
@@ -42,16 +33,40 @@ export function SpeciesField({ control }: SpeciesFieldProps): ReactNode {
         returnKeyType="done"
         value={value}
       />
-      {suggestions.length > 0 && (
-        <View style={styles.suggestions}>
-          <ChipRow>
-            {suggestions.map(name => (
-              <ChipButton key={name} label={name} onPress={() => onChange(name)} />
-            ))}
-          </ChipRow>
-        </View>
+      {lake ? (
+        <LakeSuggestions lakeId={lake.id} onSelect={onChange} text={value} />
+      ) : (
+        <Suggestions onSelect={onChange} text={value} />
       )}
     </View>
+  )
+}
+
+type SuggestionsProps = { lakeSpecies?: { commonName: string }[]; onSelect: (name: string) => void; text: string }
+
+function LakeSuggestions({ lakeId, ...suggestionsProps }: SuggestionsProps & { lakeId: string }): ReactNode {
+  const { fishing } = useFishing(lakeId)
+
+  return <Suggestions {...suggestionsProps} lakeSpecies={fishing?.guide?.species} />
+}
+
+function Suggestions({ lakeSpecies = [], onSelect, text }: SuggestionsProps): ReactNode {
+  const catches = useCatches()
+  const catalogue = useSpecies().data ?? []
+  const loggedNames = useMemo(() => uniq(catches.map(({ speciesName }) => speciesName)), [catches])
+  const knownNames = [...lakeSpecies, ...catalogue].map(({ commonName }) => commonName)
+  const suggestions = suggestSpeciesNames([...loggedNames, ...knownNames], text)
+
+  return (
+    suggestions.length > 0 && (
+      <View style={styles.suggestions}>
+        <ChipRow>
+          {suggestions.map(name => (
+            <ChipButton key={name} label={name} onPress={() => onSelect(name)} />
+          ))}
+        </ChipRow>
+      </View>
+    )
   )
 }
 

@@ -26,7 +26,7 @@ export function CatchTile({ isPersonalBest, loggedCatch, now }: CatchTileProps):
           {speciesName}
         </AppText>
         <AppText variant="captionStrong">{formatCatchSize(loggedCatch)}</AppText>
-        <AppText color="textMuted" numberOfLines={2} variant="caption">
+        <AppText color="textMuted" numberOfLines={1} variant="caption">
           {formatCatchDayAndLake(loggedCatch, now)}
         </AppText>
       </View>
