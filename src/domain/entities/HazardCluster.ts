@@ -13,6 +13,8 @@ export const MAX_CLUSTER_COUNT = 130
 const MIN_COVE_ZOOM = 14
 const COVE_RADIUS_POINTS = 22
 const LAKE_RADIUS_POINTS = 52
+// Within this radius, one pin would hide another completely.
+const COINCIDENT_RADIUS_POINTS = 4
 const RADIUS_GROWTH_FACTOR = 1.4
 const VIEWPORT_MARGIN_RATIO = 0.3
 const UNGROUPED_NEAREST_COUNT = 8
@@ -23,7 +25,8 @@ export type HazardCluster = { hazards: LocalHazard[]; seed: LocalHazard }
 
 /**
  * Groups the hazards whose pins would overlap. Every hazard in the viewport is in exactly one cluster. The latest pending
- * reports and, close in, the hazards nearest to `userPosition` are never grouped, so their pins keep their true position.
+ * reports are never grouped, so their pins keep their true position. Close in, neither are the hazards nearest to
+ * `userPosition`, unless their pins coincide with another.
  */
 export function clusterHazards(
   hazardIndex: HazardIndex,
@@ -41,7 +44,9 @@ export function clusterHazards(
   const ungroupedIndexes = union(
     hazardIndex.pendingIndexes.slice(-UNGROUPED_PENDING_COUNT),
     userPosition && isCoveScale
-      ? findNearestIndexes(hazardIndex.tree, userPosition.lng, userPosition.lat, UNGROUPED_NEAREST_COUNT)
+      ? findNearestIndexes(hazardIndex.tree, userPosition.lng, userPosition.lat, UNGROUPED_NEAREST_COUNT).filter(
+          index => !hasCoincidentPin(hazardIndex, index, degreesPerPoint)
+        )
       : []
   )
 
@@ -52,6 +57,25 @@ export function clusterHazards(
       return clusters
     }
   }
+}
+
+function hasCoincidentPin(hazardIndex: HazardIndex, index: number, degreesPerPoint: Position): boolean {
+  const hazard = hazardIndex.hazards[index]
+  const radiusDegrees = {
+    lat: degreesPerPoint.lat * COINCIDENT_RADIUS_POINTS,
+    lng: degreesPerPoint.lng * COINCIDENT_RADIUS_POINTS
+  }
+
+  return hazard !== undefined && findIndexesAround(hazardIndex, hazard, radiusDegrees).length > 1
+}
+
+function findIndexesAround(hazardIndex: HazardIndex, { lat, lng }: Position, radiusDegrees: Position): number[] {
+  return findIndexesInBounds(hazardIndex, {
+    east: lng + radiusDegrees.lng,
+    north: lat + radiusDegrees.lat,
+    south: lat - radiusDegrees.lat,
+    west: lng - radiusDegrees.lng
+  })
 }
 
 /** Returns null as soon as `radiusDegrees` gives more than `MAX_CLUSTER_COUNT` clusters. */
@@ -76,12 +100,7 @@ function groupAroundSeeds(
       return null
     }
 
-    const memberIndexes = findIndexesInBounds(hazardIndex, {
-      east: seed.lng + radiusDegrees.lng,
-      north: seed.lat + radiusDegrees.lat,
-      south: seed.lat - radiusDegrees.lat,
-      west: seed.lng - radiusDegrees.lng
-    }).filter(index => !isAssigned[index])
+    const memberIndexes = findIndexesAround(hazardIndex, seed, radiusDegrees).filter(index => !isAssigned[index])
     for (const index of memberIndexes) {
       isAssigned[index] = 1
     }

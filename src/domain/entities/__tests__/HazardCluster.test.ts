@@ -30,6 +30,12 @@ describe('clusterHazards', () => {
     expect(clusterHazards(pairIndex, { bounds, zoom: 14 }, ORIGIN)).toHaveLength(2)
   })
 
+  it('groups hazards near the user whose pins coincide', () => {
+    const hazardIndex = createHazardIndex([buildHazard(), buildHazard({ id: 'b1' })])
+
+    expect(clusterHazards(hazardIndex, { bounds, zoom: 14 }, ORIGIN)).toHaveLength(1)
+  })
+
   it('does not group a pending report', () => {
     const hazardIndex = createHazardIndex([buildHazard(), { ...buildHazard({ id: 'b1' }), uploadState: 'pending' }])
 
