@@ -35,6 +35,7 @@ export function buildHazard(overrides: Partial<Hazard> = {}): Hazard {
     id: 'a1',
     lakeId: 'lake-1',
     lastConfirmedAt: null,
+    levelFtAtDepth: null,
     levelFtAtReport: null,
     observedAt: NOW.toISOString(),
     photoUrl: null,
@@ -87,6 +88,7 @@ export function buildLake({ centroid = ORIGIN, ...overrides }: Partial<Lake> = {
 
   return {
     areaAcres: 988,
+    bathymetryTileUrl: null,
     boundaryVersion: 1,
     bounds: { east: northEast.lng, north: northEast.lat, south: southWest.lat, west: southWest.lng },
     centroid,

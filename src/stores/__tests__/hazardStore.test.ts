@@ -12,7 +12,7 @@ describe('createHazardStore', () => {
 
     store.setLoadedLakes(['lake-1'])
 
-    expect(store.getState().shardsByLakeId['lake-1'].flat()).toEqual(hazards)
+    expect(store.getState().shardsByLakeId['lake-1']?.flat()).toEqual(hazards)
   })
 
   it('rewrites only the shard of a changed hazard', () => {

@@ -1,6 +1,9 @@
 import { buildHazard } from '@domain/__tests__/builders'
 import type { Hazard } from '@domain/entities/Hazard'
 
+// The line after the headers of the first part. React Native's FormData type has no `get`.
+const MULTIPART_CONTENT_PATTERN = /\r\n\r\n(.*)\r\n/
+
 /** Applies hazard writes with the replay rules of the API. A photo's `photoUrl` is the text of its file. */
 export function createFakeHazardServer() {
   const hazardsById = new Map<string, Hazard>()
@@ -27,7 +30,7 @@ export function createFakeHazardServer() {
         : saveHazard(hazardsById.get(clientId) ?? buildHazard({ ...fields, id: clientId }))
     }
 
-    const [hazardId, subresource] = new URL(request.url).pathname.split('/').slice(3)
+    const [hazardId = '', subresource] = new URL(request.url).pathname.split('/').slice(3)
     const hazard = hazardsById.get(hazardId)
     if (!hazard) {
       return buildMissingResponse(hazardId)
@@ -36,7 +39,7 @@ export function createFakeHazardServer() {
       return saveHazard({ ...hazard, ...(await request.json()) })
     }
     if (request.method === 'PUT') {
-      return saveHazard({ ...hazard, photoUrl: await (await request.formData()).get('file').text() })
+      return saveHazard({ ...hazard, photoUrl: MULTIPART_CONTENT_PATTERN.exec(await request.text())?.[1] ?? null })
     }
     if (subresource === 'photo') {
       return saveHazard({ ...hazard, photoUrl: null })

@@ -2,6 +2,7 @@ import { buildHazardFields, buildUser, NOW, USER_ID } from '@domain/__tests__/bu
 import { createFakeConnectivity } from '@domain/__tests__/fakes'
 import { getHazardPhoto } from '@domain/entities/Hazard'
 import { isActionFailed } from '@domain/entities/PendingAction'
+import type { Photo } from '@domain/entities/Photo'
 import { editHazard } from '@domain/useCases/hazards/editHazard'
 import { reportHazard } from '@domain/useCases/hazards/reportHazard'
 import { enqueueDeletion } from '@domain/useCases/queue/enqueueDeletion'
@@ -9,6 +10,7 @@ import { processPendingActions } from '@domain/useCases/queue/processPendingActi
 import { retryAction } from '@domain/useCases/queue/retryActions'
 import { createAppDependencies } from '@infrastructure/di/createAppDependencies'
 import uniqueId from 'lodash/uniqueId'
+import assert from 'node:assert'
 import { createMemoryStorage } from '../../../../dev/fakes/createMemoryStorage'
 import { createPlaintextTokenStorage } from '../../../../dev/fakes/createPlaintextTokenStorage'
 import { createFakeHazardServer } from './createFakeHazardServer'
@@ -25,10 +27,24 @@ export type Step = UserStep | { requestPlans: RequestPlan[]; type: 'process' } |
 
 const HOUR_MS = 3_600_000
 
+const UNUSED_SERVICES = {
+  appVersion: '1.0.0',
+  clearFileCaches: jest.fn(),
+  createBilling: jest.fn(),
+  createWebSocket: jest.fn(),
+  DateTimePicker: jest.fn(),
+  locationProvider: { getPermission: jest.fn(), requestPermission: jest.fn(), watchFixes: jest.fn() },
+  MapView: jest.fn(),
+  openAppSettings: jest.fn(),
+  photoPicker: { pickPhoto: jest.fn(), recoverPhoto: jest.fn() },
+  shareFile: jest.fn(),
+  shareText: jest.fn()
+}
+
 /** Drives the real queue, stores and API client against a fake server, and tracks what the user expects it to hold. */
 export function createQueueSimulation() {
   const server = createFakeHazardServer()
-  const expectedRecords = new Map<string, { note: string; photoUrl: string | null } | null>()
+  const expectedRecords = new Map<string, { note: string | null; photoUrl: string | null } | null>()
   let disk = { photoPaths: new Set<string>(), values: new Map<string, string>() }
   let requestPlans: RequestPlan[] = []
   let nowMs = NOW.getTime()
@@ -39,17 +55,20 @@ export function createQueueSimulation() {
     disk = { photoPaths: new Set(disk.photoPaths), values: new Map(disk.values) }
     const { photoPaths, values } = disk
     const storage = createMemoryStorage(values)
+    const connectivity = createFakeConnectivity(true)
     const dependencies = createAppDependencies({
+      ...UNUSED_SERVICES,
       apiUrl: 'http://api.test',
-      connectivity: createFakeConnectivity(true),
-      createBilling: () => null,
+      connectivity,
       createUuid: uniqueId,
       errorReporter: { captureError: error => expect(error).toBeUndefined() },
       fetch: sendRequest,
       now: () => new Date(nowMs),
       photoStorage: {
         deletePhoto: path => photoPaths.delete(path),
-        readPhoto: async path => (photoPaths.has(path) ? new Blob([path]) : null)
+        getPhotoUri: jest.fn(),
+        readPhoto: async path => (photoPaths.has(path) ? new Blob([path]) : null),
+        savePhoto: jest.fn()
       },
       storage,
       tokenStorage: createPlaintextTokenStorage(storage)
@@ -57,7 +76,7 @@ export function createQueueSimulation() {
     dependencies.sessionRepository.saveSession({ token: 'token', user: buildUser() })
     dependencies.hazardRepository.setLoadedLakes(['lake-1'])
 
-    return dependencies
+    return { ...dependencies, connectivity }
   }
 
   function restartApp() {
@@ -102,11 +121,12 @@ export function createQueueSimulation() {
     const { photo, photoUrl } = {
       keep: { photo: hazard ? getHazardPhoto(hazard) : null, photoUrl: expectedRecord?.photoUrl ?? null },
       remove: { photo: null, photoUrl: null },
-      replace: { photo: { kind: 'local', path }, photoUrl: path }
+      replace: { photo: { kind: 'local', path } satisfies Photo, photoUrl: path }
     }[photoChange]
     disk.photoPaths.add(path)
 
     if (expectedRecord) {
+      assert(hazard, `Expected hazard ${recordId} in the index`)
       editHazard(app, USER_ID, hazard, { fields, photo })
     } else {
       reportHazard(app, USER_ID, { id: recordId, observedAt: NOW.toISOString() }, { fields, photo })

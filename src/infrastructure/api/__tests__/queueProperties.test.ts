@@ -1,6 +1,6 @@
 import { isActionFailed } from '@domain/entities/PendingAction'
 import fc from 'fast-check'
-import { createQueueSimulation } from './createQueueSimulation'
+import { createQueueSimulation, type RequestPlan, type Step } from './createQueueSimulation'
 
 const RUN_PARAMETERS = { numRuns: 300, seed: 20_270_109 }
 
@@ -12,14 +12,27 @@ const userStep = fc.record({
 
 const requestPlan = fc.record({
   concurrentStep: fc.option(userStep, { freq: 2 }),
-  outcome: fc.constantFrom('success', 'success', 'responseLost', 'responseLost', 'appKilled', 401, 422, 429, 503)
+  outcome: fc.constantFrom<RequestPlan['outcome']>(
+    'success',
+    'success',
+    'responseLost',
+    'responseLost',
+    'appKilled',
+    401,
+    422,
+    429,
+    503
+  )
 })
 
 const steps = fc.array(
   fc.oneof(
     { arbitrary: userStep, weight: 4 },
-    { arbitrary: fc.record({ requestPlans: fc.array(requestPlan), type: fc.constant('process') }), weight: 3 },
-    { arbitrary: fc.constant({ type: 'restart' }), weight: 1 }
+    {
+      arbitrary: fc.record({ requestPlans: fc.array(requestPlan), type: fc.constant('process') }),
+      weight: 3
+    },
+    { arbitrary: fc.constant<Step>({ type: 'restart' }), weight: 1 }
   ),
   { maxLength: 25, size: 'max' }
 )

@@ -5,7 +5,7 @@ function createSubscription() {
   const onRevision = jest.fn()
   const unsubscribe = subscribeToLakeRevisions({ apiUrl: 'https://api.test', createWebSocket }, 'lake-1', onRevision)
 
-  return { createWebSocket, onRevision, socket: createWebSocket.mock.results[0].value, unsubscribe }
+  return { createWebSocket, onRevision, socket: createWebSocket.mock.results[0]?.value, unsubscribe }
 }
 
 beforeEach(() => jest.useFakeTimers())
