@@ -8,7 +8,7 @@ from tests.billing.api import send_event
 from tests.helpers import get_status_and_code
 from tests.lakes.factories import create_lake
 from tests.weather.api import fetch_forecast, request_forecast
-from tests.weather.responses import build_calm_body, set_hourly_values
+from tests.weather.responses import build_calm_body, set_all_hourly_values, set_hourly_values
 
 pytestmark = pytest.mark.usefixtures("forecast_body")
 
@@ -108,7 +108,20 @@ async def test_hour_takes_instant_values_from_its_row_and_totals_from_the_next(
     [(1, "clear"), (45, "fog"), (66, "freezing_rain"), (81, "rain"), (86, "snow"), (97, "thunderstorm"), (4, None)],
 )
 async def test_condition_follows_the_weather_code(client, lake, forecast_body, weather_code, expected):
-    set_hourly_values(forecast_body, hours_ahead=1, weather_code=weather_code)
+    set_all_hourly_values(forecast_body, weather_code=weather_code)
+
+    assert (await fetch_forecast(client, lake))["hours"][0]["condition"] == expected
+
+
+@pytest.mark.parametrize(
+    ("start_code", "end_code", "expected"),
+    [(45, 0, "fog"), (0, 45, "clear"), (45, 61, "rain"), (61, 3, "overcast"), (0, 95, "thunderstorm")],
+)
+async def test_hour_has_the_sky_of_its_start_and_the_precipitation_of_its_end(
+    client, lake, forecast_body, start_code, end_code, expected
+):
+    set_hourly_values(forecast_body, hours_ahead=0, weather_code=start_code)
+    set_hourly_values(forecast_body, hours_ahead=1, weather_code=end_code)
 
     assert (await fetch_forecast(client, lake))["hours"][0]["condition"] == expected
 

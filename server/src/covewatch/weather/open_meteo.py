@@ -13,7 +13,7 @@ from covewatch.schemas import Attribution, Timestamp, build_local_time
 from covewatch.times import ONE_HOUR
 from covewatch.upstream.client import ProviderClient, ProviderError, parse_response
 from covewatch.weather.data import SunDay, WeatherData
-from covewatch.weather.rules import BASIC_HOUR_COUNT, get_condition, list_caution_kinds
+from covewatch.weather.rules import BASIC_HOUR_COUNT, MIN_PRECIPITATION_WEATHER_CODE, get_condition, list_caution_kinds
 from covewatch.weather.schemas import DetailedForecastHour
 from covewatch.weather.twilight import calculate_twilight
 
@@ -120,9 +120,9 @@ def _format_variable_names(series_class: type[TimeSeries]) -> str:
 
 
 def _build_hour(hourly: HourlySeries, index: int, location: ForecastLocation) -> DetailedForecastHour:
-    # Gusts, precipitation and the weather code describe the hour before their timestamp.
+    # Gusts and precipitation describe the hour before their timestamp.
     next_index = index + 1
-    condition = get_condition(hourly.weather_code[next_index])
+    condition = get_condition(_select_weather_code(hourly.weather_code[index], hourly.weather_code[next_index]))
     speed_mps, gust_mps = hourly.wind_speed_10m[index], hourly.wind_gusts_10m[next_index]
     return DetailedForecastHour(
         start=build_local_time(hourly.time[index], location.time_zone),
@@ -138,6 +138,15 @@ def _build_hour(hourly: HourlySeries, index: int, location: ForecastLocation) ->
         cloud_cover_percent=hourly.cloud_cover[index],
         caution_kinds=list_caution_kinds(condition=condition, wind_speed_mps=speed_mps, wind_gust_mps=gust_mps),
     )
+
+
+def _select_weather_code(start_code: int | None, end_code: int | None) -> int | None:
+    """A code for cloud or fog describes its instant. One for precipitation or thunder describes the hour before."""
+    return start_code if _is_sky_code(start_code) and _is_sky_code(end_code) else end_code
+
+
+def _is_sky_code(weather_code: int | None) -> bool:
+    return weather_code is not None and weather_code < MIN_PRECIPITATION_WEATHER_CODE
 
 
 def _build_day(response: ForecastResponse, index: int, location: ForecastLocation) -> SunDay:
