@@ -167,6 +167,50 @@ async def test_429_ends_the_run(other_lake, run_ingestion, transport):
     assert len(transport.requests) == 1
 
 
+@pytest.mark.parametrize(
+    "response",
+    [httpx.Response(503), httpx.Response(403), httpx.Response(200, content=b'{"features": [')],
+    ids=["server error", "invalid key", "truncated"],
+)
+async def test_outage_makes_one_request_for_a_batch(other_lake, run_ingestion, transport, response):
+    transport.build_response = lambda _request: response
+
+    await run_ingestion()
+
+    assert len(transport.requests) == 1
+
+
+async def test_timeout_makes_one_request_for_a_batch(other_lake, run_ingestion, transport):
+    def raise_timeout(_request):
+        raise TimeoutError
+
+    transport.build_response = raise_timeout
+
+    await run_ingestion()
+
+    assert len(transport.requests) == 1
+
+
+async def test_outage_is_recorded_for_every_gauge_of_the_batch(session, other_lake, run_ingestion, transport):
+    transport.failure_mode = FailureMode.UNAVAILABLE
+
+    await run_ingestion()
+
+    errors = await session.scalars(select(LakeGauge.ingestion_error))
+    assert list(errors) == ["The USGS request failed (HTTP status 503)."] * 2
+
+
+async def test_site_with_a_malformed_row_does_not_stop_the_others(client, lake, other_lake, run_ingestion, transport):
+    rows_by_sites = {SITE_ID: [build_row()]}
+    transport.build_response = lambda request: build_page_response(
+        rows_by_sites.get(request.url.params["monitoring_location_id"], [build_row(time_series_id=None)])
+    )
+
+    await run_ingestion()
+
+    assert await fetch_series_levels_ft(client, lake) == [400]
+
+
 async def test_failure_is_recorded_for_moderators(session, lake, run_ingestion, transport):
     transport.failure_mode = FailureMode.UNAVAILABLE
 

@@ -15,7 +15,7 @@ from covewatch.levels.rules import HISTORY_PERIOD
 from covewatch.levels.service import lock_lake_levels, save_readings
 from covewatch.levels.usgs import Observation
 from covewatch.providers import Providers
-from covewatch.upstream.client import ProviderError, ProviderRateLimitError
+from covewatch.upstream.client import ProviderError, ProviderQueryError, ProviderRateLimitError
 
 logger = logging.getLogger(__name__)
 
@@ -54,10 +54,11 @@ async def _ingest_batch(session: AsyncSession, providers: Providers, gauges: Seq
     except ProviderRateLimitError:
         raise
     except ProviderError as error:
-        if len(gauges) == 1:
-            await _record_failure(session, gauges[0], error)
+        if len(gauges) == 1 or not isinstance(error, ProviderQueryError):
+            for gauge in gauges:
+                await _record_failure(session, gauge, error)
             return
-        # One site can fail the request for all, so bisect the batch until that site is alone.
+        # One site can fail the query for all, so bisect the batch until that site is alone.
         middle_index = len(gauges) // 2
         await _ingest_batch(session, providers, gauges[:middle_index])
         await _ingest_batch(session, providers, gauges[middle_index:])

@@ -16,6 +16,7 @@ from covewatch.errors import CovewatchError
 
 DEFAULT_RETRY_AFTER = timedelta(minutes=1)
 MAX_RETRY_AFTER = timedelta(hours=1)
+QUERY_ERROR_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.REQUEST_URI_TOO_LONG)
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
@@ -24,6 +25,10 @@ class ProviderError(CovewatchError):
     """The provider gave no usable response. The message is safe to log: it holds no URL and no response data."""
 
     retry_after = timedelta()
+
+
+class ProviderQueryError(ProviderError):
+    """The provider is up, but it refused this query or its result is invalid. Another query can succeed."""
 
 
 class ProviderRateLimitError(ProviderError):
@@ -68,7 +73,8 @@ class ProviderClient:
         if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
             raise ProviderRateLimitError(_parse_retry_after(response))
         if response.status_code != HTTPStatus.OK:
-            raise ProviderError(f"HTTP status {response.status_code}")
+            error_class = ProviderQueryError if response.status_code in QUERY_ERROR_STATUSES else ProviderError
+            raise error_class(f"HTTP status {response.status_code}")
         return response.content
 
 
@@ -77,7 +83,8 @@ def parse_response(content: bytes | str, model_class: type[ModelT]) -> ModelT:
         return model_class.model_validate_json(content)
     except ValidationError as error:
         detail = error.errors()[0]
-        raise ProviderError(f"invalid {'.'.join(map(str, ('body', *detail['loc'])))}: {detail['msg']}") from error
+        error_class = ProviderError if detail["type"] == "json_invalid" else ProviderQueryError
+        raise error_class(f"invalid {'.'.join(map(str, ('body', *detail['loc'])))}: {detail['msg']}") from error
 
 
 @cache
