@@ -13,6 +13,7 @@ from dev.providers.transport import FailureMode
 from tests.fakes.clock import START_TIME
 from tests.helpers import count_rows, count_status_codes, get_status_and_code, send_in_parallel
 from tests.photos.factories import decode_image, encode_image
+from tests.upstream.transports import send_during_provider_call
 
 FRAMES_PATH = "/v1/radar/frames"
 FAILURE_MODES = [FailureMode.UNAVAILABLE, FailureMode.RATE_LIMITED, FailureMode.TRUNCATED]
@@ -46,6 +47,20 @@ async def test_parallel_list_requests_make_one_call(client, transport):
     responses = await send_in_parallel(lambda: client.get(FRAMES_PATH), count=20)
 
     assert (count_status_codes(responses), len(transport.requests)) == ({200: 20}, 1)
+
+
+async def test_recent_list_is_served_during_a_refresh(client, frames, clock, transport):
+    clock.advance_time(timedelta(minutes=3))
+
+    response = await send_during_provider_call(transport, lambda: client.get(FRAMES_PATH))
+
+    assert response.json()["items"] == frames
+
+
+async def test_requests_wait_for_the_refresh_of_an_old_list(client, frames, clock):
+    clock.advance_time(timedelta(hours=1))
+
+    assert count_status_codes(await send_in_parallel(lambda: client.get(FRAMES_PATH), count=20)) == {200: 20}
 
 
 @pytest.mark.parametrize("failure_mode", FAILURE_MODES)

@@ -19,3 +19,11 @@ async def pause_transport(transport):
     async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
         yield request_received
     resumed.set()
+
+
+async def send_during_provider_call(transport, send_request):
+    """Return the result of a second `send_request`, which must complete while the first one waits for `transport`."""
+    async with asyncio.TaskGroup() as tasks, pause_transport(transport) as request_received:
+        tasks.create_task(send_request())
+        await request_received.wait()
+        return await send_request()

@@ -1,7 +1,7 @@
 """A failure is always an error response, never a blank tile, which would read as no rain."""
 
 import asyncio
-from dataclasses import asdict
+from dataclasses import asdict, replace
 from datetime import datetime, timedelta
 from functools import partial
 
@@ -16,7 +16,7 @@ from covewatch.radar.rainviewer import ATTRIBUTION, LEGEND, FrameList
 from covewatch.radar.schemas import RadarFrame, RadarFramePage
 from covewatch.radar.tiles import TileIndex, get_source_index, render_tile
 from covewatch.schemas import API_PREFIX
-from covewatch.upstream.cache import CachedContent, CachePolicy, delete_old_entries, get_cached_content
+from covewatch.upstream.cache import CachePolicy, delete_old_entries, get_cached_content
 
 # One fewer than the provider lists, so that a client's oldest frame still has tiles after the next frame appears.
 MAX_FRAME_COUNT = 12
@@ -24,11 +24,17 @@ MAX_NEWEST_FRAME_AGE = timedelta(minutes=30)
 FRAME_RETENTION = timedelta(hours=3)
 # Together these stay below the provider's limit of 100 requests a minute.
 FRAME_LIST_CACHE_POLICY = CachePolicy(
-    namespace="radar_frames", max_age=timedelta(minutes=2), retention=FRAME_RETENTION, max_calls_per_minute=5
+    namespace="radar_frames",
+    max_age=timedelta(minutes=2),
+    refresh_grace_period=timedelta(minutes=8),
+    retention=FRAME_RETENTION,
+    max_calls_per_minute=5,
 )
 SOURCE_TILE_CACHE_POLICY = CachePolicy(
     namespace="radar_tiles", max_age=FRAME_RETENTION, retention=FRAME_RETENTION, max_calls_per_minute=90
 )
+# For a client, an expired list is no fallback: its uncached tiles would fail too, and a map view does not report that.
+CURRENT_FRAME_LIST_CACHE_POLICY = replace(FRAME_LIST_CACHE_POLICY, allows_expired_content=False)
 
 
 class RadarUnavailableError(ServiceUnavailableError):
@@ -41,11 +47,10 @@ class RadarTileNotFoundError(NotFoundError):
 
 
 async def list_frames(session: AsyncSession, *, providers: Providers, now: datetime) -> RadarFramePage:
-    cached = await _get_cached_frame_list(session, providers)
-    frames = sorted(FrameList.model_validate_json(cached.content).radar.past, key=lambda frame: frame.time)
+    frame_list = await _get_frame_list(session, providers, CURRENT_FRAME_LIST_CACHE_POLICY)
+    frames = sorted(frame_list.radar.past, key=lambda frame: frame.time)
     stale_at = frames[-1].time + MAX_NEWEST_FRAME_AGE
-    # An expired list is no fallback: its uncached tiles would fail too, and a map view does not report that.
-    if cached.is_expired or now >= stale_at:
+    if now >= stale_at:
         raise RadarUnavailableError
     items = [
         RadarFrame(
@@ -63,7 +68,7 @@ async def get_tile(session: AsyncSession, *, providers: Providers, frame_id: str
     if cached_png := await session.scalar(select(RadarTile.png).filter_by(**primary_key)):
         return cached_png
 
-    frame_list = FrameList.model_validate_json((await _get_cached_frame_list(session, providers)).content)
+    frame_list = await _get_frame_list(session, providers, FRAME_LIST_CACHE_POLICY)
     frame = next((frame for frame in frame_list.radar.past if frame.id == frame_id), None)
     if frame is None:
         raise RadarTileNotFoundError
@@ -89,13 +94,13 @@ async def delete_old_tiles(session: AsyncSession, *, now: datetime) -> None:
     await session.execute(delete(RadarTile).where(RadarTile.frame_time < now - FRAME_RETENTION))
 
 
-async def _get_cached_frame_list(session: AsyncSession, providers: Providers) -> CachedContent:
+async def _get_frame_list(session: AsyncSession, providers: Providers, policy: CachePolicy) -> FrameList:
     async def fetch_content() -> bytes:
         return (await providers.radar.fetch_frame_list()).model_dump_json().encode()
 
     cached = await get_cached_content(
-        session, policy=FRAME_LIST_CACHE_POLICY, key="past", fetch_content=fetch_content, clock=providers.clock
+        session, policy=policy, key="past", fetch_content=fetch_content, clock=providers.clock
     )
     if cached is None:
         raise RadarUnavailableError
-    return cached
+    return FrameList.model_validate_json(cached.content)

@@ -1,7 +1,7 @@
 """A read-through cache of provider responses in PostgreSQL, shared by all workers.
 
-One caller takes an entry's lease and calls the provider; the others wait for its result. A lookup commits
-`session`, so that no connection is held during a call or a wait.
+One caller takes an entry's lease and calls the provider. The others return the previous content at once, and wait
+only if there is none to serve. A lookup commits `session`, so that no connection is held during a call or a wait.
 """
 
 import asyncio
@@ -14,6 +14,7 @@ from time import monotonic
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import defer
 
 from covewatch.clock import Clock
 from covewatch.database import acquire_advisory_lock
@@ -24,7 +25,9 @@ from covewatch.upstream.models import CacheEntry
 logger = logging.getLogger(__name__)
 
 LEASE_DURATION = timedelta(seconds=MAX_WEATHER_TIMEOUT_SECONDS + 2)
-LEASE_POLL_INTERVAL_SECONDS = 0.1
+MIN_LEASE_POLL_INTERVAL_SECONDS = 0.1
+MAX_LEASE_POLL_INTERVAL_SECONDS = 1.0
+LEASE_POLL_BACKOFF_FACTOR = 1.5
 MIN_RETRY_DELAY = timedelta(seconds=30)
 REQUEST_TIME_RESOLUTION = timedelta(minutes=10)
 
@@ -33,7 +36,11 @@ REQUEST_TIME_RESOLUTION = timedelta(minutes=10)
 class CachePolicy:
     namespace: str
     max_age: timedelta
-    # How long an expired entry is kept as a fallback.
+    # How long past `max_age` content still counts as current while its first refresh attempt is in progress.
+    refresh_grace_period: timedelta = timedelta()
+    # Whether expired content is returned as a fallback.
+    allows_expired_content: bool = True
+    # How long an expired entry is kept.
     retention: timedelta
     max_calls_per_minute: int
 
@@ -54,21 +61,24 @@ async def get_cached_content(
     clock: Clock,
     is_client_request: bool = True,
 ) -> CachedContent | None:
-    """Return expired content if a refresh fails, and None if there is none. `fetch_content` raises `ProviderError`."""
+    """Return None if there is no content that `policy` allows. `fetch_content` raises `ProviderError`."""
     now = clock.get_current_time()
     entry = await _read_entry(session, policy, key)
     if entry and is_client_request and now - entry.requested_at >= REQUEST_TIME_RESOLUTION:
         await _update_entry(session, policy, key, requested_at=now)
     await session.commit()
 
-    if entry is None or not _is_fresh(entry, policy, now):
+    if entry is None or _is_refresh_due(entry, policy, now):
         if await _acquire_lease(session, policy, key, now):
             await _refresh_entry(session, policy, key, fetch_content, clock)
-        entry = await _wait_for_lease_release(session, policy, key, clock)
+        entry = await _read_entry(session, policy, key)
+        await session.commit()
 
-    if entry is None or entry.content is None or entry.fetched_at is None:
-        return None
-    return CachedContent(entry.content, entry.fetched_at, is_expired=not _is_fresh(entry, policy, now))
+    if entry and _is_in_future(entry.lease_expires_at, now) and _get_allowed_content(entry, policy, now) is None:
+        await _wait_for_lease_release(session, policy, key, clock)
+        entry = await _read_entry(session, policy, key)
+        await session.commit()
+    return _get_allowed_content(entry, policy, now)
 
 
 async def list_requested_keys(session: AsyncSession, *, policy: CachePolicy, since: datetime) -> list[str]:
@@ -96,6 +106,17 @@ def _is_fresh(entry: CacheEntry, policy: CachePolicy, now: datetime) -> bool:
     return entry.fetched_at is not None and now - entry.fetched_at < policy.max_age
 
 
+def _get_allowed_content(entry: CacheEntry | None, policy: CachePolicy, now: datetime) -> CachedContent | None:
+    if entry is None or entry.content is None or entry.fetched_at is None:
+        return None
+    is_first_refresh_attempt = _is_in_future(entry.lease_expires_at, now) and entry.retry_at is None
+    grace_period = policy.refresh_grace_period if is_first_refresh_attempt else timedelta()
+    is_expired = not _is_fresh(entry, policy, now - grace_period)
+    if is_expired and not policy.allows_expired_content:
+        return None
+    return CachedContent(entry.content, entry.fetched_at, is_expired=is_expired)
+
+
 def _is_in_future(time: datetime | None, now: datetime) -> bool:
     return time is not None and time > now
 
@@ -108,7 +129,8 @@ def _is_refresh_due(entry: CacheEntry, policy: CachePolicy, now: datetime) -> bo
 async def _acquire_lease(session: AsyncSession, policy: CachePolicy, key: str, now: datetime) -> bool:
     """Return whether this caller must call the provider."""
     await acquire_advisory_lock(session, name=f"cache.{policy.namespace}")
-    entry = await _read_entry(session, policy, key)
+    options = [defer(CacheEntry.content)]
+    entry = await session.get(CacheEntry, (policy.namespace, key), options=options, populate_existing=True)
     is_due = entry is None or _is_refresh_due(entry, policy, now)
     is_acquired = is_due and not await _is_throttled(session, policy, now)
     if is_acquired:
@@ -137,7 +159,7 @@ async def _refresh_entry(
 ) -> None:
     columns: dict[str, object]
     try:
-        columns = {"content": await fetch_content(), "fetched_at": clock.get_current_time()}
+        columns = {"content": await fetch_content(), "fetched_at": clock.get_current_time(), "retry_at": None}
     except ProviderError as error:
         logger.warning("Provider call for %s failed: %s", policy.namespace, error)
         retry_at = clock.get_current_time() + max(error.retry_after, MIN_RETRY_DELAY)
@@ -146,14 +168,14 @@ async def _refresh_entry(
     await session.commit()
 
 
-async def _wait_for_lease_release(
-    session: AsyncSession, policy: CachePolicy, key: str, clock: Clock
-) -> CacheEntry | None:
+async def _wait_for_lease_release(session: AsyncSession, policy: CachePolicy, key: str, clock: Clock) -> None:
+    statement = select(CacheEntry.lease_expires_at).filter_by(namespace=policy.namespace, key=key)
     deadline = monotonic() + LEASE_DURATION.total_seconds()
-    while True:
-        entry = await _read_entry(session, policy, key)
+    interval_seconds = MIN_LEASE_POLL_INTERVAL_SECONDS
+    while monotonic() < deadline:
+        await asyncio.sleep(interval_seconds)
+        lease_expires_at = await session.scalar(statement)
         await session.commit()
-        is_leased = entry is not None and _is_in_future(entry.lease_expires_at, clock.get_current_time())
-        if not is_leased or monotonic() >= deadline:
-            return entry
-        await asyncio.sleep(LEASE_POLL_INTERVAL_SECONDS)
+        if not _is_in_future(lease_expires_at, clock.get_current_time()):
+            return
+        interval_seconds = min(interval_seconds * LEASE_POLL_BACKOFF_FACTOR, MAX_LEASE_POLL_INTERVAL_SECONDS)

@@ -16,6 +16,7 @@ FORECAST_CACHE_POLICY = CachePolicy(
     # Increment the version when `WeatherData` can no longer parse the stored entries.
     namespace="forecast_v1",
     max_age=timedelta(minutes=30),
+    refresh_grace_period=timedelta(minutes=30),
     retention=timedelta(days=FORECAST_DAY_COUNT),
     max_calls_per_minute=400,
 )
