@@ -1,11 +1,12 @@
 """A chart's contour lines, reduced to what a phone can draw as polylines."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from typing import NamedTuple
 
-import numpy as np
 import shapely
 from geoalchemy2.shape import to_shape
+from shapely.geometry.base import BaseGeometry
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +17,12 @@ from covewatch.lakes.geometry import BOUNDARY_DECIMAL_PLACES
 
 CONTOUR_VERTEX_BUDGET = 20_000
 TOLERANCES_CELLS = (0.25, 0.5, 0.75, 1, 1.5, 2, 3, 4)
+
+
+class ContourLine(NamedTuple):
+    depth_ft: int
+    # In pixels at the model's zoom.
+    geometry: BaseGeometry
 
 
 async def list_contours(
@@ -31,17 +38,39 @@ async def list_contours(
 
 
 def _simplify_contours(rows: Sequence[DepthChartContour], model_zoom: int, vertex_budget: int) -> list[DepthContour]:
-    geometries = [project_to_pixels(to_shape(row.geometry), model_zoom) for row in rows]
-    lines, row_indexes = shapely.get_parts(geometries, return_index=True)
-    for tolerance in TOLERANCES_CELLS:
-        # Preserving topology keeps the ring around a small hump from collapsing.
-        simplified_lines = shapely.simplify(lines, tolerance, preserve_topology=True)
-        is_within_budget = np.cumsum(shapely.get_num_coordinates(simplified_lines)) <= vertex_budget
-        if is_within_budget.all():
+    # Largest tolerance first: if it does not fit, as on a large lake, one partial pass is the whole cost.
+    lines: list[ContourLine] = []
+    for tolerance in sorted(TOLERANCES_CELLS, reverse=True):
+        candidate_lines, is_complete = _simplify_lines(_iterate_lines(rows, model_zoom), tolerance, vertex_budget)
+        if not is_complete:
+            lines = lines or candidate_lines
             break
+        lines = candidate_lines
+    return [_serialize_line(line, model_zoom) for line in lines]
 
-    contours = []
-    for line, row_index in zip(simplified_lines[is_within_budget], row_indexes[is_within_budget], strict=True):
-        coordinates = shapely.get_coordinates(project_to_degrees(line, model_zoom)).round(BOUNDARY_DECIMAL_PLACES)
-        contours.append(DepthContour(depth_ft=rows[row_index].depth_ft, coordinates=coordinates.tolist()))
-    return contours
+
+def _iterate_lines(rows: Sequence[DepthChartContour], model_zoom: int) -> Iterator[ContourLine]:
+    for row in rows:
+        for geometry in shapely.get_parts(project_to_pixels(to_shape(row.geometry), model_zoom)):
+            yield ContourLine(row.depth_ft, geometry)
+
+
+def _simplify_lines(
+    lines: Iterable[ContourLine], tolerance: float, vertex_budget: int
+) -> tuple[list[ContourLine], bool]:
+    """Return the leading lines that fit `vertex_budget`, and whether they are all of `lines`."""
+    simplified_lines: list[ContourLine] = []
+    vertex_count = 0
+    for depth_ft, geometry in lines:
+        # Preserving topology keeps the ring around a small hump from collapsing.
+        simplified_geometry = geometry.simplify(tolerance, preserve_topology=True)
+        vertex_count += shapely.count_coordinates(simplified_geometry)
+        if vertex_count > vertex_budget:
+            return simplified_lines, False
+        simplified_lines.append(ContourLine(depth_ft, simplified_geometry))
+    return simplified_lines, True
+
+
+def _serialize_line(line: ContourLine, model_zoom: int) -> DepthContour:
+    coordinates = shapely.get_coordinates(project_to_degrees(line.geometry, model_zoom))
+    return DepthContour(depth_ft=line.depth_ft, coordinates=coordinates.round(BOUNDARY_DECIMAL_PLACES).tolist())
