@@ -33,6 +33,8 @@ PRO_REQUESTS = [
     ("GET", "/v1/lakes/{lakeId}/zones", {}),
     ("GET", "/v1/lakes/{lakeId}/day-outlook", {}),
     ("POST", "/v1/day-plans", {"json": {}}),
+    ("GET", "/v1/lakes/{lakeId}/offline-pack", {}),
+    ("GET", "/v1/lakes/{lakeId}/offline-pack/data", {}),
 ]
 USER_REQUESTS = [
     ("DELETE", "/v1/auth/sessions/current", {}),
@@ -54,6 +56,11 @@ USER_REQUESTS = [
     ("GET", "/v1/catches", {}),
     ("POST", "/v1/catches", {"json": {}}),
     ("GET", "/v1/catches/summary", {}),
+    ("GET", "/v1/me/alert-settings", {}),
+    ("PUT", "/v1/me/alert-settings", {"json": {}}),
+    ("PUT", "/v1/me/alert-position", {"json": {}}),
+    ("POST", "/v1/me/device-tokens", {"json": {}}),
+    ("DELETE", "/v1/me/device-tokens/current", {}),
 ]
 
 
@@ -101,6 +108,7 @@ async def test_only_a_moderator_can_moderate(author_client, hazard, method, path
     [
         ("POST", "/dev/sessions"),
         ("GET", "/dev/mail"),
+        ("GET", "/dev/push"),
         ("PUT", "/dev/subscription"),
         ("POST", "/dev/billing/checkout"),
         ("PUT", "/dev/providers/weather"),

@@ -6,9 +6,17 @@ from covewatch.errors import ConfigurationError
 from covewatch.fish_ids.chat_completions import ChatCompletionsIdentifier
 from covewatch.serving import create_production_app
 from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
+from tests.fakes.push import FakePushSender
 from tests.processes import SERVER_DIRECTORY, list_variable_names
 
 pytestmark = pytest.mark.usefixtures("empty_environment")
+
+
+def write_production_env_file(directory, optional_lines):
+    required_lines = (
+        f"DATABASE_URL=postgresql:///covewatch\nJWT_SECRET={'s' * 32}\nSMTP_HOST=localhost\nSMTP_SENDER=a@b"
+    )
+    (directory / ".env").write_text(f"{required_lines}\n{optional_lines}")
 
 
 @pytest.fixture
@@ -98,6 +106,8 @@ def test_billing_is_read_from_its_variables(billing_variables):
         ("BILLING_CHECKOUT_URL", "pay.example.com", "is invalid"),
         ("BILLING_MONTHLY_PRICE_CENTS", "4.99", "is invalid"),
         ("OPEN_METEO_URL", "weather.example.com", "is invalid"),
+        ("PUSH_SENDER_FACTORY", "absent_module:create_sender", "is invalid"),
+        ("PUSH_SENDER_FACTORY", "math:pi", "is invalid"),
     ],
 )
 def test_error_names_the_variable_of_an_optional_service(monkeypatch, billing_variables, name, value, problem):
@@ -124,9 +134,22 @@ def test_fish_id_url_needs_a_model(monkeypatch):
     [("", NoneType), ("FISH_ID_URL=http://127.0.0.1:8080\nFISH_ID_MODEL=test-model", ChatCompletionsIdentifier)],
 )
 def test_production_has_the_real_identifier_or_none(tmp_path, fish_id_lines, expected_class):
-    required_lines = (
-        f"DATABASE_URL=postgresql:///covewatch\nJWT_SECRET={'s' * 32}\nSMTP_HOST=localhost\nSMTP_SENDER=a@b"
-    )
-    (tmp_path / ".env").write_text(f"{required_lines}\n{fish_id_lines}")
+    write_production_env_file(tmp_path, fish_id_lines)
 
     assert isinstance(create_production_app().state.providers.fish_identifier, expected_class)
+
+
+@pytest.mark.parametrize(
+    ("factory", "expected_class"), [("", NoneType), ("tests.fakes.push:FakePushSender", FakePushSender)]
+)
+def test_production_has_the_configured_push_sender_or_none(tmp_path, factory, expected_class):
+    write_production_env_file(tmp_path, f"PUSH_SENDER_FACTORY={factory}")
+
+    assert isinstance(create_production_app().state.providers.push_sender, expected_class)
+
+
+def test_factory_must_return_a_push_sender(tmp_path):
+    write_production_env_file(tmp_path, "PUSH_SENDER_FACTORY=builtins:dict")
+
+    with pytest.raises(ConfigurationError, match=r"PUSH_SENDER_FACTORY must return .* got dict"):
+        create_production_app()

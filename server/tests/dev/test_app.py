@@ -3,11 +3,18 @@ import re
 import pytest
 
 from dev.app import build_preview_origin_pattern
+from tests.alerts.api import TOKEN, fetch_user_id, subscribe_to_alerts
+from tests.hazards.api import report_hazard
+
+
+async def sign_in(client, *, email="test@example.com", **fields):
+    token = (await client.post("/dev/sessions", json={"email": email, **fields})).json()["token"]
+    client.headers["Authorization"] = f"Bearer {token}"
 
 
 async def fetch_test_user(client, **fields):
-    token = (await client.post("/dev/sessions", json={"email": "test@example.com", **fields})).json()["token"]
-    return (await client.get("/v1/me", headers={"Authorization": f"Bearer {token}"})).json()
+    await sign_in(client, **fields)
+    return (await client.get("/v1/me")).json()
 
 
 async def test_test_login_has_completed_onboarding(client):
@@ -42,11 +49,13 @@ async def test_mailbox_starts_with_the_newest_code_of_that_recipient(client):
     assert response.status_code == 201
 
 
-async def test_preview_origin_can_read_an_error_and_its_retry_header(client):
+async def test_preview_origin_can_read_an_error_and_the_headers_that_the_app_uses(client):
     response = await client.get("/v1/me", headers={"Origin": "http://localhost:8082"})
 
     assert response.headers["Access-Control-Allow-Origin"] == "http://localhost:8082"
-    assert response.headers["Access-Control-Expose-Headers"] == "Retry-After"
+    assert response.headers["Access-Control-Expose-Headers"] == (
+        "Retry-After, Content-Disposition, Covewatch-Content-MD5, Covewatch-Content-Size"
+    )
 
 
 @pytest.mark.parametrize(
@@ -62,3 +71,17 @@ async def test_preview_origin_can_read_an_error_and_its_retry_header(client):
 )
 def test_lan_origins_are_allowed_only_on_a_lan_host(host, origin, is_allowed):
     assert bool(re.fullmatch(build_preview_origin_pattern(host), origin)) is is_allowed
+
+
+async def test_push_log_lists_the_sends_to_one_user(client, lake):
+    await sign_in(client, email="other@example.com")
+    await subscribe_to_alerts(client, token="other-phone")
+    await sign_in(client, email="subscriber@example.com")
+    await subscribe_to_alerts(client)
+    user_id = await fetch_user_id(client)
+    await sign_in(client, email="author@example.com")
+    hazard = await report_hazard(client)
+
+    (entry,) = (await client.get("/dev/push", params={"userId": user_id})).json()["items"]
+
+    assert (entry["data"]["hazardId"], entry["tokens"]) == (hazard["id"], [TOKEN])

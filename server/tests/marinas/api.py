@@ -21,3 +21,7 @@ async def fetch_marinas(client, lake):
 async def fetch_fuel_reports(client, lake):
     marinas = await fetch_marinas(client, lake)
     return [report for marina in marinas for fuel in marina["fuels"] for report in fuel["reports"]]
+
+
+async def post_decision(client, report, decision):
+    return await client.post(f"/v1/moderation/fuel-reports/{report['id']}/decisions", json={"decision": decision})

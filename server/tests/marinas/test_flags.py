@@ -10,31 +10,14 @@ from tests.fakes.clock import START_TIME
 from tests.hazards.api import post_vote, report_hazard
 from tests.hazards.factories import create_hazards
 from tests.helpers import fetch_all_pages, get_status_and_code, send_in_parallel
-from tests.marinas.api import fetch_fuel_reports, post_flag, report_fuel_price
+from tests.marinas.api import fetch_fuel_reports, post_decision, post_flag
 from tests.marinas.factories import create_fuel_reports
 
 ITEM_FIELDS_BY_KIND = {"hazard": "hazard", "fuel_report": "fuelReport"}
 
 
-@pytest.fixture
-async def report(author_client, marina):
-    return await report_fuel_price(author_client, marina)
-
-
-@pytest.fixture
-def add_flags(create_user_client, report):
-    async def flag_as_new_user():
-        (await post_flag(await create_user_client(), report)).raise_for_status()
-
-    return lambda count: send_in_parallel(flag_as_new_user, count=count)
-
-
 async def fetch_moderation_items(client, list_name):
     return [item for page in await fetch_all_pages(client, f"/v1/moderation/{list_name}") for item in page["items"]]
-
-
-async def post_decision(client, report, decision):
-    return await client.post(f"/v1/moderation/fuel-reports/{report['id']}/decisions", json={"decision": decision})
 
 
 async def test_first_flag_adds_the_report_to_the_queue(moderator_client, report, add_flags):

@@ -7,20 +7,7 @@ from tests.curation.api import curate_lake, fetch_curation
 from tests.helpers import get_status_and_code, get_status_and_field_names
 from tests.lakes.factories import create_lake
 from tests.species.api import fetch_species_ids, get_common_names
-
-OPEN_RING = [[-90.0, 45.0], [-89.998, 45.0], [-89.998, 45.002], [-90.0, 45.002]]
-
-
-def build_zone(*, ring=OPEN_RING, **fields):
-    return {"name": "Weed Bed", "polygon": {"type": "Polygon", "coordinates": [ring]}, **fields}
-
-
-def get_zones_path(lake):
-    return f"/v1/moderation/lakes/{lake.id}/zones"
-
-
-async def fetch_zones(client, lake):
-    return (await client.get(f"/v1/lakes/{lake.id}/zones")).raise_for_status().json()["items"]
+from tests.zones.api import OPEN_RING, build_zone, fetch_zones, get_zones_path
 
 
 @pytest.fixture
