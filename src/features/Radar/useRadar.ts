@@ -13,7 +13,7 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useIsOnline } from '@hooks/useIsOnline'
 import { useNow } from '@hooks/useNow'
 import { useQuery } from '@tanstack/react-query'
-import { buildPollingOptions } from '@utils/queryState'
+import { buildPollingOptions, hasLastFetchFailed } from '@utils/queryState'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { useRadarProbe } from './useRadarProbe'
@@ -88,10 +88,10 @@ function useRadarState(playback: Playback | null, setPlayback: (playback: Playba
   if (!playback) {
     return { status: 'off' }
   }
-  if (!isOnline || query.isError || probe.isError) {
+  if (!isOnline || hasLastFetchFailed(query) || hasLastFetchFailed(probe)) {
     return {
       failure: isOnline ? 'requestFailed' : 'offline',
-      retry: probe.isError ? probe.refetch : query.refetch,
+      retry: hasLastFetchFailed(probe) ? probe.refetch : query.refetch,
       status: 'unavailable'
     }
   }
