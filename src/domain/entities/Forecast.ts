@@ -60,13 +60,21 @@ export function findCurrentCautions(cautions: WeatherCaution[], now: Date): Weat
   return findRemainingCautions(nearCautions, now)
 }
 
-/** Returns the most important unended caution, then each lesser one that starts before all those listed ahead of it. */
+/**
+ * Returns the most important unended caution, then each lesser one that starts before or ends after all those listed
+ * ahead of it. Leaving out a later one would present the end of the first as an all-clear.
+ */
 export function findRemainingCautions(cautions: WeatherCaution[], now: Date): WeatherCaution[] {
   return cautions
     .filter(({ end }) => !hasTimePassed(end, now))
-    .filter(({ start }, index, currentCautions) =>
-      currentCautions.slice(0, index).every(other => getTimestampMs(start) < getTimestampMs(other.start))
-    )
+    .filter(({ end, start }, index, currentCautions) => {
+      const precedingCautions = currentCautions.slice(0, index)
+
+      return (
+        precedingCautions.every(other => getTimestampMs(start) < getTimestampMs(other.start)) ||
+        precedingCautions.every(other => getTimestampMs(end) > getTimestampMs(other.end))
+      )
+    })
 }
 
 export function hasWindCaution({ cautionKinds }: ForecastHour): boolean {

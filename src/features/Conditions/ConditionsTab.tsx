@@ -2,6 +2,7 @@ import { CardSkeleton } from '@components/States/CardSkeleton'
 import { findCurrentCautions } from '@domain/entities/Forecast'
 import type { Lake } from '@domain/entities/Lake'
 import { useNow } from '@hooks/useNow'
+import { hasLastFetchFailed } from '@utils/queryState'
 import type { ReactNode } from 'react'
 import { CautionBanner } from './CautionBanner'
 import { ConditionTiles } from './ConditionTiles'
@@ -16,7 +17,7 @@ export function ConditionsTab({ lake }: ConditionsTabProps): ReactNode {
   const now = useNow()
   const { forecast, query } = useForecast(lake.id, now)
 
-  if (!forecast && (query.isPending || query.isFetching)) {
+  if (!forecast && (query.isPending || query.isFetching) && !hasLastFetchFailed(query)) {
     return <CardSkeleton bodyHeights={[170, 40]} />
   }
   if (!forecast) {

@@ -16,6 +16,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+export const FORECAST_UNAVAILABLE_TEXT = 'Forecast unavailable – check official sources'
+
 type ForecastUnavailableProps = {
   error: Error | null
   /** A banner, for a tab that has other content to show. */
@@ -31,7 +33,7 @@ export function ForecastUnavailable({ error, isCompact, onRetry }: ForecastUnava
         ? 'There’s no signal, and no current forecast is saved on this phone.'
         : 'The weather service isn’t answering.',
     icon: CloudOff,
-    title: 'Forecast unavailable – check official sources'
+    title: FORECAST_UNAVAILABLE_TEXT
   }
 
   return isCompact ? <Banner {...messageProps} tone="warning" /> : <EmptyState {...messageProps} />

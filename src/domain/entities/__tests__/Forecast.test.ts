@@ -61,8 +61,14 @@ describe('findCurrentCautions', () => {
     expect(findCurrentCautions(cautions, NOW)).toEqual(cautions)
   })
 
-  it('omits wind that starts with the thunder', () => {
-    const cautions = [buildCaution('thunder', 2, 4), buildCaution('wind', 2, 5)]
+  it('keeps a second storm after the current one', () => {
+    const cautions = [buildCaution('thunder', -1, 1), buildCaution('thunder', 2, 7)]
+
+    expect(findCurrentCautions(cautions, NOW)).toEqual(cautions)
+  })
+
+  it('omits wind that starts and ends with the thunder', () => {
+    const cautions = [buildCaution('thunder', 2, 4), buildCaution('wind', 2, 4)]
 
     expect(findCurrentCautions(cautions, NOW)).toMatchObject([{ kind: 'thunder' }])
   })
