@@ -21,7 +21,7 @@ export function createFakeBilling(
         await setDevSubscription(apiUrl, getToken(), { plan, status: 'active' })
       }
 
-      return { isCheckoutCompleted: checkoutOutcome !== 'canceled', subscription: await hostedBilling.getStatus() }
+      return { isCheckoutCompleted: checkoutOutcome !== 'canceled' }
     }
   }
 }

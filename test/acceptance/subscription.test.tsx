@@ -77,6 +77,17 @@ describe('paywall', () => {
     expect(await screen.findByRole('button', { name: 'Active' })).toBeOnTheScreen()
   })
 
+  it('does not offer a second checkout when the signal drops after the payment', async () => {
+    const { testContext } = await openPaywall()
+    testContext.interceptRequests('GET /v1/me/subscription', () =>
+      Promise.reject(new TypeError('Network request failed'))
+    )
+
+    await pressButton('Continue with Annual')
+
+    expect(await screen.findByText('Payment pending')).toBeOnTheScreen()
+  })
+
   it('restores a subscription that was bought on another phone', async () => {
     const { user } = await openPaywall()
     await pressButton('Restore')

@@ -21,12 +21,17 @@ export function CheckoutButton({ isDisabled, plan }: CheckoutButtonProps): React
   const purchase = useMutation({
     mutationFn: billing.purchase,
     onSettled: () => queryClient.invalidateQueries({ queryKey: SUBSCRIPTION_QUERY_KEY }),
-    onSuccess: ({ isCheckoutCompleted, subscription }) => {
+    onSuccess: async ({ isCheckoutCompleted }) => {
+      // Marked first, so that a failed status read does not offer a second checkout.
+      if (isCheckoutCompleted) {
+        subscriptionStore.markPaymentPending(now())
+      }
+
+      // The status is read either way: a user can pay and then close the page before it redirects.
+      const subscription = await billing.getStatus()
       subscriptionStore.saveSubscription(subscription)
       if (subscription.isPro) {
         showSuccess('Welcome to Covewatch Pro')
-      } else if (isCheckoutCompleted) {
-        subscriptionStore.markPaymentPending(now())
       }
     }
   })

@@ -22,8 +22,7 @@ export function createHostedCheckoutBilling(api: ApiClient, openHostedPage: Open
       const redirectUrl = await openHostedPage(url, BILLING_RETURN_URL)
       const isCheckoutCompleted = redirectUrl !== null && new URL(redirectUrl).searchParams.get('result') === 'success'
 
-      // The status is read either way: a user can pay and then close the page before it redirects.
-      return { isCheckoutCompleted, subscription: await getStatus() }
+      return { isCheckoutCompleted }
     },
     // A subscription belongs to the account, not to the phone, so there is no receipt to send.
     restore: getStatus
