@@ -19,6 +19,7 @@ export const FUEL_TYPES = ['regular', 'premium', 'ethanol_free', 'diesel'] as co
 const MIN_PRICE_PER_GAL = 1
 const MAX_PRICE_PER_GAL = 15
 const PRICE_DECIMAL_COUNT = 3
+const MAX_CURRENT_REPORT_AGE_MS = 14 * 86_400_000
 const MIN_REPORT_INTERVAL_MS = 6 * 3_600_000
 
 const priceSchema = z
@@ -39,8 +40,8 @@ export const fuelFormSchema = z.object({ fuelType: z.enum(FUEL_TYPES), pricePerG
 export type FuelFormValues = z.input<typeof fuelFormSchema>
 export type FuelSubmission = z.output<typeof fuelFormSchema>
 
-export function isFuelReportStale({ staleAt }: LocalFuelReport, now: Date): boolean {
-  return staleAt !== undefined && now.getTime() > Date.parse(staleAt)
+export function isFuelReportStale({ reportedAt, staleAt }: LocalFuelReport, now: Date): boolean {
+  return now.getTime() > (staleAt ? Date.parse(staleAt) : Date.parse(reportedAt) + MAX_CURRENT_REPORT_AGE_MS)
 }
 
 /** Whether the server would refuse `fields` because of `report`, which is for the same marina. */

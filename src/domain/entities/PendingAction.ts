@@ -21,7 +21,7 @@ export type HazardRequest = { recordId: string } & (
 export type MarinaReference = { id: string; lakeId: string; name: string }
 
 export type FuelRequest = { recordId: string } & (
-  | { kind: 'createFuelReport'; payload: { fields: FuelReportFields; marina: MarinaReference } }
+  | { kind: 'createFuelReport'; payload: { fields: FuelReportFields; marina: MarinaReference; replacesId?: string } }
   | { kind: 'flagFuelReport'; payload: { marina: MarinaReference } }
 )
 

@@ -33,7 +33,7 @@ async function requestFuelWrite(
 
   const report = await getResponseData(
     api.POST('/v1/marinas/{marina_id}/fuel-reports', {
-      body: { ...payload.fields, clientId: recordId },
+      body: { ...payload.fields, clientId: recordId, replacesId: payload.replacesId },
       params: { path: { marina_id: payload.marina.id } }
     })
   )

@@ -15,10 +15,17 @@ export function reportFuelPrice(
   userId: string,
   { fields, marina: { id, lakeId, name }, replacedReportId, reportId }: FuelPriceReport
 ): void {
+  const replacedAction = dependencies.pendingActionRepository
+    .listActions(userId)
+    .filter(action => action.kind === 'createFuelReport')
+    .find(action => action.recordId === replacedReportId)
+  // The server identifies a chain of corrections by its first report.
+  const replacesId = replacedAction?.payload.replacesId ?? replacedReportId
+
   enqueueActions(
     dependencies,
     userId,
-    [{ kind: 'createFuelReport', payload: { fields, marina: { id, lakeId, name } }, recordId: reportId }],
+    [{ kind: 'createFuelReport', payload: { fields, marina: { id, lakeId, name }, replacesId }, recordId: reportId }],
     action => action.recordId === reportId || action.recordId === replacedReportId
   )
 }
