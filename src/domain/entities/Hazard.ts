@@ -20,7 +20,7 @@ export type HazardFields = Pick<Hazard, 'depthFt' | 'lat' | 'lng' | 'note' | 'ty
 export type LocalHazard = HazardFields &
   LocalRecord &
   Pick<Hazard, 'authorId' | 'confirmCount' | 'goneCount' | 'lastConfirmedAt' | 'observedAt' | 'source' | 'status'> &
-  Partial<Pick<Hazard, 'lakeId' | 'levelFtAtReport'>> & { pendingVotes?: VoteKind[] }
+  Partial<Pick<Hazard, 'lakeId' | 'levelFtAtDepth' | 'levelFtAtReport'>> & { pendingVotes?: VoteKind[] }
 
 export type HazardAppearance = 'active' | 'gone' | 'pending'
 

@@ -36,7 +36,11 @@ export function listRecentLevels({ series }: LakeLevels, now: Date): LevelPoint[
 }
 
 export function getLevelChange(
-  { depthFt, levelFtAtReport = null }: Pick<LocalHazard, 'depthFt' | 'levelFtAtReport'>,
+  {
+    depthFt,
+    levelFtAtDepth = null,
+    levelFtAtReport = null
+  }: Pick<LocalHazard, 'depthFt' | 'levelFtAtDepth' | 'levelFtAtReport'>,
   reading: LevelReading,
   now: Date
 ): LevelChange | null {
@@ -49,7 +53,10 @@ export function getLevelChange(
 
   return {
     changeFt,
-    estimatedDepthFt: depthFt === null || isStale ? null : round(depthFt + changeFt, 2),
+    estimatedDepthFt:
+      depthFt === null || levelFtAtDepth === null || isStale
+        ? null
+        : round(depthFt + reading.levelFt - levelFtAtDepth, 2),
     isStale,
     reading
   }

@@ -32,6 +32,10 @@ function applyAction(hazard: LocalHazard | undefined, action: PendingAction): Lo
   if (action.kind === 'voteOnHazard') {
     return isActionFailed(action) ? hazard : applyVote(hazard, action.payload.voteKind, action.createdAt)
   }
+  // The server pairs a changed depth with the lake level at the time of the edit.
+  if (action.kind === 'updateHazard' && action.payload.fields.depthFt !== hazard.depthFt) {
+    return applyEditAction({ ...hazard, levelFtAtDepth: null }, action)
+  }
 
   return applyEditAction(hazard, action)
 }

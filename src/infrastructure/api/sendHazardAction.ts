@@ -49,7 +49,9 @@ async function requestHazardWrite(
       return getResponseData(api.POST('/v1/hazards', { body }))
     }
     case 'updateHazard':
-      return getResponseData(api.PATCH('/v1/hazards/{hazard_id}', { body: payload.fields, params }))
+      return getResponseData(
+        api.PATCH('/v1/hazards/{hazard_id}', { body: { ...payload.fields, editedAt: createdAt }, params })
+      )
     case 'deleteHazard':
       await api.DELETE('/v1/hazards/{hazard_id}', { params })
 

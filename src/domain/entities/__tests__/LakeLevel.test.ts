@@ -2,7 +2,7 @@ import { NOW } from '@domain/__tests__/builders'
 import { addHours, buildReading } from '@domain/__tests__/conditionBuilders'
 import { canRiseHideHazard, getLevelChange } from '../LakeLevel'
 
-const HAZARD = { depthFt: 2, levelFtAtReport: 401.2 }
+const HAZARD = { depthFt: 2, levelFtAtDepth: 401.2, levelFtAtReport: 401.2 }
 
 describe('getLevelChange', () => {
   it('makes a hazard shallower when the lake falls', () => {
@@ -17,6 +17,12 @@ describe('getLevelChange', () => {
     [48.01, null]
   ])('with a reading %d hours old estimates %s', (ageHours, expected) => {
     expect(getLevelChange(HAZARD, buildReading(), addHours(ageHours))?.estimatedDepthFt).toBe(expected)
+  })
+
+  it('estimates an edited depth from the level at the time of the edit', () => {
+    const hazard = { depthFt: 5, levelFtAtDepth: 404, levelFtAtReport: 400 }
+
+    expect(getLevelChange(hazard, buildReading({ levelFt: 404 }), NOW)?.estimatedDepthFt).toBe(5)
   })
 
   it('has no estimate without a reported depth', () => {
