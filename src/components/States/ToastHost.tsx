@@ -39,7 +39,7 @@ export function ToastHost(): ReactNode {
 
   return (
     <Animated.View entering={FadeInUp} style={[styles.container, { top: insets.top + SPACING.sm }]} testID="toast">
-      <View style={[styles.toast, { backgroundColor: colors[background] }]}>
+      <View style={[styles.toast, { backgroundColor: colors[background], borderColor: colors.surface }]}>
         <Icon color={colors.surface} size={22} />
         <AppText color="surface" style={styles.message} variant="bodyStrong">
           {toast.message}
@@ -55,10 +55,12 @@ const styles = StyleSheet.create({
   toast: {
     alignItems: 'center',
     borderRadius: RADIUS.control,
+    borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
     flexDirection: 'row',
     gap: SPACING.md,
     minHeight: TOUCH_TARGET_SIZE,
-    padding: SPACING.md
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm
   }
 })
