@@ -25,7 +25,9 @@ export function listMarkerDrawings(): Drawing[] {
     drawMarinaPin(),
     drawDepthPoint(),
     drawUserDot('user', '#1479D0'),
-    drawUserDot('user-stale', '#7D8B99')
+    drawUserDot('user-stale', '#7D8B99'),
+    drawVertexHandle('vertex', LIGHT_THEME.colors.mapZone, 8),
+    drawVertexHandle('vertex-selected', LIGHT_THEME.colors.primary, 12)
   ]
 }
 
@@ -73,6 +75,17 @@ function drawDepthPoint(): Drawing {
 
 function drawUserDot(name: string, color: string): Drawing {
   return { content: drawDisc(9.5, color, 3), name, size: MARKER_SIZE.user }
+}
+
+/** A square, so that it is not mistaken for the user's dot, inside a halo that shows the touch target. */
+function drawVertexHandle(name: string, color: string, halfSide: number): Drawing {
+  const size = MARKER_SIZE.vertex
+  const offset = size / 2 - halfSide
+  const halo = `<circle cx="50%" cy="50%" fill="${color}" fill-opacity="0.22" r="${halfSide + 11}" />`
+  const handle = `<rect fill="${color}" height="${2 * halfSide}" rx="4" stroke="${PIN_RIM_COLOR}" stroke-width="3"
+    width="${2 * halfSide}" x="${offset}" y="${offset}" />`
+
+  return { content: halo + addShadow(handle), name, size }
 }
 
 function drawDisc(radius: number, color: string, rimWidth: number): string {

@@ -48,6 +48,8 @@ import stumpPendingSelected from '@assets/markers/stump-pending-selected.png'
 import untypedSelected from '@assets/markers/untyped-selected.png'
 import user from '@assets/markers/user.png'
 import userStale from '@assets/markers/user-stale.png'
+import vertex from '@assets/markers/vertex.png'
+import vertexSelected from '@assets/markers/vertex-selected.png'
 import type { HazardAppearance, HazardType } from '@domain/entities/Hazard'
 import mapValues from 'lodash/mapValues'
 import type { ImageRequireSource } from 'react-native'
@@ -99,6 +101,10 @@ export const DEPTH_POINT_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.depthPo
 export const USER_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.user, source: user }
 
 export const STALE_USER_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.user, source: userStale }
+
+export const VERTEX_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.vertex, source: vertex }
+
+export const SELECTED_VERTEX_MARKER_IMAGE: MarkerImage = { size: MARKER_SIZE.vertex, source: vertexSelected }
 
 export function getHazardMarkerImage(type: HazardType, appearance: HazardAppearance): MarkerImage {
   return HAZARD_IMAGES[type][appearance]

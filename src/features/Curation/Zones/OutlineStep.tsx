@@ -3,7 +3,7 @@ import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
 import { ButtonRow } from '@components/Buttons/ButtonRow'
 import { MAX_MAP_ZOOM } from '@constants/map'
-import { STALE_USER_MARKER_IMAGE, USER_MARKER_IMAGE } from '@constants/markerImages'
+import { SELECTED_VERTEX_MARKER_IMAGE, VERTEX_MARKER_IMAGE } from '@constants/markerImages'
 import { TYPOGRAPHY } from '@constants/theme'
 import type { LakeCuration } from '@domain/curation/LakeCuration'
 import { MIN_VERTEX_COUNT, verticesSchema } from '@domain/curation/zoneForm'
@@ -84,12 +84,12 @@ export function OutlineStep({ bounds, onChange, onDone, otherZones, vertices }: 
   )
 }
 
-/** The marker's id is `index`. While one vertex is selected, the others are gray. */
+/** The marker's id is `index`. */
 function buildVertexMarker(position: Position, index: number, selectedIndex: number | null): MapMarker {
   return {
     accessibilityLabel: `Corner ${index + 1}`,
     id: String(index),
-    image: selectedIndex === null || selectedIndex === index ? USER_MARKER_IMAGE : STALE_USER_MARKER_IMAGE,
+    image: selectedIndex === index ? SELECTED_VERTEX_MARKER_IMAGE : VERTEX_MARKER_IMAGE,
     isDraggable: true,
     position,
     zIndex: MARKER_Z_INDEX.selected
