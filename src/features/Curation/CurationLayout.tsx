@@ -4,7 +4,7 @@ import { ScrollBody } from '@components/Layout/ScrollBody'
 import { CardSkeleton } from '@components/States/CardSkeleton'
 import { ErrorState } from '@components/States/ErrorState'
 import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoader'
-import { useStackScreenOptions } from '@features/Shell/useStackScreenOptions'
+import { MODAL_OPTIONS, useStackScreenOptions } from '@features/Shell/useStackScreenOptions'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { CuratedLakeContext, useCuratedLakeQuery } from './useCuratedLake'
@@ -39,7 +39,7 @@ export function CurationLayout({ lakeId }: CurationLayoutProps): ReactNode {
       <Stack screenOptions={screenOptions}>
         <Stack.Screen name="index" />
         {FORM_ROUTE_NAMES.map(name => (
-          <Stack.Screen key={name} name={name} options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
+          <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
         ))}
       </Stack>
     </CuratedLakeContext>

@@ -1,11 +1,8 @@
 import { useUser } from '@hooks/useSession'
 import { useSetting } from '@hooks/useSetting'
-import { Stack, type NativeStackNavigationOptions } from 'expo-router'
+import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useStackScreenOptions } from './useStackScreenOptions'
-
-// A natively presented modal would cover the toasts on iOS, so modal screens are cards that slide up.
-const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', gestureEnabled: false }
+import { MODAL_OPTIONS, useStackScreenOptions } from './useStackScreenOptions'
 
 export function RootStack(): ReactNode {
   const screenOptions = useStackScreenOptions()
