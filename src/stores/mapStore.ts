@@ -3,7 +3,14 @@ import type { Lake } from '@domain/entities/Lake'
 import { createStore, type StoreApi } from 'zustand'
 
 /** What the user last asked the map to show. Each request is a new object, which moves the camera. */
-export type MapFocus = { kind: 'user' } | { kind: 'lake'; lake: Lake }
+export type MapFocus =
+  | { kind: 'user' }
+  | {
+      /** The part of the lake to show. Defaults to all of it. */
+      bounds?: Bounds
+      kind: 'lake'
+      lake: Lake
+    }
 
 type MapState = {
   focus: MapFocus

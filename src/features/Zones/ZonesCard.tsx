@@ -35,8 +35,7 @@ export function ZonesCard({ lake }: ZonesCardProps): ReactNode {
     const bounds = expandBounds(getEnclosingBounds(listPolygonParts(polygon).flat(2)), ZONE_MARGIN_RATIO)
     setOpenedZone(undefined)
     settingsStore.setState({ areZonesShown: true })
-    // The camera fits the bounds of the lake in focus.
-    mapStore.setState({ focus: { kind: 'lake', lake: { ...lake, bounds } }, isFollowingUser: false })
+    mapStore.setState({ focus: { bounds, kind: 'lake', lake }, isFollowingUser: false })
     router.navigate('/')
   }
 

@@ -29,7 +29,7 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapS
 
   useEffect(() => {
     if (focus.kind === 'lake') {
-      showLake(focus.lake.bounds)
+      showLake(focus.bounds ?? focus.lake.bounds)
     }
   }, [focus])
 
