@@ -24,7 +24,7 @@ from covewatch.bathymetry.importing.coverage import (
     find_enclosed_area,
     measure_coverage_radius,
 )
-from covewatch.bathymetry.importing.depths import convert_to_depths, find_plausible_depths
+from covewatch.bathymetry.importing.depths import convert_to_depths, find_no_data_markers, find_plausible_depths
 from covewatch.bathymetry.importing.options import ChartOptions
 from covewatch.bathymetry.importing.pyramid import build_blocks
 from covewatch.bathymetry.importing.samples import Mesh, Samples, find_minimum_per_bin, sample_shoreline
@@ -154,26 +154,28 @@ def _select_usable_points(
     report: ImportReport,
 ) -> tuple[IndexArray, FloatArray]:
     """Return the indexes and depths of the `points` that are on the water and have a plausible value."""
-    indexes = np.flatnonzero(shapely.contains_xy(grid.water, points[:, 0], points[:, 1]))
-    if not indexes.size:
+    water_indexes = np.flatnonzero(shapely.contains_xy(grid.water, points[:, 0], points[:, 1]))
+    if not water_indexes.size:
         data_center = project_to_degrees(shapely.Point(np.median(points, axis=0)), grid.zoom)
         lake_center = project_to_degrees(grid.water.centroid, grid.zoom)
         raise ImportFileError(
             f"The data misses the lake: it lies around {data_center.y:.3f}, {data_center.x:.3f} and the lake around "
             f"{lake_center.y:.3f}, {lake_center.x:.3f}; check --lake, --crs and the order of the coordinates"
         )
-    water_value_indexes = value_indexes[indexes]
-    values = survey.values[water_value_indexes]
+    values = survey.values[value_indexes]
+    indexes = water_indexes if options.has_elevations else water_indexes[~find_no_data_markers(values[water_indexes])]
     depths_ft = convert_to_depths(
-        values, points[indexes], grid.shore_points, value_name=survey.value_name, options=options
+        values[indexes], points[indexes], grid.shore_points, value_name=survey.value_name, options=options
     )
     is_plausible = find_plausible_depths(depths_ft)
+    indexes, depths_ft = indexes[is_plausible], depths_ft[is_plausible]
+    implausible_value_indexes = value_indexes[np.setdiff1d(water_indexes, indexes, assume_unique=True)]
 
-    _report_unusable_values(survey, water_value_indexes, water_value_indexes[~is_plausible], report)
-    if dry_count := len(np.unique(water_value_indexes[is_plausible & (depths_ft < 0)])):
+    _report_unusable_values(survey, value_indexes[water_indexes], implausible_value_indexes, report)
+    if dry_count := len(np.unique(value_indexes[indexes[depths_ft < 0]])):
         reason = f"values above the surface are charted as 0 ft ({dry_count} of {len(survey.values)})"
         report.warnings.append(Diagnostic(survey.value_name, reason))
-    return indexes[is_plausible], depths_ft[is_plausible].clip(min=0)
+    return indexes, depths_ft.clip(min=0)
 
 
 def _report_unusable_values(

@@ -16,10 +16,30 @@ MAX_SHALLOWEST_DEPTH_FT = 100
 MIN_OUTLIER_DEPTH_FT = 300
 OUTLIER_FACTOR = 5
 
+# In the file's own unit, with either sign. Larger markers are beyond MAX_DEPTH_FT.
+NO_DATA_MARKERS = (99, 99.9, 99.99, 127, 128, 255, 999, 999.9, 999.99)
+SIMILAR_VALUE_TOLERANCE = 0.1
+MAX_MARKER_COUNT_PER_SIMILAR_VALUE = 3
+
 MIN_TREND_POINT_COUNT = 20
 MAX_TREND_POINT_COUNT = 2_000
 MIN_SHORE_DISTANCE_RATIO = 3
 INVERTED_TREND_CORRELATION = -0.3
+
+
+def find_no_data_markers(values: FloatArray) -> BoolArray:
+    """Select each of `NO_DATA_MARKERS` that lies beyond the other depths in `values`, and that few of them approach."""
+    magnitudes = np.abs(values).round(3)
+    other_magnitudes = magnitudes[~np.isin(magnitudes, NO_DATA_MARKERS) & (magnitudes <= MAX_DEPTH_FT)]
+    if not other_magnitudes.any():
+        return np.zeros(len(values), dtype=bool)
+    max_magnitude = np.percentile(other_magnitudes, 99, method="higher")
+
+    def is_isolated(marker: float) -> bool:
+        similar_count = np.count_nonzero(np.isclose(other_magnitudes, marker, rtol=SIMILAR_VALUE_TOLERANCE))
+        return bool(np.count_nonzero(magnitudes == marker) > MAX_MARKER_COUNT_PER_SIMILAR_VALUE * similar_count)
+
+    return np.isin(magnitudes, [marker for marker in NO_DATA_MARKERS if marker > max_magnitude and is_isolated(marker)])
 
 
 def convert_to_depths(
@@ -60,9 +80,10 @@ def convert_to_depths(
 
 
 def find_plausible_depths(depths_ft: FloatArray) -> BoolArray:
-    """Exclude no-data markers such as -9999 and 999."""
+    """Exclude the depths that are far outside the range of the others."""
     is_in_range = (depths_ft >= -MAX_DRY_HEIGHT_FT) & (depths_ft <= MAX_DEPTH_FT)
-    typical_depth_ft = float(np.percentile(depths_ft[is_in_range], 90, method="lower"))
+    # Each distinct depth counts once, so that a frequent no-data marker cannot become the typical depth.
+    typical_depth_ft = float(np.percentile(np.unique(depths_ft[is_in_range]), 90, method="lower"))
     return is_in_range & (depths_ft <= max(MIN_OUTLIER_DEPTH_FT, OUTLIER_FACTOR * typical_depth_ft))
 
 
