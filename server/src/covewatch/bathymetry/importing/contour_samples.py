@@ -35,6 +35,13 @@ class ContourPoints:
     def select_rows(self, selection: BoolArray | IndexArray) -> "ContourPoints":
         return ContourPoints(self.points[selection], self.tangents[selection], self.line_indexes[selection])
 
+    def append_rows(self, other: "ContourPoints") -> "ContourPoints":
+        return ContourPoints(
+            np.concatenate([self.points, other.points]),
+            np.concatenate([self.tangents, other.tangents]),
+            np.concatenate([self.line_indexes, other.line_indexes]),
+        )
+
 
 def sample_lines(survey: ContourSurvey, zoom: int) -> ContourPoints:
     lines = [project_to_pixels(line, zoom) for line in survey.lines]
@@ -48,12 +55,9 @@ def sample_lines(survey: ContourSurvey, zoom: int) -> ContourPoints:
     )
 
 
-def build_contour_samples(
-    contours: ContourPoints, depths_ft: FloatArray, shore_points: FloatArray, *, prefers_deeper_line: bool
-) -> Samples:
-    """`depths_ft` has one item for each point. `prefers_deeper_line` selects between lines that coincide."""
-    priorities = -depths_ft if prefers_deeper_line else depths_ft
-    indexes = find_minimum_per_bin(contours.points, priorities, COINCIDENT_DISTANCE_CELLS)
+def build_contour_samples(contours: ContourPoints, depths_ft: FloatArray, shore_points: FloatArray) -> Samples:
+    """`depths_ft` has one item for each point. Where lines coincide, the shallower one is kept."""
+    indexes = find_minimum_per_bin(contours.points, depths_ft, COINCIDENT_DISTANCE_CELLS)
     samples = Samples(contours.points, depths_ft).select_rows(indexes)
     return samples.append_rows(_sample_flat_triangles(Mesh(samples, shore_points), contours.select_rows(indexes)))
 

@@ -33,15 +33,13 @@ def measure_coverage_radius(mesh: Mesh, cell_size_meters: float) -> float:
 
 
 def divide_water(
-    water: MultiPolygon, covered_area: BaseGeometry, *, min_gap_area: float
+    water: BaseGeometry, covered_area: BaseGeometry, *, min_gap_area: float
 ) -> tuple[BaseGeometry, BaseGeometry]:
     """Return the surveyed and the unsurveyed water. A sliver just beyond `covered_area` counts as surveyed."""
-    # Projection can make rings cross that only touched before.
-    valid_water = shapely.make_valid(water, method="structure", keep_collapsed=False)
     shapely.prepare(covered_area)
-    gaps = extract_polygons(valid_water.difference(covered_area))
+    gaps = extract_polygons(water.difference(covered_area))
     unsurveyed = MultiPolygon([gap for gap in gaps if gap.area > min_gap_area or not covered_area.dwithin(gap, 1)])
-    return valid_water.difference(unsurveyed), unsurveyed
+    return water.difference(unsurveyed), unsurveyed
 
 
 def buffer_points(points: FloatArray, radius: float) -> BaseGeometry:

@@ -17,6 +17,7 @@ from covewatch.bathymetry.grid import (
     project_to_degrees,
     project_to_pixels,
 )
+from covewatch.bathymetry.importing.bands import BandLimits, build_band_samples, build_bands, has_shallow_limit_values
 from covewatch.bathymetry.importing.contour_samples import build_contour_samples, sample_lines
 from covewatch.bathymetry.importing.coverage import (
     buffer_points,
@@ -42,6 +43,9 @@ CELLS_PER_SOUNDING = 9
 MAX_WATER_CELL_COUNT = 8_000_000
 SOUNDING_BIN_SIZE_CELLS = 2
 
+SHALLOW_LIMITS_REASON = "the band along the shore has 0, so each value is its band's shallow limit"
+DEEP_LIMITS_REASON = "the band along the shore does not have 0, so each value is its band's deep limit"
+
 
 @dataclass(frozen=True)
 class DepthModel:
@@ -58,7 +62,7 @@ class LakeGrid:
     """A lake in pixels at `zoom`."""
 
     zoom: int
-    water: MultiPolygon
+    water: BaseGeometry
     shore_points: FloatArray
 
 
@@ -78,7 +82,8 @@ def build_depth_model(
     on_progress: ProgressCallback = ignore_progress,
 ) -> DepthModel:
     zoom = _select_zoom(survey, shoreline)
-    water = project_to_pixels(shoreline, zoom)
+    # Projection can make rings cross that only touched before.
+    water = shapely.make_valid(project_to_pixels(shoreline, zoom), method="structure", keep_collapsed=False)
     shapely.prepare(water)
     grid = LakeGrid(zoom, water, sample_shoreline(water))
     sampled = (
@@ -131,15 +136,14 @@ def _sample_contours(
     contours = sample_lines(survey, grid.zoom)
     indexes, depths_ft = _select_usable_points(survey, contours.points, contours.line_indexes, grid, options, report)
     contours = contours.select_rows(indexes)
-    line_depths_ft = depths_ft
-    if survey.has_adjoining_bands and survey.values.all():
-        report.warnings.append(Diagnostic(survey.value_name, "no band has 0, so each value is its band's deep limit"))
-        levels_ft = np.union1d(depths_ft, 0)
-        line_depths_ft = levels_ft[np.maximum(np.searchsorted(levels_ft, depths_ft) - 1, 0)]
-    # Each band now has its shallow limit, so the edge between two bands lies at the value of the deeper one.
-    samples = build_contour_samples(
-        contours, line_depths_ft, grid.shore_points, prefers_deeper_line=survey.has_adjoining_bands
-    )
+    if survey.has_adjoining_bands and (bands := build_bands(survey.polygons, contours, depths_ft, grid.zoom)):
+        has_shallow_limits = has_shallow_limit_values(bands, grid.water)
+        reason = SHALLOW_LIMITS_REASON if has_shallow_limits else DEEP_LIMITS_REASON
+        report.warnings.append(Diagnostic(survey.value_name, reason))
+        limits = BandLimits(bands, has_shallow_limits=has_shallow_limits)
+        samples = build_band_samples(limits, contours, depths_ft, grid.shore_points)
+    else:
+        samples = build_contour_samples(contours, depths_ft, grid.shore_points)
     submerged_indexes = np.unique(contours.line_indexes[depths_ft > 0])
     submerged_lines = [project_to_pixels(survey.lines[index], grid.zoom) for index in submerged_indexes]
     return SampledSurvey(samples, float(depths_ft.max()), find_enclosed_area(submerged_lines))

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from shapely import LineString
+from shapely.geometry.base import BaseGeometry
 
 from covewatch.bathymetry.grid import FloatArray
 from covewatch.imports.report import Diagnostic
@@ -29,12 +30,21 @@ class PointSurvey(BaseSurvey):
     coordinates: FloatArray
 
 
+@dataclass(frozen=True)
+class ContourPolygon:
+    # In WGS 84.
+    geometry: BaseGeometry
+    # Of its rings, in the survey's `lines` and `values`.
+    line_indexes: range
+
+
 @dataclass(frozen=True, kw_only=True)
 class ContourSurvey(BaseSurvey):
     """Contour lines, or the rings of contour polygons."""
 
     # One line in WGS 84 for each value. A spot sounding among contours is a line of zero length.
     lines: Sequence[LineString]
+    polygons: Sequence[ContourPolygon] = ()
     # The lines are the edges of polygons that adjoin without overlapping, so each edge occurs with two values.
     has_adjoining_bands: bool = False
 

@@ -13,7 +13,7 @@ from shapely.geometry.base import BaseGeometry, BaseMultipartGeometry
 
 from covewatch.bathymetry.importing.options import ChartOptions, DepthUnit
 from covewatch.bathymetry.importing.raster_reader import RASTER_SUFFIXES, read_raster_survey
-from covewatch.bathymetry.importing.survey import BaseSurvey, ContourSurvey, PointSurvey, Survey
+from covewatch.bathymetry.importing.survey import BaseSurvey, ContourPolygon, ContourSurvey, PointSurvey, Survey
 from covewatch.imports.csv_reader import CsvFile, is_csv_path
 from covewatch.imports.errors import ImportFileError, InvalidValueError
 from covewatch.imports.features import FeatureSet, ReadOptions
@@ -29,7 +29,6 @@ from covewatch.imports.projection import (
 from covewatch.imports.reader import FEATURE_SUFFIXES, AttributeFilter, read_features, require_suffix
 from covewatch.imports.report import Diagnostic
 from covewatch.imports.values import parse_number
-from covewatch.lakes.geometry import extract_polygons
 
 DEPTH_FIELDS = ("depth", "contour", "sounding", "z")
 RELATIVE_TOLERANCE = 0.001
@@ -86,17 +85,22 @@ def _read_csv_survey(path: Path, read_options: ReadOptions, options: ChartOption
 
 def _convert_features(feature_set: FeatureSet, options: ChartOptions) -> Survey:
     depth_field = _select_depth_field(feature_set.field_names, options)
-    parts, values, labels, skipped = [], [], [], list(feature_set.skipped)
+    parts: list[BaseGeometry] = []
+    polygons, values, labels, skipped = [], [], [], list(feature_set.skipped)
     for feature in feature_set.features:
         try:
             value = _parse_depth(feature.attributes, depth_field, options.unit)
         except InvalidValueError as error:
             skipped.append(Diagnostic(feature.label, str(error)))
             continue
-        for part in _extract_points_and_lines(feature.geometry):
-            parts.append(part)
-            values.append(value)
-            labels.append(feature.label)
+        for geometry in _split_geometry(feature.geometry):
+            start_index = len(parts)
+            for part in shapely.get_rings(geometry) if isinstance(geometry, Polygon) else [geometry]:
+                parts.append(part)
+                values.append(value)
+                labels.append(feature.label)
+            if isinstance(geometry, Polygon):
+                polygons.append(ContourPolygon(_repair_polygon(geometry), range(start_index, len(parts))))
 
     survey = BaseSurvey(
         values=np.array(values),
@@ -110,24 +114,22 @@ def _convert_features(feature_set: FeatureSet, options: ChartOptions) -> Survey:
     return ContourSurvey(
         **vars(survey),
         lines=[LineString([part, part] if isinstance(part, Point) else part.coords) for part in parts],
-        has_adjoining_bands=_has_adjoining_bands(feature_set),
+        polygons=polygons,
+        has_adjoining_bands=_has_adjoining_bands([polygon.geometry for polygon in polygons]),
     )
 
 
-def _extract_points_and_lines(geometry: BaseGeometry) -> list[BaseGeometry]:
+def _split_geometry(geometry: BaseGeometry) -> list[BaseGeometry]:
     if isinstance(geometry, BaseMultipartGeometry):
-        return [item for part in geometry.geoms for item in _extract_points_and_lines(part)]
-    if geometry.is_empty:
-        return []
-    return [geometry.exterior, *geometry.interiors] if isinstance(geometry, Polygon) else [geometry]
+        return [item for part in geometry.geoms for item in _split_geometry(part)]
+    return [] if geometry.is_empty else [geometry]
 
 
-def _has_adjoining_bands(feature_set: FeatureSet) -> bool:
-    polygons = [
-        shapely.make_valid(polygon)
-        for feature in feature_set.features
-        for polygon in extract_polygons(feature.geometry)
-    ]
+def _repair_polygon(polygon: Polygon) -> BaseGeometry:
+    return shapely.make_valid(polygon, method="structure", keep_collapsed=False)
+
+
+def _has_adjoining_bands(polygons: Sequence[BaseGeometry]) -> bool:
     union = shapely.union_all(polygons)
     has_overlap = sum(polygon.area for polygon in polygons) > union.area * (1 + RELATIVE_TOLERANCE)
     has_shared_edges = sum(polygon.length for polygon in polygons) > union.length * (1 + RELATIVE_TOLERANCE)
