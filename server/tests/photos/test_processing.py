@@ -1,17 +1,20 @@
+from io import BytesIO
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from PIL import Image
+from PIL import Image, ImageChops, PngImagePlugin
 
 from covewatch.errors import InvalidInputError
 from covewatch.photos.errors import InvalidPhotoError, PhotoResolutionError
 from covewatch.photos.processing import process_photo
+from covewatch.photos.resizing import resize_onto_white
 from covewatch.photos.storage import PhotoSize
 from tests.photos.factories import build_camera_jpeg, build_jpeg, decode_image, encode_image
 
 
 async def process_to_image(upload, size=PhotoSize.FULL):
-    return decode_image((await process_photo(upload))[size])
+    return decode_image((await process_photo(BytesIO(upload)))[size])
 
 
 async def get_processing_outcome(upload):
@@ -68,7 +71,7 @@ async def test_sixteen_bit_gray_keeps_its_brightness():
 )
 async def test_unreadable_upload_is_rejected(upload):
     with pytest.raises(InvalidPhotoError):
-        await process_photo(upload)
+        await process_photo(BytesIO(upload))
 
 
 async def test_jpeg_of_60_megapixels_is_accepted():
@@ -78,13 +81,51 @@ async def test_jpeg_of_60_megapixels_is_accepted():
 
 
 @pytest.mark.parametrize(
-    ("image_format", "size"), [("JPEG", (10_000, 6001)), ("PNG", (4000, 4001)), ("PNG", (14_000, 14_000))]
+    ("image_format", "options", "size", "expected_limit"),
+    [
+        ("JPEG", {}, (10_000, 6001), "60 megapixels"),
+        ("JPEG", {"progressive": True}, (4000, 2001), "8 megapixels"),
+        ("PNG", {}, (4000, 4001), "16 megapixels"),
+        ("PNG", {}, (14_000, 14_000), "60 megapixels"),
+        ("PNG", {}, (20_001, 1), "20,000 pixels"),
+    ],
 )
-async def test_excessive_resolution_is_rejected_from_the_header_alone(image_format, size):
-    header = encode_image(Image.new("1", size), image_format)[:1000]
+async def test_excessive_resolution_is_rejected_from_the_header_alone(image_format, options, size, expected_limit):
+    header = encode_image(Image.new("1", size), image_format, **options)[:1000]
 
-    with pytest.raises(PhotoResolutionError):
-        await process_photo(header)
+    with pytest.raises(PhotoResolutionError, match=expected_limit):
+        await process_photo(BytesIO(header))
+
+
+async def test_jpeg_with_a_scan_for_each_component_has_the_progressive_limit():
+    interleaved_scan_header, single_component_scan_header = b"\xff\xda\x00\x0c\x03", b"\xff\xda\x00\x08\x01"
+    upload = build_jpeg(size=(4000, 2001)).replace(interleaved_scan_header, single_component_scan_header)
+
+    with pytest.raises(PhotoResolutionError, match="8 megapixels"):
+        await process_photo(BytesIO(upload))
+
+
+async def test_progressive_jpeg_of_8_megapixels_is_accepted():
+    image = await process_to_image(encode_image(Image.new("L", (4000, 2000)), "JPEG", progressive=True))
+
+    assert image.size == (2048, 1024)
+
+
+async def test_png_with_megabytes_of_text_is_rejected():
+    text_chunks = PngImagePlugin.PngInfo()
+    text_chunks.add_text("Comment", "x" * 3_000_000)
+
+    with pytest.raises(InvalidPhotoError):
+        await process_photo(BytesIO(encode_image(Image.new("L", (8, 8)), "PNG", pnginfo=text_chunks)))
+
+
+@pytest.mark.parametrize("dimensions", [(301, 203), (200, 135), (37, 25)])
+def test_resizing_in_strips_leaves_no_seam(dimensions):
+    image = Image.effect_noise((301, 203), 80).convert("RGB")
+
+    difference = ImageChops.difference(resize_onto_white(image, dimensions), image.resize(dimensions))
+
+    assert difference.convert("L").getextrema()[1] <= 1
 
 
 @pytest.mark.filterwarnings("ignore:::PIL")

@@ -83,7 +83,7 @@ async def upload_catch_photo(
 ) -> Catch:
     """Replaces the photo with a JPEG or PNG. Sending the same file again changes nothing."""
     attachment = service.build_attachment(session, storage=storage, catch_id=catch_id, user_id=user.id, now=now)
-    return await queries.serialize_catch(session, catch=await attachment.set_photo(await file.read()))
+    return await queries.serialize_catch(session, catch=await attachment.set_photo(file.file))
 
 
 @router.delete("/{catch_id}/photo")

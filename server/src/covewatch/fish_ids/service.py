@@ -5,6 +5,7 @@ import logging
 from collections.abc import Sequence
 from datetime import datetime
 from time import monotonic
+from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
@@ -52,7 +53,7 @@ async def create_fish_id(
         return await _wait_for_result(session, fields.client_id, user_id), False
 
     try:
-        jpegs_by_size, candidates = await _identify_photo(identifier, await fields.file.read(), known_species)
+        jpegs_by_size, candidates = await _identify_photo(identifier, fields.file.file, known_species)
         photo_id = await storage.save_photo(jpegs_by_size) if candidates else None
     except Exception:
         await release_quota(session, attempt=attempt)
@@ -77,7 +78,7 @@ async def _list_known_species(session: AsyncSession, lake_id: UUID | None) -> li
 
 
 async def _identify_photo(
-    identifier: FishIdentifier, upload: bytes, known_species: Sequence[FishSpecies]
+    identifier: FishIdentifier, upload: BinaryIO, known_species: Sequence[FishSpecies]
 ) -> tuple[dict[PhotoSize, bytes], list[SpeciesCandidate]]:
     try:
         async with asyncio.timeout(ATTEMPT_TIMEOUT_SECONDS):

@@ -128,7 +128,7 @@ async def upload_hazard_photo(
 ) -> Hazard:
     """Replaces the photo with a JPEG or PNG. Sending the same file again changes nothing."""
     attachment = photos.build_attachment(session, storage=storage, hazard_id=hazard_id, author_id=user.id, now=now)
-    return Hazard.model_validate(await attachment.set_photo(await file.read()))
+    return Hazard.model_validate(await attachment.set_photo(file.file))
 
 
 @router.delete("/hazards/{hazard_id}/photo")

@@ -6,7 +6,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from hashlib import sha256
-from typing import Generic, TypeVar
+from typing import BinaryIO, Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,6 +15,8 @@ from covewatch.errors import ApiError
 from covewatch.photos.models import PhotoMixin
 from covewatch.photos.processing import process_photo
 from covewatch.photos.storage import PhotoStorage
+
+READ_SIZE_BYTES = 64 * 1024
 
 RowT = TypeVar("RowT", bound=PhotoMixin)
 
@@ -30,8 +32,8 @@ class PhotoAttachment(Generic[RowT]):
     # Runs in the transaction that changes the photo.
     on_change: Callable[[RowT], Awaitable[None]]
 
-    async def set_photo(self, upload: bytes) -> RowT:
-        checksum = (await asyncio.to_thread(sha256, upload)).hexdigest()
+    async def set_photo(self, upload: BinaryIO) -> RowT:
+        checksum = await asyncio.to_thread(_compute_checksum, upload)
         row = await self.lock_row()
         if row.photo_checksum == checksum:
             return row
@@ -65,3 +67,10 @@ class PhotoAttachment(Generic[RowT]):
         await self.session.commit()
         if previous_photo_id is not None:
             await self.storage.delete_photo(previous_photo_id)
+
+
+def _compute_checksum(upload: BinaryIO) -> str:
+    digest = sha256()
+    while chunk := upload.read(READ_SIZE_BYTES):
+        digest.update(chunk)
+    return digest.hexdigest()

@@ -1,5 +1,5 @@
 from covewatch.errors import InvalidInputError, NotFoundError, PayloadTooLargeError
-from covewatch.photos.limits import MAX_JPEG_MEGAPIXELS, MAX_PHOTO_SIZE_MB, MAX_PNG_MEGAPIXELS
+from covewatch.photos.limits import MAX_JPEG_MEGAPIXELS, MAX_PHOTO_SIZE_MB
 
 
 class PhotoNotFoundError(NotFoundError):
@@ -19,4 +19,4 @@ class PhotoTooLargeError(PayloadTooLargeError):
 
 class PhotoResolutionError(InvalidInputError):
     code = "photo_resolution_too_high"
-    message = f"Choose a photo of {MAX_JPEG_MEGAPIXELS} megapixels or less ({MAX_PNG_MEGAPIXELS} for a PNG)."
+    message = f"Choose a photo of {MAX_JPEG_MEGAPIXELS} megapixels or less."

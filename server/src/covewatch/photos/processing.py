@@ -1,26 +1,36 @@
 """Converts an upload into upright JPEGs without metadata."""
 
 import asyncio
+import os
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
+from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps, PngImagePlugin
 
 from covewatch.photos.errors import InvalidPhotoError, PhotoResolutionError, PhotoTooLargeError
-from covewatch.photos.limits import MAX_JPEG_MEGAPIXELS, MAX_PHOTO_SIZE_BYTES, MAX_PNG_MEGAPIXELS
+from covewatch.photos.limits import MAX_PHOTO_SIZE_BYTES
+from covewatch.photos.resizing import resize_onto_white
+from covewatch.photos.resolution import check_resolution
 from covewatch.photos.storage import PhotoSize
 
 ACCEPTED_FORMATS = ("JPEG", "PNG")
 MAX_EDGE_PIXELS_BY_SIZE = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 400}
 JPEG_QUALITY = 82
 
+# By default the text chunks of a PNG may decompress to 64 MB.
+PngImagePlugin.MAX_TEXT_MEMORY = 2 * 1024 * 1024
+
 # One thread, so that a worker holds one decoded image in memory however many uploads arrive.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-processing")
 
 
-async def process_photo(upload: bytes) -> dict[PhotoSize, bytes]:
-    """Return one JPEG for each size. Commit first, so that no database connection is held while this runs."""
-    if len(upload) > MAX_PHOTO_SIZE_BYTES:
+async def process_photo(upload: BinaryIO) -> dict[PhotoSize, bytes]:
+    """Return one JPEG for each size. Commit first, so that no database connection is held while this runs.
+
+    `upload` is a file, so that a large one stays on disk while it waits for the thread.
+    """
+    if upload.seek(0, os.SEEK_END) > MAX_PHOTO_SIZE_BYTES:
         raise PhotoTooLargeError
     return await asyncio.get_running_loop().run_in_executor(_executor, _convert_photo, upload)
 
@@ -31,9 +41,11 @@ async def downscale_jpeg(jpeg: bytes, *, max_edge_pixels: int) -> bytes:
     return await asyncio.get_running_loop().run_in_executor(_executor, _encode_jpeg, image, max_edge_pixels)
 
 
-def _convert_photo(upload: bytes) -> dict[PhotoSize, bytes]:
+def _convert_photo(upload: BinaryIO) -> dict[PhotoSize, bytes]:
     try:
-        image = _decode_image(upload)
+        image = ImageOps.exif_transpose(_decode_image(upload))
+    except PhotoResolutionError:
+        raise
     except Image.DecompressionBombError as error:
         raise PhotoResolutionError from error
     except Exception as error:
@@ -42,24 +54,16 @@ def _convert_photo(upload: bytes) -> dict[PhotoSize, bytes]:
     return {size: _encode_jpeg(image, MAX_EDGE_PIXELS_BY_SIZE[size]) for size in PhotoSize}
 
 
-def _decode_image(upload: bytes) -> Image.Image:
-    image: Image.Image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
-    max_megapixels = MAX_PNG_MEGAPIXELS if image.format == "PNG" else MAX_JPEG_MEGAPIXELS
-    if image.width * image.height > max_megapixels * 1_000_000:
-        raise Image.DecompressionBombError(f"image size {image.size} exceeds {max_megapixels} megapixels")
-    if image.mode == "I;16":
-        # `convert` clips 16-bit grayscale at 255 instead of scaling it.
-        image = image.point(lambda value: value / 257).convert("L")
+def _decode_image(upload: BinaryIO) -> Image.Image:
+    image = Image.open(upload, formats=ACCEPTED_FORMATS)
+    check_resolution(image, upload)
 
     # `draft` makes a large JPEG decode at a fraction of its resolution, which saves time and memory.
     dimensions = _fit_dimensions(image, MAX_EDGE_PIXELS_BY_SIZE[PhotoSize.FULL])
     image.draft(None, dimensions)
-    upright_image = ImageOps.exif_transpose(image.resize(dimensions, reducing_gap=2)).convert("RGBA")
-
-    # Only pixels are copied to the new image, so no EXIF, XMP, ICC or comment data can reach the output.
-    flattened_image = Image.new("RGB", upright_image.size, "white")
-    flattened_image.paste(upright_image, mask=upright_image)
-    return flattened_image
+    resized_image = resize_onto_white(image, dimensions)
+    resized_image.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation, 1)
+    return resized_image
 
 
 def _fit_dimensions(image: Image.Image, max_edge_pixels: int) -> tuple[int, int]:
