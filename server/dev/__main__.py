@@ -26,7 +26,7 @@ def main() -> None:
         sys.exit(f"Error: {error}")
     asyncio.run(seed_database(settings.database_url))
     # One worker, because the fakes keep their state in memory.
-    run_server("dev.app:create_dev_app", host=settings.host, port=settings.port, worker_count=1)
+    run_server("dev.app:create_dev_app", settings.model_copy(update={"worker_count": 1}))
 
 
 if __name__ == "__main__":

@@ -1,6 +1,6 @@
 from pydantic import SecretStr
 
-from covewatch.settings import BillingSettings, Settings
+from covewatch.settings import BillingSettings, LogFormat, Settings
 
 DEV_BILLING_SETTINGS = BillingSettings(
     secret=SecretStr("development-only-billing-secret-do-not-deploy"),
@@ -14,6 +14,7 @@ DEV_BILLING_SETTINGS = BillingSettings(
 class DevSettings(Settings):
     database_url: str = "postgresql://postgres@localhost:5432/covewatch"
     jwt_secret: SecretStr = SecretStr("development-only-secret-do-not-deploy")
+    log_format: LogFormat = "text"
     # Acceptance tests sign in many users from one address.
     sign_in_requests_per_minute: int = 10_000
     billing: BillingSettings | None = DEV_BILLING_SETTINGS

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -6,7 +7,9 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
+from covewatch.access_log import AccessLogMiddleware
 from covewatch.accounts.router import router as accounts_router
 from covewatch.alerts.router import router as alerts_router
 from covewatch.auth.address_limit import create_address_limiter
@@ -26,11 +29,10 @@ from covewatch.fish_ids.router import router as fish_ids_router
 from covewatch.fishing.router import router as fishing_router
 from covewatch.hazards.router import router as hazards_router
 from covewatch.health.router import router as health_router
-from covewatch.jobs.definitions import JOBS
+from covewatch.jobs.definitions import list_jobs
 from covewatch.jobs.scheduler import run_scheduler
 from covewatch.lakes.router import router as lakes_router
 from covewatch.levels.router import router as levels_router
-from covewatch.logs import AccessLogMiddleware
 from covewatch.marinas.router import router as marinas_router
 from covewatch.moderation.router import router as moderation_router
 from covewatch.offline_packs.router import router as offline_packs_router
@@ -42,6 +44,8 @@ from covewatch.settings import Settings
 from covewatch.species.router import router as species_router
 from covewatch.weather.router import router as weather_router
 from covewatch.zones.router import router as zones_router
+
+logger = logging.getLogger(__name__)
 
 # On a page of hazards, level 9 takes six times the CPU to save a sixth of the size.
 GZIP_LEVEL = 2
@@ -79,11 +83,13 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_session_factory(settings.database_url) as session_factory,
         run_revision_listener(settings.database_url) as broadcaster,
-        run_scheduler(JOBS, session_factory, app.state.providers),
+        run_scheduler(list_jobs(settings), session_factory, app.state.providers),
     ):
         app.state.broadcaster = broadcaster
         app.state.session_factory = session_factory
+        logger.info("Worker started")
         yield
+    logger.info("Worker stopped")
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -98,6 +104,8 @@ def create_unconfigured_app() -> FastAPI:
         lifespan=manage_resources,
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        # Each part is held in memory up to 1 MB, so the default of 1,000 parts lets a whole upload stay there.
+        form_limits={"max_files": 1, "max_fields": 8, "max_part_size": 1024},
         # The documentation pages load scripts from a CDN.
         docs_url=None,
         redoc_url=None,
@@ -118,4 +126,5 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.settings = settings
     app.state.providers = providers
     app.state.address_limiter = create_address_limiter(requests_per_minute=settings.sign_in_requests_per_minute)
+    app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=list(map(str, settings.forwarded_allow_ips)))
     return app

@@ -8,10 +8,13 @@ import typer
 from covewatch.accounts.emails import normalize_email
 from covewatch.accounts.service import grant_moderator_role
 from covewatch.bathymetry.commands import app as bathymetry_app
+from covewatch.clock import SystemClock
 from covewatch.database import open_session_factory
 from covewatch.database_admin import check_database_is_migrated, migrate_database
 from covewatch.errors import CovewatchError
 from covewatch.imports.commands import app as imports_app
+from covewatch.jobs.orphaned_photos import delete_orphaned_photos
+from covewatch.photos.storage import PhotoStorage
 from covewatch.serving import run_server
 from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
 
@@ -32,12 +35,7 @@ def serve_api() -> None:
     # Each worker loads these again. Loading them here reports a missing variable once, before any worker starts.
     load_settings(SmtpSettings)
     check_database_is_migrated(settings.database_url)
-    run_server(
-        "covewatch.serving:create_production_app",
-        host=settings.host,
-        port=settings.port,
-        worker_count=settings.worker_count,
-    )
+    run_server("covewatch.serving:create_production_app", settings)
 
 
 @app.command("migrate")
@@ -63,6 +61,20 @@ def grant_moderator(email: str) -> None:
 
     asyncio.run(update_role())
     typer.echo(f"{normalized_email} is a moderator.")
+
+
+@app.command("delete-orphaned-photos")
+def run_photo_cleanup() -> None:
+    """Delete every photo in DATA_DIRECTORY that is a day old and that no row in DATABASE_URL refers to."""
+    settings = load_settings(Settings)
+    check_database_is_migrated(settings.database_url)
+    storage, now = PhotoStorage(settings.data_directory), SystemClock().get_current_time()
+
+    async def delete_photos() -> int:
+        async with open_session_factory(settings.database_url) as session_factory, session_factory() as session:
+            return await delete_orphaned_photos(session, storage=storage, now=now, ignores_limits=True)
+
+    typer.echo(f"Photos deleted: {asyncio.run(delete_photos())}")
 
 
 def main() -> None:

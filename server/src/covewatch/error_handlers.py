@@ -12,6 +12,7 @@ from starlette.exceptions import HTTPException
 
 from covewatch.body_limit import BodyLimitError
 from covewatch.errors import ApiError, InvalidInputError, NotFoundError, ServiceUnavailableError
+from covewatch.request_ids import REQUEST_ID_HEADER, current_request_id
 from covewatch.schemas import ErrorResponse
 from covewatch.validation_messages import build_field_errors
 
@@ -53,5 +54,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        # Starlette re-raises the exception after this response, and uvicorn logs it.
-        return build_error_response(ApiError())
+        # This response bypasses the middleware. Starlette then re-raises the exception, and uvicorn logs it.
+        response = build_error_response(ApiError())
+        response.headers[REQUEST_ID_HEADER] = current_request_id.get() or ""
+        return response

@@ -10,7 +10,7 @@ from covewatch.alerts.sender import create_push_sender
 from covewatch.app import create_app
 from covewatch.clock import SystemClock
 from covewatch.fish_ids.chat_completions import create_chat_completions_identifier
-from covewatch.logs import LOGGING_CONFIG
+from covewatch.logs import build_logging_config
 from covewatch.mail.smtp import SmtpMailSender
 from covewatch.providers import create_providers
 from covewatch.settings import Settings, SmtpSettings, load_settings
@@ -25,6 +25,7 @@ WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 
 def create_production_app() -> FastAPI:
+    logging.captureWarnings(True)
     settings = load_settings(Settings)
     providers = create_providers(
         settings,
@@ -37,18 +38,21 @@ def create_production_app() -> FastAPI:
     return create_app(settings, providers)
 
 
-def run_server(app_factory_path: str, *, host: str, port: int, worker_count: int) -> None:
+def run_server(app_factory_path: str, settings: Settings) -> None:
     """Serve until interrupted. Each worker imports and calls `app_factory_path`, given as `module:function`."""
-    logging.config.dictConfig(LOGGING_CONFIG)
-    logger.info("Starting the API on http://%s:%d", host, port)
+    logging_config = build_logging_config(settings.log_format)
+    logging.config.dictConfig(logging_config)
+    logger.info("Starting the API on http://%s:%d", settings.host, settings.port)
     uvicorn.run(
         app_factory_path,
         factory=True,
-        host=host,
-        port=port,
-        workers=worker_count,
-        log_config=LOGGING_CONFIG,
+        host=settings.host,
+        port=settings.port,
+        workers=settings.worker_count,
+        log_config=logging_config,
+        # The app's middleware does both.
         access_log=False,
+        proxy_headers=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,

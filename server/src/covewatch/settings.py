@@ -1,6 +1,7 @@
 """Configuration from environment variables. `.env.example` lists them."""
 
 from collections.abc import Callable
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
@@ -9,15 +10,17 @@ from psycopg.conninfo import conninfo_to_dict
 from pydantic import (
     AfterValidator,
     BaseModel,
+    BeforeValidator,
     Field,
     HttpUrl,
     ImportString,
+    IPvAnyNetwork,
     SecretStr,
     ValidationError,
     field_validator,
 )
 from pydantic_core import PydanticCustomError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -39,6 +42,12 @@ def remove_version_path(url: HttpUrl) -> HttpUrl:
     return HttpUrl(str(url).rstrip("/").removesuffix("/v1"))
 
 
+def split_list(value: object) -> object:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+
+
+LogFormat = Literal["json", "text"]
+NetworkList = Annotated[tuple[IPvAnyNetwork, ...], NoDecode, BeforeValidator(split_list)]
 PageUrl = Annotated[str, AfterValidator(validate_page_url)]
 
 
@@ -89,6 +98,10 @@ class Settings(DatabaseSettings):
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=1, le=65535)
     worker_count: int = Field(default=1, ge=1)
+    # The proxies whose X-Forwarded-For and X-Forwarded-Proto headers are trusted.
+    forwarded_allow_ips: NetworkList = (ip_network("127.0.0.1"), ip_network("::1"))
+    log_format: LogFormat = "json"
+    depth_tile_cache_mb: int = Field(default=1024, ge=1)
     sign_in_requests_per_minute: int = Field(default=10, ge=1)
     # None while no BILLING_* variable is set.
     billing: BillingSettings | None = None
@@ -128,7 +141,7 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     except ValidationError as error:
         prefix = settings_class.model_config.get("env_prefix", "")
         problems = [
-            f"{prefix}{'_'.join(map(str, detail['loc'])).upper()} "
+            f"{prefix}{'_'.join(name for name in detail['loc'] if isinstance(name, str)).upper()} "
             + ("is not set" if detail["type"] == "missing" else f"is invalid ({detail['msg']})")
             for detail in error.errors()
         ]

@@ -8,7 +8,7 @@ from httpx import ASGITransport, AsyncClient
 from covewatch.alerts.models import DeviceToken
 from covewatch.alerts.sender import DevicePlatform, PushToken
 from covewatch.auth.sessions import SESSION_LIFETIME, create_session_token
-from covewatch.jobs.definitions import ALERT_CLEANUP_JOB
+from covewatch.jobs.definitions import ROW_CLEANUP_JOB
 from covewatch.jobs.scheduler import run_job_if_due
 from tests.alerts.api import TOKEN, fetch_alert_settings, fetch_user_id, post_token, put_position, subscribe_to_alerts
 from tests.fakes.clock import START_TIME
@@ -131,7 +131,7 @@ async def test_job_deletes_the_tokens_of_expired_sessions(
 ):
     clock.advance_time(age)
 
-    await run_job_if_due(ALERT_CLEANUP_JOB, session_factory, providers)
+    await run_job_if_due(ROW_CLEANUP_JOB, session_factory, providers)
 
     assert await count_rows(session, DeviceToken) == expected_count
 

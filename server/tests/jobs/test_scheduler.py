@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 from unittest.mock import AsyncMock
 
@@ -49,3 +50,31 @@ async def test_scheduler_runs_a_failed_job_in_its_next_interval(job, session_fac
         await wait_until(lambda: job.run.await_count > 1)
 
     assert job.run.await_count == 2
+
+
+@pytest.mark.parametrize(
+    ("job_seconds", "timeout_seconds", "expected_steps"),
+    [(0.1, 60, ["started", "finished", "exited"]), (600, 0.01, ["started", "exited"])],
+    ids=["short job finishes", "long job is cancelled"],
+)
+async def test_shutdown_waits_for_a_running_job_until_its_timeout(
+    job, session_factory, providers, monkeypatch, job_seconds, timeout_seconds, expected_steps
+):
+    monkeypatch.setattr(scheduler, "DUE_CHECK_INTERVAL_SECONDS", 0.05)
+    monkeypatch.setattr(scheduler, "JOB_SHUTDOWN_TIMEOUT_SECONDS", timeout_seconds)
+    steps = []
+
+    async def record_steps(_session, _providers):
+        steps.append("started")
+        try:
+            await asyncio.sleep(job_seconds)
+            steps.append("finished")
+        finally:
+            steps.append("exited")
+
+    job.run.side_effect = record_steps
+
+    async with run_scheduler([job], session_factory, providers):
+        await wait_until(lambda: steps)
+
+    assert steps == expected_steps

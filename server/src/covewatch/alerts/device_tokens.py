@@ -48,12 +48,6 @@ async def delete_device_token(session: AsyncSession, *, session_id: UUID) -> Non
     await session.execute(delete(DeviceToken).filter_by(session_id=session_id))
 
 
-async def delete_expired_device_tokens(session: AsyncSession, *, now: datetime) -> None:
-    await session.execute(
-        delete(DeviceToken).where(DeviceToken.session_id == UserSession.id, UserSession.expires_at <= now)
-    )
-
-
 async def has_device_token(session: AsyncSession, *, session_id: UUID) -> bool:
     return bool(await session.scalar(select(exists().where(DeviceToken.session_id == session_id))))
 

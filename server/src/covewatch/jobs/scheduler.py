@@ -1,5 +1,6 @@
 """Periodic jobs. Every worker checks for due jobs, and the one that claims an interval in PostgreSQL runs it."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -16,6 +17,7 @@ from covewatch.times import floor_time
 
 # Shorter than any job's interval, so that a restart does not postpone a job by a whole interval.
 DUE_CHECK_INTERVAL_SECONDS = 60
+JOB_SHUTDOWN_TIMEOUT_SECONDS = 5
 
 
 @dataclass(frozen=True)
@@ -30,15 +32,28 @@ class Job:
 async def run_scheduler(
     jobs: Iterable[Job], session_factory: SessionFactory, providers: Providers
 ) -> AsyncIterator[None]:
+    """On exit, a running job gets `JOB_SHUTDOWN_TIMEOUT_SECONDS` to finish, because its interval stays claimed."""
+    running_tasks: set[asyncio.Task[None]] = set()
+
+    async def run_tracked_job(job: Job) -> None:
+        task = asyncio.create_task(run_job_if_due(job, session_factory, providers))
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+        await task
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in jobs:
-        arguments = (job, session_factory, providers)
-        scheduler.add_job(run_job_if_due, "interval", arguments, name=job.name, seconds=DUE_CHECK_INTERVAL_SECONDS)
+        scheduler.add_job(run_tracked_job, "interval", [job], name=job.name, seconds=DUE_CHECK_INTERVAL_SECONDS)
     scheduler.start()
     try:
         yield
     finally:
+        scheduler.pause()
+        if running_tasks:
+            await asyncio.wait(running_tasks, timeout=JOB_SHUTDOWN_TIMEOUT_SECONDS)
+        # This cancels the remaining jobs but does not wait for their rollback.
         scheduler.shutdown()
+        await asyncio.gather(*running_tasks, return_exceptions=True)
 
 
 async def run_job_if_due(job: Job, session_factory: SessionFactory, providers: Providers) -> None:

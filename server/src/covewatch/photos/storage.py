@@ -2,7 +2,10 @@
 
 import asyncio
 import os
+import re
 from collections.abc import Mapping, Sequence
+from contextlib import suppress
+from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -11,6 +14,8 @@ import aiofiles
 import aiofiles.os
 
 from covewatch.photos.errors import PhotoNotFoundError
+
+FILE_NAME_PATTERN = re.compile(r"(?P<photo_id>[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})-\w+\.jpg")
 
 
 class PhotoSize(StrEnum):
@@ -50,6 +55,20 @@ class PhotoStorage:
     async def delete_photos(self, photo_ids: Sequence[UUID]) -> None:
         """Call this only after the transaction that removed the references has committed."""
         await asyncio.to_thread(self._delete_files, photo_ids)
+
+    async def list_photo_ids(self, *, first_digit: str, saved_before: datetime) -> set[UUID]:
+        """Return the stored ids that start with the hex digit `first_digit`."""
+        return await asyncio.to_thread(self._scan_files, first_digit, saved_before)
+
+    def _scan_files(self, first_digit: str, saved_before: datetime) -> set[UUID]:
+        photo_ids = set()
+        for path in self._root_directory.glob(f"{first_digit}?/*.jpg"):
+            # A request can delete the file during the scan.
+            with suppress(FileNotFoundError):
+                name_match = FILE_NAME_PATTERN.fullmatch(path.name)
+                if name_match and path.stat().st_mtime < saved_before.timestamp():
+                    photo_ids.add(UUID(name_match["photo_id"]))
+        return photo_ids
 
     def _delete_files(self, photo_ids: Sequence[UUID]) -> None:
         for photo_id in photo_ids:
