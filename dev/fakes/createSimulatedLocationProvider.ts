@@ -1,6 +1,6 @@
 import type { LocationProvider } from '@domain/services/LocationProvider'
 import type { SimulationStore } from './createSimulationStore'
-import { getBoatRunPosition } from './getBoatRunPosition'
+import { getBoatRunMotion } from './getBoatRunMotion'
 
 const FIX_INTERVAL_SECONDS = 1
 
@@ -21,18 +21,20 @@ export function createSimulatedLocationProvider(simulationStore: SimulationStore
       let boatRunSeconds = 0
 
       function emitFix() {
-        const { accuracyMeters, isBoatRunning, locationPermission, position } = simulationStore.getState()
+        const { accuracyMeters, courseDegrees, hasGpsSignal, isBoatRunning, locationPermission, position, speedMps } =
+          simulationStore.getState()
         if (locationPermission !== 'granted' || position === null) {
           onUnavailable()
 
           return
         }
 
-        onFix({
-          accuracyMeters,
-          position: isBoatRunning ? getBoatRunPosition(position, boatRunSeconds) : position,
-          timestampMs: now().getTime()
-        })
+        if (hasGpsSignal) {
+          const motion = isBoatRunning
+            ? getBoatRunMotion(position, boatRunSeconds)
+            : { courseDegrees, position, speedMps }
+          onFix({ ...motion, accuracyMeters, timestampMs: now().getTime() })
+        }
       }
 
       const unsubscribe = simulationStore.subscribe(emitFix)

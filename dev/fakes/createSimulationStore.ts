@@ -11,6 +11,10 @@ import type { FailureMode, ProviderName } from '../setDevProvider'
 export type Simulation = {
   accuracyMeters: number | null
   checkoutOutcome: 'paid' | 'pending' | 'canceled'
+  /** Reported with `position` while the boat is not running, as is `speedMps`. */
+  courseDegrees: number | null
+  /** Without a signal, fixes stop and no error is reported. */
+  hasGpsSignal: boolean
   /** What the dev menu last sent to the dev server. No fake reads it. */
   identifierFailureMode: IdentifierFailureMode
   isBoatRunning: boolean
@@ -24,6 +28,7 @@ export type Simulation = {
   position: Position | null
   /** What the dev menu last sent to the dev server. No fake reads it. */
   providerFailureModes: Record<ProviderName, FailureMode>
+  speedMps: number | null
 }
 
 export type SimulationStore = StoreApi<Simulation>
@@ -31,6 +36,8 @@ export type SimulationStore = StoreApi<Simulation>
 const DEFAULT_SIMULATION: Simulation = {
   accuracyMeters: 5,
   checkoutOutcome: 'paid',
+  courseDegrees: null,
+  hasGpsSignal: true,
   identifierFailureMode: 'none',
   isBoatRunning: false,
   isOnline: true,
@@ -39,7 +46,8 @@ const DEFAULT_SIMULATION: Simulation = {
   locationPromptResult: 'granted',
   locationSource: 'simulated',
   position: HERON_RESERVOIR_POSITION,
-  providerFailureModes: { levels: 'none', radar: 'none', weather: 'none' }
+  providerFailureModes: { levels: 'none', radar: 'none', weather: 'none' },
+  speedMps: 0
 }
 
 export function createSimulationStore(storage: KeyValueStorage): SimulationStore {

@@ -56,6 +56,15 @@ export function LocationSection({ hasDeviceLocation, simulationStore }: Location
             simulationStore={simulationStore}
           />
           <SimulationControl
+            field="hasGpsSignal"
+            label="GPS signal"
+            options={[
+              { label: 'Received', value: true },
+              { label: 'Lost', value: false }
+            ]}
+            simulationStore={simulationStore}
+          />
+          <SimulationControl
             field="locationPermission"
             label="Location permission"
             onChange={refreshPermission}

@@ -13,12 +13,12 @@ export function createSwitchableLocationProvider(
   return {
     getPermission: () => getProvider().getPermission(),
     requestPermission: () => getProvider().requestPermission(),
-    watchFixes(onFix, onUnavailable) {
-      let stopWatcher = getProvider().watchFixes(onFix, onUnavailable)
+    watchFixes(...watchArguments) {
+      let stopWatcher = getProvider().watchFixes(...watchArguments)
       const unsubscribe = simulationStore.subscribe((simulation, previousSimulation) => {
         if (simulation.locationSource !== previousSimulation.locationSource) {
           stopWatcher()
-          stopWatcher = getProvider().watchFixes(onFix, onUnavailable)
+          stopWatcher = getProvider().watchFixes(...watchArguments)
         }
       })
 

@@ -6,6 +6,8 @@ export type LocationState = {
   fix: LocationFix | null
   /** True while the device's location services are off. */
   isUnavailable: boolean
+  /** True while Underway mode is running. */
+  isUnderway: boolean
   /** Null until the system has answered. */
   permission: LocationPermission | null
 }
@@ -13,5 +15,5 @@ export type LocationState = {
 export type LocationStore = StoreApi<LocationState>
 
 export function createLocationStore(): LocationStore {
-  return createStore<LocationState>(() => ({ fix: null, isUnavailable: false, permission: null }))
+  return createStore<LocationState>(() => ({ fix: null, isUnavailable: false, isUnderway: false, permission: null }))
 }

@@ -34,17 +34,17 @@ describe('createSwitchableLocationProvider', () => {
     const { locationProvider, providers, simulationStore } = createTestContext()
     const onFix = jest.fn()
     const onUnavailable = jest.fn()
-    locationProvider.watchFixes(onFix, onUnavailable)
+    locationProvider.watchFixes(onFix, onUnavailable, 'navigation')
 
     simulationStore.setState({ locationSource: 'device' })
 
     expect(providers.simulated.stopWatcher).toHaveBeenCalledTimes(1)
-    expect(providers.device.watchFixes).toHaveBeenCalledWith(onFix, onUnavailable)
+    expect(providers.device.watchFixes).toHaveBeenCalledWith(onFix, onUnavailable, 'navigation')
   })
 
   it('does not restart a stopped watcher when the source changes', () => {
     const { locationProvider, providers, simulationStore } = createTestContext()
-    const stopWatcher = locationProvider.watchFixes(jest.fn(), jest.fn())
+    const stopWatcher = locationProvider.watchFixes(jest.fn(), jest.fn(), 'high')
     stopWatcher()
 
     simulationStore.setState({ locationSource: 'device' })

@@ -6,8 +6,15 @@ export type Position = ApiSchemas['Position']
 
 export type Bounds = ApiSchemas['Bounds']
 
+/** Of latitude, on the sphere that `getDistanceMeters` uses. */
+export const METERS_PER_DEGREE = 111_195
+
 // The ruler is ellipsoidal and distances are spherical; they differ by less than this factor.
 const ELLIPSOID_MARGIN_FACTOR = 1.01
+
+export function convertToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180
+}
 
 export function getDistanceMeters(from: Position, to: Position): number {
   return getGreatCircleKilometers(from.lng, from.lat, to.lng, to.lat) * 1000
@@ -16,6 +23,16 @@ export function getDistanceMeters(from: Position, to: Position): number {
 /** Clockwise from true north, from 0 to 360. */
 export function getBearingDegrees(from: Position, to: Position): number {
   return (new CheapRuler(from.lat).bearing([from.lng, from.lat], [to.lng, to.lat]) + 360) % 360
+}
+
+export function getDestination(from: Position, distanceMeters: number, bearingDegrees: number): Position {
+  const [lng, lat] = new CheapRuler(from.lat, 'meters').destination(
+    [from.lng, from.lat],
+    distanceMeters,
+    bearingDegrees
+  )
+
+  return { lat, lng }
 }
 
 /** Returns bounds that contain every position within `radiusMeters` of `center`. */

@@ -2,10 +2,13 @@ import type { LocationFix } from '@domain/entities/LocationFix'
 
 export type LocationPermission = 'undetermined' | 'granted' | 'denied'
 
+/** Both use GPS; 'navigation' is more precise and uses more power. */
+export type LocationAccuracy = 'high' | 'navigation'
+
 export type LocationProvider = {
   getPermission: () => Promise<LocationPermission>
   /** Resolves to 'denied' without a prompt when the system no longer allows one. */
   requestPermission: () => Promise<LocationPermission>
   /** Calls `onUnavailable` when the device's location services are off. Returns a function that stops the watcher. */
-  watchFixes: (onFix: (fix: LocationFix) => void, onUnavailable: () => void) => () => void
+  watchFixes: (onFix: (fix: LocationFix) => void, onUnavailable: () => void, accuracy: LocationAccuracy) => () => void
 }

@@ -8,6 +8,7 @@ export function useLocationWatcher(): void {
   const { errorReporter, locationProvider, locationStore } = useDependencies()
   const isForeground = useIsForeground()
   const isGranted = useStore(locationStore, state => state.permission === 'granted')
+  const accuracy = useStore(locationStore, state => (state.isUnderway ? 'navigation' : 'high'))
 
   // The user can change the permission in the system settings while the app is in the background.
   useEffect(() => {
@@ -28,7 +29,8 @@ export function useLocationWatcher(): void {
 
     return locationProvider.watchFixes(
       fix => locationStore.setState({ fix, isUnavailable: false }),
-      () => locationStore.setState({ isUnavailable: true })
+      () => locationStore.setState({ isUnavailable: true }),
+      accuracy
     )
-  }, [isForeground, isGranted, locationProvider, locationStore])
+  }, [accuracy, isForeground, isGranted, locationProvider, locationStore])
 }

@@ -1,13 +1,17 @@
 import type { LocationFix } from '@domain/entities/LocationFix'
 import type { ErrorReporter } from '@domain/services/ErrorReporter'
-import type { LocationProvider } from '@domain/services/LocationProvider'
+import type { LocationAccuracy, LocationProvider } from '@domain/services/LocationProvider'
 import * as Location from 'expo-location'
 
 const SERVICES_CHECK_INTERVAL_MS = 10_000
 
+// The default, Balanced, does not use GPS.
+const EXPO_ACCURACIES: Record<LocationAccuracy, Location.Accuracy> = {
+  high: Location.Accuracy.High,
+  navigation: Location.Accuracy.BestForNavigation
+}
+
 const WATCH_OPTIONS: Location.LocationOptions = {
-  // The default, Balanced, does not use GPS.
-  accuracy: Location.Accuracy.High,
   // Android's default of 50 m would let the fix of an anchored boat become stale.
   distanceInterval: 0,
   // Declining Android's dialog for network location would fail the watcher, although GPS works without it.
@@ -21,7 +25,7 @@ export function createExpoLocationProvider(errorReporter: ErrorReporter): Locati
 
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
-    watchFixes: (onFix, onUnavailable) => {
+    watchFixes: (onFix, onUnavailable, accuracy) => {
       let isStopped = false
 
       function handleLocation(location: Location.LocationObject) {
@@ -42,7 +46,8 @@ export function createExpoLocationProvider(errorReporter: ErrorReporter): Locati
         }
       }
 
-      const subscriptionPromise = Location.watchPositionAsync(WATCH_OPTIONS, handleLocation, handleUnavailable).catch(
+      const options = { ...WATCH_OPTIONS, accuracy: EXPO_ACCURACIES[accuracy] }
+      const subscriptionPromise = Location.watchPositionAsync(options, handleLocation, handleUnavailable).catch(
         (error: unknown) => {
           errorReporter.captureError(error)
           handleUnavailable()
@@ -62,11 +67,13 @@ export function createExpoLocationProvider(errorReporter: ErrorReporter): Locati
   }
 }
 
+/** An unknown value is negative on iOS and 0 on Android, where a course of exactly 0 therefore does not mean north. */
 function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return {
-    // An unknown accuracy is negative on iOS and 0 on Android.
     accuracyMeters: coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : null,
+    courseDegrees: coords.heading !== null && coords.heading > 0 ? coords.heading : null,
     position: { lat: coords.latitude, lng: coords.longitude },
+    speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
     timestampMs: timestamp
   }
 }

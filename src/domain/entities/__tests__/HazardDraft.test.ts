@@ -1,4 +1,5 @@
-import { buildHazard, NOW, ORIGIN } from '../../__tests__/builders'
+import { buildHazard, NOW } from '../../__tests__/builders'
+import { buildFix } from '../../__tests__/locationBuilders'
 import { getFixPositionSource, getHazardFormValues, hazardFormSchema, type HazardFormValues } from '../HazardDraft'
 
 function parseForm(overrides: Partial<HazardFormValues>) {
@@ -62,7 +63,7 @@ describe('getFixPositionSource', () => {
     [0, 51, 'unreliable'],
     [0, null, 'unreliable']
   ])('rates a fix aged %i ms with accuracy %j m as %s', (ageMs, accuracyMeters, expectedKind) => {
-    const fix = { accuracyMeters, position: ORIGIN, timestampMs: NOW.getTime() - ageMs }
+    const fix = buildFix({ accuracyMeters, timestampMs: NOW.getTime() - ageMs })
 
     expect(getFixPositionSource(fix, NOW).kind).toBe(expectedKind)
   })

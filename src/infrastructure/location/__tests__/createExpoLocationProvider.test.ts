@@ -1,3 +1,4 @@
+import type { LocationAccuracy } from '@domain/services/LocationProvider'
 import * as Location from 'expo-location'
 import { createExpoLocationProvider } from '../createExpoLocationProvider'
 
@@ -8,17 +9,26 @@ const hasServicesEnabledAsync = jest.mocked(Location.hasServicesEnabledAsync)
 const subscription = { remove: jest.fn() }
 const errorReporter = { captureError: jest.fn() }
 
-function startWatcher() {
+function startWatcher(accuracy: LocationAccuracy = 'high') {
   const onFix = jest.fn()
   const onUnavailable = jest.fn()
-  const stopWatcher = createExpoLocationProvider(errorReporter).watchFixes(onFix, onUnavailable)
+  const stopWatcher = createExpoLocationProvider(errorReporter).watchFixes(onFix, onUnavailable, accuracy)
 
   return { onFix, onUnavailable, stopWatcher }
 }
 
-function emitLocation(accuracy: number | null) {
+function emitLocation(overrides: Partial<Location.LocationObjectCoords> = {}) {
   watchPositionAsync.mock.lastCall?.[1]({
-    coords: { accuracy, altitude: null, altitudeAccuracy: null, heading: -1, latitude: 45, longitude: -68, speed: -1 },
+    coords: {
+      accuracy: 4,
+      altitude: null,
+      altitudeAccuracy: null,
+      heading: 12,
+      latitude: 45,
+      longitude: -68,
+      speed: 9,
+      ...overrides
+    },
     timestamp: 1000
   })
 }
@@ -49,20 +59,48 @@ it('requests GPS fixes even while the device is stationary', () => {
   expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({ accuracy: Location.Accuracy.High, distanceInterval: 0 })
 })
 
+it('requests the best accuracy for navigation', () => {
+  startWatcher('navigation')
+
+  expect(watchPositionAsync.mock.lastCall?.[0]).toMatchObject({ accuracy: Location.Accuracy.BestForNavigation })
+})
+
 it('converts a location to a fix', () => {
   const { onFix } = startWatcher()
 
-  emitLocation(4)
+  emitLocation()
 
-  expect(onFix).toHaveBeenCalledWith({ accuracyMeters: 4, position: { lat: 45, lng: -68 }, timestampMs: 1000 })
+  expect(onFix).toHaveBeenCalledWith({
+    accuracyMeters: 4,
+    courseDegrees: 12,
+    position: { lat: 45, lng: -68 },
+    speedMps: 9,
+    timestampMs: 1000
+  })
 })
 
 it.each([null, -1, 0])('treats an accuracy of %p as unknown', accuracy => {
   const { onFix } = startWatcher()
 
-  emitLocation(accuracy)
+  emitLocation({ accuracy })
 
   expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ accuracyMeters: null }))
+})
+
+it.each([null, -1, 0])('treats a heading of %p as unknown', heading => {
+  const { onFix } = startWatcher()
+
+  emitLocation({ heading })
+
+  expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ courseDegrees: null }))
+})
+
+it.each([null, -1])('treats a speed of %p as unknown', speed => {
+  const { onFix } = startWatcher()
+
+  emitLocation({ speed })
+
+  expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ speedMps: null }))
 })
 
 it('does not call onUnavailable while location services are on', async () => {
@@ -114,7 +152,7 @@ it('delivers no fix after the stop call', () => {
   const { onFix, stopWatcher } = startWatcher()
   stopWatcher()
 
-  emitLocation(4)
+  emitLocation()
 
   expect(onFix).not.toHaveBeenCalled()
 })

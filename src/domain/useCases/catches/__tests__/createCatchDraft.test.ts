@@ -3,10 +3,11 @@ import { getBoundsAround } from '@domain/entities/Position'
 import { createLakeStore } from '@stores/lakeStore'
 import { createMemoryStorage } from '../../../../../dev/fakes/createMemoryStorage'
 import { buildBoundary, buildLake, NOW, offsetPosition, ORIGIN, USER_ID } from '../../../__tests__/builders'
+import { buildFix } from '@domain/__tests__/locationBuilders'
 import { buildFishId } from '../../../__tests__/catchBuilders'
 import { createCatchDraft, createDraftFromFishId } from '../createCatchDraft'
 
-const FIX = { accuracyMeters: 5, position: ORIGIN, timestampMs: NOW.getTime() }
+const FIX = buildFix()
 const CONTEXT = { chosenLake: undefined, fix: FIX, userId: USER_ID }
 
 function buildDependencies() {
