@@ -37,11 +37,14 @@ export type MapPolyline = { color: string; id: string; positions: Position[]; wi
 export type TileOverlay = { urlTemplate: string; zIndex: number }
 
 export type MapViewHandle = {
-  /** Centers on `center` inside the padding; keeps the zoom when `zoom` is omitted. Safe before the map is ready. */
-  moveCamera: (center: Position, zoom?: number) => void
+  /**
+   * Centers on `center` inside the padding and turns the map so that `headingDegrees` is up; markers stay upright. An
+   * omitted value is kept. Safe before the map is ready.
+   */
+  moveCamera: (center: Position, zoom?: number, headingDegrees?: number) => void
 }
 
-/** The map fills its parent, is always north-up and never tilts. */
+/** The map fills its parent and never tilts. It starts north-up, and no gesture rotates it. */
 export type MapViewProps = {
   accuracyCircle?: { center: Position; radiusMeters: number }
   initialCamera: MapCamera

@@ -15,7 +15,7 @@ import {
   type ReactNode
 } from 'react'
 import { addPressListeners } from './addPressListeners'
-import { getViewport, setCamera } from './camera'
+import { getRotationStyle, getViewport, setCamera } from './camera'
 import { LeafletAccuracyCircle } from './LeafletAccuracyCircle'
 import { LeafletMarker } from './LeafletMarker'
 import { LeafletShapes } from './LeafletShapes'
@@ -52,6 +52,7 @@ export function LeafletMapView({
   const containerRef = useRef<HTMLDivElement>(null)
   const initialCameraRef = useRef(initialCamera)
   const [map, setMap] = useState<LeafletMap | null>(null)
+  const [headingDegrees, setHeadingDegrees] = useState<number>()
   const colors = isSatellite ? SATELLITE_COLORS : theme.colors
 
   const handleLongPress = useEffectEvent((position: Position) => onLongPress?.(position))
@@ -99,7 +100,8 @@ export function LeafletMapView({
   }, [map, padding.bottom, padding.top])
 
   useImperativeHandle(ref, () => ({
-    moveCamera(center, zoom) {
+    moveCamera(center, zoom, nextHeadingDegrees) {
+      setHeadingDegrees(previousDegrees => nextHeadingDegrees ?? previousDegrees)
       if (map) {
         setCamera(map, { center, zoom: zoom ?? map.getZoom() }, padding)
       } else {
@@ -109,12 +111,11 @@ export function LeafletMapView({
   }))
 
   return (
-    <div
-      data-testid={testID}
-      inert={!isInteractive}
-      ref={containerRef}
-      style={{ ...containerStyle, backgroundColor: colors.mapLand }}
-    >
+    <div data-testid={testID} inert={!isInteractive} style={containerStyle}>
+      <div
+        ref={containerRef}
+        style={{ ...containerStyle, ...getRotationStyle(headingDegrees, padding), backgroundColor: colors.mapLand }}
+      />
       {map && (
         <>
           {waterPolygons.map(({ geometry, id }) => (
@@ -133,6 +134,7 @@ export function LeafletMapView({
           {accuracyCircle && <LeafletAccuracyCircle {...accuracyCircle} color={theme.colors.primary} map={map} />}
           {markers.map(marker => (
             <LeafletMarker
+              headingDegrees={headingDegrees ?? 0}
               key={marker.id}
               map={map}
               marker={marker}
@@ -172,4 +174,4 @@ function createLeafletMap(container: HTMLElement): LeafletMap {
   return map.on('unload', () => resizeObserver.disconnect())
 }
 
-const containerStyle: CSSProperties = { inset: 0, isolation: 'isolate', position: 'absolute' }
+const containerStyle: CSSProperties = { inset: 0, isolation: 'isolate', overflow: 'clip', position: 'absolute' }

@@ -1,10 +1,12 @@
 import type { MapMarker, MapViewProps, MarkerImage } from '@/types/map'
 import { Asset } from 'expo-asset'
-import { DomEvent, Icon, Marker, type Map as LeafletMap } from 'leaflet'
+import { DivIcon, DomEvent, Marker, type Map as LeafletMap } from 'leaflet'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 import { toPosition } from './camera'
 
 type LeafletMarkerProps = {
+  /** The map's rotation, which the marker undoes to stay upright. */
+  headingDegrees: number
   map: LeafletMap
   marker: MapMarker
   onDragEnd: MapViewProps['onMarkerDragEnd']
@@ -14,7 +16,7 @@ type LeafletMarkerProps = {
 // Leaflet adds each marker's y coordinate in pixels to its z-index.
 const Z_INDEX_STEP = 10_000
 
-export function LeafletMarker({ map, marker, onDragEnd, onPress }: LeafletMarkerProps): ReactNode {
+export function LeafletMarker({ headingDegrees, map, marker, onDragEnd, onPress }: LeafletMarkerProps): ReactNode {
   const { accessibilityLabel, id, image, isDraggable = false, position, zIndex } = marker
   const [layer] = useState(() => new Marker(position, { autoPanOnFocus: false, icon: createIcon(image) }))
   const handleDragEnd = useEffectEvent(() => onDragEnd?.(toPosition(layer.getLatLng()), id))
@@ -47,10 +49,17 @@ export function LeafletMarker({ map, marker, onDragEnd, onPress }: LeafletMarker
     }
   }, [accessibilityLabel, image, isDraggable, layer, map, zIndex])
 
+  useEffect(() => {
+    layer.getElement()?.style.setProperty('--heading', `${headingDegrees}deg`)
+  }, [headingDegrees, layer, map])
+
   return null
 }
 
-function createIcon({ size, source }: MarkerImage): Icon {
+function createIcon({ size, source }: MarkerImage): DivIcon {
   // On the web, Metro resolves an image to its 1x file at every pixel ratio.
-  return new Icon({ iconSize: [size, size], iconUrl: Asset.fromModule(source).uri.replace('.png', '@3x.png') })
+  const url = Asset.fromModule(source).uri.replace('.png', '@3x.png')
+  const html = `<img alt="" src="${url}" style="pointer-events: none; rotate: var(--heading); width: ${size}px">`
+
+  return new DivIcon({ className: '', html, iconSize: [size, size] })
 }

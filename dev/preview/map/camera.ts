@@ -2,6 +2,9 @@ import type { MapCamera, MapPadding, MapViewport } from '@/types/map'
 import type { Position } from '@domain/entities/Position'
 import type { LatLng, Map as LeafletMap } from 'leaflet'
 import clamp from 'lodash/clamp'
+import type { CSSProperties } from 'react'
+
+const ROTATION_MARGIN_PIXELS = 400
 
 export function toPosition({ lat, lng }: LatLng): Position {
   return { lat, lng }
@@ -23,5 +26,18 @@ export function getViewport(map: LeafletMap, padding: MapPadding): MapViewport {
   return {
     bounds: { east: southEast.lng, north: northWest.lat, south: southEast.lat, west: northWest.lng },
     zoom: map.getZoom()
+  }
+}
+
+/** Leaflet cannot rotate, so its container does, enlarged to keep the corners of the screen covered. */
+export function getRotationStyle(headingDegrees: number | undefined, padding: MapPadding): CSSProperties {
+  if (headingDegrees === undefined) {
+    return {}
+  }
+
+  return {
+    inset: -ROTATION_MARGIN_PIXELS,
+    rotate: `${-headingDegrees}deg`,
+    transformOrigin: `50% calc(50% + ${(padding.top - padding.bottom) / 2}px)`
   }
 }

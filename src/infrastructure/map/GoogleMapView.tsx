@@ -52,7 +52,7 @@ export function GoogleMapView({
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null)
   const camera = useGoogleCamera(mapRef, ref, initialCamera, padding)
-  const viewport = useGoogleViewport(mapRef, padding, onViewportChange)
+  const viewport = useGoogleViewport(mapRef, padding, camera.getHeading, onViewportChange)
   const { colors } = theme
 
   // iOS emits the drag event only on the marker, and a new handler identity would render every marker again.

@@ -1,6 +1,6 @@
 import type { MapViewport } from '@/types/map'
-import { getDegreesPerPoint } from '@domain/entities/MapCamera'
-import type { Position } from '@domain/entities/Position'
+import { getDegreesPerPoint, type MapSize } from '@domain/entities/MapCamera'
+import { convertToRadians, type Position } from '@domain/entities/Position'
 import round from 'lodash/round'
 import type { BoundingBox, LatLng, Region } from 'react-native-maps'
 
@@ -25,10 +25,12 @@ export function convertToRegion({ northEast, southWest }: BoundingBox): Region {
   }
 }
 
-/** `width` is the width of the map in points. */
-export function convertToViewport(region: Region, width: number): MapViewport {
+/** `region` is the north-up box around a map area of `size` that is rotated by `headingDegrees`. */
+export function convertToViewport(region: Region, size: MapSize, headingDegrees: number): MapViewport {
   const { latitude, latitudeDelta, longitude, longitudeDelta } = region
-  const scale = (width * getDegreesPerPoint(0, latitude).lng) / longitudeDelta
+  const heading = convertToRadians(headingDegrees)
+  const regionWidth = Math.abs(size.width * Math.cos(heading)) + Math.abs(size.height * Math.sin(heading))
+  const scale = (regionWidth * getDegreesPerPoint(0, latitude).lng) / longitudeDelta
 
   return {
     bounds: {

@@ -22,6 +22,7 @@ export function useGoogleCamera(
     zoom: initialZoom
   })
   const isReadyRef = useRef(false)
+  const headingRef = useRef<number>(undefined)
   // The last requested camera, or null once the user has moved the map.
   const targetRef = useRef<Partial<Camera> | null>(initialCamera)
 
@@ -37,9 +38,14 @@ export function useGoogleCamera(
   }
 
   useImperativeHandle(handleRef, () => ({
-    moveCamera: (center, zoom) => {
+    moveCamera: (center, zoom, headingDegrees) => {
+      headingRef.current = headingDegrees ?? headingRef.current
       // Without the previous target's zoom, a move that interrupts a zoom animation would stop it halfway.
-      targetRef.current = { center: convertToLatLng(center), zoom: zoom ?? targetRef.current?.zoom }
+      targetRef.current = {
+        center: convertToLatLng(center),
+        heading: headingRef.current,
+        zoom: zoom ?? targetRef.current?.zoom
+      }
       moveToTarget()
     }
   }))
@@ -60,5 +66,9 @@ export function useGoogleCamera(
     targetRef.current = null
   }
 
-  return { clearTarget, handleMapReady, initialCamera }
+  function getHeading() {
+    return headingRef.current ?? 0
+  }
+
+  return { clearTarget, getHeading, handleMapReady, initialCamera }
 }

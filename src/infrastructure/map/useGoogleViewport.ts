@@ -9,6 +9,7 @@ import { convertToRegion, convertToViewport } from './googleCoordinates'
 export function useGoogleViewport(
   mapRef: RefObject<MapView | null>,
   padding: MapPadding,
+  getHeading: () => number,
   onViewportChange: ((viewport: MapViewport) => void) | undefined
 ) {
   const [isReady, setIsReady] = useState(false)
@@ -17,7 +18,8 @@ export function useGoogleViewport(
   function reportRegion(region: Region) {
     // Android can report an empty region before its first layout.
     if (width > 0 && region.longitudeDelta > 0) {
-      onViewportChange?.(convertToViewport(region, width))
+      const size = { height: height - padding.top - padding.bottom, width }
+      onViewportChange?.(convertToViewport(region, size, getHeading()))
     }
   }
 

@@ -28,6 +28,7 @@ export function FakeMapView({
   tileOverlays = []
 }: MapViewProps): ReactNode {
   const [camera, setCamera] = useState(initialCamera)
+  const [headingDegrees, setHeadingDegrees] = useState(0)
   const visibleHeightPoints = MAP_HEIGHT_POINTS - (padding ? padding.top + padding.bottom : 0)
   const reportViewport = useEffectEvent((movedCamera: MapCamera) =>
     onViewportChange?.(getViewport(movedCamera, visibleHeightPoints))
@@ -38,11 +39,15 @@ export function FakeMapView({
   }, [camera])
 
   useImperativeHandle(ref, () => ({
-    moveCamera: (center, zoom) => setCamera(previous => ({ center, zoom: zoom ?? previous.zoom }))
+    moveCamera: (center, zoom, nextHeadingDegrees) => {
+      setCamera(previous => ({ center, zoom: zoom ?? previous.zoom }))
+      setHeadingDegrees(previousDegrees => nextHeadingDegrees ?? previousDegrees)
+    }
   }))
 
   const mapProps = {
     camera,
+    headingDegrees,
     onMapLongPress: onLongPress,
     onMapPan(center: Position, zoom = camera.zoom) {
       onPan?.()
@@ -55,7 +60,7 @@ export function FakeMapView({
   }
 
   return (
-    <View testID={testID} {...(isInteractive ? mapProps : { camera })}>
+    <View testID={testID} {...(isInteractive ? mapProps : { camera, headingDegrees })}>
       {markers.map(marker => {
         const handleDragEnd = (position: Position) => onMarkerDragEnd?.(position, marker.id)
         const markerProps = { marker, onDragEnd: marker.isDraggable ? handleDragEnd : undefined }

@@ -15,6 +15,7 @@ export async function findMap(testID: string) {
       fireEvent(await findMarker(label), 'dragEnd', position),
     findMarker,
     getCamera: (): MapCamera => map.props.camera,
+    getHeading: (): number => map.props.headingDegrees,
     listMarkers: (): MapMarker[] =>
       within(map)
         .queryAllByTestId('map-marker')

@@ -37,6 +37,14 @@ it('animates to the requested camera', async () => {
   expect(nativeMap.animateCamera).toHaveBeenCalledWith({ center: CENTER, zoom: 16 }, expect.anything())
 })
 
+it('turns to the requested heading', async () => {
+  const { handleRef } = await renderReadyMap()
+
+  handleRef.current?.moveCamera(POSITION, 16, 90)
+
+  expect(nativeMap.animateCamera).toHaveBeenCalledWith({ center: CENTER, heading: 90, zoom: 16 }, expect.anything())
+})
+
 it('moves without animation when motion is reduced', async () => {
   jest.mocked(useReducedMotion).mockReturnValue(true)
   const { handleRef } = await renderReadyMap()

@@ -11,11 +11,11 @@ const VIEWPORT = { bounds: { east: -55, north: 50, south: 30, west: -100 }, zoom
 
 async function renderReadyMap() {
   const onViewportChange = jest.fn()
-  const { updateProps } = renderGoogleMap({ onViewportChange, padding: { bottom: 200, top: 0 } })
+  const { handleRef, updateProps } = renderGoogleMap({ onViewportChange, padding: { bottom: 200, top: 0 } })
   await emitMapEvent('onMapReady')
   await fireEventAsync(screen.getByTestId('map'), 'layout', LAYOUT_EVENT)
 
-  return { onViewportChange, updateProps }
+  return { handleRef, onViewportChange, updateProps }
 }
 
 beforeEach(() => {
@@ -42,6 +42,17 @@ it('reports the viewport when a camera movement ends', async () => {
     bounds: { east: -78.75, north: 45, south: 35, west: -101.25 },
     zoom: 5
   })
+})
+
+it('reports the true zoom of a rotated map', async () => {
+  const { handleRef, onViewportChange } = await renderReadyMap()
+  handleRef.current?.moveCamera({ lat: 40, lng: -90 }, 4, 90)
+
+  // With east up, the 600 points above the padding span the longitudes.
+  const longitudeDelta = (600 / 512) * 45
+  await emitMapEvent('onRegionChangeComplete', { latitude: 40, latitudeDelta: 10, longitude: -90, longitudeDelta })
+
+  expect(onViewportChange).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 4 }))
 })
 
 it('reports the viewport when the padding changes', async () => {
