@@ -8,7 +8,7 @@ import shapely
 from shapely import MultiPolygon, Point
 from shapely.affinity import affine_transform
 
-from covewatch.bathymetry.grid import convert_to_pixels, find_tile
+from covewatch.bathymetry.grid import convert_to_pixels, find_tile, project_to_pixels
 from covewatch.bathymetry.importing.depth_model import build_depth_model
 from covewatch.bathymetry.importing.options import ChartOptions, DepthUnit
 from covewatch.bathymetry.importing.survey_reader import read_survey
@@ -100,3 +100,8 @@ def get_model_depth_ft(model, east=0, north=0):
     block = get_block(model, find_tile(**get_position(east, north), zoom=model.zoom))
     coordinates = shapely.get_coordinates(convert_to_degrees(Point(east, north)))
     return block.interpolate_depths(convert_to_pixels(coordinates, model.zoom)).item()
+
+
+def is_surveyed(model, east=0, north=0):
+    block = get_block(model, find_tile(**get_position(east, north), zoom=model.zoom))
+    return block.surveyed_water.intersects(project_to_pixels(convert_to_degrees(Point(east, north)), model.zoom))

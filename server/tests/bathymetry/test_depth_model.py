@@ -126,7 +126,7 @@ def test_raster_without_data_is_unsurveyed(tmp_path, marker, nodata):
     cells = build_raster_cells()
     cells[:, 15:] = marker
 
-    assert build_model(write_raster(tmp_path, cells, nodata=nodata)).surveyed_fraction == pytest.approx(0.48, abs=0.03)
+    assert build_model(write_raster(tmp_path, cells, nodata=nodata)).surveyed_fraction == pytest.approx(0.32, abs=0.01)
 
 
 def test_reduced_raster_keeps_a_one_cell_hump(tmp_path, monkeypatch):

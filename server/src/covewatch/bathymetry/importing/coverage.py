@@ -33,12 +33,13 @@ def measure_coverage_radius(mesh: Mesh, cell_size_meters: float) -> float:
 
 
 def divide_water(
-    water: BaseGeometry, covered_area: BaseGeometry, *, min_gap_area: float
+    water: BaseGeometry, covered_area: BaseGeometry, *, no_data_area: BaseGeometry, min_gap_area: float
 ) -> tuple[BaseGeometry, BaseGeometry]:
     """Return the surveyed and the unsurveyed water. A sliver just beyond `covered_area` counts as surveyed."""
     shapely.prepare(covered_area)
     gaps = extract_polygons(water.difference(covered_area))
-    unsurveyed = MultiPolygon([gap for gap in gaps if gap.area > min_gap_area or not covered_area.dwithin(gap, 1)])
+    gaps = [gap for gap in gaps if gap.area > min_gap_area or not covered_area.dwithin(gap, 1)]
+    unsurveyed = MultiPolygon(gaps).union(MultiPolygon(extract_polygons(water.intersection(no_data_area))))
     return water.difference(unsurveyed), unsurveyed
 
 

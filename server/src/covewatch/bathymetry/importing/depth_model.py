@@ -26,11 +26,12 @@ from covewatch.bathymetry.importing.coverage import (
     measure_coverage_radius,
 )
 from covewatch.bathymetry.importing.depths import convert_to_depths, find_no_data_markers, find_plausible_depths
+from covewatch.bathymetry.importing.gaps import find_polygon_gaps, find_raster_gaps
 from covewatch.bathymetry.importing.options import ChartOptions
 from covewatch.bathymetry.importing.pyramid import build_blocks
 from covewatch.bathymetry.importing.samples import Mesh, Samples, find_minimum_per_bin, sample_shoreline
 from covewatch.bathymetry.importing.surface import Surface
-from covewatch.bathymetry.importing.survey import ContourSurvey, PointSurvey, Survey
+from covewatch.bathymetry.importing.survey import ContourSurvey, PointSurvey, RasterSurvey, Survey
 from covewatch.bathymetry.importing.tracing import trace_contours
 from covewatch.imports.errors import ImportFileError
 from covewatch.imports.report import Diagnostic, ImportReport, ProgressCallback, ignore_progress
@@ -71,6 +72,7 @@ class SampledSurvey:
     samples: Samples
     max_depth_ft: float
     enclosed_area: BaseGeometry
+    no_data_area: BaseGeometry
 
 
 def build_depth_model(
@@ -95,7 +97,9 @@ def build_depth_model(
     mesh = Mesh(sampled.samples, grid.shore_points)
     radius = measure_coverage_radius(mesh, get_pixel_size_meters(shoreline.centroid.y, zoom))
     covered_area = buffer_points(sampled.samples.points, radius).union(sampled.enclosed_area)
-    surveyed, unsurveyed = divide_water(water, covered_area, min_gap_area=radius**2 / 4)
+    surveyed, unsurveyed = divide_water(
+        water, covered_area, no_data_area=sampled.no_data_area, min_gap_area=radius**2 / 4
+    )
 
     blocks = build_blocks(Surface(mesh), surveyed=surveyed, unsurveyed=unsurveyed, zoom=zoom, on_progress=on_progress)
     contours = trace_contours([block for block in blocks if block.tile.zoom == zoom])
@@ -124,17 +128,26 @@ def _sample_soundings(
     survey: PointSurvey, grid: LakeGrid, options: ChartOptions, report: ImportReport
 ) -> SampledSurvey:
     points = convert_to_pixels(survey.coordinates, grid.zoom)
-    indexes, depths_ft = _select_usable_points(survey, points, np.arange(len(points)), grid, options, report)
+    indexes, depths_ft, no_data_indexes = _select_usable_points(
+        survey, points, np.arange(len(points)), grid, options, report
+    )
     shallowest_indexes = find_minimum_per_bin(points[indexes], depths_ft, SOUNDING_BIN_SIZE_CELLS)
     samples = Samples(points[indexes], depths_ft).select_rows(shallowest_indexes)
-    return SampledSurvey(samples, float(depths_ft.max()), enclosed_area=MultiPolygon())
+    no_data_area = (
+        find_raster_gaps(survey, no_data_indexes, water=grid.water, shore_points=grid.shore_points, zoom=grid.zoom)
+        if isinstance(survey, RasterSurvey)
+        else MultiPolygon()
+    )
+    return SampledSurvey(samples, float(depths_ft.max()), enclosed_area=MultiPolygon(), no_data_area=no_data_area)
 
 
 def _sample_contours(
     survey: ContourSurvey, grid: LakeGrid, options: ChartOptions, report: ImportReport
 ) -> SampledSurvey:
     contours = sample_lines(survey, grid.zoom)
-    indexes, depths_ft = _select_usable_points(survey, contours.points, contours.line_indexes, grid, options, report)
+    indexes, depths_ft, no_data_indexes = _select_usable_points(
+        survey, contours.points, contours.line_indexes, grid, options, report
+    )
     contours = contours.select_rows(indexes)
     if survey.has_adjoining_bands and (bands := build_bands(survey.polygons, contours, depths_ft, grid.zoom)):
         has_shallow_limits = has_shallow_limit_values(bands, grid.water)
@@ -146,7 +159,8 @@ def _sample_contours(
         samples = build_contour_samples(contours, depths_ft, grid.shore_points)
     submerged_indexes = np.unique(contours.line_indexes[depths_ft > 0])
     submerged_lines = [project_to_pixels(survey.lines[index], grid.zoom) for index in submerged_indexes]
-    return SampledSurvey(samples, float(depths_ft.max()), find_enclosed_area(submerged_lines))
+    no_data_area = find_polygon_gaps(survey.polygons, no_data_indexes, grid.zoom)
+    return SampledSurvey(samples, float(depths_ft.max()), find_enclosed_area(submerged_lines), no_data_area)
 
 
 def _select_usable_points(
@@ -156,8 +170,8 @@ def _select_usable_points(
     grid: LakeGrid,
     options: ChartOptions,
     report: ImportReport,
-) -> tuple[IndexArray, FloatArray]:
-    """Return the indexes and depths of the `points` that are on the water and have a plausible value."""
+) -> tuple[IndexArray, FloatArray, IndexArray]:
+    """Return the indexes and depths of the usable `points` on the water, and the `value_indexes` of the others."""
     water_indexes = np.flatnonzero(shapely.contains_xy(grid.water, points[:, 0], points[:, 1]))
     if not water_indexes.size:
         data_center = project_to_degrees(shapely.Point(np.median(points, axis=0)), grid.zoom)
@@ -179,7 +193,7 @@ def _select_usable_points(
     if dry_count := len(np.unique(value_indexes[indexes[depths_ft < 0]])):
         reason = f"values above the surface are charted as 0 ft ({dry_count} of {len(survey.values)})"
         report.warnings.append(Diagnostic(survey.value_name, reason))
-    return indexes, depths_ft.clip(min=0)
+    return indexes, depths_ft.clip(min=0), implausible_value_indexes
 
 
 def _report_unusable_values(

@@ -12,9 +12,9 @@ from rasterio.errors import NotGeoreferencedWarning, RasterioError
 from rasterio.io import DatasetReader
 from shapely.geometry.base import BaseGeometry
 
-from covewatch.bathymetry.grid import FloatArray
+from covewatch.bathymetry.grid import BoolArray, FloatArray
 from covewatch.bathymetry.importing.samples import find_minimum_per_bin
-from covewatch.bathymetry.importing.survey import PointSurvey
+from covewatch.bathymetry.importing.survey import RasterSurvey
 from covewatch.imports.errors import ImportFileError
 from covewatch.imports.features import ReadOptions
 from covewatch.imports.projection import convert_to_wgs84, create_wgs84_transformer, require_crs
@@ -22,11 +22,13 @@ from covewatch.imports.projection import convert_to_wgs84, create_wgs84_transfor
 RASTER_SUFFIXES = (".tif", ".tiff", ".asc", ".img", ".adf", ".bag")
 MAX_SOUNDING_COUNT = 2_000_000
 CELLS_PER_STRIP = 1_000_000
+# A hole as large as a bin covers at least this share of some bin.
+MIN_NO_DATA_FRACTION = 0.25
 
 
 def read_raster_survey(
     path: Path, options: ReadOptions, *, band_name: str | None, shoreline: BaseGeometry
-) -> PointSurvey:
+) -> RasterSurvey:
     if options.where or options.lat_field or options.lng_field:
         raise ImportFileError(f"{path.name} is a raster; --where, --lat-field and --lng-field do not apply")
     try:
@@ -34,14 +36,29 @@ def read_raster_survey(
             crs = require_crs(path, options.crs or (dataset.crs.to_wkt() if dataset.crs else None))
             band = _select_band(dataset.count, band_name)
             rows, columns = _find_window(dataset, crs, shoreline)
-            table = np.concatenate([np.empty((0, 3)), *_read_strips(dataset, band, rows, columns)])
+            bin_size = math.ceil(math.sqrt(2 * len(rows) * len(columns) / MAX_SOUNDING_COUNT))
+            strips = list(_read_strips(dataset, band, rows, columns, bin_size))
+            window_transform = _get_transform_matrix(dataset) @ [[1, 0, columns.start], [0, 1, rows.start], [0, 0, 1]]
     except NotGeoreferencedWarning as error:
         raise ImportFileError(f"{path.name} is not georeferenced; export it as a GeoTIFF with its position") from error
     except RasterioError as error:
         raise ImportFileError(f"Cannot read {path.name} as a raster: {error}") from error
-    if not table.size:
+    if not any(table.size for table, _ in strips):
         raise ImportFileError(f"The data misses the lake: {path.name} has no values there; check --lake and --crs")
-    return PointSurvey(coordinates=convert_to_wgs84(table[:, :2], crs), values=table[:, 2], value_name=f"band {band}")
+
+    table = np.concatenate([table for table, _ in strips])
+    has_data = np.concatenate([has_data for _, has_data in strips])
+    centers = np.column_stack([table[:, :2] + 0.5, np.ones(len(table))]) @ window_transform.T
+    bin_columns, bin_rows = (table[:, :2] // bin_size).astype(int).T
+    return RasterSurvey(
+        coordinates=convert_to_wgs84(centers[:, :2], crs),
+        values=table[:, 2],
+        value_name=f"band {band}",
+        has_data=has_data,
+        bin_indexes=bin_rows * has_data.shape[1] + bin_columns,
+        bin_transform=window_transform @ np.diag([bin_size, bin_size, 1]),
+        crs=crs,
+    )
 
 
 def _select_band(band_count: int, band_name: str | None) -> int:
@@ -62,22 +79,28 @@ def _find_window(dataset: DatasetReader, crs: CRS, shoreline: BaseGeometry) -> t
     return range(int(rows.min()), math.ceil(rows.max())), range(int(columns.min()), math.ceil(columns.max()))
 
 
-def _read_strips(dataset: DatasetReader, band: int, rows: range, columns: range) -> Iterator[FloatArray]:
-    """Yield rows of [x, y, value]. A large raster is reduced to the extremes of each square bin of cells."""
+def _read_strips(
+    dataset: DatasetReader, band: int, rows: range, columns: range, bin_size: int
+) -> Iterator[tuple[FloatArray, BoolArray]]:
+    """Yield the extremes of each bin, as rows of [column, row, value] in the window, and which bins have data."""
     if not rows or not columns:
         return
-    bin_size = math.ceil(math.sqrt(2 * len(rows) * len(columns) / MAX_SOUNDING_COUNT))
     strip_height = bin_size * math.ceil(CELLS_PER_STRIP / len(columns) / bin_size)
     for top in rows[::strip_height]:
         window = (top, min(top + strip_height, rows.stop)), (columns.start, columns.stop)
         cells = np.ma.masked_invalid(dataset.read(band, window=window, masked=True))
-        offsets = np.argwhere(~np.ma.getmaskarray(cells))[:, ::-1].astype(float)
+        is_missing = np.ma.getmaskarray(cells)
+        offsets = np.argwhere(~is_missing)[:, ::-1] + np.array([0.0, top - rows.start])
         values = cells.compressed().astype(float) * dataset.scales[band - 1] + dataset.offsets[band - 1]
         # The sign of the depths is not known yet, so either extreme can be the shallowest cell.
         indexes = np.union1d(*(find_minimum_per_bin(offsets, sign * values, bin_size) for sign in (1, -1)))
-        centers = np.column_stack([offsets[indexes] + (columns.start + 0.5, top + 0.5), np.ones(len(indexes))])
-        x, y, _ = _get_transform_matrix(dataset) @ centers.T
-        yield np.column_stack([x, y, values[indexes]])
+        yield np.column_stack([offsets[indexes], values[indexes]]), _find_bins_with_data(is_missing, bin_size)
+
+
+def _find_bins_with_data(is_missing: BoolArray, bin_size: int) -> BoolArray:
+    cells = np.pad(is_missing, [(0, -size % bin_size) for size in is_missing.shape], mode="edge")
+    missing_fractions = cells.reshape(len(cells) // bin_size, bin_size, -1, bin_size).mean(axis=(1, 3))
+    return np.asarray(missing_fractions < MIN_NO_DATA_FRACTION)
 
 
 def _get_transform_matrix(dataset: DatasetReader) -> FloatArray:

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
+from pyproj import CRS
 from shapely import LineString
 from shapely.geometry.base import BaseGeometry
 
-from covewatch.bathymetry.grid import FloatArray
+from covewatch.bathymetry.grid import BoolArray, FloatArray, IndexArray
 from covewatch.imports.report import Diagnostic
 
 
@@ -24,17 +25,30 @@ class BaseSurvey:
 
 @dataclass(frozen=True, kw_only=True)
 class PointSurvey(BaseSurvey):
-    """Soundings, or the cells of a raster."""
+    """Soundings."""
 
     # One row of [lng, lat] for each value.
     coordinates: FloatArray
+
+
+@dataclass(frozen=True, kw_only=True)
+class RasterSurvey(PointSurvey):
+    """The cells of a raster, as soundings. They are grouped in square bins, of one cell unless the raster is large."""
+
+    # Rows and columns of bins.
+    has_data: BoolArray
+    # The flat index in `has_data` of each value.
+    bin_indexes: IndexArray
+    # Maps a bin's [column, row, 1] to [x, y, 1] in `crs`.
+    bin_transform: FloatArray
+    crs: CRS
 
 
 @dataclass(frozen=True)
 class ContourPolygon:
     # In WGS 84.
     geometry: BaseGeometry
-    # Of its rings, in the survey's `lines` and `values`.
+    # Of its rings, in the survey's `lines` and `values`. Empty if the polygon has no readable value.
     line_indexes: range
 
 

@@ -29,6 +29,7 @@ from covewatch.imports.projection import (
 from covewatch.imports.reader import FEATURE_SUFFIXES, AttributeFilter, read_features, require_suffix
 from covewatch.imports.report import Diagnostic
 from covewatch.imports.values import parse_number
+from covewatch.lakes.geometry import extract_polygons
 
 DEPTH_FIELDS = ("depth", "contour", "sounding", "z")
 RELATIVE_TOLERANCE = 0.001
@@ -92,6 +93,7 @@ def _convert_features(feature_set: FeatureSet, options: ChartOptions) -> Survey:
             value = _parse_depth(feature.attributes, depth_field, options.unit)
         except InvalidValueError as error:
             skipped.append(Diagnostic(feature.label, str(error)))
+            polygons += [ContourPolygon(_repair_polygon(part), range(0)) for part in extract_polygons(feature.geometry)]
             continue
         for geometry in _split_geometry(feature.geometry):
             start_index = len(parts)
@@ -115,7 +117,7 @@ def _convert_features(feature_set: FeatureSet, options: ChartOptions) -> Survey:
         **vars(survey),
         lines=[LineString([part, part] if isinstance(part, Point) else part.coords) for part in parts],
         polygons=polygons,
-        has_adjoining_bands=_has_adjoining_bands([polygon.geometry for polygon in polygons]),
+        has_adjoining_bands=_has_adjoining_bands([polygon.geometry for polygon in polygons if polygon.line_indexes]),
     )
 
 
