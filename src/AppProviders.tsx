@@ -15,7 +15,7 @@ type AppProvidersProps = {
 
 export function AppProviders({ children, services }: AppProvidersProps): ReactNode {
   const [dependencies] = useState(() => createAppDependencies(services))
-  const [persistOptions] = useState(() => createQueryPersistOptions(services.storage))
+  const [persistOptions] = useState(() => createQueryPersistOptions(services))
 
   return (
     <GestureHandlerRootView>

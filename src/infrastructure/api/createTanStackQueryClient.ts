@@ -1,10 +1,11 @@
+import type { AppServices } from '@/types/services'
 import { isRequestError, isTransientError } from '@domain/entities/RequestError'
 import type { Connectivity } from '@domain/services/Connectivity'
 import type { ErrorReporter } from '@domain/services/ErrorReporter'
-import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query'
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
+import { removeExpiredForecasts } from './removeExpiredForecasts'
 
 // The cache holds only copies of server data, so a new version discards it.
 const QUERY_CACHE_VERSION = '1'
@@ -33,7 +34,10 @@ export function createTanStackQueryClient(connectivity: Connectivity, errorRepor
   })
 }
 
-export function createQueryPersistOptions(storage: KeyValueStorage): PersistQueryClientProviderProps['persistOptions'] {
+export function createQueryPersistOptions({
+  now,
+  storage
+}: Pick<AppServices, 'now' | 'storage'>): PersistQueryClientProviderProps['persistOptions'] {
   return {
     buster: QUERY_CACHE_VERSION,
     dehydrateOptions: {
@@ -43,6 +47,11 @@ export function createQueryPersistOptions(storage: KeyValueStorage): PersistQuer
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
       key: 'queryCache',
+      serialize: ({ clientState, ...client }) => {
+        const queries = removeExpiredForecasts(clientState.queries, now())
+
+        return JSON.stringify({ ...client, clientState: { ...clientState, queries } })
+      },
       storage: { getItem: storage.getString, removeItem: storage.remove, setItem: storage.set }
     })
   }
