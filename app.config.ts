@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config'
 import { version } from './package.json'
 
 const APPLICATION_ID = 'com.covewatch.app'
+const NOTIFICATION_COLOR = '#CF4A0A'
 const SPLASH_BACKGROUND_COLOR = '#0D1B2A'
 const REQUIRED_RELEASE_VARIABLES = ['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_MAPS_IOS_API_KEY']
 
@@ -26,10 +27,12 @@ export default function createAppConfig(): ExpoConfig {
       blockedPermissions: [
         'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.USE_BIOMETRIC',
         'android.permission.USE_FINGERPRINT'
       ],
+      googleServicesFile: environment.GOOGLE_SERVICES_FILE || undefined,
       package: APPLICATION_ID,
       versionCode: buildNumber
     },
@@ -68,8 +71,18 @@ function listPlugins(environment: NodeJS.ProcessEnv, isDevelopment: boolean): Ex
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationWhenInUsePermission:
-          'Covewatch uses your location to show the hazards near you and to place the ones you report.',
+          'Covewatch uses your location to show and warn you about the hazards near you, and to place the ones you report.',
         motionUsagePermission: false
+      }
+    ],
+    [
+      'expo-notifications',
+      {
+        color: NOTIFICATION_COLOR,
+        defaultChannel: 'hazard-alerts',
+        // Android draws only the icon's alpha channel.
+        icon: './assets/images/splash-icon.png',
+        mode: isDevelopment ? 'development' : 'production'
       }
     ],
     ['expo-router', { root: 'src/app' }],

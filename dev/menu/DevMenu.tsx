@@ -3,21 +3,24 @@ import { useState, type ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import Wrench from 'lucide-react-native/icons/wrench'
+import type { PushSimulationStore } from '../fakes/createSimulatedPushNotifications'
 import type { SimulationStore } from '../fakes/createSimulationStore'
 import { PROVIDER_NAMES } from '../setDevProvider'
 import { DeviceSection } from './DeviceSection'
 import { IdentifierSection } from './IdentifierSection'
 import { LocationSection } from './LocationSection'
+import { NotificationSection } from './NotificationSection'
 import { ProviderSection } from './ProviderSection'
 import { SubscriptionSection } from './SubscriptionSection'
 import { TestLoginSection } from './TestLoginSection'
 
 type DevMenuProps = {
   hasDeviceLocation?: boolean
+  pushStore: PushSimulationStore
   simulationStore: SimulationStore
 }
 
-export function DevMenu({ hasDeviceLocation = false, simulationStore }: DevMenuProps): ReactNode {
+export function DevMenu({ hasDeviceLocation = false, pushStore, simulationStore }: DevMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   const closeMenu = () => setIsOpen(false)
 
@@ -44,6 +47,7 @@ export function DevMenu({ hasDeviceLocation = false, simulationStore }: DevMenuP
         <SubscriptionSection simulationStore={simulationStore} />
         <LocationSection hasDeviceLocation={hasDeviceLocation} simulationStore={simulationStore} />
         <DeviceSection simulationStore={simulationStore} />
+        <NotificationSection onTap={closeMenu} pushStore={pushStore} />
         {PROVIDER_NAMES.map(name => (
           <ProviderSection key={name} name={name} simulationStore={simulationStore} />
         ))}

@@ -4,6 +4,7 @@ import { createDeviceServices } from '@infrastructure/di/createDeviceServices'
 import Constants from 'expo-constants'
 import { createFakeBilling } from '../fakes/createFakeBilling'
 import { createSimulatedLocationProvider } from '../fakes/createSimulatedLocationProvider'
+import { createPushSimulationStore, createSimulatedPushNotifications } from '../fakes/createSimulatedPushNotifications'
 import { createSimulationStore } from '../fakes/createSimulationStore'
 import { createSwitchableNetwork } from '../fakes/createSwitchableNetwork'
 import { createSwitchablePhotoPicker } from '../fakes/createSwitchablePhotoPicker'
@@ -13,6 +14,7 @@ import { createSwitchableLocationProvider } from './createSwitchableLocationProv
 
 const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname
 const deviceServices = createDeviceServices(getDevApiUrl(metroHostname))
+const pushStore = createPushSimulationStore(deviceServices.storage)
 const simulationStore = createSimulationStore(deviceServices.storage)
 
 registerApp(
@@ -24,7 +26,8 @@ registerApp(
       device: deviceServices.locationProvider,
       simulated: createSimulatedLocationProvider(simulationStore, deviceServices.now)
     }),
-    photoPicker: createSwitchablePhotoPicker(simulationStore, deviceServices.photoPicker)
+    photoPicker: createSwitchablePhotoPicker(simulationStore, deviceServices.photoPicker),
+    pushNotifications: createSimulatedPushNotifications(pushStore, deviceServices.createUuid)
   },
-  <DevMenu hasDeviceLocation simulationStore={simulationStore} />
+  <DevMenu hasDeviceLocation pushStore={pushStore} simulationStore={simulationStore} />
 )

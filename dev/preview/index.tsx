@@ -1,5 +1,6 @@
 import '@expo/metro-runtime'
 import { registerApp } from '@/registerApp'
+import { createPushSimulationStore } from '../fakes/createSimulatedPushNotifications'
 import { createSimulationStore } from '../fakes/createSimulationStore'
 import { DevMenu } from '../menu/DevMenu'
 import { isDesktopWindow, mountPhoneFrame } from './phoneFrame'
@@ -11,7 +12,11 @@ if (isDesktopWindow()) {
   mountPhoneFrame()
 } else {
   const storage = createBrowserStorage()
+  const pushStore = createPushSimulationStore(storage)
   const simulationStore = createSimulationStore(storage)
   window.updateSimulation = changes => simulationStore.setState(changes)
-  registerApp(createPreviewServices(storage, simulationStore), <DevMenu simulationStore={simulationStore} />)
+  registerApp(
+    createPreviewServices(storage, simulationStore, pushStore),
+    <DevMenu pushStore={pushStore} simulationStore={simulationStore} />
+  )
 }

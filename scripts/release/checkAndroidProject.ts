@@ -13,6 +13,7 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.CAMERA',
   'android.permission.INTERNET',
+  'android.permission.POST_NOTIFICATIONS',
   'android.permission.VIBRATE',
   'android.permission.WRITE_EXTERNAL_STORAGE'
 ]

@@ -13,6 +13,7 @@ const EXPECTED_USAGE_KEYS = [
 
 export function checkIosProject(iosDirectory: string): void {
   const appDelegate = readFileSync(path.join(iosDirectory, 'Covewatch/AppDelegate.swift'), 'utf8')
+  const entitlements = readFileSync(path.join(iosDirectory, 'Covewatch/Covewatch.entitlements'), 'utf8')
   const infoPlist = readFileSync(path.join(iosDirectory, 'Covewatch/Info.plist'), 'utf8')
   const podfile = readFileSync(path.join(iosDirectory, 'Podfile'), 'utf8')
 
@@ -22,6 +23,7 @@ export function checkIosProject(iosDirectory: string): void {
     'AppDelegate.swift does not provide GOOGLE_MAPS_IOS_API_KEY'
   )
   assert.deepEqual(infoPlist.match(/\w+UsageDescription/g)?.sort(), EXPECTED_USAGE_KEYS)
+  assert.match(entitlements, /aps-environment<\/key>\s*<string>production/)
   assert.ok(!infoPlist.includes('UIBackgroundModes'), 'Info.plist must not declare UIBackgroundModes')
 
   console.log(`Project (ios): has the Maps key and the ${EXPECTED_USAGE_KEYS.length} expected usage descriptions`)

@@ -2,6 +2,8 @@ import type { CatchDraft } from '@domain/entities/CatchDraft'
 import type { HazardDraft } from '@domain/entities/HazardDraft'
 import type { ApiClient } from '@domain/services/ApiClient'
 import type { Billing } from '@domain/services/Billing'
+import type { PackApi } from '@domain/services/PackApi'
+import type { PackReader } from '@domain/services/PackReader'
 import type { QueueDependencies } from '@domain/useCases/queue/processPendingActions'
 import type { CatchStore } from '@stores/catchStore'
 import type { DraftStore } from '@stores/draftStore'
@@ -10,6 +12,8 @@ import type { HazardStore } from '@stores/hazardStore'
 import type { LakeStore } from '@stores/lakeStore'
 import type { LocationStore } from '@stores/locationStore'
 import type { MapStore } from '@stores/mapStore'
+import type { OfflineLakeStore } from '@stores/offlineLakeStore'
+import type { PackDownloadStore } from '@stores/packDownloadStore'
 import type { PendingActionStore } from '@stores/pendingActionStore'
 import type { SessionStore } from '@stores/sessionStore'
 import type { SettingsStore } from '@stores/settingsStore'
@@ -31,6 +35,10 @@ export type AppDependencies = AppServices & {
   lakeRepository: LakeStore
   locationStore: LocationStore
   mapStore: MapStore
+  offlineLakeRepository: OfflineLakeStore
+  packApi: PackApi
+  packDownloadRepository: PackDownloadStore
+  packReader: PackReader
   pendingActionRepository: PendingActionStore
   queryClient: QueryClient
   sendAction: QueueDependencies['sendAction']

@@ -4,8 +4,10 @@ import type { Connectivity } from '@domain/services/Connectivity'
 import type { ErrorReporter } from '@domain/services/ErrorReporter'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import type { LocationProvider } from '@domain/services/LocationProvider'
+import type { PackStorage } from '@domain/services/PackStorage'
 import type { PhotoPicker } from '@domain/services/PhotoPicker'
 import type { PhotoStorage } from '@domain/services/PhotoStorage'
+import type { PushNotifications } from '@domain/services/PushNotifications'
 import type { TokenStorage } from '@domain/services/TokenStorage'
 import type { ComponentType } from 'react'
 import type { DateTimePickerProps } from './dateTimePicker'
@@ -34,8 +36,10 @@ export type AppServices = {
   MapView: ComponentType<MapViewProps>
   now: () => Date
   openAppSettings: () => Promise<void>
+  packStorage: PackStorage
   photoPicker: PhotoPicker
   photoStorage: PhotoStorage
+  pushNotifications: PushNotifications
   shareFile: (file: SharedFile) => Promise<void>
   shareText: (text: string) => Promise<void>
   storage: KeyValueStorage

@@ -7,6 +7,7 @@ import { z } from 'zod'
 import { createDevSession, type TestLogin } from '../../dev/createDevSession'
 import { LOON_POND_POSITION } from '../../dev/demoPositions'
 import { getDevIdentifier, setDevIdentifier, type IdentifierFailureMode } from '../../dev/devIdentifier'
+import { listDevAlerts } from '../../dev/listDevAlerts'
 import { PROVIDER_NAMES, setDevProvider, type DevProvider, type ProviderName } from '../../dev/setDevProvider'
 import { setDevSubscription, type DevSubscription } from '../../dev/setDevSubscription'
 import { createAnglerActions } from './createAnglerActions'
@@ -42,10 +43,13 @@ export function createTestBackend(apiUrl: string, fetch: typeof globalThis.fetch
     return {
       ...createAnglerActions(api),
       api,
+      enableAlerts: () => api.PUT('/v1/me/alert-settings', { body: { isEnabled: true } }),
       flagFuelReport: (reportId: string) =>
         api.POST('/v1/fuel-reports/{fuel_report_id}/flags', { params: { path: { fuel_report_id: reportId } } }),
+      getAlertSettings: () => getResponseData(api.GET('/v1/me/alert-settings')),
       getHazard: (hazardId: string) =>
         getResponseData(api.GET('/v1/hazards/{hazard_id}', buildHazardOptions(hazardId))),
+      listAlerts: () => listDevAlerts(apiUrl, session.user.id, fetch),
       listOwnHazards: async () => (await getResponseData(api.GET('/v1/me/hazards'))).items,
       /** Defaults to a rock at `LOON_POND_POSITION`. */
       reportHazard: (fields: Partial<ApiSchemas['HazardCreate']> = {}) =>

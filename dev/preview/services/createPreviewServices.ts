@@ -5,8 +5,13 @@ import packageJson from '../../../package.json'
 import { ALWAYS_ONLINE_CONNECTIVITY } from '../../fakes/alwaysOnlineConnectivity'
 import { createDataUriPhotoStorage } from '../../fakes/createDataUriPhotoStorage'
 import { createFakeBilling } from '../../fakes/createFakeBilling'
+import { createKeyValuePackStorage } from '../../fakes/createKeyValuePackStorage'
 import { createPlaintextTokenStorage } from '../../fakes/createPlaintextTokenStorage'
 import { createSimulatedLocationProvider } from '../../fakes/createSimulatedLocationProvider'
+import {
+  createSimulatedPushNotifications,
+  type PushSimulationStore
+} from '../../fakes/createSimulatedPushNotifications'
 import type { SimulationStore } from '../../fakes/createSimulationStore'
 import { createSwitchableNetwork } from '../../fakes/createSwitchableNetwork'
 import { createSwitchablePhotoPicker } from '../../fakes/createSwitchablePhotoPicker'
@@ -16,7 +21,12 @@ import { LeafletMapView } from '../map/LeafletMapView'
 import { BrowserDateTimePicker } from './BrowserDateTimePicker'
 import { createFileInputPhotoPicker } from './createFileInputPhotoPicker'
 
-export function createPreviewServices(storage: KeyValueStorage, simulationStore: SimulationStore): AppServices {
+export function createPreviewServices(
+  storage: KeyValueStorage,
+  simulationStore: SimulationStore,
+  pushStore: PushSimulationStore
+): AppServices {
+  const apiUrl = storage.getString(API_URL_STORAGE_KEY) ?? getDevApiUrl(location.hostname)
   const now = () => new Date()
 
   return {
@@ -25,7 +35,7 @@ export function createPreviewServices(storage: KeyValueStorage, simulationStore:
       createWebSocket: url => new WebSocket(url),
       fetch: (request, init) => fetch(request, init)
     }),
-    apiUrl: storage.getString(API_URL_STORAGE_KEY) ?? getDevApiUrl(location.hostname),
+    apiUrl,
     appVersion: packageJson.version,
     // A page cannot clear the browser's cache.
     clearFileCaches: async () => {},
@@ -37,8 +47,11 @@ export function createPreviewServices(storage: KeyValueStorage, simulationStore:
     MapView: LeafletMapView,
     now,
     openAppSettings: async () => alert('A phone opens Settings here. Change permissions in the dev menu.'),
+    // Images load while the simulation is offline, so the server's tiles stand in for a pack's.
+    packStorage: createKeyValuePackStorage(storage, { tileOrigin: apiUrl }),
     photoPicker: createSwitchablePhotoPicker(simulationStore, createFileInputPhotoPicker()),
     photoStorage: createDataUriPhotoStorage(storage, randomUUID),
+    pushNotifications: createSimulatedPushNotifications(pushStore, randomUUID),
     shareFile: downloadFile,
     shareText: async text => alert(`A phone opens the share sheet here, with:\n\n${text}`),
     storage,

@@ -4,6 +4,7 @@ import { hasDepthChart } from '@domain/entities/ChartedDepth'
 import type { Lake } from '@domain/entities/Lake'
 import { formatChartSource } from '@domain/formatting/formatChartedDepth'
 import { LayerToggle } from '@features/Map/Layers/LayerToggle'
+import { usePackState } from '@features/OfflineLakes/usePackState'
 import { useDependencies } from '@hooks/useDependencies'
 import { useIsOnline } from '@hooks/useIsOnline'
 import { useSetting } from '@hooks/useSetting'
@@ -23,17 +24,19 @@ export function DepthChartSection({ lake }: DepthChartSectionProps): ReactNode {
   const isOnline = useIsOnline()
   const query = useDepthChart(lake)
   const isCharted = hasDepthChart(lake) && query.data !== null
+  const isSaved = Boolean(usePackState(lake.id).offlineLake?.tiles)
+  const chartDescription = isSaved && !isOnline ? 'Saved on this phone' : 'Tap the water for its depth'
 
   return (
     <>
       <LayerToggle
-        description={isCharted ? 'Tap the water for its depth' : 'None for this lake yet'}
+        description={isCharted ? chartDescription : 'None for this lake yet'}
         icon={Waves}
         isOn={isShown}
         label="Depth chart"
         onToggle={() => settingsStore.setState({ isDepthChartShown: !isShown })}
       />
-      {isShown && isCharted && (!isOnline || hasLastFetchFailed(query)) && (
+      {isShown && isCharted && !isSaved && (!isOnline || hasLastFetchFailed(query)) && (
         <Banner
           action={isOnline ? { label: 'Retry', onPress: query.refetch } : undefined}
           description="Unshaded water may be shallow."

@@ -4,13 +4,13 @@ import type { Lake } from '@domain/entities/Lake'
 import { getTileIndex } from '@domain/entities/MapTile'
 import { hasErrorCode } from '@domain/entities/RequestError'
 import { getResponseData, type ApiClient } from '@domain/services/ApiClient'
+import { requestDepthTile } from '@domain/services/requestDepthTile'
 import { useDependencies } from '@hooks/useDependencies'
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query'
 import { buildPollingOptions } from '@utils/queryState'
 
 const POLL_INTERVAL_MS = 300_000
 const PROBE_ZOOM = 12
-const CHART_ID_PATTERN = /([^/]+)\/\{z\}/
 
 /** `data` is null when the chart has been withdrawn since the phone stored `lake`. */
 export function useDepthChart(lake: Lake): UseQueryResult<DepthChart | null> {
@@ -25,7 +25,9 @@ export function buildDepthChartQuery(api: ApiClient, lake: Lake): UseQueryOption
     queryFn: async () => {
       const chart = await fetchChart(api, lake)
       if (chart) {
-        await probeTile(api, lake, chart)
+        // The map view does not report a tile that fails.
+        const tile = getTileIndex(lake.centroid, PROBE_ZOOM)
+        await requestDepthTile(api, { lakeId: lake.id, tile, tileUrlTemplate: chart.tileUrlTemplate })
       }
 
       return chart
@@ -43,15 +45,4 @@ async function fetchChart(api: ApiClient, lake: Lake): Promise<DepthChart | null
     }
     throw error
   }
-}
-
-/** Loads one tile, because the map view does not report a tile that fails. */
-async function probeTile(api: ApiClient, lake: Lake, { tileUrlTemplate }: DepthChart): Promise<void> {
-  const chartId = tileUrlTemplate.match(CHART_ID_PATTERN)?.[1]
-  if (!chartId) {
-    throw new Error(`tileUrlTemplate must have a chart id before {z}, got ${tileUrlTemplate}`)
-  }
-
-  const path = { ...getTileIndex(lake.centroid, PROBE_ZOOM), chart_id: chartId, lake_id: lake.id }
-  await api.GET('/v1/lakes/{lake_id}/bathymetry/{chart_id}/{z}/{x}/{y}.png', { params: { path }, parseAs: 'text' })
 }

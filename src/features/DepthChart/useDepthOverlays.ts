@@ -1,28 +1,58 @@
 import type { MapViewport, TileOverlay } from '@/types/map'
 import { OVERLAY_Z_INDEX } from '@constants/map'
 import { findChartedLakes } from '@domain/entities/ChartedDepth'
+import { chooseDepthLayer, findContoursInView, type ContourLine, type DepthLayer } from '@domain/entities/DepthLayer'
 import { useDependencies } from '@hooks/useDependencies'
 import { useIsOnline } from '@hooks/useIsOnline'
 import { useSetting } from '@hooks/useSetting'
 import { useQueries } from '@tanstack/react-query'
 import { hasLastFetchFailed } from '@utils/queryState'
-import partition from 'lodash/partition'
+import compact from 'lodash/compact'
+import zipWith from 'lodash/zipWith'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { buildDepthChartQuery } from './useDepthChart'
 
 type DepthOverlays = {
+  /** Null unless the map is zoomed in past a pack's tiles and cannot load the server's. */
+  contourLines: ContourLine[] | null
   /** A chart in view was dropped. Deep water is transparent, so a missing tile would read as deep. */
   isUnavailable: boolean
   overlays: TileOverlay[]
 }
 
 export function useDepthOverlays(viewport: MapViewport | null): DepthOverlays {
-  const { api, apiUrl, lakeRepository, mapStore } = useDependencies()
+  const { apiUrl, packReader, packStorage } = useDependencies()
+  const layers = useDepthLayers(viewport)
+  const contourLayers = layers.filter(layer => layer.kind === 'packContours')
+
+  function getUrlTemplate(layer: DepthLayer): string | undefined {
+    if (layer.kind === 'packTiles') {
+      return packStorage.getTileUrlTemplate(layer.tiles)
+    }
+
+    return layer.kind === 'serverTiles' ? apiUrl + layer.tileUrlTemplate : undefined
+  }
+
+  const packLines = contourLayers.flatMap(({ offlineLake }) => packReader.readContours(offlineLake))
+
+  return {
+    contourLines: viewport && contourLayers.length > 0 ? findContoursInView(packLines, viewport.bounds) : null,
+    isUnavailable: layers.some(layer => layer.kind === 'unavailable'),
+    overlays: compact(layers.map(getUrlTemplate)).map(urlTemplate => ({
+      urlTemplate,
+      zIndex: OVERLAY_Z_INDEX.depthChart
+    }))
+  }
+}
+
+function useDepthLayers(viewport: MapViewport | null): DepthLayer[] {
+  const { api, lakeRepository, mapStore, offlineLakeRepository } = useDependencies()
   const isShown = useSetting('isDepthChartShown')
   const chosenLakeId = useSetting('chosenLakeId')
   const isOnline = useIsOnline()
   const isServerUnreachable = useStore(mapStore, state => state.isServerUnreachable)
+  const offlineLakesById = useStore(offlineLakeRepository, state => state.offlineLakesById)
   const lakes = useStore(
     lakeRepository,
     useShallow(({ lakesById }) =>
@@ -30,15 +60,16 @@ export function useDepthOverlays(viewport: MapViewport | null): DepthOverlays {
     )
   )
   const queries = useQueries({ queries: lakes.map(lake => buildDepthChartQuery(api, lake)) })
-  const [failedQueries, workingQueries] = partition(
-    queries.filter(query => query.data !== null),
-    query => !isOnline || isServerUnreachable || hasLastFetchFailed(query)
-  )
-
-  return {
-    isUnavailable: failedQueries.length > 0,
-    overlays: workingQueries.flatMap(({ data: chart }) =>
-      chart ? [{ urlTemplate: apiUrl + chart.tileUrlTemplate, zIndex: OVERLAY_Z_INDEX.depthChart }] : []
-    )
+  if (!viewport) {
+    return []
   }
+
+  return zipWith(lakes, queries, (lake, query) =>
+    chooseDepthLayer({
+      chart: query.data,
+      isServerReachable: isOnline && !isServerUnreachable && !hasLastFetchFailed(query),
+      offlineLake: offlineLakesById[lake.id],
+      zoom: viewport.zoom
+    })
+  )
 }

@@ -1,13 +1,17 @@
 import { Screen } from '@components/Layout/Screen'
 import { ScrollBody } from '@components/Layout/ScrollBody'
+import { Divider } from '@components/Lists/Divider'
 import { EmptyState } from '@components/States/EmptyState'
 import { DARK_THEME } from '@constants/theme'
+import { OfflineLakesRow } from '@features/OfflineLakes/OfflineLakesRow'
+import { PackSheet } from '@features/OfflineLakes/PackSheet'
 import { useChosenLake } from '@hooks/useChosenLake'
 import { ThemeContext } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import Waves from 'lucide-react-native/icons/waves-horizontal'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { GpxExportRow } from './GpxExportRow'
 import { LakeHomeBody } from './LakeHomeBody'
 import { LAKE_TABS } from './lakeTabs'
 import { LakeTitleBar } from './LakeTitleBar'
@@ -16,6 +20,8 @@ type LakeHomeScreenProps = { tabName: string | undefined }
 
 export function LakeHomeScreen({ tabName }: LakeHomeScreenProps): ReactNode {
   const lake = useChosenLake()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const closeSheet = (): void => setIsSheetOpen(false)
 
   if (!lake) {
     return (
@@ -35,9 +41,17 @@ export function LakeHomeScreen({ tabName }: LakeHomeScreenProps): ReactNode {
   return (
     <Screen background="header" hasDarkTop>
       <ThemeContext value={DARK_THEME}>
-        <LakeTitleBar lake={lake} />
+        <LakeTitleBar lake={lake} onDownloadPress={() => setIsSheetOpen(true)} />
       </ThemeContext>
       <LakeHomeBody key={lake.id} lake={lake} tab={LAKE_TABS.find(({ name }) => name === tabName) ?? LAKE_TABS[0]} />
+      {isSheetOpen && (
+        <PackSheet lake={lake} onClose={closeSheet}>
+          <Divider />
+          <OfflineLakesRow onNavigate={closeSheet} />
+          <Divider />
+          <GpxExportRow lakeId={lake.id} />
+        </PackSheet>
+      )}
     </Screen>
   )
 }

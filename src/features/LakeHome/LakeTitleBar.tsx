@@ -1,4 +1,5 @@
 import { AppText } from '@components/AppText'
+import { IconButton } from '@components/Buttons/IconButton'
 import { Touchable } from '@components/Buttons/Touchable'
 import { Badge } from '@components/States/Badge'
 import { SPACING } from '@constants/theme'
@@ -8,40 +9,56 @@ import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-type LakeTitleBarProps = { lake: Lake }
+type LakeTitleBarProps = { lake: Lake; onDownloadPress: () => void }
 
-export function LakeTitleBar({ lake }: LakeTitleBarProps): ReactNode {
+export function LakeTitleBar({ lake, onDownloadPress }: LakeTitleBarProps): ReactNode {
   const { colors } = useTheme()
   const titleVariant = useIsNarrowWindow() ? 'heading' : 'title'
 
   return (
     <View style={styles.bar}>
       <Touchable
-        aria-label={`${lake.name}, ${lake.region}. Change lake`}
+        aria-label={`${lake.name}, ${lake.region}${lake.supported ? ', supported' : ''}. Change lake`}
         onPress={() => router.navigate('/lake-search')}
         style={styles.button}
       >
         <View style={styles.titleRow}>
-          <AppText maxFontSizeMultiplier={1.3} numberOfLines={2} style={styles.title} variant={titleVariant}>
+          <AppText maxFontSizeMultiplier={1.3} numberOfLines={2} style={styles.text} variant={titleVariant}>
             {lake.name}
           </AppText>
           <ChevronDown color={colors.textMuted} size={20} />
         </View>
-        <AppText color="textMuted" maxFontSizeMultiplier={1.3} numberOfLines={1} variant="caption">
-          {lake.region}
-        </AppText>
+        <View style={styles.regionRow}>
+          <AppText
+            color="textMuted"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            style={styles.text}
+            variant="caption"
+          >
+            {lake.region}
+          </AppText>
+          {lake.supported && <Badge icon={BadgeCheck} label="Supported" tone="neutral" />}
+        </View>
       </Touchable>
-      {lake.supported && <Badge icon={BadgeCheck} label="Supported" tone="neutral" />}
+      <IconButton
+        icon={Download}
+        label="Download or export"
+        onPress={onDownloadPress}
+        style={{ backgroundColor: colors.border }}
+      />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  button: { flex: 1, paddingBottom: SPACING.md, paddingTop: SPACING.sm },
-  title: { flexShrink: 1 },
+  button: { flex: 1, gap: 2, paddingVertical: SPACING.sm },
+  regionRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  text: { flexShrink: 1 },
   titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs }
 })

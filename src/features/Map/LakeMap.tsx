@@ -1,5 +1,7 @@
 import type { MapViewport, MapViewProps } from '@/types/map'
 import { SPACING } from '@constants/theme'
+import { ContourLegend } from '@features/DepthChart/ContourLegend'
+import { buildContourPolyline } from '@features/DepthChart/contourStyles'
 import { useDepthOverlays } from '@features/DepthChart/useDepthOverlays'
 import { useDependencies } from '@hooks/useDependencies'
 import { useSetting } from '@hooks/useSetting'
@@ -10,6 +12,8 @@ import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { LayerNotice } from './LayerNotice'
 
+const GOOGLE_LOGO_HEIGHT = 32
+
 export type LakeMapProps = Omit<MapViewProps, 'isSatellite' | 'theme' | 'waterPolygons'> & {
   /** False for a screen that says in its own banners when the depth chart is missing. */
   hasDepthNotice?: boolean
@@ -19,6 +23,7 @@ export type LakeMapProps = Omit<MapViewProps, 'isSatellite' | 'theme' | 'waterPo
 export function LakeMap({
   hasDepthNotice = true,
   onViewportChange,
+  polylines = [],
   tileOverlays,
   ...mapViewProps
 }: LakeMapProps): ReactNode {
@@ -35,6 +40,8 @@ export function LakeMap({
   )
   const [viewport, setViewport] = useState<MapViewport | null>(null)
   const depthCharts = useDepthOverlays(viewport)
+  const contourPolylines = depthCharts.contourLines?.map(line => buildContourPolyline(line, theme)) ?? []
+  const bottom = mapViewProps.padding?.bottom ?? 0
 
   function trackViewport(nextViewport: MapViewport): void {
     setViewport(nextViewport)
@@ -46,19 +53,22 @@ export function LakeMap({
       <MapView
         isSatellite={baseMap === 'satellite'}
         onViewportChange={trackViewport}
+        polylines={[...contourPolylines, ...polylines]}
         theme={theme}
         tileOverlays={unionBy(depthCharts.overlays, tileOverlays, 'urlTemplate')}
         waterPolygons={waterPolygons}
         {...mapViewProps}
       />
+      {depthCharts.contourLines && <ContourLegend style={[styles.legend, { bottom }]} />}
       {hasDepthNotice && depthCharts.isUnavailable && (
-        <LayerNotice layerName="depthChart" style={[styles.notice, { bottom: mapViewProps.padding?.bottom ?? 0 }]} />
+        <LayerNotice layerName="depthChart" style={[styles.notice, { bottom }]} />
       )}
     </>
   )
 }
 
 const styles = StyleSheet.create({
+  legend: { left: SPACING.md, marginBottom: GOOGLE_LOGO_HEIGHT, position: 'absolute' },
   // On the right, because the bottom left corner holds Google's logo.
   notice: { margin: SPACING.sm, position: 'absolute', right: 0 }
 })

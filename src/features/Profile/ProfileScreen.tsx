@@ -3,7 +3,9 @@ import { Screen } from '@components/Layout/Screen'
 import { ScrollBody } from '@components/Layout/ScrollBody'
 import { ListRow } from '@components/Lists/ListRow'
 import { ListSection } from '@components/Lists/ListSection'
+import { AlertsRow } from '@features/Alerts/AlertsRow'
 import { DOCUMENTS, type DocumentName } from '@features/Documents/documents'
+import { OfflineLakesRow } from '@features/OfflineLakes/OfflineLakesRow'
 import { SessionExpiredBanner } from '@features/SignIn/SessionExpiredBanner'
 import { SubscriptionRow } from '@features/Subscription/SubscriptionRow'
 import { UploadsRow } from '@features/Uploads/UploadsRow'
@@ -45,6 +47,8 @@ export function ProfileScreen(): ReactNode {
         {user ? <AccountCard user={user} /> : <GuestCard />}
         <ListSection>
           <SubscriptionRow />
+          <OfflineLakesRow />
+          <AlertsRow />
           {user && <ListRow icon={MapPin} label="My reports" onPress={() => router.navigate('/my-reports')} />}
           {user && <UploadsRow />}
           {user?.role === 'moderator' && (

@@ -1,6 +1,8 @@
+import { AlertLifecycle } from '@features/Alerts/AlertLifecycle'
 import { useCatchSync } from '@features/Catches/hooks/useCatchSync'
 import { useLakeSync } from '@features/Lakes/hooks/useLakeSync'
 import { useLakeTracking } from '@features/Lakes/hooks/useLakeTracking'
+import { usePackCleanup } from '@features/OfflineLakes/usePackCleanup'
 import { useSessionRefresh } from '@features/SignIn/useSessionRefresh'
 import { useSubscriptionRefresh } from '@features/Subscription/hooks/useSubscriptionRefresh'
 import { useQueueScheduler } from '@features/Uploads/useQueueScheduler'
@@ -8,11 +10,11 @@ import { useIsForeground } from '@hooks/useIsForeground'
 import { useIsOnline } from '@hooks/useIsOnline'
 import { useSpecies } from '@hooks/useSpecies'
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useLocationWatcher } from './useLocationWatcher'
 
-/** Runs the work that continues on every screen. It renders nothing, so its updates re-render no screen. */
-export function AppLifecycle(): null {
+/** Runs the work that continues on every screen. It draws nothing, so its updates re-render no screen. */
+export function AppLifecycle(): ReactNode {
   const isForeground = useIsForeground()
   const isOnline = useIsOnline()
 
@@ -21,6 +23,7 @@ export function AppLifecycle(): null {
   useLocationWatcher()
   useLakeTracking()
   useLakeSync()
+  usePackCleanup()
   useQueueScheduler()
   useSessionRefresh()
   useSubscriptionRefresh()
@@ -28,5 +31,5 @@ export function AppLifecycle(): null {
   useCatchSync()
   useSpecies()
 
-  return null
+  return <AlertLifecycle />
 }

@@ -4,10 +4,12 @@ import { openExpoWebBrowserPage } from '@infrastructure/billing/openExpoWebBrows
 import { createNetInfoConnectivity } from '@infrastructure/connectivity/createNetInfoConnectivity'
 import { NativeDateTimePicker } from '@infrastructure/dateTime/NativeDateTimePicker'
 import { clearExpoFileCaches } from '@infrastructure/files/clearExpoFileCaches'
+import { createFileSystemPackStorage } from '@infrastructure/files/createFileSystemPackStorage'
 import { shareExpoFile } from '@infrastructure/files/shareExpoFile'
 import { createExpoLocationProvider } from '@infrastructure/location/createExpoLocationProvider'
 import { GoogleMapView } from '@infrastructure/map/GoogleMapView'
 import { createSentryErrorReporter } from '@infrastructure/monitoring/createSentryErrorReporter'
+import { createExpoPushNotifications } from '@infrastructure/notifications/createExpoPushNotifications'
 import { createExpoPhotoPicker } from '@infrastructure/photos/createExpoPhotoPicker'
 import { createFileSystemPhotoStorage } from '@infrastructure/photos/createFileSystemPhotoStorage'
 import { createMmkvStorage } from '@infrastructure/storage/createMmkvStorage'
@@ -41,8 +43,10 @@ export function createDeviceServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     MapView: GoogleMapView,
     now: () => new Date(),
     openAppSettings: () => Linking.openSettings(),
+    packStorage: createFileSystemPackStorage(),
     photoPicker: createExpoPhotoPicker(),
     photoStorage: createFileSystemPhotoStorage(randomUUID),
+    pushNotifications: createExpoPushNotifications(),
     shareFile: shareExpoFile,
     shareText: async message => {
       await Share.share({ message })

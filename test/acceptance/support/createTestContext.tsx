@@ -3,7 +3,9 @@ import { act, renderAsync } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
 import { LOON_POND_POSITION } from '../../../dev/demoPositions'
+import { createKeyValuePackStorage } from '../../../dev/fakes/createKeyValuePackStorage'
 import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage'
+import { createPushSimulationStore, type PushSimulation } from '../../../dev/fakes/createSimulatedPushNotifications'
 import { createSimulationStore, type Simulation } from '../../../dev/fakes/createSimulationStore'
 import { seedDeviceStorage, type DeviceOptions } from '../../support/seedDeviceStorage'
 import { setAppState } from './appState'
@@ -22,9 +24,10 @@ export async function createTestContext({ url = '/', ...deviceOptions }: DeviceO
 
   async function launchApp(storedValues: Map<string, string>, launchUrl: string) {
     const storage = createMemoryStorage(storedValues)
+    const pushStore = createPushSimulationStore(storage)
     const simulationStore = createSimulationStore(storage)
     const { unmountAsync } = await renderAsync(
-      <AppProviders services={createTestServices({ fetch, mocks, now, simulationStore, storage })}>
+      <AppProviders services={createTestServices({ fetch, mocks, now, pushStore, simulationStore, storage })}>
         <ExpoRoot context={getMockContext('./src/app')} location={launchUrl} />
       </AppProviders>
     )
@@ -38,7 +41,7 @@ export async function createTestContext({ url = '/', ...deviceOptions }: DeviceO
       return remainingValues
     }
 
-    return { killApp, simulationStore, storedValues }
+    return { killApp, pushStore, simulationStore, storedValues }
   }
 
   const seededValues = new Map<string, string>()
@@ -56,12 +59,19 @@ export async function createTestContext({ url = '/', ...deviceOptions }: DeviceO
     advanceClock(durationMs: number) {
       clockOffsetMs += durationMs
     },
+    getPushToken: () => app.pushStore.getState().token,
+    listPackDirectories: () => createKeyValuePackStorage(createMemoryStorage(app.storedValues)).listDirectories(),
     listStoredValues: () => [...app.storedValues.values()],
     mocks,
-    async restartApp(launchUrl = '/') {
-      app = await launchApp(await app.killApp(), launchUrl)
+    async restartApp(launchUrl = '/', { hasQueryCache = true } = {}) {
+      const storedValues = await app.killApp()
+      if (!hasQueryCache) {
+        storedValues.delete('queryCache')
+      }
+      app = await launchApp(storedValues, launchUrl)
     },
     setAppState,
+    updatePushSimulation: (changes: Partial<PushSimulation>) => act(async () => app.pushStore.setState(changes)),
     updateSimulation: (changes: Partial<Simulation>) => act(async () => app.simulationStore.setState(changes))
   }
 }

@@ -2,13 +2,18 @@ import type { AppServices, SharedFile } from '@/types/services'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import type { PhotoPickResult, PhotoSource } from '@domain/services/PhotoPicker'
 import { createHostedCheckoutBilling } from '@infrastructure/billing/createHostedCheckoutBilling'
-import { randomUUID } from 'node:crypto'
+import { createHash, randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import packageJson from '../../../package.json'
 import { ALWAYS_ONLINE_CONNECTIVITY } from '../../../dev/fakes/alwaysOnlineConnectivity'
 import { createDataUriPhotoStorage, JPEG_DATA_URI_PREFIX } from '../../../dev/fakes/createDataUriPhotoStorage'
+import { createKeyValuePackStorage } from '../../../dev/fakes/createKeyValuePackStorage'
 import { createPlaintextTokenStorage } from '../../../dev/fakes/createPlaintextTokenStorage'
 import { createSimulatedLocationProvider } from '../../../dev/fakes/createSimulatedLocationProvider'
+import {
+  createSimulatedPushNotifications,
+  type PushSimulationStore
+} from '../../../dev/fakes/createSimulatedPushNotifications'
 import type { SimulationStore } from '../../../dev/fakes/createSimulationStore'
 import { createSwitchableNetwork } from '../../../dev/fakes/createSwitchableNetwork'
 import { createSwitchablePhotoPicker } from '../../../dev/fakes/createSwitchablePhotoPicker'
@@ -20,6 +25,7 @@ import { submitHostedPage } from './submitHostedPage'
 
 type TestServicesOptions = Pick<AppServices, 'fetch' | 'now'> & {
   mocks: ReturnType<typeof createServiceMocks>
+  pushStore: PushSimulationStore
   simulationStore: SimulationStore
   storage: KeyValueStorage
 }
@@ -42,7 +48,14 @@ export function createServiceMocks() {
   }
 }
 
-export function createTestServices({ fetch, mocks, now, simulationStore, storage }: TestServicesOptions): AppServices {
+export function createTestServices({
+  fetch,
+  mocks,
+  now,
+  pushStore,
+  simulationStore,
+  storage
+}: TestServicesOptions): AppServices {
   return {
     ...createSwitchableNetwork(simulationStore, { connectivity: ALWAYS_ONLINE_CONNECTIVITY, createWebSocket, fetch }),
     apiUrl: testServer.apiUrl,
@@ -56,8 +69,13 @@ export function createTestServices({ fetch, mocks, now, simulationStore, storage
     MapView: FakeMapView,
     now,
     openAppSettings: mocks.openAppSettings,
+    packStorage: createKeyValuePackStorage(storage, {
+      tileOrigin: 'file://',
+      verifyFile: ({ bytes, md5 }) => createHash('md5').update(bytes).digest('hex') === md5
+    }),
     photoPicker: createSwitchablePhotoPicker(simulationStore, mocks),
     photoStorage: createDataUriPhotoStorage(storage, randomUUID),
+    pushNotifications: createSimulatedPushNotifications(pushStore, randomUUID),
     shareFile: mocks.shareFile,
     shareText: mocks.shareText,
     storage,

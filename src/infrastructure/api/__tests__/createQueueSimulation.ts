@@ -11,8 +11,13 @@ import { retryAction } from '@domain/useCases/queue/retryActions'
 import { createAppDependencies } from '@infrastructure/di/createAppDependencies'
 import uniqueId from 'lodash/uniqueId'
 import assert from 'node:assert'
+import { createKeyValuePackStorage } from '../../../../dev/fakes/createKeyValuePackStorage'
 import { createMemoryStorage } from '../../../../dev/fakes/createMemoryStorage'
 import { createPlaintextTokenStorage } from '../../../../dev/fakes/createPlaintextTokenStorage'
+import {
+  createPushSimulationStore,
+  createSimulatedPushNotifications
+} from '../../../../dev/fakes/createSimulatedPushNotifications'
 import { createFakeHazardServer } from './createFakeHazardServer'
 
 export type UserStep = { photoChange: 'keep' | 'replace' | 'remove'; recordId: string; type: 'save' | 'delete' }
@@ -36,7 +41,9 @@ const UNUSED_SERVICES = {
   locationProvider: { getPermission: jest.fn(), requestPermission: jest.fn(), watchFixes: jest.fn() },
   MapView: jest.fn(),
   openAppSettings: jest.fn(),
+  packStorage: createKeyValuePackStorage(createMemoryStorage()),
   photoPicker: { pickPhoto: jest.fn(), recoverPhoto: jest.fn() },
+  pushNotifications: createSimulatedPushNotifications(createPushSimulationStore(createMemoryStorage()), uniqueId),
   shareFile: jest.fn(),
   shareText: jest.fn()
 }

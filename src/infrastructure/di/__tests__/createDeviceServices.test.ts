@@ -4,6 +4,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 )
 jest.mock('@sentry/react-native', () => ({}))
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }))
 jest.mock('react-native-maps', () => ({}))
 jest.mock('react-native-nitro-modules', () => ({}))
 

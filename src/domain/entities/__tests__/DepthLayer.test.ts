@@ -1,0 +1,34 @@
+import { buildOfflineLake, TILE_URL_TEMPLATE } from '@domain/__tests__/packBuilders'
+import { buildContourLine, chooseDepthLayer, findContoursInView } from '../DepthLayer'
+
+const NEW_CHART = { tileUrlTemplate: '/chart-2/{z}/{x}/{y}.png' }
+const INPUTS = {
+  chart: { tileUrlTemplate: TILE_URL_TEMPLATE },
+  isServerReachable: true,
+  offlineLake: buildOfflineLake(),
+  zoom: 16
+}
+
+describe('chooseDepthLayer', () => {
+  it.each([
+    ['packTiles', 'a current pack, although the server is reachable', {}],
+    ['packTiles', 'a replaced chart without a signal', { chart: NEW_CHART, isServerReachable: false }],
+    ['serverTiles', 'a replaced chart', { chart: NEW_CHART }],
+    ['serverTiles', 'a zoom past the pack’s', { zoom: 16.1 }],
+    ['packContours', 'a zoom past the pack’s without a signal', { isServerReachable: false, zoom: 16.1 }],
+    ['none', 'a withdrawn chart', { chart: null, isServerReachable: false }],
+    ['unavailable', 'no pack and no signal', { isServerReachable: false, offlineLake: undefined }]
+  ])('chooses %s for %s', (expectedKind, _name, overrides) => {
+    expect(chooseDepthLayer({ ...INPUTS, ...overrides }).kind).toBe(expectedKind)
+  })
+})
+
+describe('findContoursInView', () => {
+  it('keeps a line that crosses the view without a vertex in it, and drops a distant one', () => {
+    const lines = [0, 20].map(lat =>
+      buildContourLine({ coordinates: [-9, 9].map(lng => [lng, lat]), depthFt: 5 }, `lat-${lat}`)
+    )
+
+    expect(findContoursInView(lines, { east: 1, north: 1, south: -1, west: -1 })).toMatchObject([{ id: 'lat-0' }])
+  })
+})

@@ -1,0 +1,17 @@
+import type { ApiSchemas } from '@/types/api'
+
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied'
+
+/** The platform's own token: APNs on iOS, FCM on Android. */
+export type DeviceToken = ApiSchemas['DeviceTokenCreate']
+
+export type PushNotifications = {
+  /** Stops notifications until the next `getDeviceToken`. */
+  deleteDeviceToken: () => Promise<void>
+  getDeviceToken: () => Promise<DeviceToken>
+  getPermission: () => Promise<NotificationPermission>
+  /** Resolves to 'denied' without a prompt when the system no longer allows one. */
+  requestPermission: () => Promise<NotificationPermission>
+  /** Passes the data of each tapped notification once, also of one that launched the app. Returns the unsubscriber. */
+  subscribeToTaps: (listener: (data: unknown) => void) => () => void
+}

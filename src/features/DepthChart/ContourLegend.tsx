@@ -1,0 +1,35 @@
+import { AppText } from '@components/AppText'
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@constants/theme'
+import { useTheme } from '@hooks/useTheme'
+import type { ReactNode } from 'react'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { CONTOUR_STYLES } from './contourStyles'
+
+type ContourLegendProps = { style: StyleProp<ViewStyle> }
+
+export function ContourLegend({ style }: ContourLegendProps): ReactNode {
+  const { colors } = useTheme()
+
+  return (
+    <View
+      accessible
+      aria-label="Depth lines only. Zoom out for the shaded chart"
+      style={[styles.legend, { backgroundColor: colors.surface }, style]}
+    >
+      {CONTOUR_STYLES.map(({ color, label, width }) => (
+        <View key={label} style={styles.entry}>
+          <View style={[styles.swatch, { backgroundColor: colors[color], height: width }]} />
+          <AppText maxFontSizeMultiplier={1.3} variant="footnote">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  entry: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  legend: { borderRadius: RADIUS.control, boxShadow: FLOATING_SHADOW, padding: SPACING.sm, pointerEvents: 'none' },
+  swatch: { width: SPACING.lg }
+})
