@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,10 +15,10 @@ from covewatch.hazards.errors import HazardDeletedError, HazardNotOnWaterError
 from covewatch.hazards.models import Hazard
 from covewatch.hazards.revisions import (
     record_hazard_change,
-    record_hazard_changes,
     record_hazard_deletion,
     record_hazard_move,
     reserve_revision,
+    update_hazards,
 )
 from covewatch.hazards.rules import MAX_SAME_POSITION_DISTANCE_METERS
 from covewatch.hazards.schemas import HazardCreate, HazardUpdate
@@ -110,11 +109,7 @@ async def delete_hazard(session: AsyncSession, *, storage: PhotoStorage, hazard_
 
 async def anonymize_hazards(session: AsyncSession, *, author_id: UUID, now: datetime) -> None:
     """Remove the author from their hazards. The new revisions make phones drop the id too."""
-    statement = select(Hazard).filter_by(author_id=author_id).order_by(Hazard.id).with_for_update(key_share=True)
-    hazards = (await session.scalars(statement)).all()
-    for hazard in hazards:
-        hazard.author_id = None
-    await record_hazard_changes(session, hazards=hazards, now=now)
+    await update_hazards(session, condition=Hazard.author_id == author_id, values={"author_id": None}, now=now)
 
 
 async def _get_lake_id_for_position(session: AsyncSession, *, lat: float, lng: float) -> UUID:

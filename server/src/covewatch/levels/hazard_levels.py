@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, case, func, literal, select
+from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, and_, case, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.hazards.models import Hazard
-from covewatch.hazards.revisions import record_hazard_changes
+from covewatch.hazards.revisions import update_hazards
 from covewatch.levels.models import LakeLevelReading
 from covewatch.levels.rules import MAX_HAZARD_READING_INTERVAL
 
@@ -31,25 +31,16 @@ async def update_hazard_levels(
 ) -> None:
     """Call this after changing readings, because a gauge can publish a reading hours after a report."""
     report_level_ft, depth_level_ft = _build_hazard_level_expressions(lake_id)
-    result = await session.execute(
-        select(Hazard, report_level_ft, depth_level_ft)
-        .where(
-            Hazard.lake_id == lake_id,
-            # An imported hazard's time can be that of the import, and its depth can refer to a chart datum.
-            Hazard.source.is_(None),
-            readings_changed_since - MAX_HAZARD_READING_INTERVAL <= DEPTH_TIME,
-            Hazard.level_ft_at_report.is_distinct_from(report_level_ft)
-            | Hazard.level_ft_at_depth.is_distinct_from(depth_level_ft),
-        )
-        .order_by(Hazard.id)
-        .with_for_update(key_share=True, of=Hazard)
-        .execution_options(populate_existing=True)
+    condition = and_(
+        Hazard.lake_id == lake_id,
+        # An imported hazard's time can be that of the import, and its depth can refer to a chart datum.
+        Hazard.source.is_(None),
+        readings_changed_since - MAX_HAZARD_READING_INTERVAL <= DEPTH_TIME,
+        Hazard.level_ft_at_report.is_distinct_from(report_level_ft)
+        | Hazard.level_ft_at_depth.is_distinct_from(depth_level_ft),
     )
-    hazards = []
-    for hazard, level_ft_at_report, level_ft_at_depth in result:
-        hazard.level_ft_at_report, hazard.level_ft_at_depth = level_ft_at_report, level_ft_at_depth
-        hazards.append(hazard)
-    await record_hazard_changes(session, hazards=hazards, now=now)
+    values = {"level_ft_at_report": report_level_ft, "level_ft_at_depth": depth_level_ft}
+    await update_hazards(session, condition=condition, values=values, now=now)
 
 
 def _build_hazard_level_expressions(lake_id: UUID) -> tuple[ColumnElement[float], ColumnElement[float]]:
