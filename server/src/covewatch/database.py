@@ -9,7 +9,8 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, func, make_url, select
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.engine.interfaces import IsolationLevel
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, declared_attr, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -80,6 +81,18 @@ async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactor
         yield create_session_factory(engine)
     finally:
         await engine.dispose()
+
+
+@asynccontextmanager
+async def begin_connection(
+    session_factory: SessionFactory, *, isolation_level: IsolationLevel
+) -> AsyncIterator[AsyncConnection]:
+    """Yield a connection from the sessions' pool, for a frequent read that needs no ORM entities."""
+    engine: AsyncEngine = session_factory.kw["bind"]
+    async with engine.connect() as connection:
+        yield await connection.execution_options(isolation_level=isolation_level)
+        # A rollback would make psycopg discard the connection's prepared statements.
+        await connection.commit()
 
 
 async def acquire_advisory_lock(session: AsyncSession, *, name: str) -> None:

@@ -37,7 +37,8 @@ class ApiModel(BaseModel):
     def validate_rows(cls, result: Result[*tuple[object, ...]]) -> list[Self]:
         """Convert selected columns to models. Passing a `Row` to `model_validate` is over ten times slower."""
         column_names = list(map(str, result.keys()))
-        return [cls.model_validate(dict(zip(column_names, row, strict=True))) for row in result]
+        records = (dict(zip(column_names, row, strict=True)) for row in result.all())
+        return [cls.model_validate(record, by_alias=False, by_name=True) for record in records]
 
 
 class ErrorResponse(ApiModel):

@@ -3,12 +3,13 @@
 import re
 from collections.abc import Container, Iterable
 from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
 from xml.etree.ElementTree import Element, SubElement, indent, tostring
 from zlib import crc32
 
 from covewatch.hazards.models import HazardStatus, HazardType
 from covewatch.hazards.rules import LABELS_BY_HAZARD_TYPE
-from covewatch.hazards.schemas import Hazard
 from covewatch.lakes.names import normalize_name
 
 GPX_MEDIA_TYPE = "application/gpx+xml"
@@ -40,12 +41,26 @@ GONE_SYMBOL = "Waypoint"
 SEPARATOR_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufffe\uffff]+")
 
 
+class Waypoint(NamedTuple):
+    """The columns of a hazard that its waypoint shows."""
+
+    id: UUID
+    type: HazardType
+    status: HazardStatus
+    lat: float
+    lng: float
+    depth_ft: float | None
+    note: str | None
+    source: str | None
+    observed_at: datetime
+
+
 def build_file_name(lake_name: str) -> str:
     """The name is ASCII, so that it needs no encoding in a header."""
     return "-".join([*re.findall("[a-z0-9]+", normalize_name(lake_name)), "hazards.gpx"])
 
 
-def render_gpx(hazards: Iterable[Hazard], *, lake_name: str, now: datetime) -> bytes:
+def render_gpx(hazards: Iterable[Waypoint], *, lake_name: str, now: datetime) -> bytes:
     """`hazards` must be oldest first, so that a new hazard never takes the name of an earlier one."""
     root = Element("gpx", version="1.1", creator="Covewatch", xmlns=GPX_NAMESPACE)
     metadata = SubElement(root, "metadata")
@@ -60,7 +75,7 @@ def render_gpx(hazards: Iterable[Hazard], *, lake_name: str, now: datetime) -> b
     return document
 
 
-def _find_unused_name(hazard: Hazard, used_names: Container[str]) -> str:
+def _find_unused_name(hazard: Waypoint, used_names: Container[str]) -> str:
     """Derive the name from the id, so that a hazard has the same name in the next export."""
     code = crc32(hazard.id.bytes)
     while (name := f"{NAME_PREFIXES_BY_TYPE[hazard.type]}-{code % NAME_CODE_COUNT:05X}") in used_names:
@@ -68,7 +83,7 @@ def _find_unused_name(hazard: Hazard, used_names: Container[str]) -> str:
     return name
 
 
-def _add_waypoint(root: Element, hazard: Hazard, name: str) -> None:
+def _add_waypoint(root: Element, hazard: Waypoint, name: str) -> None:
     description = _describe_hazard(hazard)
     # The schema fixes this order. Some devices show `cmt` and others `desc`.
     _add_text_elements(
@@ -83,7 +98,7 @@ def _add_waypoint(root: Element, hazard: Hazard, name: str) -> None:
     )
 
 
-def _describe_hazard(hazard: Hazard) -> str:
+def _describe_hazard(hazard: Waypoint) -> str:
     facts = [LABELS_BY_HAZARD_TYPE[hazard.type]]
     if hazard.status is HazardStatus.GONE:
         facts.append("marked gone")

@@ -1,4 +1,3 @@
-import asyncio
 from uuid import UUID
 
 from sqlalchemy import select
@@ -43,14 +42,6 @@ async def list_own_hazards(session: AsyncSession, *, author_id: UUID, cursor: st
         get_sort_key=lambda item: TimestampCursor(timestamp=item.created_at, id=item.id),
     )
     return schemas.OwnHazardPage(items=items, next_cursor=next_cursor)
-
-
-async def list_public_hazards(session: AsyncSession, *, lake_id: UUID) -> list[schemas.Hazard]:
-    """Oldest first."""
-    statement = (
-        select(*HAZARD_COLUMNS).filter_by(lake_id=lake_id, hidden_at=None).order_by(Hazard.created_at, Hazard.id)
-    )
-    return await asyncio.to_thread(schemas.Hazard.validate_rows, await session.execute(statement))
 
 
 async def _list_vote_kinds(session: AsyncSession, *, hazard_id: UUID, user_id: UUID) -> list[VoteKind]:

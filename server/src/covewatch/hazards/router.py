@@ -1,4 +1,3 @@
-import asyncio
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -9,7 +8,7 @@ from covewatch.alerts.delivery import send_hazard_alerts
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
 from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.dependencies import NowDep, ProvidersDep
-from covewatch.hazards import access, gpx, photos, queries, service, sync, votes
+from covewatch.hazards import access, exports, gpx, photos, queries, service, sync, votes
 from covewatch.hazards.schemas import (
     Hazard,
     HazardCreate,
@@ -32,22 +31,23 @@ router = APIRouter(tags=["hazards"])
 @router.get("/lakes/{lake_id}/hazards")
 async def get_hazard_delta(
     lake_id: UUID,
-    session: SessionDep,
+    session_factory: SessionFactoryDep,
     since_revision: Annotated[int, Query(alias="sinceRevision", ge=0)] = 0,
     cursor: str | None = None,
 ) -> HazardDelta:
     """Reload the lake from revision 0 when `syncEpoch` changes or `revision` is below `sinceRevision`."""
-    return await sync.get_hazard_delta(session, lake_id=lake_id, since_revision=since_revision, cursor=cursor)
+    return await sync.get_hazard_delta(session_factory, lake_id=lake_id, since_revision=since_revision, cursor=cursor)
 
 
 @router.get("/lakes/{lake_id}/hazards.gpx", response_class=Response, responses={HTTPStatus.OK: gpx.GPX_RESPONSE_SPEC})
-async def export_hazards_gpx(lake_id: UUID, session: SessionDep, now: NowDep) -> Response:
+async def export_hazards_gpx(
+    lake_id: UUID, session: SessionDep, session_factory: SessionFactoryDep, now: NowDep
+) -> Response:
     """One GPX 1.1 waypoint for each hazard that is not hidden."""
     lake = await require_lake(lake_id, session)
-    hazards = await queries.list_public_hazards(session, lake_id=lake.id)
-    # Release the connection while the document is rendered.
+    # Release the connection before waiting for other exports.
     await session.commit()
-    content = await asyncio.to_thread(gpx.render_gpx, hazards, lake_name=lake.name, now=now)
+    content = await exports.export_gpx(session_factory, lake=lake, now=now)
     headers = {"Content-Disposition": f'attachment; filename="{gpx.build_file_name(lake.name)}"'}
     return Response(content, media_type=gpx.GPX_MEDIA_TYPE, headers=headers)
 

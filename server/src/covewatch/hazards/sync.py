@@ -1,11 +1,14 @@
 """Delta sync: the changes to one lake's hazards after a revision, oldest first."""
 
+from contextlib import AbstractAsyncContextManager
+from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel, NonNegativeInt
-from sqlalchemy import Text, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Text, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from covewatch.database import SessionFactory, begin_connection
 from covewatch.hazards import schemas
 from covewatch.hazards.models import Hazard, HazardStatus, HazardTombstone
 from covewatch.hazards.queries import HAZARD_COLUMNS
@@ -22,28 +25,54 @@ SYNC_EPOCH = func.md5(
     type_=Text,
 )
 
+# Built once, because building a statement and its cache key is a large share of a short request.
+LAKE_STATE_STATEMENT = select(Lake.hazard_revision, SYNC_EPOCH).where(Lake.id == bindparam("lake_id"))
+HAZARDS_STATEMENT = (
+    select(*HAZARD_COLUMNS)
+    .where(Hazard.lake_id == bindparam("lake_id"), Hazard.revision > bindparam("since_revision"))
+    .order_by(Hazard.revision)
+    .limit(DELTA_PAGE_SIZE + 1)
+)
+TOMBSTONES_STATEMENT = (
+    select(HazardTombstone.hazard_id, HazardTombstone.revision)
+    .where(HazardTombstone.lake_id == bindparam("lake_id"), HazardTombstone.revision > bindparam("since_revision"))
+    .order_by(HazardTombstone.revision)
+    .limit(DELTA_PAGE_SIZE + 1)
+)
+
+
+class Removal(NamedTuple):
+    hazard_id: UUID
+    revision: int
+
 
 class DeltaCursor(BaseModel):
     revision: NonNegativeInt
 
 
 async def get_hazard_delta(
-    session: AsyncSession, *, lake_id: UUID, since_revision: int, cursor: str | None
+    session_factory: SessionFactory, *, lake_id: UUID, since_revision: int, cursor: str | None
 ) -> schemas.HazardDelta:
-    """`session` must not have begun a transaction. `cursor` takes precedence over `since_revision`."""
+    """`cursor` takes precedence over `since_revision`."""
     if cursor is not None:
         since_revision = decode_cursor(cursor, DeltaCursor).revision
-    await _begin_snapshot(session)
-    return await _read_page(session, lake_id, since_revision)
+    elif since_revision > 0:
+        # Most refreshes find no change, which one statement can tell without a transaction.
+        async with begin_connection(session_factory, isolation_level="AUTOCOMMIT") as connection:
+            empty_page = await _read_empty_page(connection, lake_id)
+        if since_revision >= empty_page.revision:
+            return empty_page
+    async with _begin_snapshot(session_factory) as connection:
+        return await _read_page(connection, lake_id, since_revision)
 
 
-async def get_complete_hazard_delta(session: AsyncSession, *, lake_id: UUID) -> schemas.HazardDelta:
-    """Return every page since revision 0 as one. `session` must not have begun a transaction."""
-    await _begin_snapshot(session)
-    # Converting all rows at once would block the event loop for most of a second on a large lake.
-    pages = [await _read_page(session, lake_id, since_revision=0)]
-    while pages[-1].next_cursor is not None:
-        pages.append(await _read_page(session, lake_id, pages[-1].revision))
+async def get_complete_hazard_delta(session_factory: SessionFactory, *, lake_id: UUID) -> schemas.HazardDelta:
+    """Return every page since revision 0 as one. Hold `EXPORT_LOCK` for as long as the result is referenced."""
+    async with _begin_snapshot(session_factory) as connection:
+        # Converting all rows at once would block the event loop for most of a second on a large lake.
+        pages = [await _read_page(connection, lake_id, since_revision=0)]
+        while pages[-1].next_cursor is not None:
+            pages.append(await _read_page(connection, lake_id, pages[-1].revision))
     return schemas.HazardDelta(
         items=[hazard for page in pages for hazard in page.items],
         removed_ids=[hazard_id for page in pages for hazard_id in page.removed_ids],
@@ -53,58 +82,46 @@ async def get_complete_hazard_delta(session: AsyncSession, *, lake_id: UUID) -> 
     )
 
 
-async def _begin_snapshot(session: AsyncSession) -> None:
+def _begin_snapshot(session_factory: SessionFactory) -> AbstractAsyncContextManager[AsyncConnection]:
     """Use one snapshot for all queries, so that the lake's revision describes exactly the rows that are read."""
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    return begin_connection(session_factory, isolation_level="REPEATABLE READ")
 
 
-async def _read_page(session: AsyncSession, lake_id: UUID, since_revision: int) -> schemas.HazardDelta:
-    lake_row = (await session.execute(select(Lake.hazard_revision, SYNC_EPOCH).where(Lake.id == lake_id))).first()
+async def _read_empty_page(connection: AsyncConnection, lake_id: UUID) -> schemas.HazardDelta:
+    """Return the page for a client that has the lake's current revision."""
+    lake_row = (await connection.execute(LAKE_STATE_STATEMENT, {"lake_id": lake_id})).first()
     if lake_row is None:
         raise LakeNotFoundError
-    lake_revision, sync_epoch = lake_row
+    revision, sync_epoch = lake_row
+    return schemas.HazardDelta(items=[], removed_ids=[], revision=revision, sync_epoch=sync_epoch, next_cursor=None)
 
-    has_changes = since_revision < lake_revision
+
+async def _read_page(connection: AsyncConnection, lake_id: UUID, since_revision: int) -> schemas.HazardDelta:
+    empty_page = await _read_empty_page(connection, lake_id)
+    if since_revision >= empty_page.revision:
+        return empty_page
+
     changes, next_cursor = split_page(
-        await _list_changes(session, lake_id=lake_id, since_revision=since_revision) if has_changes else [],
+        await _list_changes(connection, lake_id=lake_id, since_revision=since_revision),
         page_size=DELTA_PAGE_SIZE,
         get_sort_key=lambda change: DeltaCursor(revision=change.revision),
     )
-
-    items: list[schemas.Hazard] = []
-    removed_ids: list[UUID] = []
-    for change in changes:
-        if isinstance(change, HazardTombstone):
-            removed_ids.append(change.hazard_id)
-        elif change.status is HazardStatus.HIDDEN:
-            removed_ids.append(change.id)
-        else:
-            items.append(change)
-
     return schemas.HazardDelta(
-        items=items,
-        removed_ids=removed_ids,
-        revision=lake_revision if next_cursor is None else changes[-1].revision,
-        sync_epoch=sync_epoch,
+        items=[change for change in changes if not isinstance(change, Removal)],
+        removed_ids=[change.hazard_id for change in changes if isinstance(change, Removal)],
+        revision=empty_page.revision if next_cursor is None else changes[-1].revision,
+        sync_epoch=empty_page.sync_epoch,
         next_cursor=next_cursor,
     )
 
 
 async def _list_changes(
-    session: AsyncSession, *, lake_id: UUID, since_revision: int
-) -> list[schemas.Hazard | HazardTombstone]:
-    result = await session.execute(
-        select(*HAZARD_COLUMNS)
-        .where(Hazard.lake_id == lake_id, Hazard.revision > since_revision)
-        .order_by(Hazard.revision)
-        .limit(DELTA_PAGE_SIZE + 1)
-    )
-    hazards = schemas.Hazard.validate_rows(result)
-    tombstones = await session.scalars(
-        select(HazardTombstone)
-        .where(HazardTombstone.lake_id == lake_id, HazardTombstone.revision > since_revision)
-        .order_by(HazardTombstone.revision)
-        .limit(DELTA_PAGE_SIZE + 1)
-    )
-    changes: list[schemas.Hazard | HazardTombstone] = [*hazards, *tombstones]
+    connection: AsyncConnection, *, lake_id: UUID, since_revision: int
+) -> list[schemas.Hazard | Removal]:
+    parameters = {"lake_id": lake_id, "since_revision": since_revision}
+    hazards = schemas.Hazard.validate_rows(await connection.execute(HAZARDS_STATEMENT, parameters))
+    changes: list[schemas.Hazard | Removal] = [
+        Removal(hazard.id, hazard.revision) if hazard.status is HazardStatus.HIDDEN else hazard for hazard in hazards
+    ]
+    changes += [Removal(*row) for row in await connection.execute(TOMBSTONES_STATEMENT, parameters)]
     return sorted(changes, key=lambda change: change.revision)

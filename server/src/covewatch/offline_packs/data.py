@@ -3,6 +3,8 @@
 import asyncio
 from datetime import datetime
 
+from pydantic_core import to_json
+
 from covewatch.bathymetry.contours import list_contours
 from covewatch.bathymetry.models import DepthChart
 from covewatch.bathymetry.schemas import DepthContour
@@ -10,7 +12,7 @@ from covewatch.bathymetry.service import find_public_chart, serialize_chart
 from covewatch.database import SessionFactory
 from covewatch.fishing.schemas import LakeFishing
 from covewatch.fishing.service import get_clarity, get_lake_fishing
-from covewatch.hazards.schemas import HazardDelta
+from covewatch.hazards.exports import EXPORT_LOCK
 from covewatch.hazards.sync import get_complete_hazard_delta
 from covewatch.lakes.models import Lake
 from covewatch.lakes.service import get_lake, get_lake_boundary
@@ -26,23 +28,23 @@ from covewatch.weather.service import find_weather
 from covewatch.zones.service import list_public_zones
 
 
-async def build_pack_data(
+async def render_pack_data(
     session_factory: SessionFactory, *, providers: Providers, lake: Lake, chart_version: int | None, now: datetime
-) -> OfflinePackData:
-    """Raise `OfflinePackChangedError` if `chart_version` is given and is not the current one."""
+) -> bytes:
+    """Return JSON. Raise `OfflinePackChangedError` if `chart_version` is given and is not the current one."""
     async with session_factory() as session:
         chart = await find_public_chart(session, lake_id=lake.id)
     if chart_version not in (None, get_chart_version(chart)):
         raise OfflinePackChangedError
 
-    # In sequence, a provider timeout and a large lake could together exceed the app's 15 s request timeout.
-    (forecast, fishing), hazards, contours = await asyncio.gather(
-        _load_forecast_and_fishing(session_factory, providers, lake, now),
-        _load_hazards(session_factory, lake),
-        _load_contours(session_factory, chart),
+    # In sequence, a provider timeout and a large chart could together exceed the app's 15 s request timeout.
+    (forecast, fishing), contours = await asyncio.gather(
+        _load_forecast_and_fishing(session_factory, providers, lake, now), _load_contours(session_factory, chart)
     )
-    async with session_factory() as session:
-        return OfflinePackData(
+    async with EXPORT_LOCK, session_factory() as session:
+        # First, so that `session` holds no connection while this takes another from the same pool.
+        hazards = await get_complete_hazard_delta(session_factory, lake_id=lake.id)
+        data = OfflinePackData(
             format_version=PACK_FORMAT_VERSION,
             assembled_at=now,
             lake=await get_lake(session, lake_id=lake.id),
@@ -58,6 +60,8 @@ async def build_pack_data(
             depth_chart=serialize_chart(chart) if chart else None,
             contours=contours,
         )
+        await session.commit()
+        return await asyncio.to_thread(to_json, data)
 
 
 async def _load_forecast_and_fishing(
@@ -67,11 +71,6 @@ async def _load_forecast_and_fishing(
         weather = await find_weather(session, providers=providers, lake=lake)
         fishing = await get_lake_fishing(session, providers=providers, lake=lake, is_pro=True, now=now)
     return build_forecast(weather, lake=lake, is_pro=True, now=now) if weather else None, fishing
-
-
-async def _load_hazards(session_factory: SessionFactory, lake: Lake) -> HazardDelta:
-    async with session_factory() as session:
-        return await get_complete_hazard_delta(session, lake_id=lake.id)
 
 
 async def _load_contours(session_factory: SessionFactory, chart: DepthChart | None) -> list[DepthContour]:

@@ -98,9 +98,8 @@ async def _estimate_tiles_size_bytes(
 
 
 async def _estimate_data_size_bytes(session: AsyncSession, lake_id: UUID, chart: DepthChart | None) -> int:
-    hazard_count = await session.scalar(
-        select(func.count()).where(Hazard.lake_id == lake_id, Hazard.hidden_at.is_(None))
-    )
+    # Includes the few hidden hazards, so that the index alone answers it.
+    hazard_count = await session.scalar(select(func.count()).where(Hazard.lake_id == lake_id))
     boundary_vertex_count = await session.scalar(
         select(func.ST_NPoints(LakeBoundary.simplified_geometry)).where(LakeBoundary.lake_id == lake_id)
     )

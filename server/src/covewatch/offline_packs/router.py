@@ -1,4 +1,3 @@
-import asyncio
 from http import HTTPStatus
 from typing import Annotated
 
@@ -9,7 +8,7 @@ from covewatch.checksums import CHECKSUM_HEADERS_SPEC, build_checksum_headers
 from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.dependencies import NowDep, ProvidersDep, SettingsDep
 from covewatch.lakes.dependencies import LakeDep
-from covewatch.offline_packs.data import build_pack_data
+from covewatch.offline_packs.data import render_pack_data
 from covewatch.offline_packs.manifest import build_manifest
 from covewatch.offline_packs.schemas import OfflinePackData, OfflinePackManifest
 
@@ -44,6 +43,7 @@ async def get_offline_pack_data(
 ) -> Response:
     """Pro only. Errors: 409 `offline_pack_changed` if the depth chart is no longer that of `chartVersion`."""
     await session.commit()
-    data = await build_pack_data(session_factory, providers=providers, lake=lake, chart_version=chart_version, now=now)
-    content = (await asyncio.to_thread(data.model_dump_json)).encode()
+    content = await render_pack_data(
+        session_factory, providers=providers, lake=lake, chart_version=chart_version, now=now
+    )
     return Response(content, media_type="application/json", headers=build_checksum_headers(content))
