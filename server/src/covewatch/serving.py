@@ -1,5 +1,6 @@
 """Runs an app under uvicorn. `covewatch serve` and the dev entry differ only in the factory that they name."""
 
+import gc
 import logging
 import logging.config
 
@@ -35,7 +36,10 @@ def create_production_app() -> FastAPI:
         push_sender=create_push_sender(settings.push_sender_factory) if settings.push_sender_factory else None,
         transports={},
     )
-    return create_app(settings, providers)
+    app = create_app(settings, providers)
+    # Every few pages of hazards trigger a full collection, which would otherwise traverse all imported modules.
+    gc.freeze()
+    return app
 
 
 def run_server(app_factory_path: str, settings: Settings) -> None:

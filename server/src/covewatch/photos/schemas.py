@@ -21,13 +21,11 @@ class RecordWithPhoto(ApiModel):
 
     @computed_field
     def photo_url(self) -> str | None:
-        return self._build_url(PhotoSize.FULL)
+        return self._build_url(self.photo_id, PhotoSize.FULL) if self.photo_id else None
 
     @computed_field
     def thumbnail_url(self) -> str | None:
-        return self._build_url(PhotoSize.THUMBNAIL)
+        return self._build_url(self.photo_id, PhotoSize.THUMBNAIL) if self.photo_id else None
 
-    def _build_url(self, size: PhotoSize) -> str | None:
-        if self.photo_id is None:
-            return None
-        return build_photo_url(f"{self.collection_path}/{self.id}", photo_id=self.photo_id, size=size)
+    def _build_url(self, photo_id: UUID, size: PhotoSize) -> str:
+        return build_photo_url(f"{self.collection_path}/{self.id}", photo_id=photo_id, size=size)
