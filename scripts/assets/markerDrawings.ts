@@ -24,7 +24,7 @@ export function listMarkerDrawings(): Drawing[] {
     ...CLUSTER_LABELS.map(drawCluster),
     drawMarinaPin(),
     drawDepthPoint(),
-    drawUserDot('user', '#1479D0'),
+    drawUserDot('user', LIGHT_THEME.colors.boat),
     drawUserDot('user-stale', '#7D8B99'),
     drawVertexHandle('vertex', LIGHT_THEME.colors.mapZone, 8),
     drawVertexHandle('vertex-selected', LIGHT_THEME.colors.primary, 12)

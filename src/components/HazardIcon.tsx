@@ -5,7 +5,8 @@ import { Artwork } from './Artwork'
 type HazardIconProps = {
   appearance?: HazardAppearance
   size: number
-  type: HazardType
+  /** Null for a report whose type is not chosen yet. */
+  type: HazardType | null
 }
 
 export function HazardIcon({ appearance = 'active', size, type }: HazardIconProps) {

@@ -1,5 +1,7 @@
 const lightColors = {
+  alarm: '#C92A2A',
   bestWindow: 'rgba(20, 122, 90, 0.08)',
+  boat: '#1479D0',
   border: '#DDE4EB',
   canvas: '#F3F6F9',
   caution: '#A35200',
@@ -14,6 +16,7 @@ const lightColors = {
   mapWater: '#E3F1FB',
   mapZone: '#12A06E',
   night: '#F0F3F7',
+  onAlarm: '#FFFFFF',
   onDanger: '#FFFFFF',
   onPrimary: '#FFFFFF',
   onReport: '#FFFFFF',
@@ -42,7 +45,9 @@ export const LIGHT_THEME: Theme = { colors: lightColors, name: 'light' }
 
 export const DARK_THEME: Theme = {
   colors: {
+    alarm: '#C92A2A',
     bestWindow: 'rgba(127, 217, 180, 0.13)',
+    boat: '#1479D0',
     border: '#2B4157',
     canvas: '#0D1B2A',
     caution: '#FFC65C',
@@ -57,6 +62,7 @@ export const DARK_THEME: Theme = {
     mapWater: '#0B2034',
     mapZone: '#5FD3A4',
     night: '#122335',
+    onAlarm: '#FFFFFF',
     onDanger: '#0D1B2A',
     onPrimary: '#0D1B2A',
     onReport: '#FFFFFF',
@@ -91,6 +97,7 @@ export const TYPOGRAPHY = {
   captionStrong: { fontFamily: FONT_FAMILY.semibold, fontSize: 14, lineHeight: 19 },
   display: { fontFamily: FONT_FAMILY.bold, fontSize: 34, lineHeight: 40 },
   figure: { fontFamily: FONT_FAMILY.figure, fontSize: 20, lineHeight: 26 },
+  figureDisplay: { fontFamily: FONT_FAMILY.figure, fontSize: 56, lineHeight: 64 },
   figureHero: { fontFamily: FONT_FAMILY.figure, fontSize: 44, lineHeight: 52 },
   figureLarge: { fontFamily: FONT_FAMILY.figure, fontSize: 28, lineHeight: 34 },
   footnote: { fontFamily: FONT_FAMILY.medium, fontSize: 12, lineHeight: 16 },
@@ -103,5 +110,7 @@ export const SPACING = { lg: 16, md: 12, sm: 8, xl: 24, xs: 4, xxl: 32 }
 export const RADIUS = { card: 12, control: 8, sheet: 16 }
 
 export const TOUCH_TARGET_SIZE = 48
+
+export const REPORT_BUTTON_SIZE = 64
 
 export const FLOATING_SHADOW = '0 2px 8px rgba(13, 27, 42, 0.22)'

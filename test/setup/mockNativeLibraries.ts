@@ -18,6 +18,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView
 }))
 
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }))
+
 // FlashList 2.0.2's jestSetup replaces FlashList with an export that does not exist, so only layout is mocked here.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const listLayout = { height: 900, width: 400, x: 0, y: 0 }

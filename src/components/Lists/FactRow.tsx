@@ -6,9 +6,9 @@ import { AppText } from '../AppText'
 import { Row } from '../Layout/Row'
 import { Divider } from './Divider'
 
-type FactRowProps = { icon: LucideIcon; text: string; trailing?: ReactNode }
+type FactRowProps = { caption?: string; icon: LucideIcon; text: string; trailing?: ReactNode }
 
-export function FactRow({ icon: Icon, text, trailing }: FactRowProps): ReactNode {
+export function FactRow({ caption, icon: Icon, text, trailing }: FactRowProps): ReactNode {
   const { colors } = useTheme()
 
   return (
@@ -16,6 +16,11 @@ export function FactRow({ icon: Icon, text, trailing }: FactRowProps): ReactNode
       <Divider />
       <Row leading={<Icon color={colors.textMuted} size={22} />} style={styles.row} trailing={trailing}>
         <AppText>{text}</AppText>
+        {caption && (
+          <AppText color="textMuted" variant="caption">
+            {caption}
+          </AppText>
+        )}
       </Row>
     </>
   )

@@ -54,6 +54,8 @@ export type PositionSource = z.infer<typeof positionSourceSchema>
 /** An unsubmitted report. `id` becomes the hazard's `clientId`. */
 export type HazardDraft = {
   id: string
+  /** Set by "Mark hazard here". Its position cannot be captured again, so only the user removes such a draft. */
+  isMarked?: boolean
   observedAt: string
   /** Null for a guest's draft, which whoever signs in next can finish. */
   userId: string | null

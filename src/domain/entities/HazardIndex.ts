@@ -41,6 +41,11 @@ export function getHazardsAt({ hazards }: HazardIndex, indexes: number[]): Local
   return indexes.map(index => hazards[index]).filter(hazard => hazard !== undefined)
 }
 
+/** Returns the hazards in the square that encloses a circle of `radiusMeters`, in no order. */
+export function findHazardsAround(hazardIndex: HazardIndex, center: Position, radiusMeters: number): LocalHazard[] {
+  return getHazardsAt(hazardIndex, findIndexesInBounds(hazardIndex, getBoundsAround(center, radiusMeters)))
+}
+
 /** Returns at most `limit` hazards within 5 km, nearest first. */
 export function findNearbyHazards(hazardIndex: HazardIndex, origin: Position, limit: number): LocalHazard[] {
   return findHazardsWithin(hazardIndex, origin, NEARBY_RADIUS_METERS, limit)

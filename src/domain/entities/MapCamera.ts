@@ -1,7 +1,7 @@
 import type { MapCamera } from '@/types/map'
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@constants/map'
 import clamp from 'lodash/clamp'
-import { getBoundsCenter, type Bounds, type Position } from './Position'
+import { getBoundsCenter, METERS_PER_DEGREE, type Bounds, type Position } from './Position'
 
 /** In points. */
 export type MapSize = { height: number; width: number }
@@ -25,4 +25,8 @@ export function getCameraForBounds(bounds: Bounds, size: MapSize): MapCamera {
   )
 
   return { center, zoom: clamp(Math.log2(scale), MIN_MAP_ZOOM, MAX_MAP_ZOOM) }
+}
+
+export function getMetersPerPoint(zoom: number, lat: number): number {
+  return getDegreesPerPoint(zoom, lat).lat * METERS_PER_DEGREE
 }

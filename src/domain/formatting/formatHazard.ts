@@ -2,7 +2,7 @@ import type { HazardType, LocalHazard } from '@domain/entities/Hazard'
 import type { UploadState } from '@domain/entities/LocalRecord'
 import { formatAge } from '@utils/formatAge'
 import compact from 'lodash/compact'
-import { formatPosition } from './formatPosition'
+import { formatDecimalPosition, formatPosition } from './formatPosition'
 
 export const HAZARD_TYPE_NAMES: Record<HazardType, string> = {
   debris: 'Debris',
@@ -46,7 +46,7 @@ export function formatHazardSummary(hazard: LocalHazard, now: Date): string {
 
 export function formatHazardShareText(hazard: LocalHazard): string {
   return compact([
-    `${HAZARD_TYPE_NAMES[hazard.type]} at ${formatPosition(hazard)} (${hazard.lat.toFixed(5)}, ${hazard.lng.toFixed(5)})`,
+    `${HAZARD_TYPE_NAMES[hazard.type]} at ${formatPosition(hazard)} (${formatDecimalPosition(hazard)})`,
     hazard.note,
     'Shared from Covewatch. Not for navigation.'
   ]).join('\n')

@@ -9,8 +9,13 @@ const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW']
 const MILLIMINUTES_PER_DEGREE = 60_000
 
 /** Degrees and decimal minutes, the format of chartplotters: 32° 48.512' N, 95° 35.204' W. */
-export function formatPosition({ lat, lng }: Position): string {
-  return `${formatAngle(lat)} ${lat < 0 ? 'S' : 'N'}, ${formatAngle(lng)} ${lng < 0 ? 'W' : 'E'}`
+export function formatPosition({ lat, lng }: Position, separator = ', '): string {
+  return `${formatAngle(lat)} ${lat < 0 ? 'S' : 'N'}${separator}${formatAngle(lng)} ${lng < 0 ? 'W' : 'E'}`
+}
+
+/** "32.80853, -95.58673". */
+export function formatDecimalPosition({ lat, lng }: Position): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`
 }
 
 export function formatCompassPoint(bearingDegrees: number): string {

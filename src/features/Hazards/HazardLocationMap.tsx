@@ -1,9 +1,8 @@
 import type { MapMarker } from '@/types/map'
-import { getSelectedHazardMarkerImage } from '@constants/markerImages'
-import { getHazardAppearance, type LocalHazard } from '@domain/entities/Hazard'
+import type { LocalHazard } from '@domain/entities/Hazard'
 import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoader'
 import { LakeMap, type LakeMapProps } from '@features/Map/LakeMap'
-import { buildHazardMarker, MARKER_Z_INDEX } from '@features/Map/markers'
+import { buildSelectedHazardMarker } from '@features/Map/markers'
 import type { ReactNode } from 'react'
 
 const HAZARD_ZOOM = 15.5
@@ -21,11 +20,7 @@ export function HazardLocationMap({
   ...mapProps
 }: HazardLocationMapProps): ReactNode {
   useLakeBoundaryLoader(lakeId)
-  const marker = {
-    ...buildHazardMarker(hazard),
-    image: getSelectedHazardMarkerImage(hazard.type, getHazardAppearance(hazard)),
-    zIndex: MARKER_Z_INDEX.selected
-  }
+  const marker = buildSelectedHazardMarker(hazard)
 
   return (
     <LakeMap

@@ -1,16 +1,15 @@
 import { Banner, type BannerProps } from '@components/States/Banner'
+import { isSyncOutdated } from '@domain/entities/HazardSync'
 import type { Bounds } from '@domain/entities/Position'
 import { useDebouncedValue } from '@hooks/useDebouncedValue'
 import { useNow } from '@hooks/useNow'
 import { formatAge } from '@utils/formatAge'
-import dayjs from 'dayjs'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import type { ReactNode } from 'react'
 import { useCoverage } from './hooks/useCoverage'
 
-const MAX_CURRENT_DATA_AGE_MINUTES = 10
 // A state that a good connection resolves within this time shows no banner.
 const FLICKER_DELAY_MS = 1000
 
@@ -37,7 +36,7 @@ export function CoverageBanner({ bounds, style }: CoverageBannerProps): ReactNod
       />
     )
   }
-  if (syncedAt && dayjs(now).diff(syncedAt, 'minute') >= MAX_CURRENT_DATA_AGE_MINUTES) {
+  if (syncedAt && isSyncOutdated(syncedAt, now)) {
     return <Banner description={ageText} icon={RefreshCw} style={style} title="Updating…" tone="info" />
   }
   if (isLoading) {

@@ -53,7 +53,7 @@ export function HazardMap({ depthSelection, onLongPress, padding, radar, size }:
   const initialCamera = useMapCamera(mapRef, size)
   const hazardIndex = useStore(hazardIndexStore)
   const viewport = useStore(mapStore, state => state.viewport)
-  const { fix, isStale } = useLocationFix()
+  const { fix, isStale } = useLocationFix({ isPausedUnderway: true })
   const [listedHazards, setListedHazards] = useState<LocalHazard[]>()
 
   const userLat = fix ? round(fix.position.lat, CLUSTER_POSITION_DECIMALS) : null

@@ -1,15 +1,18 @@
 import { IconButton } from '@components/Buttons/IconButton'
 import { Touchable } from '@components/Buttons/Touchable'
-import { FLOATING_SHADOW, RADIUS, SPACING, type Theme } from '@constants/theme'
+import { FLOATING_SHADOW, RADIUS, REPORT_BUTTON_SIZE, SPACING, TOUCH_TARGET_SIZE, type Theme } from '@constants/theme'
+import { HelpButton } from '@features/Help/HelpButton'
+import { UnderwayButton } from '@features/Underway/UnderwayButton'
 import { useStyles, useTheme } from '@hooks/useTheme'
 import Plus from 'lucide-react-native/icons/plus'
 import Radar from 'lucide-react-native/icons/radar'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 import { LocateButton } from './LocateButton'
 
-const REPORT_BUTTON_SIZE = 64
+// Raises the left buttons above Google's logo.
+const LOGO_CLEARANCE = 20
 // With less map than this above the sheet, a column of buttons would reach the banners.
 const MIN_COLUMN_MAP_HEIGHT = 420
 
@@ -38,21 +41,25 @@ export function MapActions({
   }))
 
   return (
-    <Animated.View
-      style={[styles.container, screenHeight - maxOffset < MIN_COLUMN_MAP_HEIGHT && styles.row, offsetStyle]}
-    >
-      <IconButton
-        color={isRadarOn ? 'onPrimary' : 'text'}
-        icon={Radar}
-        isFloating
-        label={isRadarOn ? 'Hide radar' : 'Show radar'}
-        onPress={onToggleRadar}
-        style={isRadarOn && styles.activeButton}
-      />
-      <LocateButton />
-      <Touchable aria-label="Report a hazard" onPress={onReport} style={styles.reportButton}>
-        <Plus color={colors.onReport} size={34} />
-      </Touchable>
+    <Animated.View style={[styles.container, offsetStyle]}>
+      <View style={[styles.group, styles.leftGroup]}>
+        <HelpButton size={TOUCH_TARGET_SIZE} style={styles.helpButton} />
+        <UnderwayButton />
+      </View>
+      <View style={[styles.group, screenHeight - maxOffset < MIN_COLUMN_MAP_HEIGHT && styles.row]}>
+        <IconButton
+          color={isRadarOn ? 'onPrimary' : 'text'}
+          icon={Radar}
+          isFloating
+          label={isRadarOn ? 'Hide radar' : 'Show radar'}
+          onPress={onToggleRadar}
+          style={isRadarOn && styles.activeButton}
+        />
+        <LocateButton />
+        <Touchable aria-label="Report a hazard" onPress={onReport} style={styles.reportButton}>
+          <Plus color={colors.onReport} size={34} />
+        </Touchable>
+      </View>
     </Animated.View>
   )
 }
@@ -63,11 +70,16 @@ const buildStyles = ({ colors }: Theme) =>
     container: {
       alignItems: 'flex-end',
       bottom: SPACING.lg,
-      gap: SPACING.md,
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      left: SPACING.lg,
       pointerEvents: 'box-none',
       position: 'absolute',
       right: SPACING.lg
     },
+    group: { alignItems: 'flex-end', gap: SPACING.md, pointerEvents: 'box-none' },
+    helpButton: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+    leftGroup: { alignItems: 'flex-start', marginBottom: LOGO_CLEARANCE },
     reportButton: {
       alignItems: 'center',
       backgroundColor: colors.report,
@@ -77,5 +89,5 @@ const buildStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       width: REPORT_BUTTON_SIZE
     },
-    row: { flexDirection: 'row' }
+    row: { flexDirection: 'row', gap: SPACING.sm }
   })

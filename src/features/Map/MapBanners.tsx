@@ -6,8 +6,9 @@ import { useLakeScaleBounds } from '@features/Lakes/hooks/useActiveArea'
 import { SessionExpiredBanner } from '@features/SignIn/SessionExpiredBanner'
 import { useVisibleZones } from '@features/Zones/useVisibleZones'
 import { useDependencies } from '@hooks/useDependencies'
+import { useHazardDrafts } from '@hooks/useHazardDrafts'
 import { usePendingActions } from '@hooks/usePendingActions'
-import { useIsSessionExpired, useUser } from '@hooks/useSession'
+import { useIsSessionExpired } from '@hooks/useSession'
 import { formatCount } from '@utils/formatCount'
 import { router, useIsFocused } from 'expo-router'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
@@ -49,15 +50,11 @@ function LayerNotices(): ReactNode {
 
 /** Shows the most urgent reason why something that the user entered has not reached the server. */
 function UnsentReportBanner(): ReactNode {
-  const { draftStore } = useDependencies()
   const actions = usePendingActions()
   const isSessionExpired = useIsSessionExpired()
   const isFocused = useIsFocused()
-  const user = useUser()
-  const draftId = useStore(
-    draftStore,
-    ({ draftsById }) => Object.values(draftsById).find(({ userId }) => userId === null || userId === user?.id)?.id
-  )
+  const { formDrafts, markedDrafts } = useHazardDrafts()
+  const draftId = formDrafts[0]?.id
   const failedCount = actions.filter(isActionFailed).length
 
   if (isSessionExpired && actions.length > 0) {
@@ -74,13 +71,15 @@ function UnsentReportBanner(): ReactNode {
       />
     )
   }
-  if (draftId && isFocused) {
+  if (isFocused && (draftId || markedDrafts.length > 0)) {
     return (
       <Banner
-        action={{ label: 'Finish', onPress: () => router.navigate(`/report/${draftId}`) }}
+        action={{ label: 'Finish', onPress: () => router.navigate(draftId ? `/report/${draftId}` : '/marked-hazards') }}
         icon={Pencil}
         style={styles.banner}
-        title="You have an unfinished report"
+        title={
+          draftId ? 'You have an unfinished report' : `${formatCount(markedDrafts.length, 'marked hazard')} to report`
+        }
         tone="info"
       />
     )

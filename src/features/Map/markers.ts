@@ -3,12 +3,14 @@ import {
   DEPTH_POINT_MARKER_IMAGE,
   getClusterMarkerImage,
   getHazardMarkerImage,
+  getSelectedHazardMarkerImage,
   MARINA_MARKER_IMAGE,
   STALE_USER_MARKER_IMAGE,
   USER_MARKER_IMAGE
 } from '@constants/markerImages'
 import { getHazardAppearance, type LocalHazard } from '@domain/entities/Hazard'
 import type { HazardCluster } from '@domain/entities/HazardCluster'
+import type { HazardDraft } from '@domain/entities/HazardDraft'
 import type { LocalMarina } from '@domain/entities/Marina'
 import type { Position } from '@domain/entities/Position'
 import { formatHazardStatus, HAZARD_TYPE_NAMES } from '@domain/formatting/formatHazard'
@@ -18,6 +20,7 @@ export const MARKER_Z_INDEX = {
   active: 4,
   cluster: 5,
   depthPoint: 0,
+  draft: 3,
   gone: 3,
   marina: 2,
   pending: 6,
@@ -34,6 +37,24 @@ export function buildHazardMarker(hazard: LocalHazard): MapMarker {
     image: getHazardMarkerImage(hazard.type, appearance),
     position: { lat: hazard.lat, lng: hazard.lng },
     zIndex: MARKER_Z_INDEX[appearance]
+  }
+}
+
+export function buildSelectedHazardMarker(hazard: LocalHazard): MapMarker {
+  return {
+    ...buildHazardMarker(hazard),
+    image: getSelectedHazardMarkerImage(hazard.type, getHazardAppearance(hazard)),
+    zIndex: MARKER_Z_INDEX.selected
+  }
+}
+
+export function buildDraftMarker({ id, values }: HazardDraft): MapMarker {
+  return {
+    accessibilityLabel: 'Your mark',
+    id: `draft:${id}`,
+    image: getSelectedHazardMarkerImage(null, 'active'),
+    position: values.position,
+    zIndex: MARKER_Z_INDEX.draft
   }
 }
 

@@ -18,10 +18,14 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="lake-search" options={{ animation: 'fade' }} />
         <Stack.Screen name="report/[draftId]" options={MODAL_OPTIONS} />
+        <Stack.Screen name="underway" options={MODAL_OPTIONS} />
+        <Stack.Screen name="marked-hazards" options={MODAL_OPTIONS} />
         <Stack.Screen name="hazards/[hazardId]/index" />
         <Stack.Screen name="lakes/[lakeId]/marinas/[marinaId]/index" />
         <Stack.Screen name="lakes/[lakeId]/marinas/[marinaId]/fuel-report" options={MODAL_OPTIONS} />
         <Stack.Screen name="settings" />
+        <Stack.Screen name="offline-lakes" />
+        <Stack.Screen name="alerts" />
         <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         <Stack.Protected guard={user !== null}>
           <Stack.Screen name="hazards/[hazardId]/edit" options={MODAL_OPTIONS} />

@@ -5,13 +5,15 @@ import { useIsSessionExpired, useUser } from '@hooks/useSession'
 import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import isEqual from 'lodash/isEqual'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
+import { useStore } from 'zustand'
 
 /** Keeps the stored user's name and role current, and opens sign-in when the server ends the session. */
 export function useSessionRefresh(): void {
-  const { api, sessionRepository } = useDependencies()
+  const { api, locationStore, sessionRepository } = useDependencies()
   const user = useUser()
   const isSessionExpired = useIsSessionExpired()
+  const isUnderway = useStore(locationStore, state => state.isUnderway)
 
   useQuery({
     enabled: user !== null && !isSessionExpired,
@@ -28,13 +30,16 @@ export function useSessionRefresh(): void {
   })
 
   // Only the transition opens sign-in: a later start without a signal must open on the map.
-  useEffect(
-    () =>
-      sessionRepository.subscribe((state, previousState) => {
-        if (state.user && !state.token && previousState.token) {
-          router.navigate('/sign-in')
-        }
-      }),
-    [sessionRepository]
-  )
+  const wasExpiredRef = useRef(isSessionExpired)
+  useEffect(() => {
+    // Sign-in would cover the warnings, so it waits for the end of the trip.
+    if (isUnderway) {
+      return
+    }
+
+    if (isSessionExpired && !wasExpiredRef.current) {
+      router.navigate('/sign-in')
+    }
+    wasExpiredRef.current = isSessionExpired
+  }, [isSessionExpired, isUnderway])
 }

@@ -22,11 +22,13 @@ import type { HazardFormHandle } from './useHazardForm'
 type HazardFormProps = {
   form: HazardFormHandle
   hazardId: string
+  /** The position was marked underway. */
+  isMarked?: boolean
   onSubmit: (submission: HazardSubmission) => void
   submitLabel: string
 }
 
-export function HazardForm({ form, hazardId, onSubmit, submitLabel }: HazardFormProps): ReactNode {
+export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: HazardFormProps): ReactNode {
   const dependencies = useDependencies()
   const user = useUser()
   const { control } = form
@@ -58,7 +60,7 @@ export function HazardForm({ form, hazardId, onSubmit, submitLabel }: HazardForm
           isPinTrusted ? (
             <Button label={submitLabel} onPress={submitForm} variant="report" />
           ) : (
-            <PinCheckPrompt form={form} />
+            <PinCheckPrompt canMoveToUser={!isMarked} form={form} />
           )
         }
         footerBackground="surface"

@@ -9,10 +9,14 @@ import type { HazardFormHandle } from './useHazardForm'
 
 const CLOCK_INTERVAL_MS = 1000
 
-type PinCheckPromptProps = { form: HazardFormHandle }
+type PinCheckPromptProps = {
+  /** False when the user has left the hazard behind. */
+  canMoveToUser: boolean
+  form: HazardFormHandle
+}
 
 /** Takes the place of the submit button while the pin comes from neither a reliable fix nor the user. */
-export function PinCheckPrompt({ form }: PinCheckPromptProps): ReactNode {
+export function PinCheckPrompt({ canMoveToUser, form }: PinCheckPromptProps): ReactNode {
   const { fix } = useLocationFix()
   const now = useNow(CLOCK_INTERVAL_MS)
   const fixSource = fix && getFixPositionSource(fix, now)
@@ -26,7 +30,7 @@ export function PinCheckPrompt({ form }: PinCheckPromptProps): ReactNode {
           onPress={() => form.setValue('positionSource', { kind: 'manual' })}
           variant="secondary"
         />
-        {fix && fixSource?.kind === 'gps' && (
+        {canMoveToUser && fix && fixSource?.kind === 'gps' && (
           <Button
             label="Move it to me"
             onPress={() => {

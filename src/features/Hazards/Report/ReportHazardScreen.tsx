@@ -36,7 +36,8 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
   const castVote = useVote()
   const { saveWithToast } = useToast()
   const form = useHazardForm(draft.values)
-  const guard = useDiscardGuard(useWatch({ compute: hasUserInput, control: form.control }))
+  const hasInput = useWatch({ compute: hasUserInput, control: form.control })
+  const guard = useDiscardGuard(hasInput && !draft.isMarked)
   const [duplicate, setDuplicate] = useState<{ hazard: LocalHazard; submission: HazardSubmission }>()
   useDraftPersistence(draft, form)
 
@@ -71,6 +72,7 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
       <HazardForm
         form={form}
         hazardId={draft.id}
+        isMarked={draft.isMarked}
         onSubmit={submitReport}
         submitLabel={user ? 'Submit report' : 'Sign in to submit'}
       />
@@ -104,7 +106,7 @@ function hasDetails({ fields, photo }: HazardSubmission): boolean {
   return fields.note !== null || fields.depthFt !== null || photo !== null
 }
 
-/** Stores each change to the form, and removes a draft that the user leaves empty. */
+/** Stores each change to the form, and removes a draft that the user leaves empty, unless it is a mark. */
 function useDraftPersistence(draft: HazardDraft, form: HazardFormHandle): void {
   const { draftStore } = useDependencies()
   const navigation = useNavigation()
@@ -125,7 +127,7 @@ function useDraftPersistence(draft: HazardDraft, form: HazardFormHandle): void {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        if (!hasUserInput(form.getValues())) {
+        if (!draft.isMarked && !hasUserInput(form.getValues())) {
           draftStore.removeDraft(draft.id)
         }
       }),

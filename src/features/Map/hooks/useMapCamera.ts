@@ -1,4 +1,5 @@
 import type { MapCamera, MapViewHandle } from '@/types/map'
+import { UNITED_STATES_CAMERA } from '@constants/map'
 import { getCameraForBounds, type MapSize } from '@domain/entities/MapCamera'
 import { expandBounds, type Bounds } from '@domain/entities/Position'
 import { useChosenLake } from '@hooks/useChosenLake'
@@ -9,9 +10,8 @@ import { useStore } from 'zustand'
 const USER_ZOOM = 15
 const MIN_FOLLOW_ZOOM = 13.5
 const LAKE_MARGIN_RATIO = 0.06
-const UNITED_STATES_CAMERA: MapCamera = { center: { lat: 39, lng: -96 }, zoom: 3 }
 
-/** Moves the map to each new focus and with the user while following. Returns the initial camera. */
+/** Moves the map to each new focus, and with the user while following and not underway. Returns the initial camera. */
 export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapSize): MapCamera {
   const { locationStore, mapStore } = useDependencies()
   const chosenLake = useChosenLake()
@@ -41,8 +41,8 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapS
     // The first move zooms in from a distance, but keeps a close zoom that the user chose.
     let zoom = (mapStore.getState().viewport?.zoom ?? 0) < MIN_FOLLOW_ZOOM ? USER_ZOOM : undefined
     const moveToFix = (): void => {
-      const { fix } = locationStore.getState()
-      if (fix) {
+      const { fix, isUnderway } = locationStore.getState()
+      if (fix && !isUnderway) {
         mapRef.current?.moveCamera(fix.position, zoom)
         zoom = undefined
       }

@@ -22,7 +22,7 @@ export function isFixInFocus(fix: LocationFix, focus: MapFocus): boolean {
 /** The position that the nearby list measures from: the user's, or else the chosen lake's centroid. */
 export function useNearbyOrigin(): NearbyOrigin | null {
   const { mapStore } = useDependencies()
-  const { fix, isStale } = useLocationFix()
+  const { fix, isStale } = useLocationFix({ isPausedUnderway: true })
   const focus = useStore(mapStore, state => state.focus)
   const lake = useChosenLake()
 

@@ -1,0 +1,1 @@
+export { UnderwayScreen as default } from '@features/Underway/UnderwayScreen'

@@ -1,0 +1,154 @@
+import type { LocalHazard } from '@domain/entities/Hazard'
+import type { HazardIndex } from '@domain/entities/HazardIndex'
+import type { LocationFix } from '@domain/entities/LocationFix'
+import { getDistanceMeters, type Position } from '@domain/entities/Position'
+import minBy from 'lodash/minBy'
+import uniqBy from 'lodash/uniqBy'
+import { recordClosePasses, type PassesByHazardId } from './ClosePass'
+import { updateCourse, type Course } from './Course'
+import { buildWarning, collectGroup, type HazardWarning } from './HazardWarning'
+import { buildTargets, getWarningZone, isTargetInZone, listTargets, type Target, type WarningZone } from './WarningZone'
+
+// Covers the far corners of the corridor, which lie past its range.
+const SCAN_MARGIN_METERS = 50
+// How far past the zone's range one warning can cover a group.
+const MAX_GROUP_DEPTH_METERS = 300
+const APPROACH_TIMEOUT_MS = 15_000
+// The time that a warning takes to speak. The next one waits here and not in the speech queue, where its distance ages.
+const ANNOUNCEMENT_DURATION_MS = 3000
+// Half of the range is 10 s ahead, or 50 m for a slow boat.
+const URGENT_RANGE_RATIO = 0.5
+
+/** An urgent announcement interrupts speech. */
+export type Announcement = { isUrgent: boolean; warning: HazardWarning }
+
+/** The hazards of one announcement. They are not announced again until 15 s after the last of them left the zone. */
+type Approach = {
+  announcedAtMs: number
+  hazardsById: Map<string, LocalHazard>
+  /** Null while the hazards have only been in the radius of a boat without a course. */
+  lastInCorridorAtMs: number | null
+  lastInZoneAtMs: number
+  nearestPosition: Position
+}
+
+/** What Underway knows as of `fix`. */
+export type Track = {
+  /** Set only on the fix that makes it. */
+  announcement: Announcement | null
+  approaches: Approach[]
+  course: Course | null
+  fix: LocationFix
+  /** The latest known course, which the map keeps while the boat is stopped. */
+  headingDegrees: number
+  passes: PassesByHazardId
+  /** Set while any hazard is in the zone. */
+  warning: HazardWarning | null
+  zone: WarningZone
+  zoneHazardIds: Set<string>
+}
+
+type Scan = Pick<Track, 'course' | 'fix' | 'zone' | 'zoneHazardIds'> & { targets: Target[]; zoneTargets: Target[] }
+
+/** The warning rule. `previousTrack` is null for the first fix of a trip. */
+export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazardIndex: HazardIndex): Track {
+  const scan = scanZone(previousTrack, fix, hazardIndex)
+  const openApproaches = refreshApproaches(previousTrack?.approaches ?? [], scan)
+  const announcement = getAnnouncement(scan, openApproaches, hazardIndex)
+  const approaches = announcement ? [...openApproaches, createApproach(announcement.warning, scan)] : openApproaches
+
+  return {
+    announcement,
+    approaches,
+    course: scan.course,
+    fix,
+    headingDegrees: scan.course?.degrees ?? previousTrack?.headingDegrees ?? 0,
+    passes: recordClosePasses(previousTrack?.passes ?? {}, scan.targets, fix),
+    warning: getCurrentWarning(scan, approaches),
+    zone: scan.zone,
+    zoneHazardIds: scan.zoneHazardIds
+  }
+}
+
+function scanZone(previousTrack: Track | null, fix: LocationFix, hazardIndex: HazardIndex): Scan {
+  const course = updateCourse(previousTrack?.course ?? null, fix)
+  const zone = getWarningZone(fix, course)
+  const targets = listTargets(hazardIndex, zone, SCAN_MARGIN_METERS)
+  const zoneTargets = targets.filter(target =>
+    isTargetInZone(zone, target, previousTrack?.zoneHazardIds.has(target.hazard.id) ?? false)
+  )
+
+  return { course, fix, targets, zone, zoneHazardIds: new Set(zoneTargets.map(({ hazard }) => hazard.id)), zoneTargets }
+}
+
+function createApproach({ hazards, nearestHazard }: HazardWarning, { course, fix }: Scan): Approach {
+  return {
+    announcedAtMs: fix.timestampMs,
+    hazardsById: new Map(hazards.map(hazard => [hazard.id, hazard])),
+    lastInCorridorAtMs: course && fix.timestampMs,
+    lastInZoneAtMs: fix.timestampMs,
+    nearestPosition: nearestHazard
+  }
+}
+
+/** With a course, only time in the corridor counts: a boat that lay beside a hazard is warned when it heads for it. */
+function refreshApproaches(approaches: Approach[], { course, fix, zoneTargets }: Scan): Approach[] {
+  const changes = { lastInZoneAtMs: fix.timestampMs, ...(course && { lastInCorridorAtMs: fix.timestampMs }) }
+
+  return approaches
+    .filter(approach => {
+      const lastSeenAtMs = course ? approach.lastInCorridorAtMs : approach.lastInZoneAtMs
+
+      return lastSeenAtMs !== null && fix.timestampMs - lastSeenAtMs <= APPROACH_TIMEOUT_MS
+    })
+    .map(approach =>
+      zoneTargets.some(({ hazard }) => approach.hazardsById.has(hazard.id)) ? { ...approach, ...changes } : approach
+    )
+}
+
+function findApproach(approaches: Approach[], { hazard }: Target): Approach | undefined {
+  return approaches.find(approach => approach.hazardsById.has(hazard.id))
+}
+
+function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: HazardIndex): Announcement | null {
+  const { course, fix, zone, zoneTargets } = scan
+  const newTargets = zoneTargets.filter(target => !findApproach(approaches, target))
+  const nearestTarget = minBy(newTargets, 'distanceMeters')
+  if (!nearestTarget) {
+    return null
+  }
+
+  const approachesInSpeech = approaches.filter(
+    ({ announcedAtMs }) => Math.abs(fix.timestampMs - announcedAtMs) < ANNOUNCEMENT_DURATION_MS
+  )
+  const isUrgent =
+    nearestTarget.distanceMeters <= zone.rangeMeters * URGENT_RANGE_RATIO &&
+    approachesInSpeech.every(
+      ({ nearestPosition }) => nearestTarget.distanceMeters < getDistanceMeters(fix.position, nearestPosition)
+    )
+  if (approachesInSpeech.length > 0 && !isUrgent) {
+    return null
+  }
+
+  const candidates = listTargets(hazardIndex, zone, MAX_GROUP_DEPTH_METERS).filter(
+    target => target.aheadMeters >= 0 && !findApproach(approaches, target)
+  )
+  const hazards = collectGroup(hazardIndex, newTargets, candidates)
+
+  return { isUrgent, warning: buildWarning(fix.position, course, nearestTarget, hazards) }
+}
+
+/** Covers the hazards in the zone, and those announced with the nearest one that the boat has not passed. */
+function getCurrentWarning(scan: Scan, approaches: Approach[]): HazardWarning | null {
+  const { course, fix, zone, zoneTargets } = scan
+  const nearestTarget = minBy(zoneTargets, 'distanceMeters')
+  if (!nearestTarget) {
+    return null
+  }
+
+  const groupHazards = Array.from(findApproach(approaches, nearestTarget)?.hazardsById.values() ?? [])
+  const groupTargets = buildTargets(zone, groupHazards).filter(target => target.aheadMeters >= 0)
+  const hazards = [...zoneTargets, ...groupTargets].map(target => target.hazard)
+
+  return buildWarning(fix.position, course, nearestTarget, uniqBy(hazards, 'id'))
+}

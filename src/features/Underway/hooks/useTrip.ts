@@ -1,0 +1,65 @@
+import {
+  createTripMonitor,
+  INITIAL_TRIP_STATE,
+  type TripEvent,
+  type TripState
+} from '@domain/underway/createTripMonitor'
+import { formatSpokenWarning } from '@domain/underway/formatUnderway'
+import { useDependencies } from '@hooks/useDependencies'
+import { useIsForeground } from '@hooks/useIsForeground'
+import { useSetting } from '@hooks/useSetting'
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
+import { useEffect, useEffectEvent, useState } from 'react'
+import type { Voice } from './useVoice'
+
+/** Runs a trip for as long as it is mounted, and gives each of its events speech and a haptic. */
+export function useTrip(speakMessage: Voice['speakMessage']): TripState {
+  const { errorReporter, hazardIndexStore, locationStore, mapStore, now } = useDependencies()
+  const distanceUnit = useSetting('distanceUnit')
+  const isForeground = useIsForeground()
+  const [trip, setTrip] = useState(INITIAL_TRIP_STATE)
+  const [monitor] = useState(() =>
+    createTripMonitor({
+      getHazardIndex: hazardIndexStore.getState,
+      now,
+      subscribeToFixes: listener =>
+        locationStore.subscribe(({ fix }, previousState) => {
+          if (fix && fix !== previousState.fix) {
+            listener(fix)
+          }
+        })
+    })
+  )
+
+  const announceEvent = useEffectEvent((event: TripEvent) => {
+    if (event.kind === 'warning') {
+      speakMessage(formatSpokenWarning(event.warning, distanceUnit), { isUrgent: event.isUrgent })
+      notificationAsync(NotificationFeedbackType.Error).catch(errorReporter.captureError)
+    } else if (event.kind === 'signalLost') {
+      speakMessage('No GPS signal. Hazard warnings are off.')
+      notificationAsync(NotificationFeedbackType.Warning).catch(errorReporter.captureError)
+    } else {
+      speakMessage('Hazard warnings on.', { isUrgent: true })
+    }
+  })
+  const announcePause = useEffectEvent(() => speakMessage('Hazard warnings are off until you reopen Covewatch.'))
+
+  useEffect(() => {
+    locationStore.setState({ isUnderway: true })
+    mapStore.setState({ focus: { kind: 'user' }, isFollowingUser: true })
+
+    return () => locationStore.setState({ isUnderway: false })
+  }, [locationStore, mapStore])
+
+  useEffect(() => {
+    if (!isForeground) {
+      announcePause()
+
+      return undefined
+    }
+
+    return monitor.startMonitoring({ onChange: setTrip, onEvent: event => announceEvent(event) })
+  }, [isForeground, monitor])
+
+  return trip
+}

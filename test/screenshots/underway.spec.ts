@@ -1,0 +1,118 @@
+import { getDestination } from '@domain/entities/Position'
+import { expect, type Page } from '@playwright/test'
+import { HERON_RESERVOIR_POSITION, LAND_POSITION } from '../../dev/demoPositions'
+import type { TestBackend } from '../support/createTestBackend'
+import { pressButton, waitForHazards, waitForText } from './support/actions'
+import { test } from './support/fixtures'
+
+const COURSE_DEGREES = 12
+const CRUISING = { courseDegrees: COURSE_DEGREES, speedMps: 13 }
+
+function getPositionAhead(distanceMeters: number, angleDegrees = 0) {
+  return getDestination(HERON_RESERVOIR_POSITION, distanceMeters, COURSE_DEGREES + angleDegrees)
+}
+
+async function reportHazards(backend: TestBackend): Promise<void> {
+  const author = await backend.createUser()
+  await author.reportHazard({
+    ...getPositionAhead(160, 2),
+    depthFt: 2,
+    note: 'Just left of the boat lane.',
+    type: 'stump'
+  })
+  await author.reportHazard({ ...getPositionAhead(230, 24), type: 'rock' })
+  await author.reportHazard({ ...getPositionAhead(130, -44), type: 'shallow' })
+}
+
+async function waitForSoundHintRemoval(page: Page): Promise<void> {
+  await expect(page.getByText('Turn the volume up')).toBeHidden()
+}
+
+test.use({ hasDemoHazards: false })
+
+// Headless Chromium has no voices, so it would fail each utterance.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    speechSynthesis.speak = () => {}
+  })
+)
+
+test('underway trip', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  await reportHazards(backend)
+  await openApp({ ...CRUISING, position: getPositionAhead(-140), user: await backend.createUser() })
+  await waitForHazards(page)
+  await saveScreenshot('underway-button')
+
+  await pressButton(page, 'Underway')
+  await waitForText(page, 'Keep a lookout')
+  await saveScreenshot('underway')
+  await updateSimulation({ position: HERON_RESERVOIR_POSITION })
+  await waitForText(page, 'Stump ahead')
+  await waitForSoundHintRemoval(page)
+  await saveScreenshot('underway-warning')
+
+  await pressButton(page, 'Mark hazard here')
+  await updateSimulation({ courseDegrees: null, position: getPositionAhead(170, 8), speedMps: 0 })
+  await waitForText(page, '2 hazards nearby')
+  await saveScreenshot('underway-stopped')
+
+  await pressButton(page, 'Turn voice off')
+  await updateSimulation({ hasGpsSignal: false })
+  await waitForText(page, 'No GPS signal')
+  await pressButton(page, 'Mark hazard here')
+  await saveScreenshot('underway-no-gps')
+
+  await pressButton(page, 'Leave Underway')
+  await saveScreenshot('underway-end')
+  await pressButton(page, 'End trip')
+  await waitForText(page, 'Still there?')
+  await saveScreenshot('underway-review')
+  await pressButton(page, 'Finish later')
+  await waitForText(page, '2 marked hazards to report')
+  await saveScreenshot('underway-marks-banner')
+})
+
+test('underway with old or missing data', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  await reportHazards(backend)
+  await openApp({ ...CRUISING, position: LAND_POSITION, url: '/underway' })
+  await waitForText(page, 'No mapped lake here')
+  await saveScreenshot('underway-no-lake')
+
+  await updateSimulation({ isOnline: false, position: HERON_RESERVOIR_POSITION })
+  await waitForText(page, 'Hazards not loaded')
+  await saveScreenshot('underway-not-loaded')
+
+  await updateSimulation({ isOnline: true })
+  await waitForText(page, 'Stump ahead')
+  await expect(page.getByText('Hazards not loaded')).toBeHidden()
+  await updateSimulation({ accuracyMeters: 120, isOnline: false })
+  await page.clock.setSystemTime(Date.now() + 8.5 * 86_400_000)
+  await page.reload()
+  await waitForText(page, 'Hazards last updated 1 week ago')
+  await saveScreenshot('underway-old-data')
+})
+
+test('underway without location', async ({ openApp, page, saveScreenshot }) => {
+  await openApp({ locationPermission: 'denied', url: '/underway' })
+  await waitForText(page, 'Location is off')
+  await saveScreenshot('underway-no-location')
+
+  await pressButton(page, 'SOS, get help')
+  await saveScreenshot('help-no-location')
+
+  await page.goto('/marked-hazards')
+  await waitForText(page, 'No marks left to finish')
+  await saveScreenshot('underway-review-empty')
+})
+
+test('help sheet', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
+  await openApp()
+  await pressButton(page, 'SOS, get help')
+  await waitForText(page, 'Nearest marina')
+  await saveScreenshot('help')
+
+  await updateSimulation({ hasGpsSignal: false })
+  await page.clock.setSystemTime(Date.now() + 130_000)
+  await waitForText(page, 'Your last known position')
+  await saveScreenshot('help-old-position')
+})
