@@ -15,7 +15,7 @@ import { useUnderwayStatus } from './hooks/useUnderwayStatus'
 import type { Voice } from './hooks/useVoice'
 import { InstrumentPanel } from './InstrumentPanel'
 import { StatusCard } from './StatusCard'
-import { SoundHint, TripNotices } from './TripNotices'
+import { TripNotices } from './TripNotices'
 import { UnderwayMap } from './UnderwayMap'
 import { WarningCard } from './WarningCard'
 

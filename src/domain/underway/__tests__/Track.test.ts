@@ -1,4 +1,3 @@
-import { offsetPosition } from '@domain/__tests__/builders'
 import type { LocalHazard } from '@domain/entities/Hazard'
 import times from 'lodash/times'
 import { buildHazardAt, buildNorthboundFixes, listAnnouncements, listTracks } from './trackBuilders'
