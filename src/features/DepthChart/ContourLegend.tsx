@@ -29,7 +29,15 @@ export function ContourLegend({ style }: ContourLegendProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  entry: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  legend: { borderRadius: RADIUS.control, boxShadow: FLOATING_SHADOW, padding: SPACING.sm, pointerEvents: 'none' },
-  swatch: { width: SPACING.lg }
+  entry: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
+  legend: {
+    borderRadius: RADIUS.control,
+    boxShadow: FLOATING_SHADOW,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    pointerEvents: 'none'
+  },
+  swatch: { width: SPACING.md }
 })

@@ -8,8 +8,8 @@ const DEEP_STYLE: ContourStyle = { color: 'mapShoreline', label: '15+ ft', maxDe
 
 /** A polyline has no label, so its width and color give its depth. Shallowest first. */
 export const CONTOUR_STYLES: ContourStyle[] = [
-  { color: 'caution', label: '3–5 ft', maxDepthFt: 5, width: 2.5 },
-  { color: 'primary', label: '10 ft', maxDepthFt: 10, width: 2 },
+  { color: 'caution', label: '3–5', maxDepthFt: 5, width: 2.5 },
+  { color: 'primary', label: '10', maxDepthFt: 10, width: 2 },
   DEEP_STYLE
 ]
 

@@ -12,8 +12,6 @@ import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { LayerNotice } from './LayerNotice'
 
-const GOOGLE_LOGO_HEIGHT = 32
-
 export type LakeMapProps = Omit<MapViewProps, 'isSatellite' | 'theme' | 'waterPolygons'> & {
   /** False for a screen that says in its own banners when the depth chart is missing. */
   hasDepthNotice?: boolean
@@ -68,7 +66,7 @@ export function LakeMap({
 }
 
 const styles = StyleSheet.create({
-  legend: { left: SPACING.md, marginBottom: GOOGLE_LOGO_HEIGHT, position: 'absolute' },
+  legend: { alignSelf: 'center', marginBottom: SPACING.sm, position: 'absolute' },
   // On the right, because the bottom left corner holds Google's logo.
   notice: { margin: SPACING.sm, position: 'absolute', right: 0 }
 })

@@ -3,7 +3,7 @@ import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoad
 import { useDependencies } from '@hooks/useDependencies'
 import { useTheme } from '@hooks/useTheme'
 import Waves from 'lucide-react-native/icons/waves-horizontal'
-import { useId, type ReactNode } from 'react'
+import { useId, useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ClipPath, Defs, G, Path, Svg } from 'react-native-svg'
 import { useStore } from 'zustand'
@@ -18,9 +18,15 @@ type LakeThumbnailProps = { lakeId: string; size: number }
 export function LakeThumbnail({ lakeId, size }: LakeThumbnailProps): ReactNode {
   const { colors } = useTheme()
   const clipId = useId()
-  const boundary = useStore(useDependencies().lakeRepository, state => state.boundariesByLakeId[lakeId])
+  const { lakeRepository } = useDependencies()
+  const loadedBoundary = useStore(lakeRepository, state => state.boundariesByLakeId[lakeId])
+  // Only the lakes of the active area stay loaded.
+  const boundary = useMemo(
+    () => loadedBoundary ?? lakeRepository.getBoundary(lakeId),
+    [lakeId, lakeRepository, loadedBoundary]
+  )
   const path = boundary && buildOutlinePath(boundary, size)
-  useLakeBoundaryLoader(lakeId)
+  useLakeBoundaryLoader(boundary ? undefined : lakeId)
 
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.mapLand, height: size, width: size }]}>
