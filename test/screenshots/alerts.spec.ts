@@ -1,0 +1,44 @@
+import { HERON_RESERVOIR_POSITION, LAND_POSITION } from '../../dev/demoPositions'
+import { waitForText } from './support/actions'
+import { test } from './support/fixtures'
+
+test('hazard alerts', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  await openApp({ offlineLakeCount: 2, position: LAND_POSITION, url: '/alerts', user: await backend.createUser() })
+  await waitForText(page, 'How it works')
+  await saveScreenshot('alerts-off')
+
+  await page.getByRole('switch', { name: /^Alert me/ }).click()
+  await waitForText(page, 'Waiting for you')
+  await saveScreenshot('alerts-no-position')
+  await updateSimulation({ position: HERON_RESERVOIR_POSITION })
+  await waitForText(page, 'Position updated')
+  await saveScreenshot('alerts')
+  await updateSimulation({ isOnline: false })
+  await waitForText(page, 'No signal')
+  await saveScreenshot('alerts-offline')
+
+  await updateSimulation({ isOnline: true })
+  await page.goto('/profile')
+  await waitForText(page, /^On$/)
+  await saveScreenshot('alerts-profile')
+})
+
+test('hazard alerts without the permission', async ({ backend, openApp, page, saveScreenshot }) => {
+  const user = await backend.createUser()
+  await user.enableAlerts()
+  await openApp({ push: { permission: 'denied' }, url: '/alerts', user })
+
+  await waitForText(page, 'Notifications are off')
+  await saveScreenshot('alerts-denied')
+})
+
+test('hazard alerts for a guest', async ({ openApp, page, saveScreenshot }) => {
+  await openApp({ url: '/alerts' })
+  await waitForText(page, 'Sign in for hazard alerts')
+  await saveScreenshot('alerts-guest')
+
+  await page.route(/\/v1\/capabilities$/, route => route.fulfill({ json: { push: false } }))
+  await page.reload()
+  await waitForText(page, 'Alerts aren’t available yet')
+  await saveScreenshot('alerts-not-configured')
+})
