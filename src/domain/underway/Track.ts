@@ -9,7 +9,7 @@ import { updateCourse, type Course } from './Course'
 import { buildWarning, collectGroup, type HazardWarning } from './HazardWarning'
 import { buildTargets, getWarningZone, isTargetInZone, listTargets, type Target, type WarningZone } from './WarningZone'
 
-// Covers the far corners of the corridor, which lie past its range.
+// Covers the corners of the corridor, and close passes astern.
 const SCAN_MARGIN_METERS = 50
 // How far past the zone's range one warning can cover a group.
 const MAX_GROUP_DEPTH_METERS = 300

@@ -1,7 +1,7 @@
 import type { LocalHazard } from '@domain/entities/Hazard'
 import { findHazardsAround, type HazardIndex } from '@domain/entities/HazardIndex'
 import { MAX_PRECISE_FIX_ERROR_METERS, type LocationFix } from '@domain/entities/LocationFix'
-import { convertToRadians, METERS_PER_DEGREE, type Position } from '@domain/entities/Position'
+import { convertToRadians, getDestination, METERS_PER_DEGREE, type Position } from '@domain/entities/Position'
 import type { Course } from './Course'
 
 const LOOK_AHEAD_SECONDS = 20
@@ -34,12 +34,16 @@ export function getHalfWidthMeters({ errorMeters }: WarningZone, aheadMeters: nu
   return BASE_HALF_WIDTH_METERS + errorMeters + aheadMeters * SPREAD_RATIO
 }
 
-/** Lists the hazards that can warn, up to `marginMeters` past the range: active ones, at any depth, uploaded or not. */
+/** Lists the hazards that can warn in a square around the zone: every active one, at any depth, uploaded or not. */
 export function listTargets(hazardIndex: HazardIndex, zone: WarningZone, marginMeters: number): Target[] {
-  const radiusMeters = zone.rangeMeters + marginMeters
-  const hazards = findHazardsAround(hazardIndex, zone.origin, radiusMeters).filter(({ status }) => status === 'active')
+  const { courseDegrees, origin, rangeMeters } = zone
+  const radiusMeters = courseDegrees === null ? rangeMeters : rangeMeters / 2
+  const center = courseDegrees === null ? origin : getDestination(origin, radiusMeters, courseDegrees)
+  const activeHazards = findHazardsAround(hazardIndex, center, radiusMeters + marginMeters).filter(
+    hazard => hazard.status === 'active'
+  )
 
-  return buildTargets(zone, hazards).filter(target => target.distanceMeters <= radiusMeters)
+  return buildTargets(zone, activeHazards)
 }
 
 /** The zone is larger for a target that `wasInZone`, so that GPS noise does not move it in and out. */
