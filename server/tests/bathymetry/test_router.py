@@ -26,14 +26,19 @@ async def test_chart_describes_its_survey(client, lake, chart):
 async def test_depth_is_the_range_between_two_contours(client, lake, chart, east, min_depth_ft, max_depth_ft):
     response = await client.get(f"/v1/lakes/{lake.id}/depth", params=get_position(east))
 
-    assert response.json() == {"coverage": "surveyed", "minDepthFt": min_depth_ft, "maxDepthFt": max_depth_ft}
+    assert response.json() == {
+        "coverage": "surveyed",
+        "minDepthFt": min_depth_ft,
+        "maxDepthFt": max_depth_ft,
+        "referenceLevelFt": 850.5,
+    }
 
 
 @pytest.mark.parametrize("position", [get_position(177), get_position(9_000), {"lat": -90, "lng": 180}])
 async def test_land_has_no_depth(client, lake, chart, position):
     response = await client.get(f"/v1/lakes/{lake.id}/depth", params=position)
 
-    assert response.json() == {"coverage": "land", "minDepthFt": None, "maxDepthFt": None}
+    assert response.json() == {"coverage": "land", "minDepthFt": None, "maxDepthFt": None, "referenceLevelFt": None}
 
 
 async def test_water_far_from_the_survey_has_no_depth(client, lake, import_chart, tmp_path):
@@ -42,7 +47,12 @@ async def test_water_far_from_the_survey_has_no_depth(client, lake, import_chart
 
     response = await client.get(f"/v1/lakes/{lake.id}/depth", params=get_position(100))
 
-    assert response.json() == {"coverage": "unsurveyed", "minDepthFt": None, "maxDepthFt": None}
+    assert response.json() == {
+        "coverage": "unsurveyed",
+        "minDepthFt": None,
+        "maxDepthFt": None,
+        "referenceLevelFt": None,
+    }
 
 
 @pytest.mark.parametrize("query", ["lat=45", "lat=91&lng=0", "lat=nan&lng=0"])

@@ -14,6 +14,8 @@ export type DepthRange = { maxDepthFt: number; minDepthFt: number }
 const MIN_CHART_ZOOM = 9
 // Each chart is an overlay that requests every tile in view.
 const MAX_VISIBLE_CHART_COUNT = 6
+// A greater rise is more likely a mismatch of units or datums than a flood, and would show a shoal as deep water.
+const MAX_LEVEL_RISE_FT = 10
 
 /** The lakes whose depth chart is drawn in `viewport`: the chosen one, then the largest. */
 export function findChartedLakes(lakes: Lake[], viewport: MapViewport, chosenLakeId: string | null): Lake[] {
@@ -30,15 +32,22 @@ export function hasDepthChart(lake: Lake): boolean {
   return lake.bathymetryTileUrl !== null
 }
 
-/** How far the lake is above the chart's `referenceLevelFt`. Null if that is unknown or `reading` is not current. */
+/**
+ * How far the lake is above the chart's `referenceLevelFt`. Null if that is unknown, if `reading` is not current, or
+ * if the rise exceeds `MAX_LEVEL_RISE_FT`.
+ */
 export function getLevelOffsetFt(
   referenceLevelFt: number | null,
   reading: LevelReading | null,
   now: Date
 ): number | null {
-  return referenceLevelFt === null || !reading || isReadingStale(reading, now)
-    ? null
-    : round(reading.levelFt - referenceLevelFt, 1)
+  if (referenceLevelFt === null || !reading || isReadingStale(reading, now)) {
+    return null
+  }
+
+  const offsetFt = round(reading.levelFt - referenceLevelFt, 1)
+
+  return offsetFt <= MAX_LEVEL_RISE_FT ? offsetFt : null
 }
 
 /** Rounds outward to whole feet. A negative limit is above the surface. */

@@ -15,7 +15,6 @@ import { useQuery } from '@tanstack/react-query'
 import Crosshair from 'lucide-react-native/icons/crosshair'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useDepthChart } from './useDepthChart'
 import type { DepthPoint } from './useDepthPoint'
 
 type DepthReadoutProps = { point: DepthPoint; trailing?: ReactNode }
@@ -46,7 +45,6 @@ export function DepthReadout({ point, trailing }: DepthReadoutProps): ReactNode 
 function useDepthText({ lake, position }: DepthPoint): DepthText {
   const { api } = useDependencies()
   const now = useNow()
-  const referenceLevelFt = useDepthChart(lake).data?.referenceLevelFt ?? null
   const reading = useLakeLevels(lake.id).data?.latest ?? null
   const { data: depth, error } = useQuery({
     gcTime: 0,
@@ -59,7 +57,7 @@ function useDepthText({ lake, position }: DepthPoint): DepthText {
   })
 
   if (depth) {
-    return formatChartedDepth(depth, getLevelOffsetFt(referenceLevelFt, reading, now))
+    return formatChartedDepth(depth, getLevelOffsetFt(depth.referenceLevelFt, reading, now))
   }
 
   return error

@@ -39,11 +39,12 @@ class DepthCoverage(StrEnum):
 
 
 class ChartedDepth(ApiModel):
-    """The depth range at the chart's reference level. Its limits are null unless `coverage` is `surveyed`."""
+    """The depth range at `referenceLevelFt`. The other fields are null unless `coverage` is `surveyed`."""
 
     coverage: DepthCoverage
     min_depth_ft: int | None
     max_depth_ft: int | None
+    reference_level_ft: Annotated[float | None, Field(description="Also null if the chart has none.")]
 
 
 class DepthContour(ApiModel):

@@ -17,8 +17,10 @@ from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import Lake
 from covewatch.schemas import API_PREFIX
 
-LAND_DEPTH = ChartedDepth(coverage=DepthCoverage.LAND, min_depth_ft=None, max_depth_ft=None)
-UNSURVEYED_DEPTH = ChartedDepth(coverage=DepthCoverage.UNSURVEYED, min_depth_ft=None, max_depth_ft=None)
+LAND_DEPTH = ChartedDepth(coverage=DepthCoverage.LAND, min_depth_ft=None, max_depth_ft=None, reference_level_ft=None)
+UNSURVEYED_DEPTH = ChartedDepth(
+    coverage=DepthCoverage.UNSURVEYED, min_depth_ft=None, max_depth_ft=None, reference_level_ft=None
+)
 
 RowT = TypeVar("RowT")
 
@@ -59,9 +61,9 @@ async def set_chart_published(session: AsyncSession, *, lake_id: UUID, is_publis
 
 
 async def get_charted_depth(session: AsyncSession, *, lake_id: UUID, lat: float, lng: float) -> ChartedDepth:
-    statement = build_block_query(find_tile(lat=lat, lng=lng, zoom=MAX_ZOOM))
+    statement = build_block_query(find_tile(lat=lat, lng=lng, zoom=MAX_ZOOM)).add_columns(DepthChart.reference_level_ft)
     result = await session.execute(statement.where(build_public_chart_condition(lake_id)))
-    _, block_row = await _require_chart(session, result.one_or_none(), lake_id)
+    _, block_row, reference_level_ft = await _require_chart(session, result.one_or_none(), lake_id)
     if block_row is None:
         return LAND_DEPTH
 
@@ -70,7 +72,12 @@ async def get_charted_depth(session: AsyncSession, *, lake_id: UUID, lat: float,
     if not block.surveyed_water.intersects(point):
         return UNSURVEYED_DEPTH if block.unsurveyed_water.intersects(point) else LAND_DEPTH
     min_depth_ft, max_depth_ft = get_depth_range(block.interpolate_depths(shapely.get_coordinates(point)).item())
-    return ChartedDepth(coverage=DepthCoverage.SURVEYED, min_depth_ft=min_depth_ft, max_depth_ft=max_depth_ft)
+    return ChartedDepth(
+        coverage=DepthCoverage.SURVEYED,
+        min_depth_ft=min_depth_ft,
+        max_depth_ft=max_depth_ft,
+        reference_level_ft=reference_level_ft,
+    )
 
 
 def build_block_query(tile: Tile) -> Select[UUID, DepthChartBlock]:

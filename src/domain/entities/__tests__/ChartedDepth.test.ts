@@ -8,6 +8,14 @@ describe('getLevelOffsetFt', () => {
     expect(getLevelOffsetFt(403, buildReading({ levelFt: 399.8 }), NOW)).toBe(-3.2)
   })
 
+  it.each([
+    [410, 10],
+    [410.1, null],
+    [357, -43]
+  ])('adds at most 10 ft and subtracts any amount: a level of %p ft gives %p', (levelFt, expectedOffsetFt) => {
+    expect(getLevelOffsetFt(400, buildReading({ levelFt }), NOW)).toBe(expectedOffsetFt)
+  })
+
   it('is null for a stale reading', () => {
     expect(getLevelOffsetFt(403, buildReading(), addHours(49))).toBeNull()
   })

@@ -1,7 +1,7 @@
 import type { ChartedDepth } from '@domain/entities/ChartedDepth'
 import { formatChartedDepth } from '../formatChartedDepth'
 
-const DEPTH: ChartedDepth = { coverage: 'surveyed', maxDepthFt: 10, minDepthFt: 5 }
+const DEPTH: ChartedDepth = { coverage: 'surveyed', maxDepthFt: 10, minDepthFt: 5, referenceLevelFt: 403 }
 
 it.each([
   { figure: '5–10 ft', offsetFt: null, suffix: 'charted' },
@@ -19,7 +19,7 @@ it('keeps the charted range beside the adjusted one', () => {
 })
 
 it('gives no depth for unsurveyed water', () => {
-  expect(formatChartedDepth({ coverage: 'unsurveyed', maxDepthFt: null, minDepthFt: null }, 2).figure).toBe(
+  expect(formatChartedDepth({ ...DEPTH, coverage: 'unsurveyed', maxDepthFt: null, minDepthFt: null }, 2).figure).toBe(
     'Not surveyed'
   )
 })

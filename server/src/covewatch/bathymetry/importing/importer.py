@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from covewatch.bathymetry.blocks import encode_block
 from covewatch.bathymetry.importing.depth_model import DepthModel, build_depth_model
 from covewatch.bathymetry.importing.options import ChartOptions
+from covewatch.bathymetry.importing.reference_level import check_reference_level
 from covewatch.bathymetry.importing.survey import Survey
 from covewatch.bathymetry.importing.survey_reader import read_survey
 from covewatch.bathymetry.models import DepthChart, DepthChartContour
@@ -61,6 +62,10 @@ async def import_survey(
     on_progress: ProgressCallback = ignore_progress,
 ) -> ImportReport:
     report = ChartImportReport(skipped=list(survey.skipped), warnings=list(survey.warnings))
+    if options.reference_level_ft is not None:
+        report.warnings += await check_reference_level(
+            session, lake=lake, reference_level_ft=options.reference_level_ft
+        )
     await acquire_import_lock(session)
     shoreline = await load_shoreline(session, lake_id=lake.id)
     model = build_depth_model(survey, shoreline, options=options, report=report, on_progress=on_progress)
