@@ -16,7 +16,9 @@ async function openCuration(lakeName = 'Kingfisher Lake') {
 
   return {
     ...testContext,
-    getCuration: () => getResponseData(user.api.GET('/v1/moderation/lakes/{lake_id}', { params: { path } }))
+    api: user.api,
+    getCuration: () => getResponseData(user.api.GET('/v1/moderation/lakes/{lake_id}', { params: { path } })),
+    params: { path }
   }
 }
 
@@ -155,6 +157,36 @@ describe('lake curation', () => {
     await pressButton('Keep editing')
 
     expect(screen.getByLabelText('Bait 1')).toHaveDisplayValue('Jig')
+  })
+
+  it('creates one zone when a save is retried after a lost response', async () => {
+    const { dropNextResponse, getCuration } = await openCuration()
+    await drawTriangle(KINGFISHER_LAKE_POSITION)
+    await pressButton('Next')
+    await enterText('Name', 'Gravel Hump')
+    void dropNextResponse(/^POST .*\/zones$/)
+    await pressButton('Save zone')
+    await screen.findByText(/^Can’t reach Covewatch/)
+
+    await submitForm('Save zone')
+
+    expect((await getCuration()).zones).toHaveLength(1)
+  })
+
+  it('creates one marina when a save is retried after a lost response', async () => {
+    const { dropNextResponse, getCuration } = await openCuration()
+    await pressButton(/^Add a marina/)
+    const map = await findMap('marina-map')
+    map.pressAt(KINGFISHER_LAKE_POSITION)
+    await pressButton('Next')
+    await enterText('Name', 'Halcyon Dock')
+    void dropNextResponse(/^POST .*\/marinas$/)
+    await pressButton('Save marina')
+    await screen.findByText(/^Can’t reach Covewatch/)
+
+    await submitForm('Save marina')
+
+    expect((await getCuration()).marinas).toHaveLength(1)
   })
 
   it('withdraws a depth chart', async () => {

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.curation.api import fetch_curation
@@ -59,3 +61,22 @@ async def test_invalid_marina_names_its_field(moderator_client, lake, field_name
     response = await moderator_client.post(get_marinas_path(lake), json=MARINA | {field_name: value})
 
     assert get_status_and_field_names(response) == (422, [field_name])
+
+
+async def test_replayed_create_updates_the_same_marina(moderator_client, lake):
+    body = MARINA | {"clientId": str(uuid4())}
+    await moderator_client.post(get_marinas_path(lake), json=body)
+
+    response = await moderator_client.post(get_marinas_path(lake), json=body | {"name": "South Dock"})
+
+    assert response.status_code == 200
+    assert response.json().items() >= {"id": body["clientId"], "name": "South Dock"}.items()
+
+
+async def test_client_id_of_a_marina_on_another_lake_is_a_conflict(moderator_client, session, marina):
+    other_lake = await create_lake(session, lat=46)
+    body = MARINA | {"clientId": str(marina.id), "lat": 46}
+
+    response = await moderator_client.post(get_marinas_path(other_lake), json=body)
+
+    assert get_status_and_code(response) == (409, "client_id_conflict")

@@ -105,3 +105,20 @@ async def test_deleted_zone_is_not_listed(moderator_client, lake, zone):
     await moderator_client.delete(f"{get_zones_path(lake)}/{zone['id']}")
 
     assert (await fetch_curation(moderator_client, lake))["zones"] == []
+
+
+async def test_replayed_create_updates_the_same_zone(moderator_client, lake, post_zone):
+    await post_zone(clientId=str(UUID(int=1)))
+
+    response = await post_zone(clientId=str(UUID(int=1)), name="Gravel Hump")
+
+    assert (response.status_code, response.json()["name"]) == (200, "Gravel Hump")
+    assert (await fetch_curation(moderator_client, lake))["zones"] == [response.json()]
+
+
+async def test_client_id_of_a_zone_on_another_lake_is_a_conflict(moderator_client, session, zone):
+    other_lake = await create_lake(session, lat=46)
+
+    response = await moderator_client.post(get_zones_path(other_lake), json=build_zone(clientId=zone["id"]))
+
+    assert get_status_and_code(response) == (409, "client_id_conflict")

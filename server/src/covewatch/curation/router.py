@@ -1,11 +1,11 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Depends
+from fastapi import APIRouter, BackgroundTasks, Depends, Response
 
 from covewatch.auth.dependencies import require_moderator
 from covewatch.curation import gauges, marinas, service
-from covewatch.curation.schemas import GaugeTest, LakeCuration, LakeCurationUpdate, MarinaCreate
+from covewatch.curation.schemas import GaugeTest, LakeCuration, LakeCurationUpdate, MarinaCreate, MarinaFields
 from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.dependencies import NowDep, ProvidersDep
 from covewatch.lakes.dependencies import LakeDep
@@ -14,8 +14,10 @@ from covewatch.levels.queries import get_lake_levels
 from covewatch.levels.schemas import GaugeUpdate, LakeLevels, LevelReadingCreate
 from covewatch.levels.service import add_manual_reading, delete_gauge, set_gauge
 from covewatch.marinas.schemas import MarinaSummary
-from covewatch.zones.schemas import FishingZone, FishingZoneCreate
+from covewatch.zones.schemas import FishingZone, FishingZoneCreate, FishingZoneFields
 from covewatch.zones.service import create_zone, delete_zone, replace_zone
+
+REPLAY_DESCRIPTION = "A replay of an earlier `clientId`, whose fields replace the stored ones"
 
 router = APIRouter(prefix="/moderation/lakes/{lake_id}", tags=["moderation"], dependencies=[Depends(require_moderator)])
 
@@ -73,14 +75,21 @@ async def create_level_reading(body: LevelReadingCreate, lake: LakeDep, session:
     return await get_lake_levels(session, lake=lake, now=now)
 
 
-@router.post("/marinas", status_code=HTTPStatus.CREATED)
-async def create_marina(body: MarinaCreate, lake: LakeDep, session: SessionDep) -> MarinaSummary:
-    """Errors: 422 `marina_not_on_lake`."""
-    return MarinaSummary.model_validate(await marinas.create_marina(session, lake_id=lake.id, fields=body))
+@router.post(
+    "/marinas",
+    status_code=HTTPStatus.CREATED,
+    responses={HTTPStatus.OK: {"model": MarinaSummary, "description": REPLAY_DESCRIPTION}},
+)
+async def create_marina(body: MarinaCreate, response: Response, lake: LakeDep, session: SessionDep) -> MarinaSummary:
+    """Errors: 409 `client_id_conflict`, 422 `marina_not_on_lake`."""
+    marina, is_created = await marinas.create_marina(session, lake_id=lake.id, fields=body)
+    if not is_created:
+        response.status_code = HTTPStatus.OK
+    return MarinaSummary.model_validate(marina)
 
 
 @router.put("/marinas/{marina_id}")
-async def replace_marina(marina_id: UUID, body: MarinaCreate, lake: LakeDep, session: SessionDep) -> MarinaSummary:
+async def replace_marina(marina_id: UUID, body: MarinaFields, lake: LakeDep, session: SessionDep) -> MarinaSummary:
     """Keeps the marina's fuel reports."""
     marina = await marinas.replace_marina(session, lake_id=lake.id, marina_id=marina_id, fields=body)
     return MarinaSummary.model_validate(marina)
@@ -92,15 +101,24 @@ async def delete_marina(marina_id: UUID, lake: LakeDep, session: SessionDep) -> 
     await marinas.delete_marina(session, lake_id=lake.id, marina_id=marina_id)
 
 
-@router.post("/zones", status_code=HTTPStatus.CREATED)
-async def create_fishing_zone(body: FishingZoneCreate, lake: LakeDep, session: SessionDep) -> FishingZone:
+@router.post(
+    "/zones",
+    status_code=HTTPStatus.CREATED,
+    responses={HTTPStatus.OK: {"model": FishingZone, "description": REPLAY_DESCRIPTION}},
+)
+async def create_fishing_zone(
+    body: FishingZoneCreate, response: Response, lake: LakeDep, session: SessionDep
+) -> FishingZone:
     """Errors: 422 `invalid_zone_polygon`, whose message says that the ring crosses itself or misses the lake."""
-    return await create_zone(session, lake_id=lake.id, fields=body)
+    zone, is_created = await create_zone(session, lake_id=lake.id, fields=body)
+    if not is_created:
+        response.status_code = HTTPStatus.OK
+    return zone
 
 
 @router.put("/zones/{zone_id}")
 async def replace_fishing_zone(
-    zone_id: UUID, body: FishingZoneCreate, lake: LakeDep, session: SessionDep
+    zone_id: UUID, body: FishingZoneFields, lake: LakeDep, session: SessionDep
 ) -> FishingZone:
     return await replace_zone(session, lake_id=lake.id, zone_id=zone_id, fields=body)
 

@@ -1,6 +1,6 @@
 from enum import StrEnum
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
@@ -25,11 +25,15 @@ class LakeCurationUpdate(FishingGuideUpdate):
     normal_pool_ft: LevelFt | None = None
 
 
-class MarinaCreate(ApiModel):
+class MarinaFields(ApiModel):
     name: Name
     lat: Latitude
     lng: Longitude
     services: Annotated[list[MarinaService], Field(max_length=30), UNIQUE_ITEMS]
+
+
+class MarinaCreate(MarinaFields):
+    client_id: UUID = Field(default_factory=uuid4, description="Becomes the `id`, so that a retry adds no duplicate.")
 
 
 class LakeCuration(FishingGuide):
@@ -63,5 +67,5 @@ class GaugeTest(ApiModel):
 
     outcome: GaugeTestOutcome
     latest: LevelReading | None = Field(description="`null` unless the outcome is `ok`.")
-    series: list[GaugeSeries] = Field(description="The series to choose from. Empty unless there are several.")
+    series: list[GaugeSeries] = Field(description="The series to choose from. Empty if there is no choice to make.")
     message: str | None = Field(description="What is wrong, fit to show a moderator. `null` if the outcome is `ok`.")

@@ -1,9 +1,13 @@
-from covewatch.errors import InvalidFieldError, NotFoundError
+from covewatch.errors import ClientIdConflictError, InvalidFieldError, NotFoundError
 
 
 class ZoneNotFoundError(NotFoundError):
     code = "zone_not_found"
     message = "We couldn't find that fishing zone."
+
+
+class ZoneIdConflictError(ClientIdConflictError):
+    message = "This zone was already saved on another lake."
 
 
 class InvalidZonePolygonError(InvalidFieldError):

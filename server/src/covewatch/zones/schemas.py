@@ -1,5 +1,5 @@
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -18,11 +18,15 @@ class Polygon(ApiModel):
     coordinates: list[list[Vertex]] = Field(min_length=1, max_length=1)
 
 
-class FishingZoneCreate(ApiModel):
+class FishingZoneFields(ApiModel):
     name: Annotated[str, Field(min_length=1, max_length=60), NORMALIZED_TEXT]
     polygon: Polygon
     target_species_ids: SpeciesIds = Field(default_factory=list)
     notes: Annotated[str, Field(max_length=500), NORMALIZED_TEXT] = ""
+
+
+class FishingZoneCreate(FishingZoneFields):
+    client_id: UUID = Field(default_factory=uuid4, description="Becomes the `id`, so that a retry adds no duplicate.")
 
 
 class FishingZone(ApiModel):

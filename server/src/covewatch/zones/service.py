@@ -6,12 +6,13 @@ from shapely.geometry import mapping
 from sqlalchemy import delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.database import acquire_advisory_lock
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeSubdivision
 from covewatch.lakes.schemas import Position
 from covewatch.species.schemas import FishSpecies
 from covewatch.species.service import check_species_exist, load_species_by_id
 from covewatch.zones import schemas
-from covewatch.zones.errors import InvalidZonePolygonError, ZoneNotFoundError
+from covewatch.zones.errors import InvalidZonePolygonError, ZoneIdConflictError, ZoneNotFoundError
 from covewatch.zones.models import FishingZone
 from covewatch.zones.rules import build_zone_polygon
 
@@ -28,12 +29,18 @@ async def list_public_zones(session: AsyncSession, *, lake: Lake) -> schemas.Fis
 
 async def create_zone(
     session: AsyncSession, *, lake_id: UUID, fields: schemas.FishingZoneCreate
-) -> schemas.FishingZone:
-    return await _save_zone(session, FishingZone(lake_id=lake_id), fields)
+) -> tuple[schemas.FishingZone, bool]:
+    """Return the zone and whether this call created it. A replay applies its `fields`, which can have been edited."""
+    await acquire_advisory_lock(session, name=f"zones.{fields.client_id}")
+    existing_zone = await session.get(FishingZone, fields.client_id, with_for_update=True)
+    zone = existing_zone or FishingZone(id=fields.client_id, lake_id=lake_id)
+    if zone.lake_id != lake_id:
+        raise ZoneIdConflictError
+    return await _save_zone(session, zone, fields), existing_zone is None
 
 
 async def replace_zone(
-    session: AsyncSession, *, lake_id: UUID, zone_id: UUID, fields: schemas.FishingZoneCreate
+    session: AsyncSession, *, lake_id: UUID, zone_id: UUID, fields: schemas.FishingZoneFields
 ) -> schemas.FishingZone:
     zone = await session.scalar(select(FishingZone).filter_by(id=zone_id, lake_id=lake_id).with_for_update())
     if zone is None:
@@ -46,7 +53,7 @@ async def delete_zone(session: AsyncSession, *, lake_id: UUID, zone_id: UUID) ->
 
 
 async def _save_zone(
-    session: AsyncSession, zone: FishingZone, fields: schemas.FishingZoneCreate
+    session: AsyncSession, zone: FishingZone, fields: schemas.FishingZoneFields
 ) -> schemas.FishingZone:
     polygon = from_shape(build_zone_polygon(fields.polygon.coordinates[0]), WGS84_SRID, extended=True)
     intersects_water = exists().where(

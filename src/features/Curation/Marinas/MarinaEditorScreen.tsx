@@ -29,11 +29,12 @@ type MarinaEditorScreenProps = {
 }
 
 export function MarinaEditorScreen({ marinaId }: MarinaEditorScreenProps): ReactNode {
-  const { api } = useDependencies()
+  const { api, createUuid } = useDependencies()
   const { curation, path } = useCuratedLake()
   // Read once, so the screen does not change between a deletion and its closing.
   const [marina] = useState(curation.marinas.find(({ id }) => id === marinaId))
   const [isPlacing, setIsPlacing] = useState(!marina)
+  const [clientId] = useState(createUuid)
   const form = useForm({
     defaultValues: {
       name: marina?.name ?? '',
@@ -103,7 +104,7 @@ export function MarinaEditorScreen({ marinaId }: MarinaEditorScreenProps): React
       sendRequest={body =>
         params
           ? api.PUT('/v1/moderation/lakes/{lake_id}/marinas/{marina_id}', { body, params })
-          : api.POST('/v1/moderation/lakes/{lake_id}/marinas', { body, params: { path } })
+          : api.POST('/v1/moderation/lakes/{lake_id}/marinas', { body: { ...body, clientId }, params: { path } })
       }
       submitLabel="Save marina"
       successMessage="Marina saved"

@@ -23,12 +23,13 @@ type ZoneEditorScreenProps = {
 }
 
 export function ZoneEditorScreen({ zoneId }: ZoneEditorScreenProps): ReactNode {
-  const { api } = useDependencies()
+  const { api, createUuid } = useDependencies()
   const { colors } = useTheme()
   const { curation, path } = useCuratedLake()
   // Read once, so the screen does not change between a deletion and its closing.
   const [zone] = useState(curation.zones.find(({ id }) => id === zoneId))
   const [isDrawing, setIsDrawing] = useState(!zone)
+  const [clientId] = useState(createUuid)
   const form = useForm({
     defaultValues: {
       name: zone?.name ?? '',
@@ -74,7 +75,7 @@ export function ZoneEditorScreen({ zoneId }: ZoneEditorScreenProps): ReactNode {
       sendRequest={body =>
         params
           ? api.PUT('/v1/moderation/lakes/{lake_id}/zones/{zone_id}', { body, params })
-          : api.POST('/v1/moderation/lakes/{lake_id}/zones', { body, params: { path } })
+          : api.POST('/v1/moderation/lakes/{lake_id}/zones', { body: { ...body, clientId }, params: { path } })
       }
       submitLabel="Save zone"
       successMessage="Zone saved"
