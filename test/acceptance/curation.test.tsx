@@ -159,6 +159,22 @@ describe('lake curation', () => {
     expect(screen.getByLabelText('Bait 1')).toHaveDisplayValue('Jig')
   })
 
+  it('keeps the chosen sensor when a gauge is saved again', async () => {
+    const { api, getCuration, interceptRequests, params, restartApp } = await openCuration('Heron Reservoir')
+    const { latestLevel } = await getCuration()
+    const body = { parameterCode: '62614', siteId: 'DEMO-0001', timeSeriesId: 'series-b' }
+    await api.PUT('/v1/moderation/lakes/{lake_id}/gauge', { body, params })
+    const testResult = { latest: latestLevel, message: null, outcome: 'ok', series: [] }
+    await restartApp(`/moderation/lakes/${params.path.lake_id}`)
+    interceptRequests(/gauge-tests$/, async () => new Response(JSON.stringify(testResult)))
+
+    await pressButton(/^Gauge/)
+    await pressButton('Test gauge')
+    await submitForm('Save gauge')
+
+    expect(await getCuration()).toMatchObject({ gauge: { timeSeriesId: 'series-b' } })
+  })
+
   it('creates one zone when a save is retried after a lost response', async () => {
     const { dropNextResponse, getCuration } = await openCuration()
     await drawTriangle(KINGFISHER_LAKE_POSITION)

@@ -144,6 +144,8 @@ test('curation of levels', async ({ openCuration, page, saveScreenshot }) => {
   await waitForText(page, 'Choose the sensor')
   await page.getByRole('radio', { name: 'Sensor 2' }).click()
   await saveScreenshot('curation-gauge-series')
+  await pressButton(page, 'Delete this gauge')
+  await saveScreenshot('curation-gauge-delete')
 })
 
 test('curation entry and load failure', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {

@@ -47,6 +47,18 @@ async def test_chosen_series_gives_its_reading(post_gauge_test):
     assert (result["outcome"], result["latest"]["levelFt"]) == ("ok", 401)
 
 
+async def test_chosen_series_is_listed_with_the_others(post_gauge_test):
+    result = (await post_gauge_test(TWO_SERIES_ROWS, timeSeriesId="series-b")).json()
+
+    assert [series["timeSeriesId"] for series in result["series"]] == ["series-a", "series-b"]
+
+
+async def test_chosen_series_without_readings_is_not_replaced_by_another(post_gauge_test):
+    result = (await post_gauge_test([build_row()], timeSeriesId="series-b")).json()
+
+    assert (result["outcome"], result["latest"], len(result["series"])) == ("several_series", None, 1)
+
+
 @pytest.mark.parametrize(
     ("rows", "expected_message"),
     [

@@ -67,7 +67,7 @@ def test_unknown_unit_is_rejected():
 
 
 def test_two_live_series_need_a_choice():
-    with pytest.raises(GaugeDataError, match="Choose one: series-a, series-b"):
+    with pytest.raises(GaugeDataError, match="several sensors"):
         extract_row_readings(build_row(), build_row(time_series_id="series-b"))
 
 

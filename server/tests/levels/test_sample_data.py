@@ -40,7 +40,7 @@ def test_site_without_values_has_no_readings(extract_recorded_readings, name):
 
 @pytest.mark.parametrize(
     ("site_id", "expected_reason"),
-    [("USGS-09497830", r"Choose one: 948d8ed6\w+, 95a4b586\w+"), ("USGS-01646500", "Its unit is missing")],
+    [("USGS-09497830", "several sensors"), ("USGS-01646500", "Its unit is missing")],
 )
 def test_gauge_is_rejected_with_its_reason(extract_recorded_readings, site_id, expected_reason):
     with pytest.raises(GaugeDataError, match=expected_reason):

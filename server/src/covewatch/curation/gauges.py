@@ -10,9 +10,14 @@ from covewatch.errors import ServiceUnavailableError
 from covewatch.lakes.models import Lake
 from covewatch.levels.ingestion import NO_READINGS_MESSAGE
 from covewatch.levels.models import LakeGauge
-from covewatch.levels.observations import AmbiguousSeriesError, GaugeDataError, extract_readings
+from covewatch.levels.observations import (
+    SEVERAL_SERIES_MESSAGE,
+    GaugeDataError,
+    extract_live_series_ids,
+    extract_readings,
+)
 from covewatch.levels.queries import serialize_reading
-from covewatch.levels.schemas import GaugeUpdate, LevelReading
+from covewatch.levels.schemas import GaugeUpdate
 from covewatch.levels.usgs import Observation, UsgsAdapter
 from covewatch.upstream.client import ProviderError
 
@@ -20,6 +25,7 @@ logger = logging.getLogger(__name__)
 
 # Below the app's 15 s request timeout, unlike the deadline of ingestion.
 GAUGE_TEST_TIMEOUT_SECONDS = 10
+MISSING_SERIES_MESSAGE = "The chosen sensor has no readings. Choose another."
 
 
 class LevelsUnavailableError(ServiceUnavailableError):
@@ -44,20 +50,31 @@ async def run_gauge_test(*, usgs: UsgsAdapter, lake: Lake, candidate: GaugeUpdat
 def _evaluate_observations(
     observations: Sequence[Observation], lake: Lake, candidate: GaugeUpdate, now: datetime
 ) -> GaugeTest:
-    def get_latest_reading(time_series_id: str | None) -> LevelReading:
-        gauge = LakeGauge(**dict(candidate, time_series_id=time_series_id))
-        readings = extract_readings(observations, gauge, now)
-        if not readings:
-            raise GaugeDataError(NO_READINGS_MESSAGE)
-        return serialize_reading(max(readings, key=lambda reading: reading.read_at), lake)
-
-    try:
-        latest = get_latest_reading(candidate.time_series_id)
-    except AmbiguousSeriesError as error:
-        series = [
-            GaugeSeries(time_series_id=series_id, latest=get_latest_reading(series_id))
-            for series_id in error.series_ids
-        ]
-        message = "This site reports several series. Choose one."
+    series = _list_series(observations, lake, candidate, now)
+    if not series:
+        raise GaugeDataError(NO_READINGS_MESSAGE)
+    matching_series = [item for item in series if candidate.time_series_id in (None, item.time_series_id)]
+    if len(matching_series) != 1:
+        message = SEVERAL_SERIES_MESSAGE if matching_series else MISSING_SERIES_MESSAGE
         return GaugeTest(outcome=GaugeTestOutcome.SEVERAL_SERIES, latest=None, series=series, message=message)
-    return GaugeTest(outcome=GaugeTestOutcome.OK, latest=latest, series=[], message=None)
+    choices = series if len(series) > 1 else []
+    return GaugeTest(outcome=GaugeTestOutcome.OK, latest=matching_series[0].latest, series=choices, message=None)
+
+
+def _list_series(
+    observations: Sequence[Observation], lake: Lake, candidate: GaugeUpdate, now: datetime
+) -> list[GaugeSeries]:
+    """Return the site's live series, and the one that `candidate` names even if it has ended."""
+
+    def build_gauge(time_series_id: str | None) -> LakeGauge:
+        return LakeGauge(**dict(candidate, time_series_id=time_series_id))
+
+    series_ids = extract_live_series_ids(observations, build_gauge(None), now)
+    if candidate.time_series_id is not None:
+        series_ids.add(candidate.time_series_id)
+    series = []
+    for series_id in sorted(series_ids):
+        if readings := extract_readings(observations, build_gauge(series_id), now):
+            latest = max(readings, key=lambda reading: reading.read_at)
+            series.append(GaugeSeries(time_series_id=series_id, latest=serialize_reading(latest, lake)))
+    return series

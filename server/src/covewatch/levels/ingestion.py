@@ -22,6 +22,7 @@ logger = logging.getLogger(__name__)
 GAUGE_BATCH_SIZE = 50
 MAX_GAP_WITHOUT_BACKFILL = timedelta(hours=6)
 NO_READINGS_MESSAGE = "USGS has no usable reading for this site and parameter."
+PROVIDER_FAILURE_MESSAGE = "USGS didn't send readings. We'll try again within an hour."
 
 
 async def ingest_all_gauges(session: AsyncSession, providers: Providers) -> None:
@@ -119,6 +120,6 @@ async def _save_observations(
 
 async def _record_failure(session: AsyncSession, gauge: LakeGauge, error: GaugeDataError | ProviderError) -> None:
     logger.warning("Ingestion of gauge %s failed: %s", gauge.site_id, error)
-    message = str(error) if isinstance(error, GaugeDataError) else f"The USGS request failed ({error})."
+    message = str(error) if isinstance(error, GaugeDataError) else PROVIDER_FAILURE_MESSAGE
     await session.execute(update(LakeGauge).filter_by(id=gauge.id).values(ingestion_error=message))
     await session.commit()

@@ -13,16 +13,11 @@ FEET_BY_UNIT = {"ft": 1.0, "m": 1 / 0.3048}
 # An equipment fault, and a value in another datum than the rest of its series.
 UNUSABLE_QUALIFIERS = frozenset({"EQUIP", "DIFFDATUM"})
 MAX_CLOCK_SKEW = timedelta(minutes=15)
+SEVERAL_SERIES_MESSAGE = "This site has several sensors. Choose one."
 
 
 class GaugeDataError(CovewatchError):
     """A gauge's rows cannot be interpreted. Moderators read the message."""
-
-
-class AmbiguousSeriesError(GaugeDataError):
-    def __init__(self, series_ids: Sequence[str]) -> None:
-        super().__init__(f"This site reports several series. Choose one: {', '.join(series_ids)}.")
-        self.series_ids = series_ids
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,12 +32,20 @@ class ReadingValues:
 
 
 def extract_readings(observations: Iterable[Observation], gauge: LakeGauge, now: datetime) -> list[ReadingValues]:
-    usable_rows = [row for row in observations if _is_from_gauge(row, gauge) and _is_usable(row, now)]
-    if not usable_rows:
-        return []
-    series_id = _get_live_series_id(usable_rows)
-    rows_by_time = {row.time: row for row in usable_rows if row.time_series_id == series_id}
+    usable_rows = _list_usable_rows(observations, gauge, now)
+    series_ids = _find_live_series_ids(usable_rows)
+    if len(series_ids) > 1:
+        raise GaugeDataError(SEVERAL_SERIES_MESSAGE)
+    rows_by_time = {row.time: row for row in usable_rows if row.time_series_id in series_ids}
     return [_build_reading(row, gauge) for row in rows_by_time.values()]
+
+
+def extract_live_series_ids(observations: Iterable[Observation], gauge: LakeGauge, now: datetime) -> set[str]:
+    return _find_live_series_ids(_list_usable_rows(observations, gauge, now))
+
+
+def _list_usable_rows(observations: Iterable[Observation], gauge: LakeGauge, now: datetime) -> list[Observation]:
+    return [row for row in observations if _is_from_gauge(row, gauge) and _is_usable(row, now)]
 
 
 def _is_from_gauge(row: Observation, gauge: LakeGauge) -> bool:
@@ -66,13 +69,12 @@ def _is_usable(row: Observation, now: datetime) -> bool:
     )
 
 
-def _get_live_series_id(rows: Sequence[Observation]) -> str:
+def _find_live_series_ids(rows: Sequence[Observation]) -> set[str]:
     """Ignore the series that ended before the newest one did."""
+    if not rows:
+        return set()
     newest_time = max(row.time for row in rows)
-    series_ids = sorted({row.time_series_id for row in rows if newest_time - row.time <= MAX_CURRENT_READING_AGE})
-    if len(series_ids) > 1:
-        raise AmbiguousSeriesError(series_ids)
-    return series_ids[0]
+    return {row.time_series_id for row in rows if newest_time - row.time <= MAX_CURRENT_READING_AGE}
 
 
 def _build_reading(row: Observation, gauge: LakeGauge) -> ReadingValues:

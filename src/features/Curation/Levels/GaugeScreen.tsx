@@ -38,13 +38,10 @@ export function GaugeScreen(): ReactNode {
   })
   const { field: seriesField, fieldState } = useController({ control: form.control, name: 'timeSeriesId' })
   const series = testResult?.series ?? []
-  const reading = testResult?.latest ?? series.find(({ timeSeriesId }) => timeSeriesId === seriesField.value)?.latest
+  const reading = series.find(({ timeSeriesId }) => timeSeriesId === seriesField.value)?.latest ?? testResult?.latest
 
-  function showTestResult(result: ApiSchemas['GaugeTest']): void {
-    if (result.series.length > 0) {
-      const savedSeries = result.series.find(({ timeSeriesId }) => timeSeriesId === gauge?.timeSeriesId)
-      form.setValue('timeSeriesId', savedSeries?.timeSeriesId ?? '')
-    }
+  function showTestResult(result: ApiSchemas['GaugeTest'], testedSeriesId: string | null): void {
+    form.setValue('timeSeriesId', result.outcome === 'ok' ? testedSeriesId : '')
     setTestResult(result)
   }
 
@@ -56,7 +53,8 @@ export function GaugeScreen(): ReactNode {
   const deletion = {
     noun: 'gauge',
     sendRequest: () => api.DELETE('/v1/moderation/lakes/{lake_id}/gauge', { params: { path } }),
-    warning: 'Its readings are deleted too, and the lake’s level stops updating. Manual readings stay.'
+    warning:
+      'The lake’s level stops updating. The gauge’s readings are hidden until you connect it again. Manual readings stay.'
   }
 
   return (
@@ -70,7 +68,11 @@ export function GaugeScreen(): ReactNode {
       title="Level gauge"
     >
       {series.length > 0 && (
-        <FieldGroup error={fieldState.error?.message} hint="This site has more than one." label="Sensor">
+        <FieldGroup
+          error={fieldState.error?.message}
+          hint={testResult?.message ?? 'This site has more than one.'}
+          label="Sensor"
+        >
           <RadioList
             label="Sensor"
             onChange={seriesField.onChange}
@@ -87,7 +89,8 @@ export function GaugeScreen(): ReactNode {
       <DatumWarning advice="Check the site, the measurement and the offset." levelFt={reading?.levelFt} />
       <AppText color="textMuted">
         Compare this with the level that the lake’s operator publishes.
-        {gauge && ` Choosing another site, measurement or sensor replaces the readings from ${formatGaugeSite(gauge)}.`}
+        {gauge &&
+          ` Choosing another site, measurement or sensor hides the readings from ${formatGaugeSite(gauge)} until you switch back.`}
       </AppText>
       <Button icon={Pencil} label="Change settings" onPress={clearTestResult} variant="secondary" />
     </CurationForm>

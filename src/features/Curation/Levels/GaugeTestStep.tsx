@@ -20,12 +20,13 @@ import { ParameterField } from './ParameterField'
 type GaugeTestStepProps = {
   form: UseFormReturn<GaugeFormValues, unknown, GaugeSubmission>
   /** Called when the gauge has at least one reading. */
-  onSuccess: (result: ApiSchemas['GaugeTest']) => void
+  onSuccess: (result: ApiSchemas['GaugeTest'], testedSeriesId: string | null) => void
 }
 
 export function GaugeTestStep({ form, onSuccess }: GaugeTestStepProps): ReactNode {
   const { api } = useDependencies()
-  const { path } = useCuratedLake()
+  const { curation, path } = useCuratedLake()
+  const { gauge } = curation
   const { datumOffsetFt, parameterCode, siteId } = useWatch({ control: form.control })
   const { data, error, isPending, mutate, reset } = useMutation({
     mutationFn: (body: GaugeSubmission) =>
@@ -35,15 +36,17 @@ export function GaugeTestStep({ form, onSuccess }: GaugeTestStepProps): ReactNod
   // A result applies only to the values that were sent, so an edit discards it, even while it is loading.
   useEffect(() => reset(), [datumOffsetFt, parameterCode, reset, siteId])
 
-  const runTest = form.handleSubmit(submission =>
-    mutate(submission, {
+  const runTest = form.handleSubmit(submission => {
+    const isSavedGauge = submission.siteId === gauge?.siteId && submission.parameterCode === gauge.parameterCode
+    const body = { ...submission, timeSeriesId: isSavedGauge ? gauge.timeSeriesId : null }
+    mutate(body, {
       onSuccess: result => {
         if (result.outcome !== 'no_readings') {
-          onSuccess(result)
+          onSuccess(result, body.timeSeriesId)
         }
       }
     })
-  )
+  })
 
   return (
     <ScrollBody
