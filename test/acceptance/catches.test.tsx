@@ -207,6 +207,32 @@ describe('Log Catch', () => {
   })
 })
 
+describe('an offline edit of a catch that another device changes', () => {
+  async function queueEdit() {
+    const user = await backend.createUser()
+    const { id } = await user.logCatch({ speciesName: 'Walleye' })
+    const testContext = await openLog(user)
+    await testContext.updateSimulation({ isOnline: false })
+    await pressButton('Walleye')
+    await pressButton('Edit')
+    await enterText('Weight in pounds', '4.5')
+    await attachPhoto()
+    await saveCatch('Save changes')
+
+    return { params: { path: { catch_id: id } }, testContext, user }
+  }
+
+  it('keeps the fields that the other device changed', async () => {
+    const { params, testContext, user } = await queueEdit()
+    await user.api.PATCH('/v1/catches/{catch_id}', { body: { note: 'Jig' }, params })
+
+    await testContext.updateSimulation({ isOnline: true })
+    await waitForTextRemoval('Pending upload')
+
+    expect(await user.listCatches()).toMatchObject([{ note: 'Jig', weightLb: 4.5 }])
+  })
+})
+
 describe('the log without a signal', () => {
   async function restartOffline() {
     const user = await backend.createUser()

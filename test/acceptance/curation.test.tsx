@@ -159,6 +159,17 @@ describe('lake curation', () => {
     expect(screen.getByLabelText('Bait 1')).toHaveDisplayValue('Jig')
   })
 
+  it('keeps a detail that another moderator changed while the form was open', async () => {
+    const { api, getCuration, params } = await openCuration()
+    await pressButton(/^Details/)
+    await pressRadio('Supported')
+    await api.PATCH('/v1/moderation/lakes/{lake_id}', { body: { normalPoolFt: 512 }, params })
+
+    await submitForm('Save details')
+
+    expect(await getCuration()).toMatchObject({ normalPoolFt: 512, supported: true })
+  })
+
   it('keeps the chosen sensor when a gauge is saved again', async () => {
     const { api, getCuration, interceptRequests, params, restartApp } = await openCuration('Heron Reservoir')
     const { latestLevel } = await getCuration()

@@ -1,5 +1,6 @@
 import { countCodePoints } from '@utils/countCodePoints'
 import { parseDecimal } from '@utils/parseDecimal'
+import { pickChangedFields } from '@utils/pickChangedFields'
 import dayjs from 'dayjs'
 import isEqual from 'lodash/isEqual'
 import { z } from 'zod'
@@ -120,6 +121,24 @@ export function createEditDraft(loggedCatch: LocalCatch, userId: string): CatchD
   }
 
   return { fishId: null, id, savedValues: values, userId, values }
+}
+
+/** Returns the `fields` that differ from `savedValues`. A lake and a position each change as a whole. */
+export function getCatchChanges(savedValues: CatchFormValues, fields: CatchFields): Partial<CatchFields> {
+  const { lakeId, lakeName, lat, lng, ...independentFields } = fields
+  const changes = pickChangedFields(independentFields, {
+    caughtAt: savedValues.caughtAt,
+    lengthIn: savedValues.lengthText ? Number(savedValues.lengthText) : null,
+    note: savedValues.note || null,
+    speciesName: savedValues.speciesName,
+    weightLb: savedValues.weightText ? Number(savedValues.weightText) : null
+  })
+
+  return {
+    ...changes,
+    ...(lakeId !== (savedValues.lake?.id ?? null) && { lakeId, lakeName }),
+    ...(!isEqual(getCatchPosition(fields), savedValues.position) && { lat, lng })
+  }
 }
 
 /** Whether a form keeps `position` when the user changes its lake to `lake`. */

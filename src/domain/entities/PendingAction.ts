@@ -27,7 +27,8 @@ export type FuelRequest = { recordId: string } & (
 
 export type CatchRequest = { recordId: string } & (
   | { kind: 'createCatch'; payload: { fields: CatchFields; fishId: FishIdReference | null } }
-  | { kind: 'updateCatch'; payload: { fields: CatchFields } }
+  // Only `changes` is sent. `fields` is the whole catch, from which a deleted one can be saved again.
+  | { kind: 'updateCatch'; payload: { changes: Partial<CatchFields>; fields: CatchFields } }
   | { kind: 'deleteCatch'; payload: null }
   | { kind: 'uploadCatchPhoto'; payload: { photoPath: string } }
   | { kind: 'deleteCatchPhoto'; payload: null }

@@ -35,6 +35,7 @@ export function applyEditAction<Item extends LocalRecord>(record: Item, action: 
 
   switch (action.kind) {
     case 'updateCatch':
+      return { ...record, ...action.payload.changes, uploadState }
     case 'updateHazard':
       return { ...record, ...action.payload.fields, uploadState }
     case 'deleteCatch':

@@ -42,7 +42,7 @@ async function requestCatchWrite(
       return getResponseData(api.POST('/v1/catches', { body }))
     }
     case 'updateCatch':
-      return getResponseData(api.PATCH('/v1/catches/{catch_id}', { body: omit(payload.fields, 'lakeName'), params }))
+      return getResponseData(api.PATCH('/v1/catches/{catch_id}', { body: omit(payload.changes, 'lakeName'), params }))
     case 'deleteCatch':
       await api.DELETE('/v1/catches/{catch_id}', { params })
 

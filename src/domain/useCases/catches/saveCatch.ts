@@ -1,5 +1,5 @@
 import { getCatchPhoto, type LocalCatch } from '@domain/entities/Catch'
-import type { CatchDraft, CatchSubmission } from '@domain/entities/CatchDraft'
+import { getCatchChanges, type CatchDraft, type CatchSubmission } from '@domain/entities/CatchDraft'
 import type { FishIdReference } from '@domain/entities/FishId'
 import type { CatchRequest } from '@domain/entities/PendingAction'
 import type { Photo } from '@domain/entities/Photo'
@@ -38,7 +38,10 @@ function editCatch(
   { fields, photo: submittedPhoto }: CatchSubmission,
   currentPhoto: Photo | null
 ): void {
-  const createAction = listRecordActions(dependencies, userId, recordId).find(action => action.kind === 'createCatch')
+  const actions = listRecordActions(dependencies, userId, recordId)
+  const createAction = actions.find(action => action.kind === 'createCatch')
+  const pendingChanges = actions.find(action => action.kind === 'updateCatch')?.payload.changes
+  const changes = { ...pendingChanges, ...(savedValues ? getCatchChanges(savedValues, fields) : fields) }
   // A pending photo can finish uploading while the form is open, which deletes its local file.
   const photo = isEqual(submittedPhoto, savedValues?.photo) ? currentPhoto : submittedPhoto
 
@@ -47,7 +50,7 @@ function editCatch(
     hasUploadedPhoto: currentPhoto?.kind === 'uploaded',
     photo,
     recordType: 'catch',
-    updateRequest: { kind: 'updateCatch', payload: { fields }, recordId }
+    updateRequest: { kind: 'updateCatch', payload: { changes, fields }, recordId }
   })
 }
 

@@ -1,7 +1,8 @@
 import { tipsFormSchema } from '@domain/curation/fishingForms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useDependencies } from '@hooks/useDependencies'
-import type { ReactNode } from 'react'
+import { pickChangedFields } from '@utils/pickChangedFields'
+import { useState, type ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { CurationForm } from '../Form/CurationForm'
 import { useCuratedLake } from '../useCuratedLake'
@@ -10,6 +11,7 @@ import { TipListField } from './TipListField'
 export function TipsScreen(): ReactNode {
   const { api } = useDependencies()
   const { curation, path } = useCuratedLake()
+  const [initialCuration] = useState(curation)
   const form = useForm({
     defaultValues: { approaches: buildRows(curation.approaches), baits: buildRows(curation.baits) },
     resolver: zodResolver(tipsFormSchema)
@@ -18,7 +20,12 @@ export function TipsScreen(): ReactNode {
   return (
     <CurationForm
       form={form}
-      sendRequest={body => api.PATCH('/v1/moderation/lakes/{lake_id}', { body, params: { path } })}
+      sendRequest={values =>
+        api.PATCH('/v1/moderation/lakes/{lake_id}', {
+          body: pickChangedFields(values, initialCuration),
+          params: { path }
+        })
+      }
       submitLabel="Save tips"
       successMessage="Tips saved"
       title="Approaches and baits"

@@ -3,7 +3,8 @@ import { SegmentedControl } from '@components/Fields/SegmentedControl'
 import { lakeDetailsFormSchema } from '@domain/curation/lakeForms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useDependencies } from '@hooks/useDependencies'
-import type { ReactNode } from 'react'
+import { pickChangedFields } from '@utils/pickChangedFields'
+import { useState, type ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { CurationForm } from '../Form/CurationForm'
 import { FieldGroup } from '../Form/FieldGroup'
@@ -18,6 +19,7 @@ const SUPPORTED_OPTIONS = [
 export function LakeDetailsScreen(): ReactNode {
   const { api } = useDependencies()
   const { curation, path } = useCuratedLake()
+  const [initialCuration] = useState(curation)
   const { name, normalPoolFt, region, supported } = curation
   const form = useForm({
     defaultValues: { name, normalPoolFt: String(normalPoolFt ?? ''), region, supported },
@@ -28,7 +30,12 @@ export function LakeDetailsScreen(): ReactNode {
   return (
     <CurationForm
       form={form}
-      sendRequest={body => api.PATCH('/v1/moderation/lakes/{lake_id}', { body, params: { path } })}
+      sendRequest={values =>
+        api.PATCH('/v1/moderation/lakes/{lake_id}', {
+          body: pickChangedFields(values, initialCuration),
+          params: { path }
+        })
+      }
       submitLabel="Save details"
       successMessage="Details saved"
       title="Lake details"
