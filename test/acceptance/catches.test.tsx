@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import dayjs from 'dayjs'
+import assert from 'node:assert'
 import { LAND_POSITION, LOON_POND_POSITION } from '../../dev/demoPositions'
 import type { TestUser } from '../support/createTestBackend'
 import {
@@ -230,6 +231,26 @@ describe('an offline edit of a catch that another device changes', () => {
     await waitForTextRemoval('Pending upload')
 
     expect(await user.listCatches()).toMatchObject([{ note: 'Jig', weightLb: 4.5 }])
+  })
+
+  it('stays as not uploaded after a deletion, and can be saved as a new catch with its photo', async () => {
+    const { params, testContext, user } = await queueEdit()
+    await user.api.DELETE('/v1/catches/{catch_id}', { params })
+    await testContext.restartApp('/profile')
+    await testContext.updateSimulation({ isOnline: true })
+
+    await pressButton('2 not uploaded')
+    const [editButton] = await screen.findAllByRole('button', { name: 'Edit' })
+    assert(editButton, 'Expected an Edit button')
+    fireEvent.press(editButton)
+    await saveCatch('Save changes')
+    await waitForTextRemoval('Not uploaded')
+
+    await waitFor(async () =>
+      expect(await user.listCatches()).toMatchObject([
+        { photoUrl: expect.any(String), speciesName: 'Walleye', weightLb: 4.5 }
+      ])
+    )
   })
 })
 

@@ -20,11 +20,22 @@ export async function sendCatchAction(
   action: PendingAction<CatchRequest>
 ): Promise<void> {
   const { catchRepository, sessionRepository } = dependencies
-  const savedCatch = await requestCatchWrite(dependencies, action).catch(error => resolveDeletedRecord(action, error))
 
-  // The response can arrive after a sign-out has cleared the log.
-  if (sessionRepository.getSession()?.user.id === action.userId) {
-    catchRepository.saveChanges({ records: savedCatch ? [savedCatch] : [], removedIds: [action.recordId] })
+  function storeCatch(savedCatch: Catch | null): void {
+    // The response can arrive after a sign-out has cleared the log.
+    if (sessionRepository.getSession()?.user.id === action.userId) {
+      catchRepository.saveChanges({ records: savedCatch ? [savedCatch] : [], removedIds: [action.recordId] })
+    }
+  }
+
+  try {
+    storeCatch(await requestCatchWrite(dependencies, action))
+  } catch (error) {
+    storeCatch(resolveDeletedRecord(action, error))
+    // These hold the only copy of the user's input, so they must stay in the queue although their catch is deleted.
+    if (action.kind === 'updateCatch' || action.kind === 'uploadCatchPhoto') {
+      throw error
+    }
   }
 }
 

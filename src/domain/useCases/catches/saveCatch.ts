@@ -28,7 +28,8 @@ export function saveCatch(
   enqueueCreation(dependencies, draft.userId, {
     createRequest: buildCreateRequest(recordId, submission, draft.fishId),
     photo: submission.photo,
-    recordType: 'catch'
+    recordType: 'catch',
+    replacedRecordId: draft.id
   })
 }
 

@@ -9,7 +9,11 @@ const PHOTO_ACTION_KINDS = {
 
 type RecordSubmission = { photo: Photo | null; recordType: keyof typeof PHOTO_ACTION_KINDS }
 
-type RecordCreation = RecordSubmission & { createRequest: ActionRequest }
+type RecordCreation = RecordSubmission & {
+  createRequest: ActionRequest
+  /** A deleted record whose remaining actions the new record replaces. */
+  replacedRecordId?: string
+}
 
 type RecordEdit = RecordSubmission & {
   /** The record's pending create with the edited fields, if it has one. */
@@ -23,7 +27,9 @@ export function enqueueCreation(dependencies: QueueWriteDependencies, userId: st
   const { recordId } = creation.createRequest
   const requests = [creation.createRequest, ...buildPhotoUploadRequests(recordId, creation)]
 
-  enqueueActions(dependencies, userId, requests, action => action.recordId === recordId)
+  enqueueActions(dependencies, userId, requests, action =>
+    [recordId, creation.replacedRecordId].includes(action.recordId)
+  )
 }
 
 /** Replaces the record's pending actions, failed ones included, with those that lead to the submitted state. */
