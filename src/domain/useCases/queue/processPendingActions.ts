@@ -10,6 +10,7 @@ import type { SessionRepository } from '@domain/repositories/SessionRepository'
 import type { Connectivity } from '@domain/services/Connectivity'
 import type { ErrorReporter } from '@domain/services/ErrorReporter'
 import { removeActions, type QueueWriteDependencies } from './enqueueActions'
+import { retryRejectedCatches } from './retryActions'
 
 const DEFAULT_RETRY_AFTER_SECONDS = 60
 
@@ -58,6 +59,9 @@ async function attemptAction(dependencies: QueueDependencies, action: PendingAct
 
   try {
     await sendAction(action)
+    if (action.kind === 'deleteCatch') {
+      retryRejectedCatches(dependencies, action.userId)
+    }
     removeActions(dependencies, action.userId, ({ id }) => id === action.id)
   } catch (error) {
     if (!isRequestError(error)) {

@@ -15,3 +15,12 @@ export function retryTransientFailures(dependencies: RetryActionDependencies, us
     }
   }
 }
+
+/** A deletion makes room under the free limit, for which the server can have refused a catch that was sent first. */
+export function retryRejectedCatches(dependencies: RetryActionDependencies, userId: string): void {
+  for (const action of dependencies.pendingActionRepository.listActions(userId)) {
+    if (action.kind === 'createCatch' && action.error?.kind === 'rejected') {
+      retryAction(dependencies, action)
+    }
+  }
+}
