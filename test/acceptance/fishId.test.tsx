@@ -3,6 +3,7 @@ import type { DeviceOptions } from '../support/seedDeviceStorage'
 import { enterText, pressButton, pressRadio } from './support/actions'
 import { backend } from './support/backend'
 import { createTestContext } from './support/createTestContext'
+import { TEST_PHOTO_URI } from './support/createTestServices'
 
 async function openFishId(options: DeviceOptions = {}) {
   const user = options.user ?? (await backend.createUser())
@@ -55,6 +56,27 @@ describe('Fish ID', () => {
       expect(await user.listCatches()).toMatchObject([{ photoUrl: expect.any(String), speciesName: 'Spotted bass' }])
     )
     expect(testContext.countRequests(/^PUT .*photo$/)).toBe(0)
+  })
+
+  it('asks before discarding a photo that has no ID', async () => {
+    await openFishId()
+    await pressButton('Take a photo')
+    await screen.findByLabelText('Photo to identify')
+
+    await pressButton('Back')
+    await pressButton('Keep photo')
+
+    expect(screen.getByLabelText('Photo to identify')).toBeOnTheScreen()
+  })
+
+  it('recovers the photo after the app is killed behind the camera', async () => {
+    const { testContext } = await openFishId()
+    await screen.findByText('What did you catch?')
+    testContext.mocks.recoverPhoto.mockResolvedValueOnce({ status: 'picked', uri: TEST_PHOTO_URI })
+
+    await testContext.restartApp('/fish-id')
+
+    expect(await screen.findByLabelText('Photo to identify')).toBeOnTheScreen()
   })
 
   it('reopens a recent ID', async () => {

@@ -5,6 +5,7 @@ import { Card } from '@components/Layout/Card'
 import { Row } from '@components/Layout/Row'
 import { ScrollBody } from '@components/Layout/ScrollBody'
 import { PhotoImage } from '@components/Photos/PhotoImage'
+import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
 import { CardSkeleton } from '@components/States/CardSkeleton'
 import { ErrorBanner } from '@components/States/ErrorBanner'
 import { RADIUS, SPACING } from '@constants/theme'
@@ -13,6 +14,7 @@ import { hasErrorCode } from '@domain/entities/RequestError'
 import { createCatchDraft } from '@domain/useCases/catches/createCatchDraft'
 import { useOpenCatchDraft } from '@features/Catches/hooks/useOpenCatchDraft'
 import { useDependencies } from '@hooks/useDependencies'
+import { useDiscardGuard } from '@hooks/useDiscardGuard'
 import { useIsOnline } from '@hooks/useIsOnline'
 import FishOff from 'lucide-react-native/icons/fish-off'
 import ScanSearch from 'lucide-react-native/icons/scan-search'
@@ -29,7 +31,8 @@ export function SubmitStep({ identification, photo }: SubmitStepProps): ReactNod
   const dependencies = useDependencies()
   const isOnline = useIsOnline()
   const quota = useFishIdQuota()
-  const openCatchDraft = useOpenCatchDraft()
+  const guard = useDiscardGuard(true)
+  const openCatchDraft = useOpenCatchDraft(guard.closeScreen)
   const isFishMissing = hasErrorCode(error, 'no_fish_found')
   const isBlocked = error !== null || !isOnline || quota?.remaining === 0
 
@@ -88,6 +91,16 @@ export function SubmitStep({ identification, photo }: SubmitStepProps): ReactNod
             Only a result uses one of your IDs. Nobody else can see your photo.
           </AppText>
         ))}
+      {guard.isPromptVisible && (
+        <ConfirmSheet
+          cancelLabel="Keep photo"
+          confirmLabel="Discard photo"
+          message="It isn’t in your log, and a photo taken here isn’t in your gallery."
+          onCancel={guard.cancelPrompt}
+          onConfirm={guard.closeScreen}
+          title="Discard this photo?"
+        />
+      )}
     </ScrollBody>
   )
 }

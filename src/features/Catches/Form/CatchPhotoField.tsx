@@ -8,12 +8,12 @@ import type { Photo } from '@domain/entities/Photo'
 import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
 import { useDependencies } from '@hooks/useDependencies'
 import { useTheme } from '@hooks/useTheme'
-import { useToast } from '@hooks/useToast'
 import Camera from 'lucide-react-native/icons/camera'
-import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { WaterBackground } from '../FishArtwork'
+import { usePhotoRecovery } from '../hooks/usePhotoRecovery'
 import type { CatchFormControl } from './useCatchForm'
 
 type CatchPhotoFieldProps = { control: CatchFormControl; userId: string }
@@ -21,7 +21,6 @@ type CatchPhotoFieldProps = { control: CatchFormControl; userId: string }
 export function CatchPhotoField({ control, userId }: CatchPhotoFieldProps): ReactNode {
   const dependencies = useDependencies()
   const { colors } = useTheme()
-  const { showError } = useToast()
   const { onChange: setPhoto, value: photo } = useController({ control, name: 'photo' }).field
   const { onChange: setIsPicking, value: isPicking } = useController({ control, name: 'isPickingPhoto' }).field
 
@@ -31,20 +30,7 @@ export function CatchPhotoField({ control, userId }: CatchPhotoFieldProps): Reac
     releasePhoto(dependencies, userId, photo)
   }
 
-  async function recoverPhoto(): Promise<void> {
-    const result = await dependencies.photoPicker.recoverPhoto()
-    if (result.status === 'picked') {
-      changePhoto({ kind: 'local', path: await dependencies.photoStorage.savePhoto(result.uri) })
-    }
-  }
-
-  const resumeInterruptedPick = useEffectEvent(() => {
-    if (isPicking) {
-      recoverPhoto().catch(showError)
-    }
-  })
-
-  useEffect(() => resumeInterruptedPick(), [])
+  usePhotoRecovery(isPicking, changePhoto)
 
   return (
     <>

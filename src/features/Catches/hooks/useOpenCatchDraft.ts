@@ -4,13 +4,15 @@ import { useChosenLake } from '@hooks/useChosenLake'
 import { useDependencies } from '@hooks/useDependencies'
 import { useUser } from '@hooks/useSession'
 import { useToast } from '@hooks/useToast'
-import { router } from 'expo-router'
+import { router, type Href } from 'expo-router'
 import { useRef } from 'react'
 
 type DraftFactory = (context: CatchContext) => CatchDraft | Promise<CatchDraft>
 
 /** Returns a function that replaces the current screen with a prefilled Log Catch form. */
-export function useOpenCatchDraft(): (createDraft: DraftFactory) => void {
+export function useOpenCatchDraft(
+  replaceScreen: (href: Href) => void = router.replace
+): (createDraft: DraftFactory) => void {
   const { catchDraftRepository, locationStore } = useDependencies()
   const { showError } = useToast()
   const chosenLake = useChosenLake()
@@ -27,7 +29,7 @@ export function useOpenCatchDraft(): (createDraft: DraftFactory) => void {
     try {
       const draft = await createDraft({ chosenLake, fix: locationStore.getState().fix, userId: user.id })
       catchDraftRepository.saveDraft(draft)
-      router.replace(`/catches/${draft.id}/edit`)
+      replaceScreen(`/catches/${draft.id}/edit`)
     } catch (error) {
       isOpeningRef.current = false
       showError(error)

@@ -3,6 +3,7 @@ import type { LocalPhoto } from '@domain/entities/Photo'
 import { hasErrorCode } from '@domain/entities/RequestError'
 import { getResponseData } from '@domain/services/ApiClient'
 import { createPhotoUpload } from '@domain/services/createPhotoUpload'
+import { usePhotoRecovery } from '@features/Catches/hooks/usePhotoRecovery'
 import { useChosenLake } from '@hooks/useChosenLake'
 import { useDependencies } from '@hooks/useDependencies'
 import { useProAccess } from '@hooks/useProAccess'
@@ -23,7 +24,7 @@ export type Identification = {
 }
 
 export function useIdentification(): Identification {
-  const { api, createUuid, photoStorage, queryClient } = useDependencies()
+  const { api, catchDraftRepository, createUuid, photoStorage, queryClient } = useDependencies()
   const { isPro, openPaywall } = useProAccess()
   const lake = useChosenLake()
   const [request, setRequest] = useState<FishIdRequest | null>(null)
@@ -41,6 +42,14 @@ export function useIdentification(): Identification {
   // The server keeps its own copy, which a catch reuses.
   useEffect(() => (request ? () => photoStorage.deletePhoto(request.photo.path) : undefined), [photoStorage, request])
 
+  function setPhoto(photo: LocalPhoto | null): void {
+    reset()
+    setRequest(photo && { clientId: createUuid(), photo })
+  }
+
+  // A photo can be recovered only once, so one that a catch form was picking is left for that form.
+  usePhotoRecovery(!catchDraftRepository.listDrafts().some(draft => draft.values.isPickingPhoto), setPhoto)
+
   function handleError(requestError: Error): void {
     if (!isPro && hasErrorCode(requestError, 'fish_id_quota_reached')) {
       reset()
@@ -53,10 +62,7 @@ export function useIdentification(): Identification {
     fishId: data,
     isPending,
     photo: request?.photo,
-    setPhoto: photo => {
-      reset()
-      setRequest(photo && { clientId: createUuid(), photo })
-    },
+    setPhoto,
     submitPhoto: () => request && mutate(request, { onError: handleError })
   }
 }
