@@ -197,6 +197,17 @@ describe('Log Catch', () => {
     expect(screen.getByDisplayValue('Walleye')).toBeOnTheScreen()
   })
 
+  it('suggests only the user’s and the lake’s fish before anything is typed', async () => {
+    const user = await backend.createUser()
+    await user.logCatch({ speciesName: 'Walleye' })
+    await createTestContext({ url: '/catches/new', user })
+
+    await screen.findByRole('button', { name: 'Walleye' })
+    await screen.findByRole('button', { name: 'Redear sunfish' })
+
+    expect(screen.queryByText('Alabama bass')).toBeNull()
+  })
+
   it('leaves no draft after a save', async () => {
     await openLog(await backend.createUser())
 

@@ -4,6 +4,7 @@ import { SPACING } from '@constants/theme'
 import { suggestSpeciesNames } from '@domain/entities/SpeciesName'
 import { useFishing } from '@features/Fishing/useFishing'
 import { useCatches } from '@hooks/useCatches'
+import { useChosenLake } from '@hooks/useChosenLake'
 import { useSpecies } from '@hooks/useSpecies'
 import uniq from 'lodash/uniq'
 import { useMemo, type ReactNode } from 'react'
@@ -13,9 +14,10 @@ import type { CatchFormControl } from './useCatchForm'
 
 type SpeciesFieldProps = { control: CatchFormControl }
 
-/** Suggests the user's recent species, then the lake's known fish, then the catalogue. Any other name is accepted. */
+/** Suggests the user's recent species, the lake's known fish, then catalogue matches. Any other name is accepted. */
 export function SpeciesField({ control }: SpeciesFieldProps): ReactNode {
-  const lake = useWatch({ control, name: 'lake' })
+  const chosenLake = useChosenLake()
+  const lake = useWatch({ control, name: 'lake' }) ?? chosenLake
   const {
     field: { onChange, ref, value },
     fieldState
@@ -54,7 +56,8 @@ function Suggestions({ lakeSpecies = [], onSelect, text }: SuggestionsProps): Re
   const catches = useCatches()
   const catalogue = useSpecies().data ?? []
   const loggedNames = useMemo(() => uniq(catches.map(({ speciesName }) => speciesName)), [catches])
-  const knownNames = [...lakeSpecies, ...catalogue].map(({ commonName }) => commonName)
+  const knownSpecies = text.trim() === '' ? lakeSpecies : [...lakeSpecies, ...catalogue]
+  const knownNames = knownSpecies.map(({ commonName }) => commonName)
   const suggestions = suggestSpeciesNames([...loggedNames, ...knownNames], text)
 
   return (
