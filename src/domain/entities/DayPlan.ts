@@ -13,6 +13,12 @@ export type BestWindow = ApiSchemas['BestWindow']
 
 export type DayPlan = ApiSchemas['DayPlan']
 
+/** A user has at most one plan for each lake and date. */
+export type DayPlanKey = Pick<DayPlan, 'date' | 'lakeId'>
+
+/** Notes that are typed but not saved. */
+export type PlanDraft = DayPlanKey & { lakeName: string; notes: string }
+
 export type DayPlanComparison = ApiSchemas['DayPlanComparison']
 
 export const MAX_PLAN_NOTES_LENGTH = 1000

@@ -6,6 +6,7 @@ import { ErrorBanner } from '@components/States/ErrorBanner'
 import { getRemainingComparison, getSavedWindow, isPlanPast, type DayPlan } from '@domain/entities/DayPlan'
 import { formatPlanShareText, formatPlanWindow } from '@domain/formatting/formatDayPlan'
 import { formatDateTime } from '@domain/formatting/formatLocalTime'
+import { getResponseData } from '@domain/services/ApiClient'
 import { CautionBanner } from '@features/Conditions/CautionBanner'
 import { useDependencies } from '@hooks/useDependencies'
 import { useNow } from '@hooks/useNow'
@@ -27,9 +28,9 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
   const comparison = getRemainingComparison(plan, now)
   const sharing = useMutation({ mutationFn: () => shareText(formatPlanShareText(plan, now)) })
   const windowUpdate = usePlanMutation({
-    lakeId: plan.lakeId,
     onSuccess: onUpdated,
-    sendRequest: () => api.POST('/v1/day-plans', { body: { date: plan.date, lakeId: plan.lakeId } }),
+    planKey: plan,
+    sendRequest: () => getResponseData(api.POST('/v1/day-plans', { body: { date: plan.date, lakeId: plan.lakeId } })),
     successMessage: 'Plan updated'
   })
 

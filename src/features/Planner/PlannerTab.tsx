@@ -1,4 +1,5 @@
 import { DARK_THEME, SPACING } from '@constants/theme'
+import type { PlanDraft } from '@domain/entities/DayPlan'
 import type { Lake } from '@domain/entities/Lake'
 import { Paywall } from '@features/Subscription/Paywall'
 import { useProAccess } from '@hooks/useProAccess'
@@ -6,6 +7,7 @@ import { ThemeContext } from '@hooks/useTheme'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { DayPlanner } from './DayPlanner'
+import { PlanDraftBanners } from './PlanDraftBanners'
 import { PlanSheet } from './PlanSheet'
 
 type PlannerTabProps = { lake: Lake }
@@ -13,12 +15,16 @@ type PlannerTabProps = { lake: Lake }
 export function PlannerTab({ lake }: PlannerTabProps): ReactNode {
   const { isPro } = useProAccess()
   // The sheet is outside the Pro gate, so a lapse does not discard notes that are being typed.
-  const [openedPlanDate, setOpenedPlanDate] = useState<string>()
+  const [openedPlan, setOpenedPlan] = useState<Omit<PlanDraft, 'notes'>>()
 
   return (
     <>
+      {!openedPlan && <PlanDraftBanners onOpen={setOpenedPlan} />}
       {isPro ? (
-        <DayPlanner lakeId={lake.id} onOpenPlan={setOpenedPlanDate} />
+        <DayPlanner
+          lakeId={lake.id}
+          onOpenPlan={date => setOpenedPlan({ date, lakeId: lake.id, lakeName: lake.name })}
+        />
       ) : (
         <ThemeContext value={DARK_THEME}>
           <View style={styles.paywall}>
@@ -26,9 +32,7 @@ export function PlannerTab({ lake }: PlannerTabProps): ReactNode {
           </View>
         </ThemeContext>
       )}
-      {openedPlanDate && (
-        <PlanSheet date={openedPlanDate} lakeId={lake.id} onClose={() => setOpenedPlanDate(undefined)} />
-      )}
+      {openedPlan && <PlanSheet {...openedPlan} onClose={() => setOpenedPlan(undefined)} />}
     </>
   )
 }
