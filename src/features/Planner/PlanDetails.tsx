@@ -4,6 +4,7 @@ import { ButtonRow } from '@components/Buttons/ButtonRow'
 import { ListRow } from '@components/Lists/ListRow'
 import { ErrorBanner } from '@components/States/ErrorBanner'
 import { getRemainingComparison, getSavedWindow, isPlanPast, type DayPlan } from '@domain/entities/DayPlan'
+import { isForecastOutdated } from '@domain/entities/Forecast'
 import { formatPlanShareText, formatPlanWindow } from '@domain/formatting/formatDayPlan'
 import { formatDateTime } from '@domain/formatting/formatLocalTime'
 import { getResponseData } from '@domain/services/ApiClient'
@@ -26,6 +27,7 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
   const { api, shareText } = useDependencies()
   const now = useNow()
   const comparison = getRemainingComparison(plan, now)
+  const isForecastCurrent = comparison !== null && !isForecastOutdated(comparison, now)
   const sharing = useMutation({ mutationFn: () => shareText(formatPlanShareText(plan, now)) })
   const windowUpdate = usePlanMutation({
     onSuccess: onUpdated,
@@ -45,9 +47,9 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
           {formatPlanWindow(getSavedWindow(plan))}
         </AppText>
         {!isPlanPast(plan, now) && (
-          <AppText color={comparison ? 'textMuted' : 'caution'} variant="caption">
+          <AppText color={isForecastCurrent ? 'textMuted' : 'caution'} variant="caption">
             {comparison
-              ? `Latest forecast: ${formatDateTime(comparison.fetchedAt)}`
+              ? `${isForecastCurrent ? 'Latest forecast:' : 'Old forecast from'} ${formatDateTime(comparison.fetchedAt)}`
               : 'Not checked against a current forecast'}
           </AppText>
         )}
@@ -60,7 +62,7 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
       {comparison && comparison.change !== 'unchanged' && (
         <Button
           isLoading={windowUpdate.isPending}
-          label="Update to the latest forecast"
+          label={isForecastCurrent ? 'Update to the latest forecast' : 'Update best window'}
           onPress={windowUpdate.mutate}
         />
       )}
