@@ -1,6 +1,8 @@
+import { listChartHours, type LakeFishing } from '@domain/entities/Fishing'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import dayjs from 'dayjs'
 import { HERON_RESERVOIR_POSITION, KINGFISHER_LAKE_POSITION } from '../../dev/demoPositions'
-import { pressButton, waitForEmptyLake } from './support/actions'
+import { pressButton, pressRadio, pressTab, waitForEmptyLake } from './support/actions'
 import { backend } from './support/backend'
 import { createTestContext } from './support/createTestContext'
 import { findMap } from './support/findMap'
@@ -46,6 +48,25 @@ describe('fishing tab', () => {
     const [firstText] = screen.getAllByText(/^(Thunderstorms possible|Outlook right now)/)
 
     expect(firstText).toHaveTextContent(/^Thunderstorms possible/)
+  })
+
+  it('shows the weather caution of a later day that a Pro user picks', async () => {
+    const user = await backend.createUser({ plan: 'pro_annual' })
+    const testContext = await createTestContext({ url: '/lake', user })
+    const day = dayjs().add(3, 'day')
+    testContext.interceptRequests(/^GET .*\/fishing$/, async sendRequest => {
+      const fishing: LakeFishing = await (await sendRequest()).json()
+      const [firstHour, secondHour] = listChartHours(fishing.outlook?.hours ?? [], day.format('YYYY-MM-DD'))
+      const start = firstHour?.start
+      const cautions = [{ end: secondHour?.start, kind: 'thunder', showFrom: start?.utc, start }]
+
+      return new Response(JSON.stringify({ ...fishing, outlook: { ...fishing.outlook, cautions } }))
+    })
+    await pressTab('Fishing')
+
+    await pressRadio(day.format('dddd, MMM D'))
+
+    expect(screen.getByText(/^Thunderstorms possible/)).toBeOnTheScreen()
   })
 
   it('keeps the guide during a weather outage', async () => {

@@ -2,8 +2,10 @@ import { AppText } from '@components/AppText'
 import { HourlyChart } from '@components/Charts/HourlyChart'
 import { Card } from '@components/Layout/Card'
 import { findWindowsInHours, listChartHours, type RemainingFishingOutlook } from '@domain/entities/Fishing'
-import { getLocalDate } from '@domain/entities/LocalTime'
+import { findRemainingCautions } from '@domain/entities/Forecast'
+import { getLocalDate, isInTimeRange } from '@domain/entities/LocalTime'
 import { formatCalendarDate } from '@domain/formatting/formatLocalTime'
+import { CautionBanner } from '@features/Conditions/CautionBanner'
 import { DayStrip } from '@features/Conditions/DayStrip'
 import { buildNightBands } from '@features/Conditions/weatherChartRows'
 import { useProAccess } from '@hooks/useProAccess'
@@ -23,6 +25,11 @@ export function WindowsCard({ now, outlook }: WindowsCardProps): ReactNode {
   const dates = isPro ? uniq(outlook.hours.map(hour => getLocalDate(hour.start))) : [currentDate]
   const date = chosenDate && dates.includes(chosenDate) ? chosenDate : currentDate
   const hours = listChartHours(outlook.hours, date)
+  // The tab shows the current date's cautions above the outlook.
+  const cautions =
+    date === currentDate
+      ? []
+      : outlook.cautions.filter(caution => hours.some(hour => isInTimeRange(hour.start, caution)))
   const periodName = date === currentDate ? `Next ${formatCount(hours.length, 'hour')}` : formatCalendarDate(date)
 
   return (
@@ -31,6 +38,7 @@ export function WindowsCard({ now, outlook }: WindowsCardProps): ReactNode {
         Forecast windows
       </AppText>
       {dates.length > 1 && <DayStrip dates={dates} onSelect={setChosenDate} selectedDate={date} />}
+      <CautionBanner cautions={findRemainingCautions(cautions, now)} now={now} />
       <FishingWindowList date={date} now={now} windows={findWindowsInHours(outlook.windows, hours)} />
       <HourlyChart
         bands={buildNightBands(hours)}

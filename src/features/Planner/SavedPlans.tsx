@@ -51,7 +51,7 @@ export function SavedPlans({ now, onOpen, query }: SavedPlansProps): ReactNode {
           <Fragment key={plan.id}>
             <Divider />
             <ListRow
-              accessory={<PlanBadge now={now} plan={plan} />}
+              accessory={<PlanBadges now={now} plan={plan} />}
               description={formatPlanWindow(getSavedWindow(plan))}
               icon={CalendarDays}
               label={formatCalendarDate(plan.date)}
@@ -72,21 +72,26 @@ export function SavedPlans({ now, onOpen, query }: SavedPlansProps): ReactNode {
   )
 }
 
-type PlanBadgeProps = { now: Date; plan: DayPlan }
+type PlanBadgesProps = { now: Date; plan: DayPlan }
 
-function PlanBadge({ now, plan }: PlanBadgeProps): ReactNode {
+function PlanBadges({ now, plan }: PlanBadgesProps): ReactNode {
   const comparison = getRemainingComparison(plan, now)
 
-  if (comparison && comparison.change !== 'unchanged') {
-    return <Badge label="Changed" tone={hasWindowLostHours(comparison) ? 'warning' : 'info'} />
-  }
-  if (comparison && comparison.cautions.length > 0) {
-    return <Badge label="Caution" tone="warning" />
+  if (!comparison) {
+    return isPlanPast(plan, now) && <Badge label="Past" tone="neutral" />
   }
 
-  return isPlanPast(plan, now) && <Badge label="Past" tone="neutral" />
+  return (
+    <View style={styles.badges}>
+      {comparison.cautions.length > 0 && <Badge label="Caution" tone="warning" />}
+      {comparison.change !== 'unchanged' && (
+        <Badge label="Changed" tone={hasWindowLostHours(comparison) ? 'warning' : 'info'} />
+      )}
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
+  badges: { alignItems: 'flex-end', gap: SPACING.xs },
   card: { paddingBottom: SPACING.xs }
 })
