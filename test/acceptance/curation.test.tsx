@@ -159,6 +159,16 @@ describe('lake curation', () => {
     expect(screen.getByLabelText('Bait 1')).toHaveDisplayValue('Jig')
   })
 
+  it('saves the water clarity', async () => {
+    const { getCuration } = await openCuration()
+
+    await pressButton(/^(Water c|C)larity/)
+    await pressRadio(/^Muddy/)
+    await submitForm('Save clarity')
+
+    expect(await getCuration()).toMatchObject({ clarity: 'muddy' })
+  })
+
   it('keeps a detail that another moderator changed while the form was open', async () => {
     const { api, getCuration, params } = await openCuration()
     await pressButton(/^Details/)

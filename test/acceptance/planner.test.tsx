@@ -1,6 +1,11 @@
+import type { ApiSchemas } from '@/types/api'
+import { buildCaution } from '@domain/__tests__/conditionBuilders'
+import type { DayPlan, DayPlanComparison } from '@domain/entities/DayPlan'
 import { getResponseData } from '@domain/services/ApiClient'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import dayjs from 'dayjs'
+import CalendarPicker from 'react-native-calendar-picker'
+import { HERON_RESERVOIR_POSITION } from '../../dev/demoPositions'
 import { enterText, pressButton, pressRadio, waitForTextRemoval } from './support/actions'
 import { backend } from './support/backend'
 import { createTestContext } from './support/createTestContext'
@@ -36,6 +41,21 @@ async function saveAndReopenPlan(notes: string): Promise<void> {
   await startPlan(notes)
   await savePlan()
   await pressButton('Open saved plan')
+}
+
+/** The fake forecast never changes, so this rewrites the comparison of the saved plan in each list response. */
+async function savePlanWithComparison(buildChanges: (plan: DayPlan) => Partial<DayPlanComparison>) {
+  const planner = await openPlanner()
+  const removeInterceptor = planner.testContext.interceptRequests('GET /v1/day-plans', async sendRequest => {
+    const page: ApiSchemas['DayPlanPage'] = await (await sendRequest()).json()
+    const items = page.items.map(plan => ({ ...plan, comparison: { ...plan.comparison, ...buildChanges(plan) } }))
+
+    return new Response(JSON.stringify({ ...page, items }))
+  })
+  await startPlan('North ramp')
+  await savePlan()
+
+  return { ...planner, removeInterceptor }
 }
 
 describe('acceptance check 8: planner for free users', () => {
@@ -95,6 +115,44 @@ describe('planner', () => {
     expect(await listPlans()).toMatchObject([{ notes: 'South ramp' }])
   })
 
+  it('shows the saved notes when the list fails to reload', async () => {
+    const { testContext } = await openPlanner()
+    await saveAndReopenPlan('North ramp')
+    testContext.interceptRequests('GET /v1/day-plans', () => Promise.reject(new TypeError('Network request failed')))
+
+    await pressButton('Edit notes')
+    fireEvent.changeText(await screen.findByDisplayValue('North ramp'), 'South ramp')
+    await savePlan()
+    await pressButton('Open saved plan')
+
+    expect(screen.getByText('South ramp')).toBeOnTheScreen()
+  })
+
+  it('keeps unsaved notes when the position changes the chosen lake', async () => {
+    const { listPlans, testContext } = await openPlanner()
+    await startPlan('North ramp')
+
+    await testContext.updateSimulation({ position: HERON_RESERVOIR_POSITION })
+    await pressButton('Finish')
+    await savePlan()
+
+    expect(await listPlans()).toMatchObject([{ lakeName: 'Loon Pond', notes: 'North ramp' }])
+    await waitForTextRemoval('You have unsaved notes')
+  })
+
+  it('selects the day that is picked in the calendar', async () => {
+    await openPlanner()
+    // The calendar opens on the month of the selected day, so the picked day must be in that month.
+    const selectedDay = dayjs().add(3, 'day')
+    const pickedDay = selectedDay.add(selectedDay.date() === 1 ? 1 : -1, 'day')
+    await selectLaterDay()
+
+    await pressButton('Open calendar')
+    fireEvent.press(within(screen.UNSAFE_getByType(CalendarPicker)).getByText(String(pickedDay.date())))
+
+    expect(await screen.findByRole('radio', { name: pickedDay.format('dddd, MMM D') })).toBeChecked()
+  })
+
   it('shares a plan as text', async () => {
     const { testContext } = await openPlanner()
     await saveAndReopenPlan('North ramp')
@@ -117,5 +175,45 @@ describe('planner', () => {
     await screen.findByText('Plan deleted')
 
     expect(await listPlans()).toEqual([])
+  })
+})
+
+describe('a plan whose best window has changed', () => {
+  it('shows the saved window beside the latest one', async () => {
+    await savePlanWithComparison(() => ({ change: 'moved' }))
+
+    expect(await screen.findByText(/^Saved: .+\sLatest: /)).toBeOnTheScreen()
+  })
+
+  it('adopts the latest forecast and keeps its notes', async () => {
+    const { listPlans, removeInterceptor, testContext } = await savePlanWithComparison(() => ({ change: 'moved' }))
+    await pressButton('Review')
+
+    await pressButton('Update to the latest forecast')
+    removeInterceptor()
+    await waitForTextRemoval('Changed')
+
+    expect(testContext.countRequests('POST /v1/day-plans')).toBe(2)
+    expect(await listPlans()).toMatchObject([{ notes: 'North ramp' }])
+  })
+
+  it('does not call a fallback forecast the latest', async () => {
+    await savePlanWithComparison(() => ({ change: 'moved', isFallback: true }))
+
+    await pressButton('Review')
+
+    expect(screen.getByText(/^Old forecast from /)).toBeOnTheScreen()
+    expect(screen.queryByText(/latest/i)).toBeNull()
+  })
+
+  it('also has the badge of its weather caution', async () => {
+    await savePlanWithComparison(({ dayEnd }) => ({
+      cautions: [{ ...buildCaution('thunder', 0, 1), end: dayEnd }],
+      change: 'extended'
+    }))
+
+    await screen.findByText('Changed')
+
+    expect(screen.getByText('Caution')).toBeOnTheScreen()
   })
 })

@@ -68,3 +68,36 @@ test('a changed plan on an unsupported lake', async ({ backend, openApp, page, s
   await pressButton(page, 'Delete plan')
   await saveScreenshot('planner-delete')
 })
+
+test('a changed plan with a caution from an old forecast', async ({ backend, openApp, page, saveScreenshot }) => {
+  await page.route('**/day-plans?*', async route => {
+    const response = await route.fetch()
+    const planPage: ApiSchemas['DayPlanPage'] = await response.json()
+    const items = planPage.items.map(plan => {
+      const start = { ...plan.dayEnd, utc: dayjs(plan.dayEnd.utc).subtract(6, 'hour').toISOString() }
+      const cautions = [{ end: plan.dayEnd, kind: 'thunder', showFrom: start.utc, start }]
+
+      return { ...plan, comparison: { ...plan.comparison, cautions, change: 'moved', isFallback: true } }
+    })
+    await route.fulfill({ json: { ...planPage, items }, response })
+  })
+  await openApp({ url: '/lake?tab=planner', user: await backend.createUser({ plan: 'pro_annual' }) })
+  await page.getByRole('radio').nth(3).click()
+  await pressButton(page, 'Save plan with notes')
+  await pressButton(page, 'Save plan')
+
+  await page.getByText('Caution', { exact: true }).scrollIntoViewIfNeeded()
+  await saveScreenshot('planner-badges')
+  await pressButton(page, 'Open saved plan')
+  await saveScreenshot('planner-plan-old-forecast')
+})
+
+test('unsaved notes after a change of lake', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  await openApp({ url: '/lake?tab=planner', user: await backend.createUser({ plan: 'pro_annual' }) })
+  await pressButton(page, 'Save plan with notes')
+  await page.getByRole('textbox', { name: 'Notes (optional)' }).fill('North ramp')
+
+  await updateSimulation({ position: KINGFISHER_LAKE_POSITION })
+  await waitForText(page, 'You have unsaved notes')
+  await saveScreenshot('planner-unsaved-notes')
+})
