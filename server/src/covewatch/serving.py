@@ -8,6 +8,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from covewatch.alerts.sender import create_push_sender
+from covewatch.allocator import configure_allocator
 from covewatch.app import create_app
 from covewatch.clock import SystemClock
 from covewatch.fish_ids.chat_completions import create_chat_completions_identifier
@@ -18,6 +19,8 @@ from covewatch.settings import Settings, SmtpSettings, load_settings
 
 logger = logging.getLogger(__name__)
 
+# The default of 700 starts several collections during each page of hazards, whose rows hold no reference cycles.
+GC_ALLOCATION_THRESHOLD = 20_000
 # Clients send nothing on the events socket.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 15
@@ -26,6 +29,7 @@ WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
 
 
 def create_production_app() -> FastAPI:
+    configure_allocator()
     logging.captureWarnings(True)
     settings = load_settings(Settings)
     providers = create_providers(
@@ -37,8 +41,9 @@ def create_production_app() -> FastAPI:
         transports={},
     )
     app = create_app(settings, providers)
-    # Every few pages of hazards trigger a full collection, which would otherwise traverse all imported modules.
+    # Otherwise each full collection traverses all imported modules.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 

@@ -8,6 +8,7 @@ from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageOps, PngImagePlugin
 
+from covewatch.errors import ServiceUnavailableError
 from covewatch.photos.errors import InvalidPhotoError, PhotoResolutionError, PhotoTooLargeError
 from covewatch.photos.limits import MAX_PHOTO_SIZE_BYTES
 from covewatch.photos.resizing import resize_onto_white
@@ -48,6 +49,9 @@ def _convert_photo(upload: BinaryIO) -> dict[PhotoSize, bytes]:
         raise
     except Image.DecompressionBombError as error:
         raise PhotoResolutionError from error
+    except MemoryError as error:
+        # The photo can be valid, and the app retries only after a 5xx.
+        raise ServiceUnavailableError from error
     except Exception as error:
         # On corrupt data Pillow raises OSError, SyntaxError, ValueError, IndexError, struct.error and others.
         raise InvalidPhotoError from error
