@@ -1,5 +1,6 @@
 import type { MapViewport } from '@/types/map'
 import type { Lake } from '@domain/entities/Lake'
+import type { Bounds } from '@domain/entities/Position'
 import { createStore, type StoreApi } from 'zustand'
 
 /** What the user last asked the map to show. Each request is a new object, which moves the camera. */
