@@ -1,5 +1,6 @@
 """Delta sync: the changes to one lake's hazards after a revision, oldest first."""
 
+from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager
 from typing import NamedTuple
 from uuid import UUID
@@ -66,20 +67,14 @@ async def get_hazard_delta(
         return await _read_page(connection, lake_id, since_revision)
 
 
-async def get_complete_hazard_delta(session_factory: SessionFactory, *, lake_id: UUID) -> schemas.HazardDelta:
-    """Return every page since revision 0 as one. Hold `EXPORT_LOCK` for as long as the result is referenced."""
+async def iterate_hazard_pages(session_factory: SessionFactory, *, lake_id: UUID) -> AsyncIterator[schemas.HazardDelta]:
+    """Yield every page since revision 0 from one snapshot. There is at least one page."""
     async with _begin_snapshot(session_factory) as connection:
-        # Converting all rows at once would block the event loop for most of a second on a large lake.
-        pages = [await _read_page(connection, lake_id, since_revision=0)]
-        while pages[-1].next_cursor is not None:
-            pages.append(await _read_page(connection, lake_id, pages[-1].revision))
-    return schemas.HazardDelta(
-        items=[hazard for page in pages for hazard in page.items],
-        removed_ids=[hazard_id for page in pages for hazard_id in page.removed_ids],
-        revision=pages[-1].revision,
-        sync_epoch=pages[-1].sync_epoch,
-        next_cursor=None,
-    )
+        page = await _read_page(connection, lake_id, since_revision=0)
+        while page.next_cursor is not None:
+            yield page
+            page = await _read_page(connection, lake_id, page.revision)
+    yield page
 
 
 def _begin_snapshot(session_factory: SessionFactory) -> AbstractAsyncContextManager[AsyncConnection]:

@@ -12,8 +12,7 @@ from covewatch.bathymetry.service import find_public_chart, serialize_chart
 from covewatch.database import SessionFactory
 from covewatch.fishing.schemas import LakeFishing
 from covewatch.fishing.service import get_clarity, get_lake_fishing
-from covewatch.hazards.exports import EXPORT_LOCK
-from covewatch.hazards.sync import get_complete_hazard_delta
+from covewatch.hazards.exports import EXPORT_LOCK, export_delta
 from covewatch.lakes.models import Lake
 from covewatch.lakes.service import get_lake, get_lake_boundary
 from covewatch.levels.queries import get_lake_levels
@@ -43,7 +42,7 @@ async def render_pack_data(
     )
     async with EXPORT_LOCK, session_factory() as session:
         # First, so that `session` holds no connection while this takes another from the same pool.
-        hazards = await get_complete_hazard_delta(session_factory, lake_id=lake.id)
+        hazards, hazard_items = await export_delta(session_factory, lake_id=lake.id)
         data = OfflinePackData(
             format_version=PACK_FORMAT_VERSION,
             assembled_at=now,
@@ -61,7 +60,9 @@ async def render_pack_data(
             contours=contours,
         )
         await session.commit()
-        return await asyncio.to_thread(to_json, data)
+        document = data.model_dump(mode="json")
+        document["hazards"]["items"] = hazard_items
+        return await asyncio.to_thread(to_json, document)
 
 
 async def _load_forecast_and_fishing(
