@@ -91,8 +91,9 @@ async def begin_connection(
     engine: AsyncEngine = session_factory.kw["bind"]
     async with engine.connect() as connection:
         yield await connection.execution_options(isolation_level=isolation_level)
-        # A rollback would make psycopg discard the connection's prepared statements.
-        await connection.commit()
+        if isolation_level != "AUTOCOMMIT":
+            # A rollback would make psycopg discard the connection's prepared statements.
+            await connection.commit()
 
 
 async def acquire_advisory_lock(session: AsyncSession, *, name: str) -> None:

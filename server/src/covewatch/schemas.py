@@ -1,9 +1,10 @@
 """Base classes and field types shared by every feature's request and response schemas."""
 
 import re
-from collections.abc import Hashable
+from collections.abc import Callable, Hashable, Iterable
 from datetime import UTC, datetime, timedelta, tzinfo
-from typing import Annotated, Self
+from functools import cache
+from typing import Annotated, NamedTuple, Self
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
@@ -22,6 +23,12 @@ MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
 MIN_NONZERO_DEGREES = 1e-12
 
 
+@cache
+def build_row_converter(*column_names: str) -> Callable[[Iterable[object]], object]:
+    """A named tuple is cheaper to build than a dict, and Pydantic reads it several times as fast as a `Row`."""
+    return NamedTuple("Record", [(column_name, object) for column_name in column_names])._make
+
+
 class ApiModel(BaseModel):
     """snake_case in Python, camelCase in JSON. Response fields have no default, so OpenAPI marks them required."""
 
@@ -35,9 +42,8 @@ class ApiModel(BaseModel):
 
     @classmethod
     def validate_rows(cls, result: Result[*tuple[object, ...]]) -> list[Self]:
-        """Convert selected columns to models. Passing a `Row` to `model_validate` is over ten times slower."""
-        column_names = list(map(str, result.keys()))
-        records = (dict(zip(column_names, row, strict=True)) for row in result.all())
+        """Convert selected columns to models."""
+        records = map(build_row_converter(*result.keys()), result.all())
         return [cls.model_validate(record, by_alias=False, by_name=True) for record in records]
 
 
