@@ -102,6 +102,7 @@ describe('after a restart in airplane mode', () => {
 
     await openLakeTab('Conditions')
     expect(await screen.findByText('Forecast unavailable – check official sources')).toBeOnTheScreen()
+    expect(screen.getByText(/The last one, from .+, has run out/)).toBeOnTheScreen()
 
     const position = getDestination(OSPREY_LAKE_POSITION, 90, 270)
     await testContext.updateSimulation({ courseDegrees: 90, position, speedMps: 5 })

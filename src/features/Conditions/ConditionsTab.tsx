@@ -23,7 +23,7 @@ export function ConditionsTab({ lake }: ConditionsTabProps): ReactNode {
   if (!forecast) {
     return (
       <>
-        <ForecastUnavailable error={query.error} onRetry={query.refetch} />
+        <ForecastUnavailable error={query.error} expiredForecast={query.data} onRetry={query.refetch} />
         <ConditionTiles day={undefined} lakeId={lake.id} now={now} />
       </>
     )

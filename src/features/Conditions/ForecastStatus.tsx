@@ -20,18 +20,28 @@ export const FORECAST_UNAVAILABLE_TEXT = 'Forecast unavailable – check officia
 
 type ForecastUnavailableProps = {
   error: Error | null
+  /** The stored forecast, whose last hour has passed. */
+  expiredForecast?: Pick<Forecast, 'fetchedAt'>
   /** A banner, for a tab that has other content to show. */
   isCompact?: boolean
   onRetry: () => void
 }
 
-export function ForecastUnavailable({ error, isCompact, onRetry }: ForecastUnavailableProps): ReactNode {
+export function ForecastUnavailable({
+  error,
+  expiredForecast,
+  isCompact,
+  onRetry
+}: ForecastUnavailableProps): ReactNode {
+  const causeText =
+    error instanceof NetworkError
+      ? 'There’s no signal, and no current forecast is saved on this phone.'
+      : 'The weather service isn’t answering.'
   const messageProps = {
     action: { label: 'Retry', onPress: onRetry },
-    description:
-      error instanceof NetworkError
-        ? 'There’s no signal, and no current forecast is saved on this phone.'
-        : 'The weather service isn’t answering.',
+    description: expiredForecast
+      ? `${causeText} The last one, from ${formatDateTime(expiredForecast.fetchedAt)}, has run out.`
+      : causeText,
     icon: CloudOff,
     title: FORECAST_UNAVAILABLE_TEXT
   }
