@@ -78,6 +78,17 @@ describe('map without a connection', () => {
     expect(await screen.findByText('Offline – showing cached area')).toBeOnTheScreen()
   })
 
+  it('shows the stored pins before any request is answered', async () => {
+    await (await backend.createUser()).reportHazard()
+    const testContext = await createTestContext()
+    await screen.findByLabelText('Rock pin, Active')
+
+    testContext.interceptRequests(/^GET/, () => new Promise(() => {}))
+    await testContext.restartApp()
+
+    expect(await screen.findByLabelText('Rock pin, Active')).toBeOnTheScreen()
+  })
+
   it('does not present an area that was never loaded as free of reports', async () => {
     await createTestContext({ isOnline: false })
 
