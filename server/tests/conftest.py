@@ -8,20 +8,18 @@ from pathlib import Path
 
 import pytest
 from httpx import ASGITransport, AsyncClient, Response
-from sqlalchemy import text
 
 from covewatch.accounts.models import UserRole
 from covewatch.app import create_app
 from covewatch.auth.sessions import create_session_token
-from covewatch.database import Base, open_session_factory
+from covewatch.database import open_session_factory
 from covewatch.database_admin import drop_database
+from covewatch.logs import JsonFormatter, build_logging_config
 from covewatch.providers import create_providers
-from covewatch.settings import Settings
-from covewatch.species.models import FishSpecies
 from dev.databases import build_unique_database_url, create_temporary_database
 from dev.providers.fakes import create_fake_transports
-from dev.settings import DEV_BILLING_SETTINGS
 from tests.accounts.factories import create_user
+from tests.app_setup import build_reset_statement, build_settings
 from tests.billing.api import send_event
 from tests.fakes.clock import FakeClock
 from tests.fakes.fish_identifier import FakeFishIdentifier
@@ -30,16 +28,10 @@ from tests.fakes.push import FakePushSender
 from tests.hazards.api import post_vote, report_hazard
 from tests.lakes.factories import create_lake
 from tests.marinas.factories import create_marina
+from tests.processes import list_variable_names
 from tests.weather.responses import build_calm_body
 
-# DELETE on a table with few rows takes microseconds, whereas TRUNCATE recreates the files of each table and index.
-RESET_STATEMENT = text(
-    ";".join(
-        f"DELETE FROM {table.name}"
-        for table in reversed(Base.metadata.sorted_tables)
-        if table is not FishSpecies.__table__
-    )
-)
+RESET_STATEMENT = build_reset_statement()
 
 
 @pytest.fixture(scope="session")
@@ -115,13 +107,7 @@ def providers(settings, clock, mail_sender, fish_identifier, push_sender, transp
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        _env_file=None,
-        database_url=database_url,
-        jwt_secret="t" * 32,
-        data_directory=tmp_path / "data",
-        billing=DEV_BILLING_SETTINGS,
-    )
+    return build_settings(database_url, tmp_path / "data")
 
 
 @pytest.fixture
@@ -241,3 +227,22 @@ def sample_data_directory():
     if not os.environ.get("SAMPLE_DATA_DIRECTORY"):
         pytest.skip("SAMPLE_DATA_DIRECTORY is not set")
     return Path(os.environ["SAMPLE_DATA_DIRECTORY"])
+
+
+@pytest.fixture
+def empty_environment(monkeypatch, tmp_path):
+    monkeypatch.chdir(tmp_path)
+    for name in list_variable_names():
+        monkeypatch.delenv(name, raising=False)
+
+
+@pytest.fixture
+def json_log(caplog):
+    """Captures what the production configuration would write."""
+    config = build_logging_config("json")
+    caplog.set_level(config["root"]["level"])
+    caplog.set_level(config["loggers"]["covewatch"]["level"], logger="covewatch")
+    default_formatter = caplog.handler.formatter
+    caplog.handler.setFormatter(JsonFormatter())
+    yield caplog
+    caplog.handler.setFormatter(default_formatter)

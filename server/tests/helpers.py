@@ -5,7 +5,9 @@ from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime, timedelta
 
 import uvicorn
-from sqlalchemy import event, func, select
+from sqlalchemy import event, func, select, text
+
+from covewatch.database import Base
 
 WAIT_TIMEOUT_SECONDS = 60
 FILES_PER_PHOTO = 2
@@ -52,6 +54,11 @@ async def fetch_all_pages(client, path):
 
 async def count_rows(session, model):
     return await session.scalar(select(func.count()).select_from(model))
+
+
+async def dump_database(session):
+    selects = " UNION ALL ".join(f"SELECT {name}::text FROM {name}" for name in Base.metadata.tables)
+    return "\n".join(await session.scalars(text(selects)))
 
 
 def get_engine(app):

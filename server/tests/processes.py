@@ -36,3 +36,10 @@ def run_command(command, *, working_directory, **variables):
         text=True,
         timeout=WAIT_TIMEOUT_SECONDS,
     )
+
+
+def write_production_env_file(directory, optional_lines=""):
+    required_lines = (
+        f"DATABASE_URL=postgresql:///covewatch\nJWT_SECRET={'s' * 32}\nSMTP_HOST=localhost\nSMTP_SENDER=a@b"
+    )
+    (directory / ".env").write_text(f"{required_lines}\n{optional_lines}")

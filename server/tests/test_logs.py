@@ -17,13 +17,9 @@ PROXY_REQUEST_ID = "0123456789abcdef0123456789abcdef"
 
 
 @pytest.fixture
-def get_log_entry(caplog):
+def get_log_entry(json_log):
     """Returns a function that parses the latest line of a logger."""
-    caplog.set_level(logging.INFO, logger="covewatch")
-    default_formatter = caplog.handler.formatter
-    caplog.handler.setFormatter(JsonFormatter())
-    yield lambda name: [entry for entry in map(json.loads, caplog.text.splitlines()) if entry["logger"] == name][-1]
-    caplog.handler.setFormatter(default_formatter)
+    return lambda name: [entry for entry in map(json.loads, json_log.text.splitlines()) if entry["logger"] == name][-1]
 
 
 async def test_access_log_has_the_route_template_instead_of_the_url(client, lake, get_log_entry):

@@ -1,17 +1,10 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
-from covewatch.database import Base
 from tests.hazards.api import fetch_delta, fetch_hazard, post_decision, post_report, post_vote, report_hazard
-from tests.helpers import count_status_codes, send_in_parallel
+from tests.helpers import count_status_codes, dump_database, send_in_parallel
 from tests.lakes.factories import create_lake
-
-
-async def dump_database(session):
-    selects = " UNION ALL ".join(f"SELECT {name}::text FROM {name}" for name in Base.metadata.tables)
-    return "\n".join(await session.scalars(text(selects)))
 
 
 async def test_deletion_ends_the_session(author_client):

@@ -1,0 +1,29 @@
+"""The parts that `conftest.py` and `routes/populated_api.py` share."""
+
+from sqlalchemy import text
+
+from covewatch.database import Base
+from covewatch.settings import Settings
+from covewatch.species.models import FishSpecies
+from dev.settings import DEV_BILLING_SETTINGS
+
+
+def list_resettable_tables():
+    """Every table but the one that a migration fills, referenced tables first."""
+    return [table for table in Base.metadata.sorted_tables if table is not FishSpecies.__table__]
+
+
+def build_reset_statement():
+    # DELETE on a table with few rows takes microseconds, whereas TRUNCATE recreates the files of each table and index.
+    return text(";".join(f"DELETE FROM {table.name}" for table in reversed(list_resettable_tables())))
+
+
+def build_settings(database_url, data_directory, **fields):
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        jwt_secret="t" * 32,
+        data_directory=data_directory,
+        billing=DEV_BILLING_SETTINGS,
+        **fields,
+    )

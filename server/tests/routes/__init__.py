@@ -1,0 +1,1 @@
+"""Checks that run on every route of the API."""
