@@ -1,6 +1,7 @@
 """Runs a server in a child process, for tests and benchmarks."""
 
 import asyncio
+import json
 import socket
 from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager, suppress
@@ -44,6 +45,12 @@ async def run_server_process(
         with suppress(ProcessLookupError):
             process.terminate()
         await process.wait()
+
+
+def list_worker_pids(working_directory: Path) -> list[int]:
+    """Return the pid of each worker that has started, from the JSON log of `covewatch serve`."""
+    lines = (working_directory / LOG_FILE_NAME).read_text().splitlines()
+    return [json.loads(line)["pid"] for line in lines if '"Worker started"' in line]
 
 
 async def _is_healthy(client: httpx.AsyncClient) -> bool:

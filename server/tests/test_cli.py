@@ -1,13 +1,19 @@
+import asyncio
+import os
 import re
+import signal
 
 import pytest
+from sqlalchemy import select, text
+from websockets.asyncio.client import connect
 
 from covewatch.clock import SystemClock
 from covewatch.database_admin import create_database_if_absent, open_connection
+from covewatch.lakes.models import Lake
 from dev.providers.http_server import serve_fake_providers
-from dev.server_process import LOG_FILE_NAME, run_server_process
-from tests.hazards.api import report_hazard
-from tests.helpers import count_status_codes, send_in_parallel
+from dev.server_process import LOG_FILE_NAME, list_worker_pids, run_server_process
+from tests.hazards.api import post_report, report_hazard
+from tests.helpers import WAIT_TIMEOUT_SECONDS, count_status_codes, send_in_parallel
 from tests.mail.smtp_server import REFUSED_RECIPIENT, run_smtp_server
 from tests.processes import COVEWATCH_COMMAND, build_environment, run_command
 
@@ -52,8 +58,13 @@ def run_covewatch(tmp_path):
 
 
 @pytest.fixture
-async def production_client(session_factory, serve_variables, tmp_path):
-    environment = build_environment(**serve_variables, WORKER_COUNT="2")
+def worker_count():
+    return 2
+
+
+@pytest.fixture
+async def production_client(session_factory, serve_variables, worker_count, tmp_path):
+    environment = build_environment(**serve_variables, WORKER_COUNT=str(worker_count))
     command = [*COVEWATCH_COMMAND, "serve"]
     async with run_server_process(command, environment=environment, working_directory=tmp_path) as client:
         yield client
@@ -64,6 +75,17 @@ async def sign_in_by_email(client, smtp_server):
     code = re.search(r"\d{6}", smtp_server.handler.messages[0].get_content()).group()
     response = await client.post("/v1/auth/sessions", json={"email": "boater@example.com", "code": code})
     client.headers["Authorization"] = f"Bearer {response.json()['token']}"
+
+
+async def wait_until_blocking_a_query(session):
+    statement = text(
+        "SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        while True:
+            if await session.scalar(statement):
+                return
+            await asyncio.sleep(0.1)
 
 
 async def test_serve_signs_in_a_user_through_smtp(production_client, smtp_server):
@@ -82,6 +104,23 @@ async def test_serve_logs_no_email_token_or_coordinate(production_client, smtp_s
     log = (tmp_path / LOG_FILE_NAME).read_text()
     assert re.search(r"POST /hazards 201.*SMTPRecipientsRefused", log, re.DOTALL)
     assert re.findall(r"@example|eyJ|45\.00123", log) == []
+
+
+@pytest.mark.parametrize("worker_count", [1])
+async def test_report_in_progress_is_answered_after_sigterm(production_client, smtp_server, session, lake, tmp_path):
+    await sign_in_by_email(production_client, smtp_server)
+    events_url = production_client.base_url.copy_with(scheme="ws", path=f"/v1/lakes/{lake.id}/events")
+    websocket = await connect(str(events_url), proxy=None)
+    await session.execute(select(Lake).with_for_update())
+    report = asyncio.create_task(post_report(production_client))
+    await wait_until_blocking_a_query(session)
+
+    os.kill(list_worker_pids(tmp_path)[0], signal.SIGTERM)
+    # The socket closes when the shutdown begins.
+    await asyncio.wait_for(websocket.wait_closed(), WAIT_TIMEOUT_SECONDS)
+    await session.rollback()
+
+    assert (await report).status_code == 201
 
 
 async def test_two_workers_make_one_forecast_call_for_20_parallel_requests(production_client, transports, lake):
