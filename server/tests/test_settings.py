@@ -7,23 +7,9 @@ from covewatch.fish_ids.chat_completions import ChatCompletionsIdentifier
 from covewatch.serving import create_production_app
 from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
 from tests.fakes.push import FakePushSender
-from tests.processes import SERVER_DIRECTORY, list_variable_names
+from tests.processes import SERVER_DIRECTORY, list_variable_names, write_production_env_file
 
 pytestmark = pytest.mark.usefixtures("empty_environment")
-
-
-def write_production_env_file(directory, optional_lines):
-    required_lines = (
-        f"DATABASE_URL=postgresql:///covewatch\nJWT_SECRET={'s' * 32}\nSMTP_HOST=localhost\nSMTP_SENDER=a@b"
-    )
-    (directory / ".env").write_text(f"{required_lines}\n{optional_lines}")
-
-
-@pytest.fixture
-def empty_environment(monkeypatch, tmp_path):
-    monkeypatch.chdir(tmp_path)
-    for name in list_variable_names():
-        monkeypatch.delenv(name, raising=False)
 
 
 @pytest.mark.parametrize(
@@ -105,6 +91,8 @@ def test_billing_is_read_from_its_variables(billing_variables):
         ("BILLING_SECRET", "short", "is invalid"),
         ("BILLING_CHECKOUT_URL", "pay.example.com", "is invalid"),
         ("BILLING_MONTHLY_PRICE_CENTS", "4.99", "is invalid"),
+        ("FORWARDED_ALLOW_IPS", "192.0.2.1,proxy.example.com", "is invalid"),
+        ("FORWARDED_ALLOW_IPS", "*", "is invalid"),
         ("OPEN_METEO_URL", "weather.example.com", "is invalid"),
         ("PUSH_SENDER_FACTORY", "absent_module:create_sender", "is invalid"),
         ("PUSH_SENDER_FACTORY", "math:pi", "is invalid"),
@@ -120,6 +108,13 @@ def test_error_names_the_variable_of_an_optional_service(monkeypatch, billing_va
 @pytest.mark.parametrize("name", list_variable_names())
 def test_example_file_lists_the_variable(name):
     assert f"\n{name}=" in (SERVER_DIRECTORY / ".env.example").read_text()
+
+
+@pytest.mark.parametrize("name", list_variable_names())
+def test_docs_describe_the_variable(name):
+    pages = (SERVER_DIRECTORY.parent / "docs").glob("*.md")
+
+    assert any(f"`{name}" in page.read_text() for page in pages)
 
 
 def test_fish_id_url_needs_a_model(monkeypatch):
