@@ -162,6 +162,18 @@ describe('draft of a report', () => {
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Ledge')
   })
 
+  it('gets the photo that the camera took while the app was ended', async () => {
+    const { testContext } = await openMapAsNewUser()
+    await startReport()
+    await pressButton('Add photo')
+    testContext.mocks.recoverPhoto.mockImplementation(() => testContext.mocks.pickPhoto('camera'))
+
+    await testContext.restartApp()
+    await pressButton('Finish')
+
+    expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen()
+  })
+
   it('is removed when the user confirms discarding it', async () => {
     await openMapAsNewUser()
     await startReport()

@@ -1,8 +1,9 @@
 import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import type { Photo } from '@domain/entities/Photo'
+import { usePhotoRecovery } from '@hooks/usePhotoRecovery'
 import { useStyles, useTheme } from '@hooks/useTheme'
 import Camera from 'lucide-react-native/icons/camera'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { AppText } from '../AppText'
 import { Touchable } from '../Buttons/Touchable'
@@ -10,37 +11,41 @@ import { PhotoImage } from './PhotoImage'
 import { PhotoSourceSheet } from './PhotoSourceSheet'
 
 type PhotoFieldProps = {
+  /** Stored with the draft: true on mount means that the app was ended during a pick. */
+  isPicking: boolean
   onChange: (photo: Photo | null) => void
+  onPickingChange: (isPicking: boolean) => void
   value: Photo | null
 }
 
-export function PhotoField({ onChange, value }: PhotoFieldProps): ReactNode {
+export function PhotoField({ isPicking, onChange, onPickingChange, value }: PhotoFieldProps): ReactNode {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
-  const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   function changePhoto(photo: Photo | null): void {
-    setIsSheetOpen(false)
+    onPickingChange(false)
     onChange(photo)
   }
+
+  usePhotoRecovery(isPicking, changePhoto)
 
   return (
     <>
       {value ? (
-        <Touchable aria-label="Change photo" onPress={() => setIsSheetOpen(true)}>
+        <Touchable aria-label="Change photo" onPress={() => onPickingChange(true)}>
           <PhotoImage label="Attached photo" photo={value} style={styles.tile} />
         </Touchable>
       ) : (
-        <Touchable onPress={() => setIsSheetOpen(true)} style={[styles.tile, styles.emptyTile]}>
+        <Touchable onPress={() => onPickingChange(true)} style={[styles.tile, styles.emptyTile]}>
           <Camera color={colors.primary} size={26} />
           <AppText color="primary" isCentered variant="captionStrong">
             Add photo
           </AppText>
         </Touchable>
       )}
-      {isSheetOpen && (
+      {isPicking && (
         <PhotoSourceSheet
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => onPickingChange(false)}
           onPick={changePhoto}
           onRemove={value ? () => changePhoto(null) : undefined}
         />

@@ -31,6 +31,7 @@ const positionSourceSchema = z.union([
 export const hazardFormSchema = z
   .object({
     depth: depthSchema,
+    isPickingPhoto: z.boolean(),
     note: buildNoteSchema(MAX_NOTE_LENGTH),
     photo: photoSchema.nullable(),
     position: z.object({ lat: z.number(), lng: z.number() }),
@@ -71,6 +72,7 @@ export function getHazardFormValues(hazard: LocalHazard): HazardFormValues {
 
   return {
     depth: { isAboveWater: depthFt !== null && depthFt < 0, text: depthFt === null ? '' : String(Math.abs(depthFt)) },
+    isPickingPhoto: false,
     note: note ?? '',
     photo: getHazardPhoto(hazard),
     position: { lat, lng },

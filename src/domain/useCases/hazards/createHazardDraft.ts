@@ -13,6 +13,14 @@ export function createHazardDraft(
     id: createUuid(),
     observedAt: now().toISOString(),
     userId,
-    values: { depth: { isAboveWater: false, text: '' }, note: '', photo: null, position, positionSource, type: null }
+    values: {
+      depth: { isAboveWater: false, text: '' },
+      isPickingPhoto: false,
+      note: '',
+      photo: null,
+      position,
+      positionSource,
+      type: null
+    }
   }
 }

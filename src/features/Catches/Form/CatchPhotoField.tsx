@@ -13,7 +13,7 @@ import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { WaterBackground } from '../FishArtwork'
-import { usePhotoRecovery } from '../hooks/usePhotoRecovery'
+import { usePhotoRecovery } from '@hooks/usePhotoRecovery'
 import type { CatchFormControl } from './useCatchForm'
 
 type CatchPhotoFieldProps = { control: CatchFormControl; userId: string }

@@ -33,6 +33,7 @@ export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: 
   const user = useUser()
   const { control } = form
   const { field: photoField } = useController({ control, name: 'photo' })
+  const { field: pickingField } = useController({ control, name: 'isPickingPhoto' })
   const positionSource = useWatch({ control, name: 'positionSource' })
   const isPinTrusted = positionSource.kind === 'gps' || positionSource.kind === 'manual'
 
@@ -70,7 +71,12 @@ export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: 
           <View style={styles.note}>
             <NoteField control={control} />
           </View>
-          <PhotoField onChange={changePhoto} value={photoField.value} />
+          <PhotoField
+            isPicking={pickingField.value}
+            onChange={changePhoto}
+            onPickingChange={pickingField.onChange}
+            value={photoField.value}
+          />
         </View>
         <DepthField control={control} />
         <View style={styles.safetyNote}>

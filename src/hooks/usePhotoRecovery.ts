@@ -1,6 +1,6 @@
 import type { LocalPhoto } from '@domain/entities/Photo'
-import { useDependencies } from '@hooks/useDependencies'
-import { useToast } from '@hooks/useToast'
+import { useDependencies } from './useDependencies'
+import { useToast } from './useToast'
 import { useEffect, useEffectEvent } from 'react'
 
 /** If `isEnabled` on mount, passes `onRecover` the photo of a pick during which Android ended the app. */
