@@ -1,7 +1,7 @@
-import type { MapCamera, MapViewHandle } from '@/types/map'
+import type { MapViewHandle } from '@/types/map'
 import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
-import { MIN_MAP_ZOOM } from '@constants/map'
+import { UNITED_STATES_CAMERA } from '@constants/map'
 import { SPACING } from '@constants/theme'
 import { getBoundsCenter, type Position } from '@domain/entities/Position'
 import { useDependencies } from '@hooks/useDependencies'
@@ -9,8 +9,6 @@ import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CATCH_MAP_ZOOM, CatchMap } from '../CatchMap'
-
-const UNITED_STATES_CAMERA: MapCamera = { center: { lat: 39, lng: -96 }, zoom: MIN_MAP_ZOOM }
 
 type PositionPickerProps = {
   initialPosition: Position | null
