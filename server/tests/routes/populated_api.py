@@ -111,6 +111,7 @@ async def open_populated_api(database_url, data_directory):
     with open_connection(database_url) as connection, pytest.MonkeyPatch.context() as monkeypatch:
         # A job must not write between a request and the comparison with the snapshot.
         monkeypatch.setattr(scheduler, "DUE_CHECK_INTERVAL_SECONDS", 24 * 60 * 60)
+        connection.execute("SET synchronous_commit = off")
         connection.execute(build_reset_statement().text)
         async with app.router.lifespan_context(app):
             async with app.state.session_factory() as session:

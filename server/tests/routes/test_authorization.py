@@ -19,9 +19,10 @@ async def collect_outcomes(api, route):
     for role in ROLES:
         response = await api.send_request(route, role)
         outcome = ALLOWED if response.is_success else f"{response.status_code} {response.json()['code']}"
-        if route.method != "GET" and (table_names := api.list_changed_tables()):
-            outcome += "" if response.is_success else f", but changed {table_names}"
+        if route.method != "GET" and response.is_success:
             api.restore_snapshot()
+        elif route.method != "GET" and (table_names := api.list_changed_tables()):
+            outcome += f", but changed {table_names}"
         outcomes_by_role[role] = outcome
     return outcomes_by_role
 
