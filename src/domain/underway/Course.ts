@@ -28,10 +28,16 @@ export function updateCourse(previousCourse: Course | null, fix: LocationFix): C
   return { degrees, measuredAtMs: timestampMs, speedMps }
 }
 
-function smoothDegrees(previousDegrees: number, measuredDegrees: number): number {
-  const changeDegrees = ((measuredDegrees - previousDegrees + 540) % 360) - 180
+export function isTurn(fromDegrees: number, toDegrees: number): boolean {
+  return Math.abs(getChangeDegrees(fromDegrees, toDegrees)) > MAX_NOISE_DEGREES
+}
 
-  return Math.abs(changeDegrees) > MAX_NOISE_DEGREES
+function getChangeDegrees(fromDegrees: number, toDegrees: number): number {
+  return ((toDegrees - fromDegrees + 540) % 360) - 180
+}
+
+function smoothDegrees(previousDegrees: number, measuredDegrees: number): number {
+  return isTurn(previousDegrees, measuredDegrees)
     ? measuredDegrees
-    : (previousDegrees + SMOOTHING_FACTOR * changeDegrees + 360) % 360
+    : (previousDegrees + SMOOTHING_FACTOR * getChangeDegrees(previousDegrees, measuredDegrees) + 360) % 360
 }

@@ -1,9 +1,9 @@
-import type { LocalHazard } from '@domain/entities/Hazard'
 import type { HazardIndex } from '@domain/entities/HazardIndex'
 import type { LocationFix } from '@domain/entities/LocationFix'
-import { getDistanceMeters, type Position } from '@domain/entities/Position'
+import { getDistanceMeters } from '@domain/entities/Position'
 import minBy from 'lodash/minBy'
 import uniqBy from 'lodash/uniqBy'
+import { createApproach, findApproach, refreshApproaches, type Approach, type ZoneScan } from './Approach'
 import { recordClosePasses, type PassesByHazardId } from './ClosePass'
 import { updateCourse, type Course } from './Course'
 import { buildWarning, collectGroup, type HazardWarning } from './HazardWarning'
@@ -13,7 +13,6 @@ import { buildTargets, getWarningZone, isTargetInZone, listTargets, type Target,
 const SCAN_MARGIN_METERS = 50
 // How far past the zone's range one warning can cover a group.
 const MAX_GROUP_DEPTH_METERS = 300
-const APPROACH_TIMEOUT_MS = 15_000
 // The time that a warning takes to speak. The next one waits here and not in the speech queue, where its distance ages.
 const ANNOUNCEMENT_DURATION_MS = 3000
 // Half of the range is 10 s ahead, or 50 m for a slow boat.
@@ -21,16 +20,6 @@ const URGENT_RANGE_RATIO = 0.5
 
 /** An urgent announcement interrupts speech. */
 export type Announcement = { isUrgent: boolean; warning: HazardWarning }
-
-/** The hazards of one announcement. They are not announced again until 15 s after the last of them left the zone. */
-type Approach = {
-  announcedAtMs: number
-  hazardsById: Map<string, LocalHazard>
-  /** Null while the hazards have only been in the radius of a boat without a course. */
-  lastInCorridorAtMs: number | null
-  lastInZoneAtMs: number
-  nearestPosition: Position
-}
 
 /** What Underway knows as of `fix`. */
 export type Track = {
@@ -48,7 +37,7 @@ export type Track = {
   zoneHazardIds: Set<string>
 }
 
-type Scan = Pick<Track, 'course' | 'fix' | 'zone' | 'zoneHazardIds'> & { targets: Target[]; zoneTargets: Target[] }
+type Scan = ZoneScan & { targets: Target[]; zoneHazardIds: Set<string> }
 
 /** The warning rule. `previousTrack` is null for the first fix of a trip. */
 export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazardIndex: HazardIndex): Track {
@@ -79,35 +68,6 @@ function scanZone(previousTrack: Track | null, fix: LocationFix, hazardIndex: Ha
   )
 
   return { course, fix, targets, zone, zoneHazardIds: new Set(zoneTargets.map(({ hazard }) => hazard.id)), zoneTargets }
-}
-
-function createApproach({ hazards, nearestHazard }: HazardWarning, { course, fix }: Scan): Approach {
-  return {
-    announcedAtMs: fix.timestampMs,
-    hazardsById: new Map(hazards.map(hazard => [hazard.id, hazard])),
-    lastInCorridorAtMs: course && fix.timestampMs,
-    lastInZoneAtMs: fix.timestampMs,
-    nearestPosition: nearestHazard
-  }
-}
-
-/** With a course, only time in the corridor counts: a boat that lay beside a hazard is warned when it heads for it. */
-function refreshApproaches(approaches: Approach[], { course, fix, zoneTargets }: Scan): Approach[] {
-  const changes = { lastInZoneAtMs: fix.timestampMs, ...(course && { lastInCorridorAtMs: fix.timestampMs }) }
-
-  return approaches
-    .filter(approach => {
-      const lastSeenAtMs = course ? approach.lastInCorridorAtMs : approach.lastInZoneAtMs
-
-      return lastSeenAtMs !== null && fix.timestampMs - lastSeenAtMs <= APPROACH_TIMEOUT_MS
-    })
-    .map(approach =>
-      zoneTargets.some(({ hazard }) => approach.hazardsById.has(hazard.id)) ? { ...approach, ...changes } : approach
-    )
-}
-
-function findApproach(approaches: Approach[], { hazard }: Target): Approach | undefined {
-  return approaches.find(approach => approach.hazardsById.has(hazard.id))
 }
 
 function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: HazardIndex): Announcement | null {
@@ -146,7 +106,7 @@ function getCurrentWarning(scan: Scan, approaches: Approach[]): HazardWarning | 
     return null
   }
 
-  const groupHazards = Array.from(findApproach(approaches, nearestTarget)?.hazardsById.values() ?? [])
+  const groupHazards = findApproach(approaches, nearestTarget)?.hazards ?? []
   const groupTargets = buildTargets(zone, groupHazards).filter(target => target.aheadMeters >= 0)
   const hazards = [...zoneTargets, ...groupTargets].map(target => target.hazard)
 

@@ -1,3 +1,4 @@
+import { offsetPosition } from '@domain/__tests__/builders'
 import type { LocalHazard } from '@domain/entities/Hazard'
 import times from 'lodash/times'
 import { buildHazardAt, buildNorthboundFixes, listAnnouncements, listTracks } from './trackBuilders'
@@ -87,6 +88,33 @@ describe('announcements', () => {
     const announcements = listAnnouncements(STUMP_FIELD, buildNorthboundFixes(60))
 
     expect(announcements.map(({ warning }) => warning.hazards.length)).toEqual([12])
+  })
+
+  it('announces a member beside the course when the boat turns toward it', () => {
+    const hazards = [0, 40, 80, 120].map(eastMeters => buildHazardAt(120, eastMeters))
+
+    const announcements = listAnnouncements(hazards, [...times(3, () => NORTHBOUND), { courseDegrees: 45 }])
+
+    expect(announcements.map(({ warning }) => warning.nearestHazard.id)).toEqual(['120:0', '120:80'])
+  })
+
+  it('announces a member just outside the corridor when the boat turns toward it', () => {
+    const fixes = [...times(3, () => NORTHBOUND), { courseDegrees: 22 }]
+
+    expect(listAnnouncements([buildHazardAt(100), buildHazardAt(100, 40)], fixes)).toHaveLength(2)
+  })
+
+  it('announces a member beside the course when the boat moves into line with it', () => {
+    const hazards = [0, 45, 90].map(eastMeters => buildHazardAt(150, eastMeters))
+    const fixes = [...times(3, () => NORTHBOUND), { position: offsetPosition({ eastMeters: 90 }) }]
+
+    expect(listAnnouncements(hazards, fixes)).toHaveLength(2)
+  })
+
+  it('does not announce a member that course noise moves into the corridor', () => {
+    const fixes = [...times(3, () => NORTHBOUND), ...times(3, () => ({ courseDegrees: 6 }))]
+
+    expect(listAnnouncements([buildHazardAt(190), buildHazardAt(190, 40)], fixes)).toHaveLength(1)
   })
 
   it('announces hazards 100 m apart separately', () => {
