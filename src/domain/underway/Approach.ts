@@ -1,6 +1,5 @@
 import type { LocalHazard } from '@domain/entities/Hazard'
 import type { LocationFix } from '@domain/entities/LocationFix'
-import type { Position } from '@domain/entities/Position'
 import { isTurn, type Course } from './Course'
 import type { HazardWarning } from './HazardWarning'
 import { buildTargets, isTargetInZone, type Target, type WarningZone } from './WarningZone'
@@ -22,15 +21,11 @@ export type Approach = {
   /** Null while the hazards have only been in the radius of a boat without a course. */
   lastInCorridorAtMs: number | null
   lastInZoneAtMs: number
-  nearestPosition: Position
 }
 
 export type ZoneScan = { course: Course | null; fix: LocationFix; zone: WarningZone; zoneTargets: Target[] }
 
-export function createApproach(
-  { hazards, nearestHazard }: HazardWarning,
-  { course, fix, zone, zoneTargets }: ZoneScan
-): Approach {
+export function createApproach({ hazards }: HazardWarning, { course, fix, zone, zoneTargets }: ZoneScan): Approach {
   const extendedZone = { ...zone, rangeMeters: Infinity }
   const expectedTargets = buildTargets(zone, hazards).filter(target => isTargetInZone(extendedZone, target, true))
   const expectedIds = new Set(listHazardIds(expectedTargets))
@@ -42,8 +37,7 @@ export function createApproach(
     expectedIds,
     hazards,
     lastInCorridorAtMs: course && fix.timestampMs,
-    lastInZoneAtMs: fix.timestampMs,
-    nearestPosition: nearestHazard
+    lastInZoneAtMs: fix.timestampMs
   }
 }
 

@@ -1,6 +1,5 @@
 import type { HazardIndex } from '@domain/entities/HazardIndex'
 import type { LocationFix } from '@domain/entities/LocationFix'
-import { getDistanceMeters } from '@domain/entities/Position'
 import minBy from 'lodash/minBy'
 import uniqBy from 'lodash/uniqBy'
 import { createApproach, findApproach, refreshApproaches, type Approach, type ZoneScan } from './Approach'
@@ -81,12 +80,9 @@ function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: Hazard
   const approachesInSpeech = approaches.filter(
     ({ announcedAtMs }) => Math.abs(fix.timestampMs - announcedAtMs) < ANNOUNCEMENT_DURATION_MS
   )
-  const isUrgent =
-    nearestTarget.distanceMeters <= zone.rangeMeters * URGENT_RANGE_RATIO &&
-    approachesInSpeech.every(
-      ({ nearestPosition }) => nearestTarget.distanceMeters < getDistanceMeters(fix.position, nearestPosition)
-    )
-  if (approachesInSpeech.length > 0 && !isUrgent) {
+  const targetsInSpeech = zoneTargets.filter(target => findApproach(approachesInSpeech, target))
+  const isClose = nearestTarget.distanceMeters <= zone.rangeMeters * URGENT_RANGE_RATIO
+  if (targetsInSpeech.some(target => !isClose || target.distanceMeters <= nearestTarget.distanceMeters)) {
     return null
   }
 
@@ -94,6 +90,7 @@ function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: Hazard
     target => target.aheadMeters >= 0 && !findApproach(approaches, target)
   )
   const hazards = collectGroup(hazardIndex, newTargets, candidates)
+  const isUrgent = isClose || approachesInSpeech.length > 0
 
   return { isUrgent, warning: buildWarning(fix.position, course, nearestTarget, hazards) }
 }

@@ -5,6 +5,8 @@ import { buildHazardAt, buildNorthboundFixes, listAnnouncements, listTracks } fr
 
 const NORTHBOUND = { courseDegrees: 0 }
 const EASTBOUND = { courseDegrees: 90 }
+// Keeps a hazard up to 150 m north in the zone.
+const VEERING = { courseDegrees: 16 }
 const STOPPED = { courseDegrees: null, speedMps: 0 }
 const STUMP_FIELD = times(12, index =>
   buildHazardAt(300 + 40 * Math.floor(index / 3), 40 * (index % 3), { type: 'stump' })
@@ -144,21 +146,27 @@ describe('announcements', () => {
   })
 
   it('defers a warning until the previous one has been spoken', () => {
-    const tracks = listTracks([buildHazardAt(190), buildHazardAt(0, 150)], [NORTHBOUND, ...times(3, () => EASTBOUND)])
+    const tracks = listTracks([buildHazardAt(120), buildHazardAt(180, 60)], [NORTHBOUND, ...times(3, () => VEERING)])
 
     expect(tracks.map(track => track.announcement?.isUrgent)).toEqual([false, undefined, undefined, false])
   })
 
   it('interrupts for a nearer hazard within 10 s', () => {
-    const tracks = listTracks([buildHazardAt(190), buildHazardAt(0, 80)], [NORTHBOUND, EASTBOUND])
+    const tracks = listTracks([buildHazardAt(150), buildHazardAt(70, 40)], [NORTHBOUND, VEERING])
 
     expect(tracks.at(-1)?.announcement?.isUrgent).toBe(true)
   })
 
   it('does not interrupt the warning of a nearer hazard', () => {
-    const tracks = listTracks([buildHazardAt(60), buildHazardAt(0, 80)], [NORTHBOUND, EASTBOUND])
+    const tracks = listTracks([buildHazardAt(30), buildHazardAt(80, 40)], [NORTHBOUND, VEERING])
 
-    expect(tracks.at(-1)?.announcement).toBeNull()
+    expect(tracks.at(-1)).toMatchObject({ announcement: null, warning: { hazards: [{}, {}] } })
+  })
+
+  it.each([80, 150])('interrupts the warning of an avoided hazard for one %d m ahead', distanceMeters => {
+    const tracks = listTracks([buildHazardAt(60), buildHazardAt(0, distanceMeters)], [NORTHBOUND, EASTBOUND])
+
+    expect(tracks.at(-1)?.announcement?.isUrgent).toBe(true)
   })
 })
 
