@@ -5,6 +5,8 @@ import type { HazardWarning } from './HazardWarning'
 import { buildTargets, isTargetInZone, type Target, type WarningZone } from './WarningZone'
 
 const APPROACH_TIMEOUT_MS = 15_000
+// The time that a warning takes to speak. The next one waits here and not in the speech queue, where its distance ages.
+const ANNOUNCEMENT_DURATION_MS = 3000
 
 /**
  * One announcement. It covers `enteredIds` and `expectedIds`, which are not announced again until 15 s after the last
@@ -25,7 +27,16 @@ export type Approach = {
 
 export type ZoneScan = { course: Course | null; fix: LocationFix; zone: WarningZone; zoneTargets: Target[] }
 
-export function createApproach({ hazards }: HazardWarning, { course, fix, zone, zoneTargets }: ZoneScan): Approach {
+/** Drops the approaches whose speech `warning` interrupts, so that their hazards are announced again. */
+export function addApproach(approaches: Approach[], warning: HazardWarning, scan: ZoneScan): Approach[] {
+  return [...approaches.filter(approach => !isApproachInSpeech(approach, scan.fix)), createApproach(warning, scan)]
+}
+
+export function isApproachInSpeech({ announcedAtMs }: Approach, fix: LocationFix): boolean {
+  return Math.abs(fix.timestampMs - announcedAtMs) < ANNOUNCEMENT_DURATION_MS
+}
+
+function createApproach({ hazards }: HazardWarning, { course, fix, zone, zoneTargets }: ZoneScan): Approach {
   const extendedZone = { ...zone, rangeMeters: Infinity }
   const expectedTargets = buildTargets(zone, hazards).filter(target => isTargetInZone(extendedZone, target, true))
   const expectedIds = new Set(listHazardIds(expectedTargets))

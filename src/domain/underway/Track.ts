@@ -2,7 +2,14 @@ import type { HazardIndex } from '@domain/entities/HazardIndex'
 import type { LocationFix } from '@domain/entities/LocationFix'
 import minBy from 'lodash/minBy'
 import uniqBy from 'lodash/uniqBy'
-import { createApproach, findApproach, refreshApproaches, type Approach, type ZoneScan } from './Approach'
+import {
+  addApproach,
+  findApproach,
+  isApproachInSpeech,
+  refreshApproaches,
+  type Approach,
+  type ZoneScan
+} from './Approach'
 import { recordClosePasses, type PassesByHazardId } from './ClosePass'
 import { updateCourse, type Course } from './Course'
 import { buildWarning, collectGroup, type HazardWarning } from './HazardWarning'
@@ -12,8 +19,6 @@ import { buildTargets, getWarningZone, isTargetInZone, listTargets, type Target,
 const SCAN_MARGIN_METERS = 50
 // How far past the zone's range one warning can cover a group.
 const MAX_GROUP_DEPTH_METERS = 300
-// The time that a warning takes to speak. The next one waits here and not in the speech queue, where its distance ages.
-const ANNOUNCEMENT_DURATION_MS = 3000
 // Half of the range is 10 s ahead, or 50 m for a slow boat.
 const URGENT_RANGE_RATIO = 0.5
 
@@ -43,7 +48,7 @@ export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazar
   const scan = scanZone(previousTrack, fix, hazardIndex)
   const openApproaches = refreshApproaches(previousTrack?.approaches ?? [], scan)
   const announcement = getAnnouncement(scan, openApproaches, hazardIndex)
-  const approaches = announcement ? [...openApproaches, createApproach(announcement.warning, scan)] : openApproaches
+  const approaches = announcement ? addApproach(openApproaches, announcement.warning, scan) : openApproaches
 
   return {
     announcement,
@@ -77,9 +82,7 @@ function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: Hazard
     return null
   }
 
-  const approachesInSpeech = approaches.filter(
-    ({ announcedAtMs }) => Math.abs(fix.timestampMs - announcedAtMs) < ANNOUNCEMENT_DURATION_MS
-  )
+  const approachesInSpeech = approaches.filter(approach => isApproachInSpeech(approach, fix))
   const targetsInSpeech = zoneTargets.filter(target => findApproach(approachesInSpeech, target))
   const isClose = nearestTarget.distanceMeters <= zone.rangeMeters * URGENT_RANGE_RATIO
   if (targetsInSpeech.some(target => !isClose || target.distanceMeters <= nearestTarget.distanceMeters)) {

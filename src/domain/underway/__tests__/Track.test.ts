@@ -157,6 +157,20 @@ describe('announcements', () => {
     expect(tracks.at(-1)?.announcement?.isUrgent).toBe(true)
   })
 
+  it('repeats an interrupted warning after the urgent one', () => {
+    const fixes = [NORTHBOUND, ...times(10, () => VEERING)]
+
+    const announcements = listAnnouncements([buildHazardAt(150), buildHazardAt(70, 40)], fixes)
+
+    expect(announcements.map(({ warning }) => warning.nearestHazard.id)).toEqual(['150:0', '70:40', '150:0'])
+  })
+
+  it('does not repeat an interrupted warning whose hazard has left the zone', () => {
+    const fixes = [NORTHBOUND, ...times(10, () => EASTBOUND)]
+
+    expect(listAnnouncements([buildHazardAt(150), buildHazardAt(0, 80)], fixes)).toHaveLength(2)
+  })
+
   it('does not interrupt the warning of a nearer hazard', () => {
     const tracks = listTracks([buildHazardAt(30), buildHazardAt(80, 40)], [NORTHBOUND, VEERING])
 
