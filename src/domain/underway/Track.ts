@@ -13,6 +13,7 @@ import {
 import { recordClosePasses, type PassesByHazardId } from './ClosePass'
 import { updateCourse, type Course } from './Course'
 import { buildWarning, collectGroup, type HazardWarning } from './HazardWarning'
+import { updateSpeedEstimate, type SpeedEstimate } from './SpeedEstimate'
 import { buildTargets, getWarningZone, isTargetInZone, listTargets, type Target, type WarningZone } from './WarningZone'
 
 // Covers the corners of the corridor, and close passes astern.
@@ -35,13 +36,14 @@ export type Track = {
   /** The latest known course, which the map keeps while the boat is stopped. */
   headingDegrees: number
   passes: PassesByHazardId
+  speedEstimate: SpeedEstimate
   /** Set while any hazard is in the zone. */
   warning: HazardWarning | null
   zone: WarningZone
   zoneHazardIds: Set<string>
 }
 
-type Scan = ZoneScan & { targets: Target[]; zoneHazardIds: Set<string> }
+type Scan = ZoneScan & Pick<Track, 'speedEstimate' | 'zoneHazardIds'> & { targets: Target[] }
 
 /** The warning rule. `previousTrack` is null for the first fix of a trip. */
 export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazardIndex: HazardIndex): Track {
@@ -57,6 +59,7 @@ export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazar
     fix,
     headingDegrees: scan.course?.degrees ?? previousTrack?.headingDegrees ?? 0,
     passes: recordClosePasses(previousTrack?.passes ?? {}, scan.targets, fix),
+    speedEstimate: scan.speedEstimate,
     warning: getCurrentWarning(scan, approaches),
     zone: scan.zone,
     zoneHazardIds: scan.zoneHazardIds
@@ -65,13 +68,15 @@ export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazar
 
 function scanZone(previousTrack: Track | null, fix: LocationFix, hazardIndex: HazardIndex): Scan {
   const course = updateCourse(previousTrack?.course ?? null, fix)
-  const zone = getWarningZone(fix, course)
+  const speedEstimate = updateSpeedEstimate(previousTrack?.speedEstimate ?? null, fix)
+  const zone = getWarningZone(fix, course, speedEstimate.speedMps)
   const targets = listTargets(hazardIndex, zone, SCAN_MARGIN_METERS)
   const zoneTargets = targets.filter(target =>
     isTargetInZone(zone, target, previousTrack?.zoneHazardIds.has(target.hazard.id) ?? false)
   )
+  const zoneHazardIds = new Set(zoneTargets.map(({ hazard }) => hazard.id))
 
-  return { course, fix, targets, zone, zoneHazardIds: new Set(zoneTargets.map(({ hazard }) => hazard.id)), zoneTargets }
+  return { course, fix, speedEstimate, targets, zone, zoneHazardIds, zoneTargets }
 }
 
 function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: HazardIndex): Announcement | null {

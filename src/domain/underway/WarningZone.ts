@@ -17,10 +17,9 @@ export type WarningZone = { courseDegrees: number | null; errorMeters: number; o
 /** A hazard relative to the boat. Without a course, every hazard counts as straight ahead. */
 export type Target = { acrossMeters: number; aheadMeters: number; distanceMeters: number; hazard: LocalHazard }
 
-export function getWarningZone(fix: LocationFix, course: Course | null): WarningZone {
+export function getWarningZone(fix: LocationFix, course: Course | null, speedMps: number): WarningZone {
   // A larger error would put most of a cove in the zone. The screen reports weak GPS instead.
   const errorMeters = Math.min(fix.accuracyMeters ?? Infinity, MAX_PRECISE_FIX_ERROR_METERS)
-  const speedMps = fix.speedMps ?? course?.speedMps ?? 0
 
   return {
     courseDegrees: course?.degrees ?? null,

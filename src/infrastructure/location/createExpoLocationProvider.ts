@@ -69,11 +69,13 @@ export function createExpoLocationProvider(errorReporter: ErrorReporter): Locati
 
 /** An unknown value is negative on iOS and 0 on Android, where a course of exactly 0 therefore does not mean north. */
 function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  const isMotionUnknown = coords.speed === 0 && coords.heading === 0
+
   return {
     accuracyMeters: coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : null,
     courseDegrees: coords.heading !== null && coords.heading > 0 ? coords.heading : null,
     position: { lat: coords.latitude, lng: coords.longitude },
-    speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
+    speedMps: coords.speed !== null && coords.speed >= 0 && !isMotionUnknown ? coords.speed : null,
     timestampMs: timestamp
   }
 }

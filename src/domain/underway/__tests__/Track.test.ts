@@ -38,6 +38,34 @@ describe('warning zone', () => {
   })
 })
 
+describe('fixes without speed or course', () => {
+  const UNKNOWN_MOTION = { accuracyMeters: 20, courseDegrees: null, speedMps: null }
+
+  it('look 20 s ahead at the speed that their positions imply', () => {
+    const fixes = times(6, second => ({ ...UNKNOWN_MOTION, position: offsetPosition({ northMeters: 30 * second }) }))
+
+    expect(listTracks([], fixes).at(-1)?.zone.rangeMeters).toBeCloseTo(620, 0)
+  })
+
+  it('keep the last measured speed at first', () => {
+    const fixes = [{ accuracyMeters: 20, speedMps: 30 }, UNKNOWN_MOTION]
+
+    expect(listTracks([], fixes).at(-1)?.zone.rangeMeters).toBe(620)
+  })
+
+  it('return to the minimum range when the position stays the same', () => {
+    const fixes = [{ speedMps: 30 }, ...times(5, () => UNKNOWN_MOTION)]
+
+    expect(listTracks([], fixes).at(-1)?.zone.rangeMeters).toBe(120)
+  })
+
+  it('limit the range after a jump in position', () => {
+    const fixes = [UNKNOWN_MOTION, { ...UNKNOWN_MOTION, position: offsetPosition({ northMeters: 3000 }) }]
+
+    expect(listTracks([], fixes).at(-1)?.zone.rangeMeters).toBe(820)
+  })
+})
+
 describe('hazard state', () => {
   it.each<Partial<LocalHazard>>([{ uploadState: 'pending' }, { uploadState: 'failed' }, { depthFt: 150 }])(
     'warns of a hazard with %p',

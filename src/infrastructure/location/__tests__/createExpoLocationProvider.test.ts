@@ -103,6 +103,18 @@ it.each([null, -1])('treats a speed of %p as unknown', speed => {
   expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ speedMps: null }))
 })
 
+it.each([
+  [0, null],
+  [-1, 0],
+  [12, 0]
+])('with a heading of %d, converts a speed of 0 to %p', (heading, expectedSpeedMps) => {
+  const { onFix } = startWatcher()
+
+  emitLocation({ heading, speed: 0 })
+
+  expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ speedMps: expectedSpeedMps }))
+})
+
 it('does not call onUnavailable while location services are on', async () => {
   const { onUnavailable } = startWatcher()
 
