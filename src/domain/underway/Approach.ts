@@ -64,7 +64,7 @@ export function findApproach(approaches: Approach[], { hazard }: Target): Approa
 function isApproachOpen({ lastInCorridorAtMs, lastInZoneAtMs }: Approach, { course, fix }: ZoneScan): boolean {
   const lastSeenAtMs = course ? lastInCorridorAtMs : lastInZoneAtMs
 
-  return lastSeenAtMs !== null && fix.timestampMs - lastSeenAtMs <= APPROACH_TIMEOUT_MS
+  return lastSeenAtMs !== null && Math.abs(fix.timestampMs - lastSeenAtMs) <= APPROACH_TIMEOUT_MS
 }
 
 function refreshApproach(approach: Approach, { course, fix, zoneTargets }: ZoneScan): Approach {

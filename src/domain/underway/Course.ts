@@ -14,7 +14,7 @@ export type Course = { degrees: number; measuredAtMs: number; speedMps: number }
 export function updateCourse(previousCourse: Course | null, fix: LocationFix): Course | null {
   const { courseDegrees, speedMps, timestampMs } = fix
   const recentCourse =
-    previousCourse && timestampMs - previousCourse.measuredAtMs <= MAX_COURSE_AGE_MS ? previousCourse : null
+    previousCourse && Math.abs(timestampMs - previousCourse.measuredAtMs) <= MAX_COURSE_AGE_MS ? previousCourse : null
 
   if (speedMps !== null && speedMps < (recentCourse ? MIN_SPEED_TO_KEEP_MPS : MIN_SPEED_TO_ACQUIRE_MPS)) {
     return null

@@ -1,5 +1,6 @@
 import type { HazardIndex } from '@domain/entities/HazardIndex'
-import { isFixRecent, type LocationFix } from '@domain/entities/LocationFix'
+import type { LocationFix } from '@domain/entities/LocationFix'
+import { createFixFilter } from './createFixFilter'
 import { updateTrack, type Announcement, type Track } from './Track'
 
 const SIGNAL_TIMEOUT_MS = 5000
@@ -30,6 +31,7 @@ export const INITIAL_TRIP_STATE: TripState = { isSignalLost: false, lastTrack: n
 
 /** Applies the warning rule to each fix, and detects when fixes stop. */
 export function createTripMonitor({ getHazardIndex, now, subscribeToFixes }: TripMonitorDependencies): TripMonitor {
+  const acceptFix = createFixFilter(now)
   let lastTrack: Track | null = null
 
   function startMonitoring({ onChange, onEvent }: TripListeners): () => void {
@@ -43,8 +45,7 @@ export function createTripMonitor({ getHazardIndex, now, subscribeToFixes }: Tri
     }
 
     function handleFix(fix: LocationFix): void {
-      // The system can deliver its cached fix, or the previous one again, without having a signal.
-      if (!isFixRecent(fix, now()) || fix.timestampMs === lastTrack?.fix.timestampMs) {
+      if (!acceptFix(fix)) {
         return
       }
 

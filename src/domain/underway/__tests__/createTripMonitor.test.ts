@@ -74,6 +74,53 @@ it('does not take a cached fix for a signal', () => {
   expect(listEventKinds()).toEqual(['signalLost'])
 })
 
+it('does not use a cached fix that is 8 s old', () => {
+  const { emitFix, listEventKinds } = startTrip()
+
+  emitFix({ timestampMs: Date.now() - 8000 })
+
+  expect(listEventKinds()).toEqual([])
+})
+
+it('does not use cached fixes that arrive together', () => {
+  const { emitFix, listEventKinds } = startTrip()
+
+  emitFix({ timestampMs: Date.now() - 8000 })
+  emitFix({ timestampMs: Date.now() - 7800 })
+
+  expect(listEventKinds()).toEqual([])
+})
+
+it('does not use a fix that is older than the last one', () => {
+  const { emitFix, getState } = startTrip()
+  emitFix()
+
+  emitFix({ timestampMs: Date.now() - 1000 })
+
+  expect(getState()?.track?.fix.timestampMs).toBe(Date.now())
+})
+
+it.each([4000, -4000, 60_000])('warns on the second fix with a clock offset of %d ms', clockOffsetMs => {
+  const { emitFix, listEventKinds } = startTrip()
+  emitFix({ timestampMs: Date.now() - clockOffsetMs })
+  jest.advanceTimersByTime(1000)
+
+  emitFix({ timestampMs: Date.now() - clockOffsetMs })
+
+  expect(listEventKinds()).toEqual(['signalAcquired', 'warning'])
+})
+
+it('follows fixes again after their timestamps step back', () => {
+  const { emitFix, getState } = startTrip()
+  emitFix()
+  emitFix({ timestampMs: Date.now() - 60_000 })
+  jest.advanceTimersByTime(1000)
+
+  emitFix({ timestampMs: Date.now() - 60_000 })
+
+  expect(getState()?.track?.fix.timestampMs).toBe(Date.now() - 60_000)
+})
+
 it('does not take a repeated fix for a signal', () => {
   const { emitFix, getState } = startTrip()
   const timestampMs = Date.now()
