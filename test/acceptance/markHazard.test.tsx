@@ -28,6 +28,15 @@ describe('Mark hazard here', () => {
     expect(Date.parse(hazard?.observedAt ?? '')).toBeLessThanOrEqual(afterTapMs)
   })
 
+  it('warns of the mark on the way back', async () => {
+    const testContext = await startTrip()
+    await pressButton('Mark hazard here')
+
+    await testContext.updateSimulation({ courseDegrees: 270, position: getApproachPosition(120) })
+
+    expect(await screen.findByTestId('warning-card')).toHaveTextContent(/Hazard ahead.*Marked at/)
+  })
+
   it('removes the mark on Undo', async () => {
     await startTrip()
     const map = await findMap('underway-map')

@@ -13,6 +13,7 @@ import {
 import { recordClosePasses, type PassesByHazardId } from './ClosePass'
 import { updateCourse, type Course } from './Course'
 import { buildWarning, collectGroup, type HazardWarning } from './HazardWarning'
+import { listMarkTargets, type MarkedHazard } from './MarkedHazard'
 import { updateSpeedEstimate, type SpeedEstimate } from './SpeedEstimate'
 import { buildTargets, getWarningZone, isTargetInZone, listTargets, type Target, type WarningZone } from './WarningZone'
 
@@ -32,6 +33,8 @@ export type Track = {
   announcement: Announcement | null
   approaches: Approach[]
   course: Course | null
+  /** The user's marks that can warn. */
+  enabledMarkIds: Set<string>
   fix: LocationFix
   /** The latest known course, which the map keeps while the boat is stopped. */
   headingDegrees: number
@@ -43,11 +46,16 @@ export type Track = {
   zoneHazardIds: Set<string>
 }
 
-type Scan = ZoneScan & Pick<Track, 'speedEstimate' | 'zoneHazardIds'> & { targets: Target[] }
+type Scan = ZoneScan & Pick<Track, 'enabledMarkIds' | 'speedEstimate' | 'zoneHazardIds'> & { targets: Target[] }
 
 /** The warning rule. `previousTrack` is null for the first fix of a trip. */
-export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazardIndex: HazardIndex): Track {
-  const scan = scanZone(previousTrack, fix, hazardIndex)
+export function updateTrack(
+  previousTrack: Track | null,
+  fix: LocationFix,
+  hazardIndex: HazardIndex,
+  marks: MarkedHazard[] = []
+): Track {
+  const scan = scanZone(previousTrack, fix, hazardIndex, marks)
   const openApproaches = refreshApproaches(previousTrack?.approaches ?? [], scan)
   const announcement = getAnnouncement(scan, openApproaches, hazardIndex)
   const approaches = announcement ? addApproach(openApproaches, announcement.warning, scan) : openApproaches
@@ -56,6 +64,7 @@ export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazar
     announcement,
     approaches,
     course: scan.course,
+    enabledMarkIds: scan.enabledMarkIds,
     fix,
     headingDegrees: scan.course?.degrees ?? previousTrack?.headingDegrees ?? 0,
     passes: recordClosePasses(previousTrack?.passes ?? {}, scan.targets, fix),
@@ -66,17 +75,24 @@ export function updateTrack(previousTrack: Track | null, fix: LocationFix, hazar
   }
 }
 
-function scanZone(previousTrack: Track | null, fix: LocationFix, hazardIndex: HazardIndex): Scan {
+function scanZone(
+  previousTrack: Track | null,
+  fix: LocationFix,
+  hazardIndex: HazardIndex,
+  marks: MarkedHazard[]
+): Scan {
   const course = updateCourse(previousTrack?.course ?? null, fix)
   const speedEstimate = updateSpeedEstimate(previousTrack?.speedEstimate ?? null, fix)
   const zone = getWarningZone(fix, course, speedEstimate.speedMps)
   const targets = listTargets(hazardIndex, zone, SCAN_MARGIN_METERS)
-  const zoneTargets = targets.filter(target =>
+  const markTargets = listMarkTargets(marks, zone, previousTrack?.enabledMarkIds)
+  const enabledMarkIds = new Set(markTargets.map(({ hazard }) => hazard.id))
+  const zoneTargets = [...targets, ...markTargets].filter(target =>
     isTargetInZone(zone, target, previousTrack?.zoneHazardIds.has(target.hazard.id) ?? false)
   )
   const zoneHazardIds = new Set(zoneTargets.map(({ hazard }) => hazard.id))
 
-  return { course, fix, speedEstimate, targets, zone, zoneHazardIds, zoneTargets }
+  return { course, enabledMarkIds, fix, speedEstimate, targets, zone, zoneHazardIds, zoneTargets }
 }
 
 function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: HazardIndex): Announcement | null {

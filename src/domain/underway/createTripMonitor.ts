@@ -1,6 +1,7 @@
 import type { HazardIndex } from '@domain/entities/HazardIndex'
 import type { LocationFix } from '@domain/entities/LocationFix'
 import { createFixFilter } from './createFixFilter'
+import type { MarkedHazard } from './MarkedHazard'
 import { updateTrack, type Announcement, type Track } from './Track'
 
 const SIGNAL_TIMEOUT_MS = 5000
@@ -17,6 +18,7 @@ export type TripEvent = { kind: 'signalAcquired' | 'signalLost' } | (Announcemen
 
 export type TripMonitorDependencies = {
   getHazardIndex: () => HazardIndex
+  listMarks: () => MarkedHazard[]
   now: () => Date
   /** Calls `listener` with each new fix. Returns a function that unsubscribes. */
   subscribeToFixes: (listener: (fix: LocationFix) => void) => () => void
@@ -30,7 +32,12 @@ export type TripMonitor = { startMonitoring: (listeners: TripListeners) => () =>
 export const INITIAL_TRIP_STATE: TripState = { isSignalLost: false, lastTrack: null, track: null }
 
 /** Applies the warning rule to each fix, and detects when fixes stop. */
-export function createTripMonitor({ getHazardIndex, now, subscribeToFixes }: TripMonitorDependencies): TripMonitor {
+export function createTripMonitor({
+  getHazardIndex,
+  listMarks,
+  now,
+  subscribeToFixes
+}: TripMonitorDependencies): TripMonitor {
   const acceptFix = createFixFilter(now)
   let lastTrack: Track | null = null
 
@@ -51,7 +58,7 @@ export function createTripMonitor({ getHazardIndex, now, subscribeToFixes }: Tri
 
       clearTimeout(timeoutId)
       timeoutId = setTimeout(handleTimeout, SIGNAL_TIMEOUT_MS)
-      const track = updateTrack(lastTrack, fix, getHazardIndex())
+      const track = updateTrack(lastTrack, fix, getHazardIndex(), listMarks())
       lastTrack = track
       onChange({ isSignalLost: false, lastTrack, track })
       if (!hasSignal) {

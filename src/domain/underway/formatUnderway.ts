@@ -49,6 +49,9 @@ export function formatWarningDetail(
   if (hazards.length > 1) {
     return `Nearest: ${HAZARD_TYPE_NAMES[nearestHazard.type].toLowerCase()}`
   }
+  if ('isMarked' in nearestHazard) {
+    return formatMarkTime(nearestHazard.observedAt, now)
+  }
   if (estimatedDepthFt !== null) {
     return `About ${formatDepth(estimatedDepthFt)} today`
   }

@@ -10,6 +10,7 @@ function startTrip() {
   const listeners = { onChange: jest.fn<void, [TripState]>(), onEvent: jest.fn<void, [TripEvent]>() }
   const monitor = createTripMonitor({
     getHazardIndex: () => createHazardIndex([buildHazardAt(150)]),
+    listMarks: () => [],
     now: () => new Date(),
     subscribeToFixes: fixStore.subscribe
   })

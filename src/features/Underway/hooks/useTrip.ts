@@ -5,6 +5,7 @@ import {
   type TripState
 } from '@domain/underway/createTripMonitor'
 import { formatSpokenWarning } from '@domain/underway/formatUnderway'
+import { buildMarkedHazard } from '@domain/underway/MarkedHazard'
 import { useDependencies } from '@hooks/useDependencies'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useSetting } from '@hooks/useSetting'
@@ -14,13 +15,19 @@ import type { Voice } from './useVoice'
 
 /** Runs a trip for as long as it is mounted, and gives each of its events speech and a haptic. */
 export function useTrip(speakMessage: Voice['speakMessage']): TripState {
-  const { errorReporter, hazardIndexStore, locationStore, mapStore, now } = useDependencies()
+  const { draftStore, errorReporter, hazardIndexStore, locationStore, mapStore, now } = useDependencies()
   const distanceUnit = useSetting('distanceUnit')
   const isForeground = useIsForeground()
   const [trip, setTrip] = useState(INITIAL_TRIP_STATE)
   const [monitor] = useState(() =>
     createTripMonitor({
       getHazardIndex: hazardIndexStore.getState,
+      // A mark is a danger to this boat whichever account made it.
+      listMarks: () =>
+        draftStore
+          .listDrafts()
+          .filter(draft => draft.isMarked)
+          .map(buildMarkedHazard),
       now,
       subscribeToFixes: listener =>
         locationStore.subscribe(({ fix }, previousState) => {
