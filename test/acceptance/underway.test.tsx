@@ -116,6 +116,12 @@ describe('faults', () => {
     expect(await screen.findByText('Voice isn’t working')).toBeOnTheScreen()
   })
 
+  it('says when speech does not start', async () => {
+    await startTrip()
+
+    expect(await screen.findByText('Voice isn’t working')).toBeOnTheScreen()
+  })
+
   it('starts once the user allows location', async () => {
     await createTestContext({ locationPermission: 'undetermined', url: '/underway' })
 

@@ -33,7 +33,10 @@ test.use({ hasDemoHazards: false })
 // Headless Chromium has no voices, so it would fail each utterance.
 test.beforeEach(({ page }) =>
   page.addInitScript(() => {
-    speechSynthesis.speak = () => {}
+    speechSynthesis.speak = utterance => {
+      utterance.dispatchEvent(new Event('start'))
+      utterance.dispatchEvent(new Event('end'))
+    }
   })
 )
 

@@ -1,7 +1,7 @@
 import { useDependencies } from '@hooks/useDependencies'
-import { speak, stop as stopSpeech } from 'expo-speech'
 import { useEffect, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
+import { createSpeechQueue } from '../createSpeechQueue'
 
 export type Voice = {
   /** The phone could not speak the last message. */
@@ -17,19 +17,9 @@ export function useVoice(): Voice {
   const { errorReporter } = useDependencies()
   const [isMuted, setIsMuted] = useState(false)
   const [hasFailed, setHasFailed] = useState(false)
+  const [speechQueue] = useState(() => createSpeechQueue(errorReporter, setHasFailed))
 
-  useEffect(() => () => void stopSpeech().catch(errorReporter.captureError), [errorReporter])
-
-  function enqueueSpeech(message: string): void {
-    speak(message, {
-      // Android passes this to `Locale(language)`, which does not parse a region.
-      language: 'en',
-      onError: () => setHasFailed(true),
-      onStart: () => setHasFailed(false),
-      // On iOS, the app's own audio session stops music and is muted by the silent switch.
-      useApplicationAudioSession: false
-    })
-  }
+  useEffect(() => speechQueue.clearQueue, [speechQueue])
 
   function speakMessage(message: string, options?: { isUrgent: boolean }): void {
     if (isMuted) {
@@ -38,19 +28,18 @@ export function useVoice(): Voice {
       return
     }
 
-    // The native module runs its calls in order, so the stop needs no await.
     if (options?.isUrgent) {
-      stopSpeech().catch(errorReporter.captureError)
+      speechQueue.clearQueue()
     }
-    enqueueSpeech(message)
+    speechQueue.enqueueMessage(message)
   }
 
   function toggleMute(): void {
     setIsMuted(!isMuted)
     if (isMuted) {
-      enqueueSpeech('Voice on.')
+      speechQueue.enqueueMessage('Voice on.')
     } else {
-      stopSpeech().catch(errorReporter.captureError)
+      speechQueue.clearQueue()
     }
   }
 
