@@ -1,4 +1,4 @@
-import type { LocationProvider } from '@domain/services/LocationProvider'
+import { canReadLocation, type LocationProvider } from '@domain/services/LocationProvider'
 import type { SimulationStore } from './createSimulationStore'
 import { getBoatRunMotion } from './getBoatRunMotion'
 
@@ -23,7 +23,7 @@ export function createSimulatedLocationProvider(simulationStore: SimulationStore
       function emitFix() {
         const { accuracyMeters, courseDegrees, hasGpsSignal, isBoatRunning, locationPermission, position, speedMps } =
           simulationStore.getState()
-        if (locationPermission !== 'granted' || position === null) {
+        if (!canReadLocation(locationPermission) || position === null) {
           onUnavailable()
 
           return

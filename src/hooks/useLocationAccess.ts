@@ -3,9 +3,13 @@ import { useDependencies } from './useDependencies'
 import { useRequestLocation } from './useRequestLocation'
 import { useToast } from './useToast'
 
-type LocationAccess = { enableAction: { label: string; onPress: () => void }; isLocationOff: boolean }
+type LocationAccess = {
+  enableAction: { label: string; onPress: () => void }
+  isLocationApproximate: boolean
+  isLocationOff: boolean
+}
 
-/** Whether location is denied or switched off, and the button that turns it on. */
+/** Whether location is approximate, denied or switched off, and the button that turns it on. */
 export function useLocationAccess(): LocationAccess {
   const { locationStore, openAppSettings } = useDependencies()
   const requestLocation = useRequestLocation()
@@ -18,6 +22,7 @@ export function useLocationAccess(): LocationAccess {
       permission === 'undetermined'
         ? { label: 'Allow location', onPress: () => requestLocation().catch(showError) }
         : { label: 'Open Settings', onPress: () => openAppSettings().catch(showError) },
+    isLocationApproximate: permission === 'approximate',
     isLocationOff: isUnavailable || permission === 'denied' || permission === 'undetermined'
   }
 }

@@ -1,3 +1,4 @@
+import { canReadLocation } from '@domain/services/LocationProvider'
 import { useDependencies } from './useDependencies'
 
 /** Returns a function that asks for the location permission and resolves to whether it is granted. */
@@ -8,6 +9,6 @@ export function useRequestLocation(): () => Promise<boolean> {
     const permission = await locationProvider.requestPermission()
     locationStore.setState({ permission })
 
-    return permission === 'granted'
+    return canReadLocation(permission)
   }
 }

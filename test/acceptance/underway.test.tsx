@@ -122,6 +122,15 @@ describe('faults', () => {
     expect(await screen.findByText('Voice isn’t working')).toBeOnTheScreen()
   })
 
+  it('links to Settings when location is approximate', async () => {
+    const { mocks } = await createTestContext({ locationPermission: 'approximate', url: '/underway' })
+    await screen.findByText('Precise location is off')
+
+    await pressButton('Open Settings')
+
+    expect(mocks.openAppSettings).toHaveBeenCalledTimes(1)
+  })
+
   it('starts once the user allows location', async () => {
     await createTestContext({ locationPermission: 'undetermined', url: '/underway' })
 

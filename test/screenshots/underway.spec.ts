@@ -108,6 +108,12 @@ test('underway without location', async ({ openApp, page, saveScreenshot }) => {
   await saveScreenshot('underway-review-empty')
 })
 
+test('underway with approximate location', async ({ openApp, page, saveScreenshot }) => {
+  await openApp({ locationPermission: 'approximate', url: '/underway' })
+  await waitForText(page, 'Precise location is off')
+  await saveScreenshot('underway-approximate')
+})
+
 test('help sheet', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
   await openApp()
   await pressButton(page, 'SOS, get help')

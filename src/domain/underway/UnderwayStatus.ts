@@ -4,9 +4,17 @@ import type { TripState } from './createTripMonitor'
 
 /** Every status but 'active' is a reason why a warning may not come. */
 export type UnderwayStatus =
-  'locationOff' | 'signalLost' | 'acquiringSignal' | 'noLake' | 'hazardsMissing' | 'weakSignal' | 'active'
+  | 'locationOff'
+  | 'locationApproximate'
+  | 'signalLost'
+  | 'acquiringSignal'
+  | 'noLake'
+  | 'hazardsMissing'
+  | 'weakSignal'
+  | 'active'
 
 export type UnderwayConditions = Pick<TripState, 'isSignalLost' | 'track'> & {
+  isLocationApproximate: boolean
   isLocationOff: boolean
   placement: Placement
   /** When the hazards of the lake in `placement` were last synced. */
@@ -15,10 +23,13 @@ export type UnderwayConditions = Pick<TripState, 'isSignalLost' | 'track'> & {
 
 /** Returns the most serious status that applies. */
 export function getUnderwayStatus(conditions: UnderwayConditions): UnderwayStatus {
-  const { isLocationOff, isSignalLost, placement, syncedAt, track } = conditions
+  const { isLocationApproximate, isLocationOff, isSignalLost, placement, syncedAt, track } = conditions
 
   if (isLocationOff) {
     return 'locationOff'
+  }
+  if (isLocationApproximate) {
+    return 'locationApproximate'
   }
   if (!track) {
     return isSignalLost ? 'signalLost' : 'acquiringSignal'

@@ -1,5 +1,6 @@
 import { IconButton } from '@components/Buttons/IconButton'
 import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
+import { canReadLocation } from '@domain/services/LocationProvider'
 import { useDependencies } from '@hooks/useDependencies'
 import { useRequestLocation } from '@hooks/useRequestLocation'
 import { useToast } from '@hooks/useToast'
@@ -17,7 +18,7 @@ export function LocateButton(): ReactNode {
   const [isHelpOpen, setIsHelpOpen] = useState(false)
 
   async function locateUser(): Promise<void> {
-    const isGranted = locationStore.getState().permission === 'granted'
+    const isGranted = canReadLocation(locationStore.getState().permission)
     if (isGranted ? locationStore.getState().isUnavailable : !(await requestLocation())) {
       setIsHelpOpen(true)
 

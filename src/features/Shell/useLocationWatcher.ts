@@ -1,3 +1,4 @@
+import { canReadLocation } from '@domain/services/LocationProvider'
 import { useDependencies } from '@hooks/useDependencies'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useEffect } from 'react'
@@ -7,7 +8,7 @@ import { useStore } from 'zustand'
 export function useLocationWatcher(): void {
   const { errorReporter, locationProvider, locationStore } = useDependencies()
   const isForeground = useIsForeground()
-  const isGranted = useStore(locationStore, state => state.permission === 'granted')
+  const isGranted = useStore(locationStore, state => canReadLocation(state.permission))
   const accuracy = useStore(locationStore, state => (state.isUnderway ? 'navigation' : 'high'))
 
   // The user can change the permission in the system settings while the app is in the background.
@@ -16,7 +17,7 @@ export function useLocationWatcher(): void {
       locationProvider
         .getPermission()
         .then(permission =>
-          locationStore.setState(permission === 'granted' ? { permission } : { fix: null, permission })
+          locationStore.setState(canReadLocation(permission) ? { permission } : { fix: null, permission })
         )
         .catch(errorReporter.captureError)
     }

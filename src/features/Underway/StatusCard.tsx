@@ -31,6 +31,11 @@ export const STATUS_MESSAGES: Record<UnderwayStatus, { description: string; icon
     icon: CloudOff,
     title: 'Hazards not loaded'
   },
+  locationApproximate: {
+    description: 'Covewatch can’t warn you until you turn it on in Settings.',
+    icon: LocateOff,
+    title: 'Precise location is off'
+  },
   locationOff: {
     description: 'Covewatch can’t warn you without your position.',
     icon: LocateOff,
@@ -70,7 +75,7 @@ export function StatusCard({ status }: StatusCardProps): ReactNode {
           </AppText>
         </View>
       </Row>
-      {status === 'locationOff' && <Button {...enableAction} />}
+      {(status === 'locationOff' || status === 'locationApproximate') && <Button {...enableAction} />}
     </Card>
   )
 }

@@ -1,6 +1,6 @@
 import type { LocationFix } from '@domain/entities/LocationFix'
 import type { ErrorReporter } from '@domain/services/ErrorReporter'
-import type { LocationAccuracy, LocationProvider } from '@domain/services/LocationProvider'
+import type { LocationAccuracy, LocationPermission, LocationProvider } from '@domain/services/LocationProvider'
 import * as Location from 'expo-location'
 
 const SERVICES_CHECK_INTERVAL_MS = 10_000
@@ -21,9 +21,9 @@ const WATCH_OPTIONS: Location.LocationOptions = {
 
 export function createExpoLocationProvider(errorReporter: ErrorReporter): LocationProvider {
   return {
-    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+    getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
 
-    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    requestPermission: async () => convertPermission(await Location.requestForegroundPermissionsAsync()),
 
     watchFixes: (onFix, onUnavailable, accuracy) => {
       let isStopped = false
@@ -65,6 +65,10 @@ export function createExpoLocationProvider(errorReporter: ErrorReporter): Locati
       }
     }
   }
+}
+
+function convertPermission({ android, granted, ios, status }: Location.LocationPermissionResponse): LocationPermission {
+  return granted && (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') ? 'approximate' : status
 }
 
 /** An unknown value is negative on iOS and 0 on Android, where a course of exactly 0 therefore does not mean north. */

@@ -9,6 +9,7 @@ function buildTrack(accuracyMeters: number | null): Track {
 }
 
 const GOOD_CONDITIONS: UnderwayConditions = {
+  isLocationApproximate: false,
   isLocationOff: false,
   isSignalLost: false,
   placement: { lake: buildLake(), status: 'water' },
@@ -19,6 +20,7 @@ const GOOD_CONDITIONS: UnderwayConditions = {
 it.each<[UnderwayStatus, string, Partial<UnderwayConditions>]>([
   ['active', 'with a precise fix on a synced lake', {}],
   ['locationOff', 'although the signal is lost too', { isLocationOff: true, isSignalLost: true, track: null }],
+  ['locationApproximate', 'without a usable fix', { isLocationApproximate: true, isSignalLost: true, track: null }],
   ['acquiringSignal', 'before the first fix', { track: null }],
   ['signalLost', 'after the timeout', { isSignalLost: true, track: null }],
   ['noLake', 'outside every lake', { placement: { status: 'land' }, syncedAt: null }],

@@ -30,8 +30,8 @@ export function useTrip(speakMessage: Voice['speakMessage']): TripState {
           .map(buildMarkedHazard),
       now,
       subscribeToFixes: listener =>
-        locationStore.subscribe(({ fix }, previousState) => {
-          if (fix && fix !== previousState.fix) {
+        locationStore.subscribe(({ fix, permission }, previousState) => {
+          if (fix && fix !== previousState.fix && permission === 'granted') {
             listener(fix)
           }
         })

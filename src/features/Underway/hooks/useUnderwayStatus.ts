@@ -12,6 +12,7 @@ const SPEECH_DELAY_MS = 5000
 
 const SPOKEN_STATUSES: Partial<Record<UnderwayStatus, string>> = {
   hazardsMissing: 'Hazards here are not loaded. You may get no warnings.',
+  locationApproximate: 'Precise location is off.',
   noLake: 'No mapped lake here. You may get no warnings.',
   weakSignal: 'Weak GPS signal.'
 }
@@ -22,12 +23,12 @@ export function useUnderwayStatus(
   speakMessage: Voice['speakMessage']
 ): { status: UnderwayStatus; syncedAt: string | null } {
   const { hazardRepository } = useDependencies()
-  const { isLocationOff } = useLocationAccess()
+  const { isLocationApproximate, isLocationOff } = useLocationAccess()
   const placement = useUserPlacement()
   const syncedAt = useStore(hazardRepository, ({ syncStatesByLakeId }) =>
     placement.status === 'water' ? (syncStatesByLakeId[placement.lake.id]?.syncedAt ?? null) : null
   )
-  const status = getUnderwayStatus({ ...trip, isLocationOff, placement, syncedAt })
+  const status = getUnderwayStatus({ ...trip, isLocationApproximate, isLocationOff, placement, syncedAt })
   const announceStatus = useEffectEvent((message: string) => speakMessage(message))
 
   useEffect(() => {

@@ -53,6 +53,23 @@ it('resolves to the status of the permission request', async () => {
   await expect(createExpoLocationProvider(errorReporter).requestPermission()).resolves.toBe('denied')
 })
 
+it.each<[string, Partial<Location.LocationPermissionResponse>]>([
+  ['approximate', { ios: { accuracy: 'reduced', scope: 'whenInUse' } }],
+  ['approximate', { android: { accuracy: 'coarse' } }],
+  ['granted', { ios: { accuracy: 'full', scope: 'whenInUse' } }],
+  ['granted', { android: { accuracy: 'fine' } }]
+])('reads the permission %p from %j', async (expectedPermission, details) => {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({
+    canAskAgain: true,
+    expires: 'never',
+    granted: true,
+    status: Location.PermissionStatus.GRANTED,
+    ...details
+  })
+
+  await expect(createExpoLocationProvider(errorReporter).getPermission()).resolves.toBe(expectedPermission)
+})
+
 it('requests GPS fixes even while the device is stationary', () => {
   startWatcher()
 
