@@ -3,6 +3,7 @@ import type { NotificationPermission, PushNotifications } from '@domain/services
 import { createPersistedStore, type PersistedStore } from '@stores/createPersistedStore'
 
 export type PushSimulation = {
+  isMuted: boolean
   permission: NotificationPermission
   /** The user's answer when the app asks for an undetermined permission. */
   promptResult: 'granted' | 'denied'
@@ -17,7 +18,7 @@ export function createPushSimulationStore(storage: KeyValueStorage): PushSimulat
   return createPersistedStore<PushSimulation>(
     storage,
     { key: 'dev.push', version: 1 },
-    { permission: 'undetermined', promptResult: 'granted', tappedData: null, token: null }
+    { isMuted: false, permission: 'undetermined', promptResult: 'granted', tappedData: null, token: null }
   )
 }
 
@@ -44,6 +45,8 @@ export function createSimulatedPushNotifications(
 
       return store.getState().permission
     },
+
+    setMuted: isMuted => store.setState({ isMuted }),
 
     subscribeToTaps(listener) {
       function deliverTap() {

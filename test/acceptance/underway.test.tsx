@@ -140,6 +140,25 @@ describe('faults', () => {
   })
 })
 
+describe('interruptions', () => {
+  it('mutes alerts during the trip', async () => {
+    const testContext = await startTrip()
+
+    expect(testContext.getPushSimulation().isMuted).toBe(true)
+  })
+
+  it('opens a tapped alert only after the trip', async () => {
+    const hazard = await (await backend.createUser()).reportHazard({ note: 'By the buoy' })
+    const testContext = await startTrip()
+
+    await testContext.updatePushSimulation({ tappedData: { hazardId: hazard.id } })
+    expect(screen.getByText('Keep a lookout')).toBeOnTheScreen()
+    await endTrip()
+
+    expect(await screen.findByText('By the buoy')).toBeOnTheScreen()
+  })
+})
+
 describe('map', () => {
   it('turns to the course', async () => {
     await startTrip()

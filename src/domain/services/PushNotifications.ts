@@ -12,6 +12,8 @@ export type PushNotifications = {
   getPermission: () => Promise<NotificationPermission>
   /** Resolves to 'denied' without a prompt when the system no longer allows one. */
   requestPermission: () => Promise<NotificationPermission>
-  /** Passes the data of each tapped notification once, also of one that launched the app. Returns the unsubscriber. */
+  /** While muted, a notification that arrives with the app open is only listed: it has no banner and no sound. */
+  setMuted: (isMuted: boolean) => void
+  /** Passes the data of each tap once, also of the latest one before the call. Returns the unsubscriber. */
   subscribeToTaps: (listener: (data: unknown) => void) => () => void
 }

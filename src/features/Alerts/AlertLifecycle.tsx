@@ -3,17 +3,21 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useSetting } from '@hooks/useSetting'
 import { router } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { useAlertPosition } from './useAlertPosition'
 import { useAreAlertsActive, useDeviceRegistration } from './useAlertSettings'
 
 /** Opens the hazard of a tapped alert, and keeps the server informed while alerts are active. It draws nothing. */
 export function AlertLifecycle(): ReactNode {
-  const { pushNotifications } = useDependencies()
+  const { locationStore, pushNotifications } = useDependencies()
   const isOnboarded = useSetting('onboardingStep') === 'done'
+  const isUnderway = useStore(locationStore, state => state.isUnderway)
 
+  // Nothing may cover Underway's warning card. The latest tap during a trip is delivered when the trip ends.
+  useEffect(() => pushNotifications.setMuted(isUnderway), [isUnderway, pushNotifications])
   useEffect(
-    () => (isOnboarded ? pushNotifications.subscribeToTaps(openAlertHazard) : undefined),
-    [isOnboarded, pushNotifications]
+    () => (isOnboarded && !isUnderway ? pushNotifications.subscribeToTaps(openAlertHazard) : undefined),
+    [isOnboarded, isUnderway, pushNotifications]
   )
 
   return useAreAlertsActive() && <ActiveAlerts />

@@ -23,12 +23,14 @@ const TOKEN_TIMEOUT_MS = 15_000
 
 /** Uses the platform's token only, so nothing is sent to Expo's push service. */
 export function createExpoPushNotifications(): PushNotifications {
+  let isMuted = false
+
   // Without a handler, an alert that arrives while the app is open is not shown.
   setNotificationHandler({
     handleNotification: async () => ({
-      shouldPlaySound: true,
+      shouldPlaySound: !isMuted,
       shouldSetBadge: false,
-      shouldShowBanner: true,
+      shouldShowBanner: !isMuted,
       shouldShowList: true
     })
   })
@@ -42,6 +44,9 @@ export function createExpoPushNotifications(): PushNotifications {
       const { granted } = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })
 
       return granted ? 'granted' : 'denied'
+    },
+    setMuted: nextIsMuted => {
+      isMuted = nextIsMuted
     },
     subscribeToTaps
   }

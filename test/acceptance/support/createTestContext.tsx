@@ -59,6 +59,7 @@ export async function createTestContext({ url = '/', ...deviceOptions }: DeviceO
     advanceClock(durationMs: number) {
       clockOffsetMs += durationMs
     },
+    getPushSimulation: () => app.pushStore.getState(),
     getPushToken: () => app.pushStore.getState().token,
     listPackDirectories: () => createKeyValuePackStorage(createMemoryStorage(app.storedValues)).listDirectories(),
     listStoredValues: () => [...app.storedValues.values()],

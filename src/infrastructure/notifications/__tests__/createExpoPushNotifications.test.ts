@@ -68,3 +68,14 @@ it('passes a launching tap only once', () => {
 
   expect(listener).toHaveBeenCalledTimes(1)
 })
+
+it.each([
+  [true, { shouldPlaySound: false, shouldShowBanner: false, shouldShowList: true }],
+  [false, { shouldPlaySound: true, shouldShowBanner: true, shouldShowList: true }]
+])('with isMuted %p, presents a notification as %j', async (isMuted, expectedBehavior) => {
+  const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall
+
+  pushNotifications.setMuted(isMuted)
+
+  await expect(handleNotification()).resolves.toMatchObject(expectedBehavior)
+})
