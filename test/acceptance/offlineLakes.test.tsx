@@ -263,3 +263,17 @@ describe('a saved lake', () => {
     expect((await findMap('hazard-map')).getCamera().center.lat).toBeCloseTo(LOON_POND_POSITION.lat, 1)
   })
 })
+
+describe('a download that finishes during Underway', () => {
+  it('shows its result away from the warning card', async () => {
+    const { testContext } = await launchAsProUser()
+    const releaseRequest = await startStalledDownload(testContext)
+    await pressButton('Back')
+    await pressButton('Underway')
+
+    releaseRequest()
+
+    expect(await screen.findByText('Loon Pond is ready offline', {}, { timeout: 40_000 })).toBeOnTheScreen()
+    expect(screen.queryByTestId('toast')).toBeNull()
+  })
+})

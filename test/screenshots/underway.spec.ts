@@ -1,6 +1,6 @@
 import { getDestination } from '@domain/entities/Position'
-import { expect, type Page } from '@playwright/test'
-import { HERON_RESERVOIR_POSITION, LAND_POSITION } from '../../dev/demoPositions'
+import { expect, type Page, type Route } from '@playwright/test'
+import { HERON_RESERVOIR_POSITION, LAND_POSITION, LOON_POND_POSITION } from '../../dev/demoPositions'
 import type { TestBackend } from '../support/createTestBackend'
 import { pressButton, waitForHazards, waitForText } from './support/actions'
 import { test } from './support/fixtures'
@@ -112,6 +112,25 @@ test('underway with approximate location', async ({ openApp, page, saveScreensho
   await openApp({ locationPermission: 'approximate', url: '/underway' })
   await waitForText(page, 'Precise location is off')
   await saveScreenshot('underway-approximate')
+})
+
+test('underway with a toast', async ({ backend, openApp, page, saveScreenshot }) => {
+  await (await backend.createUser()).reportHazard(getDestination(LOON_POND_POSITION, 160, COURSE_DEGREES))
+  const user = await backend.createUser({ plan: 'pro_annual' })
+  const routePromise = new Promise<Route>(resolve => void page.route(/offline-pack\/data/, resolve))
+  await openApp({ ...CRUISING, position: LOON_POND_POSITION, url: '/offline-lakes', user })
+  await pressButton(page, 'Download a lake')
+  await page.getByLabel('Lake name').fill('Loon Pond')
+  await pressButton(page, /^Loon Pond.*acres/)
+  await pressButton(page, /^Download · /)
+  const route = await routePromise
+  await pressButton(page, 'Back')
+  await pressButton(page, 'Underway')
+  await waitForText(page, 'Rock ahead')
+
+  await route.continue()
+  await waitForText(page, 'Loon Pond is ready offline')
+  await saveScreenshot('underway-toast')
 })
 
 test('help sheet', async ({ openApp, page, saveScreenshot, updateSimulation }) => {

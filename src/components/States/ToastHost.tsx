@@ -1,24 +1,18 @@
-import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
+import { SPACING } from '@constants/theme'
 import { useDependencies } from '@hooks/useDependencies'
-import { useTheme } from '@hooks/useTheme'
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useEffect, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Animated, { FadeInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
-import { AppText } from '../AppText'
+import { ToastCard } from './ToastCard'
 
-const TOAST_APPEARANCES = {
-  error: { background: 'danger', durationMs: 5000, Icon: CircleAlert },
-  success: { background: 'text', durationMs: 2500, Icon: CircleCheck }
-} as const
+const TOAST_DURATIONS_MS = { error: 5000, success: 2500 }
 
 export function ToastHost(): ReactNode {
-  const { toastStore } = useDependencies()
-  const { colors } = useTheme()
+  const { locationStore, toastStore } = useDependencies()
   const { toast } = useStore(toastStore)
+  const isUnderway = useStore(locationStore, state => state.isUnderway)
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
@@ -26,41 +20,23 @@ export function ToastHost(): ReactNode {
       return undefined
     }
 
-    const timer = setTimeout(() => toastStore.setState({ toast: null }), TOAST_APPEARANCES[toast.tone].durationMs)
+    const timer = setTimeout(() => toastStore.setState({ toast: null }), TOAST_DURATIONS_MS[toast.tone])
 
     return () => clearTimeout(timer)
   }, [toast, toastStore])
 
-  if (!toast) {
+  // Underway draws the toast itself, away from its warning card.
+  if (!toast || isUnderway) {
     return null
   }
 
-  const { background, Icon } = TOAST_APPEARANCES[toast.tone]
-
   return (
     <Animated.View entering={FadeInUp} style={[styles.container, { top: insets.top + SPACING.sm }]} testID="toast">
-      <View style={[styles.toast, { backgroundColor: colors[background], borderColor: colors.surface }]}>
-        <Icon color={colors.surface} size={22} />
-        <AppText color="surface" style={styles.message} variant="bodyStrong">
-          {toast.message}
-        </AppText>
-      </View>
+      <ToastCard toast={toast} />
     </Animated.View>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { left: SPACING.lg, pointerEvents: 'none', position: 'absolute', right: SPACING.lg },
-  message: { flex: 1 },
-  toast: {
-    alignItems: 'center',
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    boxShadow: FLOATING_SHADOW,
-    flexDirection: 'row',
-    gap: SPACING.md,
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm
-  }
+  container: { left: SPACING.lg, pointerEvents: 'none', position: 'absolute', right: SPACING.lg }
 })

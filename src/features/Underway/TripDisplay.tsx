@@ -1,8 +1,10 @@
 import { Screen } from '@components/Layout/Screen'
 import { Banner } from '@components/States/Banner'
+import { ToastCard } from '@components/States/ToastCard'
 import { FLOATING_SHADOW, SPACING } from '@constants/theme'
 import type { TripState } from '@domain/underway/createTripMonitor'
 import { useDebouncedValue } from '@hooks/useDebouncedValue'
+import { useDependencies } from '@hooks/useDependencies'
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useLayoutSize } from '@hooks/useLayoutSize'
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check'
@@ -10,6 +12,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2'
 import type { ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
 import { useHazardMarking } from './hooks/useHazardMarking'
 import { useUnderwayStatus } from './hooks/useUnderwayStatus'
 import type { Voice } from './hooks/useVoice'
@@ -36,16 +39,17 @@ export function TripDisplay({ trip, voice }: TripDisplayProps): ReactNode {
   const panel = useLayoutSize()
   const { status, syncedAt } = useUnderwayStatus(trip, voice.speakMessage)
   const { markHere, removeMark, undoableDraft } = useHazardMarking(trip)
+  const { toast } = useStore(useDependencies().toastStore)
   const hasStarted = trip.lastTrack !== null
   const isSoundHintExpired = useDebouncedValue(hasStarted, SOUND_HINT_DURATION_MS)
-  const hasSoundHint = hasStarted && !isSoundHintExpired && !voice.isMuted && !undoableDraft
+  const hasSoundHint = hasStarted && !isSoundHintExpired && !voice.isMuted && !undoableDraft && !toast
   const warning = trip.track?.warning
   const isMarkPrecise = undoableDraft?.values.positionSource.kind === 'gps'
 
   return (
     <Screen background="mapLand" isFullBleed>
       <UnderwayMap
-        hasDepthNotice={!hasSoundHint && !undoableDraft}
+        hasDepthNotice={!hasSoundHint && !undoableDraft && !toast}
         padding={{ bottom: panel.height, top: topOffset + cardHeight }}
         trip={trip}
       />
@@ -53,6 +57,7 @@ export function TripDisplay({ trip, voice }: TripDisplayProps): ReactNode {
         {warning ? <WarningCard warning={warning} /> : <StatusCard status={status} />}
         <TripNotices coveredStatus={warning ? status : undefined} syncedAt={syncedAt} voice={voice} />
         <View style={styles.spacer} />
+        {toast && <ToastCard toast={toast} />}
         {hasSoundHint && <Banner icon={Volume2} style={styles.banner} title={SOUND_HINT} tone="info" />}
         {undoableDraft && (
           <Banner

@@ -29,7 +29,7 @@ export function useHazardMarking({ lastTrack, track }: TripState): HazardMarking
     return () => clearTimeout(timeoutId)
   }, [undoableDraft])
 
-  // Success gets no toast, which would cover the warning card.
+  // Success gets no toast, because the Undo banner confirms it.
   function markAtFix(fix: LocationFix): void {
     try {
       setUndoableDraft(markHazard(dependencies, userId, { fix, hasSignal: track !== null }))
