@@ -1,9 +1,10 @@
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
-import type { NotificationPermission, PushNotifications } from '@domain/services/PushNotifications'
+import type { Notice, NotificationPermission, PushNotifications } from '@domain/services/PushNotifications'
 import { createPersistedStore, type PersistedStore } from '@stores/createPersistedStore'
 
 export type PushSimulation = {
   isMuted: boolean
+  notice: Notice | null
   permission: NotificationPermission
   /** The user's answer when the app asks for an undetermined permission. */
   promptResult: 'granted' | 'denied'
@@ -18,7 +19,7 @@ export function createPushSimulationStore(storage: KeyValueStorage): PushSimulat
   return createPersistedStore<PushSimulation>(
     storage,
     { key: 'dev.push', version: 1 },
-    { isMuted: false, permission: 'undetermined', promptResult: 'granted', tappedData: null, token: null }
+    { isMuted: false, notice: null, permission: 'undetermined', promptResult: 'granted', tappedData: null, token: null }
   )
 }
 
@@ -28,6 +29,8 @@ export function createSimulatedPushNotifications(
 ): PushNotifications {
   return {
     deleteDeviceToken: async () => store.setState({ token: null }),
+
+    dismissNotice: async () => store.setState({ notice: null }),
 
     async getDeviceToken() {
       const token = store.getState().token ?? createUuid()
@@ -47,6 +50,8 @@ export function createSimulatedPushNotifications(
     },
 
     setMuted: isMuted => store.setState({ isMuted }),
+
+    showNotice: async notice => store.setState({ notice: store.getState().permission === 'granted' ? notice : null }),
 
     subscribeToTaps(listener) {
       function deliverTap() {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { speak, stop } from 'expo-speech'
+import { Platform } from 'react-native'
 import { LAND_POSITION, LOON_POND_POSITION } from '../../dev/demoPositions'
 import { pressButton, waitForTextRemoval } from './support/actions'
 import { backend } from './support/backend'
@@ -90,6 +91,23 @@ describe('faults', () => {
     await testContext.setAppState('background')
 
     expect(listSpokenMessages().at(-1)).toBe('Hazard warnings are off until you reopen Covewatch.')
+  })
+
+  it('posts a notification in the background only on iOS', async () => {
+    const testContext = await startTrip({ push: { permission: 'granted' } })
+
+    await testContext.setAppState('background')
+
+    expect(testContext.getPushSimulation().notice?.title).toBe(Platform.select({ ios: 'Hazard warnings are off' }))
+  })
+
+  it('removes the notification when warnings resume', async () => {
+    const testContext = await startTrip({ push: { permission: 'granted' } })
+    await testContext.setAppState('background')
+
+    await testContext.setAppState('active')
+
+    expect(testContext.getPushSimulation().notice).toBeNull()
   })
 
   it('says when the hazards here are not loaded', async () => {

@@ -1,13 +1,15 @@
 import { NetworkError } from '@domain/entities/RequestError'
-import type { DeviceToken, NotificationPermission, PushNotifications } from '@domain/services/PushNotifications'
+import type { DeviceToken, Notice, NotificationPermission, PushNotifications } from '@domain/services/PushNotifications'
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
+  scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
   unregisterForNotificationsAsync,
@@ -19,6 +21,7 @@ import { Platform } from 'react-native'
 
 // Must equal `defaultChannel` in app.config.ts.
 const CHANNEL_ID = 'hazard-alerts'
+const NOTICE_ID = 'notice'
 const TOKEN_TIMEOUT_MS = 15_000
 
 /** Uses the platform's token only, so nothing is sent to Expo's push service. */
@@ -37,6 +40,7 @@ export function createExpoPushNotifications(): PushNotifications {
 
   return {
     deleteDeviceToken: unregisterForNotificationsAsync,
+    dismissNotice: () => dismissNotificationAsync(NOTICE_ID),
     getDeviceToken,
     getPermission: async () => convertPermission(await getPermissionsAsync()),
     requestPermission: async () => {
@@ -48,6 +52,7 @@ export function createExpoPushNotifications(): PushNotifications {
     setMuted: nextIsMuted => {
       isMuted = nextIsMuted
     },
+    showNotice,
     subscribeToTaps
   }
 }
@@ -68,6 +73,13 @@ async function getDeviceToken(): Promise<DeviceToken> {
   })
 
   return { platform: type === 'ios' ? 'ios' : 'android', token: data }
+}
+
+async function showNotice(notice: Notice): Promise<void> {
+  const { granted } = await getPermissionsAsync()
+  if (granted) {
+    await scheduleNotificationAsync({ content: { ...notice, sound: true }, identifier: NOTICE_ID, trigger: null })
+  }
 }
 
 async function createChannel(): Promise<void> {

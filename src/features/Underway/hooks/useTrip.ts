@@ -11,6 +11,7 @@ import { useIsForeground } from '@hooks/useIsForeground'
 import { useSetting } from '@hooks/useSetting'
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { usePauseNotice } from './usePauseNotice'
 import type { Voice } from './useVoice'
 
 /** Runs a trip for as long as it is mounted, and gives each of its events speech and a haptic. */
@@ -49,7 +50,7 @@ export function useTrip(speakMessage: Voice['speakMessage']): TripState {
       speakMessage('Hazard warnings on.', { isUrgent: true })
     }
   })
-  const announcePause = useEffectEvent(() => speakMessage('Hazard warnings are off until you reopen Covewatch.'))
+  usePauseNotice(speakMessage)
 
   useEffect(() => {
     locationStore.setState({ isUnderway: true })
@@ -60,8 +61,6 @@ export function useTrip(speakMessage: Voice['speakMessage']): TripState {
 
   useEffect(() => {
     if (!isForeground) {
-      announcePause()
-
       return undefined
     }
 

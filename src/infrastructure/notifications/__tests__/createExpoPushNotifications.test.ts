@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationHandler: jest.fn()
 }))
 
@@ -78,4 +79,16 @@ it.each([
   pushNotifications.setMuted(isMuted)
 
   await expect(handleNotification()).resolves.toMatchObject(expectedBehavior)
+})
+
+it.each([
+  [true, 1],
+  [false, 0]
+])('with granted %p, posts a notice %d times', async (granted, expectedCount) => {
+  library.scheduleNotificationAsync.mockClear()
+  library.getPermissionsAsync.mockResolvedValue({ granted })
+
+  await pushNotifications.showNotice({ body: 'Body', title: 'Title' })
+
+  expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(expectedCount)
 })
