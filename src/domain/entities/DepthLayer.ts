@@ -7,9 +7,9 @@ export type DepthContour = ApiSchemas['DepthContour']
 
 export type ContourLine = { bounds: Bounds; depthFt: number; id: string; positions: Position[] }
 
-/** What the map draws of one lake's depth chart. */
+/** A part of what the map draws of one lake's depth chart. */
 export type DepthLayer =
-  | { kind: 'none' | 'unavailable' }
+  | { kind: 'unavailable' }
   | { kind: 'packContours'; offlineLake: OfflineLake }
   | { kind: 'packTiles'; tiles: PackTiles }
   | { kind: 'serverTiles'; tileUrlTemplate: string }
@@ -25,21 +25,29 @@ type DepthLayerInputs = {
 const MAX_VISIBLE_CONTOUR_COUNT = 300
 const VIEWPORT_MARGIN_RATIO = 1
 
-/** A pack's tiles are preferred while they show the current chart, because on a weak signal tiles fail unreported. */
-export function chooseDepthLayer({ chart, isServerReachable, offlineLake, zoom }: DepthLayerInputs): DepthLayer {
+/**
+ * On a weak signal the server's tiles fail unreported. So a pack's tiles are preferred while they show the current
+ * chart, and past their highest zoom its contour lines are drawn even with the server's tiles.
+ */
+export function listDepthLayers({ chart, isServerReachable, offlineLake, zoom }: DepthLayerInputs): DepthLayer[] {
   if (chart === null) {
-    return { kind: 'none' }
+    return []
   }
 
-  const tiles = offlineLake?.tiles && zoom <= offlineLake.tiles.maxZoom ? offlineLake.tiles : null
-  if (chart && isServerReachable && chart.tileUrlTemplate !== tiles?.tileUrlTemplate) {
-    return { kind: 'serverTiles', tileUrlTemplate: chart.tileUrlTemplate }
-  }
-  if (offlineLake?.tiles) {
-    return tiles ? { kind: 'packTiles', tiles } : { kind: 'packContours', offlineLake }
+  const serverLayers: DepthLayer[] =
+    chart && isServerReachable ? [{ kind: 'serverTiles', tileUrlTemplate: chart.tileUrlTemplate }] : []
+  if (!offlineLake?.tiles) {
+    return isServerReachable ? serverLayers : [{ kind: 'unavailable' }]
   }
 
-  return { kind: isServerReachable ? 'none' : 'unavailable' }
+  const { tiles } = offlineLake
+  if (zoom > tiles.maxZoom) {
+    return [...serverLayers, { kind: 'packContours', offlineLake }]
+  }
+
+  const hasNewerTiles = serverLayers.length > 0 && chart?.tileUrlTemplate !== tiles.tileUrlTemplate
+
+  return hasNewerTiles ? serverLayers : [{ kind: 'packTiles', tiles }]
 }
 
 export function buildContourLine({ coordinates, depthFt }: DepthContour, id: string): ContourLine {

@@ -13,7 +13,7 @@ export function ContourLegend({ style }: ContourLegendProps): ReactNode {
   return (
     <View
       accessible
-      aria-label="Depth lines only. Zoom out for the shaded chart"
+      aria-label="Depth lines saved on this phone"
       style={[styles.legend, { backgroundColor: colors.surface }, style]}
     >
       {CONTOUR_STYLES.map(({ color, label, width }) => (

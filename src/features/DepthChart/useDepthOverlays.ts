@@ -1,7 +1,7 @@
 import type { MapViewport, TileOverlay } from '@/types/map'
 import { OVERLAY_Z_INDEX } from '@constants/map'
 import { findChartedLakes } from '@domain/entities/ChartedDepth'
-import { chooseDepthLayer, findContoursInView, type ContourLine, type DepthLayer } from '@domain/entities/DepthLayer'
+import { findContoursInView, listDepthLayers, type ContourLine, type DepthLayer } from '@domain/entities/DepthLayer'
 import { useDependencies } from '@hooks/useDependencies'
 import { useIsOnline } from '@hooks/useIsOnline'
 import { useSetting } from '@hooks/useSetting'
@@ -14,7 +14,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { buildDepthChartQuery } from './useDepthChart'
 
 type DepthOverlays = {
-  /** Null unless the map is zoomed in past a pack's tiles and cannot load the server's. */
+  /** Null unless the map is zoomed in past a pack's tiles. */
   contourLines: ContourLine[] | null
   /** A chart in view was dropped. Deep water is transparent, so a missing tile would read as deep. */
   isUnavailable: boolean
@@ -65,11 +65,11 @@ function useDepthLayers(viewport: MapViewport | null): DepthLayer[] {
   }
 
   return zipWith(lakes, queries, (lake, query) =>
-    chooseDepthLayer({
+    listDepthLayers({
       chart: query.data,
       isServerReachable: isOnline && !isServerUnreachable && !hasLastFetchFailed(query),
       offlineLake: offlineLakesById[lake.id],
       zoom: viewport.zoom
     })
-  )
+  ).flat()
 }

@@ -1,5 +1,5 @@
 import { buildOfflineLake, TILE_URL_TEMPLATE } from '@domain/__tests__/packBuilders'
-import { buildContourLine, chooseDepthLayer, findContoursInView } from '../DepthLayer'
+import { buildContourLine, findContoursInView, listDepthLayers } from '../DepthLayer'
 
 const NEW_CHART = { tileUrlTemplate: '/chart-2/{z}/{x}/{y}.png' }
 const INPUTS = {
@@ -9,17 +9,18 @@ const INPUTS = {
   zoom: 16
 }
 
-describe('chooseDepthLayer', () => {
+describe('listDepthLayers', () => {
   it.each([
-    ['packTiles', 'a current pack, although the server is reachable', {}],
-    ['packTiles', 'a replaced chart without a signal', { chart: NEW_CHART, isServerReachable: false }],
-    ['serverTiles', 'a replaced chart', { chart: NEW_CHART }],
-    ['serverTiles', 'a zoom past the pack’s', { zoom: 16.1 }],
-    ['packContours', 'a zoom past the pack’s without a signal', { isServerReachable: false, zoom: 16.1 }],
-    ['none', 'a withdrawn chart', { chart: null, isServerReachable: false }],
-    ['unavailable', 'no pack and no signal', { isServerReachable: false, offlineLake: undefined }]
-  ])('chooses %s for %s', (expectedKind, _name, overrides) => {
-    expect(chooseDepthLayer({ ...INPUTS, ...overrides }).kind).toBe(expectedKind)
+    [['packTiles'], 'a current pack, although the server is reachable', {}],
+    [['packTiles'], 'a replaced chart without a signal', { chart: NEW_CHART, isServerReachable: false }],
+    [['serverTiles'], 'a replaced chart', { chart: NEW_CHART }],
+    [['serverTiles'], 'no pack', { offlineLake: undefined }],
+    [['serverTiles', 'packContours'], 'a zoom past the pack’s', { zoom: 16.1 }],
+    [['packContours'], 'a zoom past the pack’s without a signal', { isServerReachable: false, zoom: 16.1 }],
+    [[], 'a withdrawn chart', { chart: null, isServerReachable: false }],
+    [['unavailable'], 'no pack and no signal', { isServerReachable: false, offlineLake: undefined }]
+  ])('lists %j for %s', (expectedKinds, _name, overrides) => {
+    expect(listDepthLayers({ ...INPUTS, ...overrides }).map(layer => layer.kind)).toEqual(expectedKinds)
   })
 })
 
