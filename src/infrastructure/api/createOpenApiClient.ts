@@ -19,14 +19,20 @@ type OpenApiClientDependencies = Pick<AppServices, 'apiUrl' | 'fetch'> & {
   sessionRepository: Pick<SessionRepository, 'expireSession' | 'getSession'>
 }
 
-export function createOpenApiClient({ apiUrl, fetch, sessionRepository }: OpenApiClientDependencies): ApiClient {
+/** Reads a successful response to its end. `restartTimeout` allows the request another 15 s. */
+export type ResponseReader = (response: Response, restartTimeout: () => void) => Promise<Response>
+
+export function createOpenApiClient(
+  { apiUrl, fetch, sessionRepository }: OpenApiClientDependencies,
+  readResponse: ResponseReader = bufferResponse
+): ApiClient {
   async function sendRequest(request: Request): Promise<Response> {
     const token = sessionRepository.getSession()?.token
     if (token) {
       request.headers.set('Authorization', `Bearer ${token}`)
     }
 
-    const response = await fetchWithTimeout(fetch, request)
+    const response = await fetchWithTimeout(fetch, request, readResponse)
     if (response.ok) {
       return response
     }
@@ -41,10 +47,14 @@ export function createOpenApiClient({ apiUrl, fetch, sessionRepository }: OpenAp
 }
 
 /** Buffers the body, so the timeout also covers a connection that stalls after the headers. */
-async function fetchWithTimeout(fetch: AppServices['fetch'], request: Request): Promise<Response> {
+async function fetchWithTimeout(
+  fetch: AppServices['fetch'],
+  request: Request,
+  readResponse: ResponseReader
+): Promise<Response> {
   const abortController = new AbortController()
   const abortRequest = (): void => abortController.abort()
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
+  let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
   // On iOS, expo/fetch never settles `text()` once the connection is lost or aborted.
   const abortPromise = new Promise<never>((_resolve, reject) =>
     abortController.signal.addEventListener('abort', reject)
@@ -54,8 +64,19 @@ async function fetchWithTimeout(fetch: AppServices['fetch'], request: Request): 
     abortRequest()
   }
 
+  function restartTimeout(): void {
+    clearTimeout(timer)
+    timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
+  }
+
+  async function fetchResponse(): Promise<Response> {
+    const response = await fetch(request, { signal: abortController.signal })
+
+    return response.ok ? readResponse(response, restartTimeout) : bufferResponse(response)
+  }
+
   try {
-    return await Promise.race([fetch(request, { signal: abortController.signal }).then(bufferResponse), abortPromise])
+    return await Promise.race([fetchResponse(), abortPromise])
   } catch (cause) {
     const hasTimedOut = abortController.signal.aborted && !request.signal.aborted
     throw new NetworkError(hasTimedOut ? `Request timed out after ${REQUEST_TIMEOUT_MS} ms` : 'Request failed', {

@@ -2,7 +2,8 @@ import { getResponseData, type ApiClient } from '@domain/services/ApiClient'
 import type { PackApi } from '@domain/services/PackApi'
 import type { PackFile } from '@domain/services/PackStorage'
 import { requestDepthTile } from '@domain/services/requestDepthTile'
-import { createOpenApiClient } from './createOpenApiClient'
+import sumBy from 'lodash/sumBy'
+import { createOpenApiClient, type ResponseReader } from './createOpenApiClient'
 
 const MD5_HEADER = 'Covewatch-Content-MD5'
 
@@ -38,17 +39,36 @@ async function fetchFile(
 ): Promise<PackFile> {
   const file: PackFile = { bytes: new Uint8Array(), md5: null }
 
-  const fetch: ClientDependencies['fetch'] = async (request, init) => {
-    const response = await dependencies.fetch(request, init)
-    if (!response.ok) {
-      return response
-    }
-    file.bytes = new Uint8Array(await response.arrayBuffer())
+  const readResponse: ResponseReader = async (response, restartTimeout) => {
+    // A large file can take minutes on a slow connection, so only a stall times out.
+    file.bytes = await readBytes(response, restartTimeout)
     file.md5 = response.headers.get(MD5_HEADER)
 
     return new Response(null, { status: 204 })
   }
-  await sendRequest(createOpenApiClient({ ...dependencies, fetch }))
+  await sendRequest(createOpenApiClient(dependencies, readResponse))
 
   return file
+}
+
+async function readBytes({ body }: Response, onChunk: () => void): Promise<PackFile['bytes']> {
+  if (!body) {
+    return new Uint8Array()
+  }
+
+  const reader = body.getReader()
+  const chunks: Uint8Array[] = []
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    chunks.push(result.value)
+    onChunk()
+  }
+
+  const bytes = new Uint8Array(sumBy(chunks, 'length'))
+  let offset = 0
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset)
+    offset += chunk.length
+  }
+
+  return bytes
 }
