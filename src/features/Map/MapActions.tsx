@@ -11,8 +11,8 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 import { LocateButton } from './LocateButton'
 
-// Raises the left buttons above Google's logo.
-const LOGO_CLEARANCE = 20
+// Raises buttons above Google's logo on the left and the contour legend in the middle.
+const BOTTOM_CLEARANCE = 20
 // With less map than this above the sheet, a column of buttons would reach the banners.
 const MIN_COLUMN_MAP_HEIGHT = 420
 
@@ -79,7 +79,7 @@ const buildStyles = ({ colors }: Theme) =>
     },
     group: { alignItems: 'flex-end', gap: SPACING.md, pointerEvents: 'box-none' },
     helpButton: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
-    leftGroup: { alignItems: 'flex-start', marginBottom: LOGO_CLEARANCE },
+    leftGroup: { alignItems: 'flex-start', marginBottom: BOTTOM_CLEARANCE },
     reportButton: {
       alignItems: 'center',
       backgroundColor: colors.report,
@@ -89,5 +89,5 @@ const buildStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       width: REPORT_BUTTON_SIZE
     },
-    row: { flexDirection: 'row', gap: SPACING.sm }
+    row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: BOTTOM_CLEARANCE }
   })
