@@ -73,9 +73,12 @@ test('offline lake from Lake Home', async ({ backend, openApp, page, saveScreens
 
   await pressButton(page, 'Back')
   await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible()
-  await page.getByLabel('Your position').hover({ force: true })
-  await page.mouse.wheel(0, -600)
-  await expect(page.getByLabel(/^Depth lines/)).toBeVisible()
+  // A wheel event right after the navigation can have no effect.
+  await expect(async () => {
+    await page.getByLabel('Your position').hover({ force: true })
+    await page.mouse.wheel(0, -600)
+    await expect(page.getByLabel(/^Depth lines/)).toBeVisible({ timeout: 2000 })
+  }).toPass()
   await saveScreenshot('offline-lake-contours')
 })
 
