@@ -3,6 +3,7 @@ import { Touchable } from '@components/Buttons/Touchable'
 import { FLOATING_SHADOW, RADIUS, REPORT_BUTTON_SIZE, SPACING, TOUCH_TARGET_SIZE, type Theme } from '@constants/theme'
 import { HelpButton } from '@features/Help/HelpButton'
 import { UnderwayButton } from '@features/Underway/UnderwayButton'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useStyles, useTheme } from '@hooks/useTheme'
 import Plus from 'lucide-react-native/icons/plus'
 import Radar from 'lucide-react-native/icons/radar'
@@ -36,17 +37,19 @@ export function MapActions({
 }: MapActionsProps): ReactNode {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
+  const isNarrow = useIsNarrowWindow()
+  const isShort = screenHeight - maxOffset < MIN_COLUMN_MAP_HEIGHT
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -Math.min(screenHeight - sheetTop.get(), maxOffset) }]
   }))
 
   return (
     <Animated.View style={[styles.container, offsetStyle]}>
-      <View style={[styles.group, styles.leftGroup]}>
+      <View style={[styles.group, styles.leftGroup, isNarrow && styles.narrowRow]}>
         <HelpButton size={TOUCH_TARGET_SIZE} style={styles.helpButton} />
         <UnderwayButton />
       </View>
-      <View style={[styles.group, screenHeight - maxOffset < MIN_COLUMN_MAP_HEIGHT && styles.row]}>
+      <View style={[styles.group, isShort && (isNarrow ? styles.narrowRow : styles.row)]}>
         <IconButton
           color={isRadarOn ? 'onPrimary' : 'text'}
           icon={Radar}
@@ -80,6 +83,7 @@ const buildStyles = ({ colors }: Theme) =>
     group: { alignItems: 'flex-end', gap: SPACING.md, pointerEvents: 'box-none' },
     helpButton: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
     leftGroup: { alignItems: 'flex-start', marginBottom: BOTTOM_CLEARANCE },
+    narrowRow: { flexDirection: 'row', gap: SPACING.xs, marginBottom: BOTTOM_CLEARANCE },
     reportButton: {
       alignItems: 'center',
       backgroundColor: colors.report,

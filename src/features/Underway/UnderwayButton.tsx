@@ -8,15 +8,18 @@ import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
+// What the map's other buttons leave of one row on a 320 pt screen.
+const NARROW_BUTTON_WIDTH = 64
+
 export function UnderwayButton(): ReactNode {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
   const isNarrow = useIsNarrowWindow()
 
   return (
-    <Touchable onPress={() => router.navigate('/underway')} style={styles.button}>
-      {!isNarrow && <Navigation color={colors.text} size={20} />}
-      <AppText maxFontSizeMultiplier={isNarrow ? 1 : 1.2} variant="bodyStrong">
+    <Touchable onPress={() => router.navigate('/underway')} style={[styles.button, isNarrow && styles.narrowButton]}>
+      <Navigation color={colors.text} size={isNarrow ? 18 : 20} />
+      <AppText maxFontSizeMultiplier={isNarrow ? 1 : 1.2} variant={isNarrow ? 'footnote' : 'bodyStrong'}>
         Underway
       </AppText>
     </Touchable>
@@ -34,5 +37,12 @@ const buildStyles = ({ colors }: Theme) =>
       gap: SPACING.sm,
       height: TOUCH_TARGET_SIZE,
       paddingHorizontal: SPACING.md
+    },
+    narrowButton: {
+      flexDirection: 'column',
+      gap: 0,
+      justifyContent: 'center',
+      paddingHorizontal: 0,
+      width: NARROW_BUTTON_WIDTH
     }
   })
