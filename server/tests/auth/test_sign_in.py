@@ -78,6 +78,7 @@ async def test_known_and_unknown_emails_get_the_same_response(client, session):
 
     known = await post_code_request(client, EMAIL)
     unknown = await post_code_request(client, "stranger@example.com")
+    del known.headers["x-request-id"], unknown.headers["x-request-id"]
 
     assert (known.status_code, known.headers) == (unknown.status_code, unknown.headers)
 
