@@ -14,7 +14,7 @@ from covewatch.levels.queries import get_lake_levels
 from covewatch.levels.schemas import GaugeUpdate, LakeLevels, LevelReadingCreate
 from covewatch.levels.service import add_manual_reading, delete_gauge, set_gauge
 from covewatch.marinas.schemas import MarinaSummary
-from covewatch.zones.schemas import FishingZone, FishingZoneCreate, FishingZoneFields
+from covewatch.zones.schemas import FishingZone, FishingZoneCreate, FishingZoneUpdate
 from covewatch.zones.service import create_zone, delete_zone, replace_zone
 
 REPLAY_DESCRIPTION = "A replay of an earlier `clientId`, whose fields replace the stored ones"
@@ -118,7 +118,7 @@ async def create_fishing_zone(
 
 @router.put("/zones/{zone_id}")
 async def replace_fishing_zone(
-    zone_id: UUID, body: FishingZoneFields, lake: LakeDep, session: SessionDep
+    zone_id: UUID, body: FishingZoneUpdate, lake: LakeDep, session: SessionDep
 ) -> FishingZone:
     return await replace_zone(session, lake_id=lake.id, zone_id=zone_id, fields=body)
 

@@ -18,14 +18,14 @@ class Polygon(ApiModel):
     coordinates: list[list[Vertex]] = Field(min_length=1, max_length=1)
 
 
-class FishingZoneFields(ApiModel):
+class FishingZoneUpdate(ApiModel):
     name: Annotated[str, Field(min_length=1, max_length=60), NORMALIZED_TEXT]
     polygon: Polygon
     target_species_ids: SpeciesIds = Field(default_factory=list)
     notes: Annotated[str, Field(max_length=500), NORMALIZED_TEXT] = ""
 
 
-class FishingZoneCreate(FishingZoneFields):
+class FishingZoneCreate(FishingZoneUpdate):
     client_id: UUID = Field(default_factory=uuid4, description="Becomes the `id`, so that a retry adds no duplicate.")
 
 

@@ -40,7 +40,7 @@ async def create_zone(
 
 
 async def replace_zone(
-    session: AsyncSession, *, lake_id: UUID, zone_id: UUID, fields: schemas.FishingZoneFields
+    session: AsyncSession, *, lake_id: UUID, zone_id: UUID, fields: schemas.FishingZoneUpdate
 ) -> schemas.FishingZone:
     zone = await session.scalar(select(FishingZone).filter_by(id=zone_id, lake_id=lake_id).with_for_update())
     if zone is None:
@@ -53,7 +53,7 @@ async def delete_zone(session: AsyncSession, *, lake_id: UUID, zone_id: UUID) ->
 
 
 async def _save_zone(
-    session: AsyncSession, zone: FishingZone, fields: schemas.FishingZoneFields
+    session: AsyncSession, zone: FishingZone, fields: schemas.FishingZoneUpdate
 ) -> schemas.FishingZone:
     polygon = from_shape(build_zone_polygon(fields.polygon.coordinates[0]), WGS84_SRID, extended=True)
     intersects_water = exists().where(
