@@ -15,13 +15,16 @@ import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import Info from 'lucide-react-native/icons/info'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { CheckoutButton } from './CheckoutButton'
 import { useSubscriptionRefresh } from './hooks/useSubscriptionRefresh'
 import { LapseBanner } from './LapseBanner'
 import { PlanComparison } from './PlanComparison'
 import { PlanPicker } from './PlanPicker'
 import { RestoreButton } from './RestoreButton'
+
+// On a shorter window the prices come first, so they are never out of sight under the checkout button.
+const MIN_FULL_LAYOUT_HEIGHT = 780
 
 const HEADLINES: Record<ProFeature, string> = {
   catches: 'Keep every catch you land',
@@ -43,6 +46,7 @@ export function Paywall({ feature, isInline }: PaywallProps): ReactNode {
   const { billing } = useDependencies()
   const user = useUser()
   const isConfigured = useCapabilities().data?.billing !== false
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT
   const [plan, setPlan] = useState<ProPlan>('pro_annual')
   // Prices are not kept across restarts, so an old one is never offered.
   const offersQuery = useQuery({
@@ -108,8 +112,9 @@ export function Paywall({ feature, isInline }: PaywallProps): ReactNode {
   return (
     <ScrollBody contentStyle={styles.content} footer={footer}>
       {introduction}
+      {isShortWindow && planPicker}
       <PlanComparison />
-      {planPicker}
+      {!isShortWindow && planPicker}
     </ScrollBody>
   )
 }
