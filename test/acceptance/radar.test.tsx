@@ -66,6 +66,17 @@ describe('radar', () => {
     expect(map.listTileOverlays()).toEqual([])
   })
 
+  it('stays unavailable after a pan until tiles load again', async () => {
+    const { map, testContext } = await openMap()
+    testContext.interceptRequests(/radar\/tiles/, () => Promise.reject(new TypeError('Network request failed')))
+    await pressButton('Show radar')
+    await screen.findByText('Radar unavailable')
+
+    map.panTo({ lat: 36, lng: -98 })
+
+    expect(map.listTileOverlays()).toEqual([])
+  })
+
   it('drops the overlay when its newest frame is too old', async () => {
     const { map, testContext } = await openMap()
     await showRadar()

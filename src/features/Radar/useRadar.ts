@@ -70,7 +70,7 @@ function useRadarState(playback: Playback | null, setPlayback: (playback: Playba
   const frames = page?.items ?? []
   const frameIndex = findFrameIndex(frames, playback?.frameId)
   const frame = frames[frameIndex]
-  const probe = useRadarProbe(frame?.id)
+  const { hasProbeFailed, probe } = useRadarProbe(frame?.id)
   const isAdvancing = playback?.isPlaying === true && isFocused && probe.isSuccess
   const nextFrameId = (frames[frameIndex + 1] ?? frames[0])?.id
   const durationMs = frameIndex === frames.length - 1 ? NEWEST_FRAME_DURATION_MS : FRAME_DURATION_MS
@@ -88,10 +88,10 @@ function useRadarState(playback: Playback | null, setPlayback: (playback: Playba
   if (!playback) {
     return { status: 'off' }
   }
-  if (!isOnline || hasLastFetchFailed(query) || hasLastFetchFailed(probe)) {
+  if (!isOnline || hasLastFetchFailed(query) || hasProbeFailed) {
     return {
       failure: isOnline ? 'requestFailed' : 'offline',
-      retry: hasLastFetchFailed(probe) ? probe.refetch : query.refetch,
+      retry: hasProbeFailed ? probe.refetch : query.refetch,
       status: 'unavailable'
     }
   }
