@@ -16,7 +16,6 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   'react-native',
   'robust-predicates',
   'standard-navigation',
-  'supercluster',
   'tinyqueue'
 ]
 
