@@ -29,7 +29,7 @@ export type AppDependencies = AppServices & {
   catchDraftRepository: DraftStore<CatchDraft>
   catchRepository: CatchStore
   clearPrivateCaches: () => void
-  draftStore: DraftStore<HazardDraft>
+  hazardDraftRepository: DraftStore<HazardDraft>
   hazardIndexStore: HazardIndexStore
   hazardRepository: HazardStore
   lakeRepository: LakeStore

@@ -48,7 +48,7 @@ export function createAppDependencies(services: AppServices): AppDependencies {
       catchRepository.clearCatches()
       services.clearFileCaches().catch(errorReporter.captureError)
     },
-    draftStore: createDraftStore(storage, { key: 'hazardDrafts', version: 1 }),
+    hazardDraftRepository: createDraftStore(storage, { key: 'hazardDrafts', version: 1 }),
     hazardIndexStore: createHazardIndexStore(hazardRepository, pendingActionRepository, sessionRepository),
     hazardRepository,
     lakeRepository: createLakeStore(storage),

@@ -5,7 +5,9 @@ import { createHazardDraft, type CreateHazardDraftDependencies } from './createH
 
 const DOUBLE_TAP_INTERVAL_MS = 1000
 
-export type MarkHazardDependencies = CreateHazardDraftDependencies & { draftStore: DraftRepository<HazardDraft> }
+export type MarkHazardDependencies = CreateHazardDraftDependencies & {
+  hazardDraftRepository: DraftRepository<HazardDraft>
+}
 
 /** Stores the position of `fix` and the time as a draft. The second tap of a double tap returns the first one's draft. */
 export function markHazard(
@@ -14,7 +16,7 @@ export function markHazard(
   { fix, hasSignal }: { fix: LocationFix; hasSignal: boolean }
 ): HazardDraft {
   const now = dependencies.now()
-  const recentDraft = dependencies.draftStore
+  const recentDraft = dependencies.hazardDraftRepository
     .listDrafts()
     .find(draft => draft.isMarked && Math.abs(now.getTime() - Date.parse(draft.observedAt)) < DOUBLE_TAP_INTERVAL_MS)
   if (recentDraft) {
@@ -23,7 +25,7 @@ export function markHazard(
 
   const positionSource: PositionSource = hasSignal ? getFixPositionSource(fix, now) : { kind: 'unreliable' }
   const draft = { ...createHazardDraft(dependencies, userId, fix.position, positionSource), isMarked: true }
-  dependencies.draftStore.saveDraft(draft)
+  dependencies.hazardDraftRepository.saveDraft(draft)
 
   return draft
 }

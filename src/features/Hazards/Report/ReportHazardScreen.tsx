@@ -22,8 +22,8 @@ import { useHazardForm, type HazardFormHandle } from './useHazardForm'
 type ReportHazardScreenProps = { draftId: string }
 
 export function ReportHazardScreen({ draftId }: ReportHazardScreenProps): ReactNode {
-  const { draftStore } = useDependencies()
-  const [draft] = useState(() => draftStore.getState().draftsById[draftId])
+  const { hazardDraftRepository } = useDependencies()
+  const [draft] = useState(() => hazardDraftRepository.getState().draftsById[draftId])
 
   return draft ? <DraftEditor draft={draft} /> : <NotFoundScreen />
 }
@@ -43,7 +43,7 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
 
   function closeDraft(nextHref?: Href): void {
     setDuplicate(undefined)
-    dependencies.draftStore.removeDraft(draft.id)
+    dependencies.hazardDraftRepository.removeDraft(draft.id)
     releasePhoto(dependencies, user?.id, form.getValues('photo'))
     guard.closeScreen(nextHref)
   }
@@ -108,29 +108,29 @@ function hasDetails({ fields, photo }: HazardSubmission): boolean {
 
 /** Stores each change to the form, and removes a draft that the user leaves empty, unless it is a mark. */
 function useDraftPersistence(draft: HazardDraft, form: HazardFormHandle): void {
-  const { draftStore } = useDependencies()
+  const { hazardDraftRepository } = useDependencies()
   const navigation = useNavigation()
 
   useEffect(
     () =>
       form.subscribe({
         callback: ({ values }) => {
-          if (draft.id in draftStore.getState().draftsById) {
-            draftStore.saveDraft({ ...draft, values })
+          if (draft.id in hazardDraftRepository.getState().draftsById) {
+            hazardDraftRepository.saveDraft({ ...draft, values })
           }
         },
         formState: { values: true }
       }),
-    [draft, draftStore, form]
+    [draft, hazardDraftRepository, form]
   )
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
         if (!draft.isMarked && !hasUserInput(form.getValues())) {
-          draftStore.removeDraft(draft.id)
+          hazardDraftRepository.removeDraft(draft.id)
         }
       }),
-    [draft, draftStore, form, navigation]
+    [draft, hazardDraftRepository, form, navigation]
   )
 }

@@ -28,7 +28,7 @@ export function useStartReport(): ReportStarters {
   function openDraft(position: Position, positionSource: PositionSource): void {
     if (!isOpeningRef.current) {
       const draft = createHazardDraft(dependencies, user?.id ?? null, position, positionSource)
-      dependencies.draftStore.saveDraft(draft)
+      dependencies.hazardDraftRepository.saveDraft(draft)
       isOpeningRef.current = true
       router.push(`/report/${draft.id}`)
     }

@@ -28,7 +28,7 @@ export function MarkRow({ draft }: MarkRowProps): ReactNode {
 
   function removeDraft(): void {
     setIsPromptOpen(false)
-    dependencies.draftStore.removeDraft(draft.id)
+    dependencies.hazardDraftRepository.removeDraft(draft.id)
     releasePhoto(dependencies, user?.id, draft.values.photo)
   }
 

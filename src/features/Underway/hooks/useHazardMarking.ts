@@ -40,7 +40,7 @@ export function useHazardMarking({ lastTrack, track }: TripState): HazardMarking
   }
 
   function removeMark(draft: HazardDraft): void {
-    dependencies.draftStore.removeDraft(draft.id)
+    dependencies.hazardDraftRepository.removeDraft(draft.id)
     setUndoableDraft(undefined)
   }
 

@@ -16,7 +16,7 @@ import type { Voice } from './useVoice'
 
 /** Runs a trip for as long as it is mounted, and gives each of its events speech and a haptic. */
 export function useTrip(speakMessage: Voice['speakMessage']): TripState {
-  const { draftStore, errorReporter, hazardIndexStore, locationStore, mapStore, now } = useDependencies()
+  const { errorReporter, hazardDraftRepository, hazardIndexStore, locationStore, mapStore, now } = useDependencies()
   const distanceUnit = useSetting('distanceUnit')
   const isForeground = useIsForeground()
   const [trip, setTrip] = useState(INITIAL_TRIP_STATE)
@@ -25,7 +25,7 @@ export function useTrip(speakMessage: Voice['speakMessage']): TripState {
       getHazardIndex: hazardIndexStore.getState,
       // A mark is a danger to this boat whichever account made it.
       listMarks: () =>
-        draftStore
+        hazardDraftRepository
           .listDrafts()
           .filter(draft => draft.isMarked)
           .map(buildMarkedHazard),

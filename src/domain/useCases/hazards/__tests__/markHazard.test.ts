@@ -9,9 +9,9 @@ import { markHazard, type MarkHazardDependencies } from '../markHazard'
 const LIVE_POSITION = { fix: buildFix(), hasSignal: true }
 
 function buildDependencies(): MarkHazardDependencies {
-  const draftStore = createDraftStore<HazardDraft>(createMemoryStorage(), { key: 'drafts', version: 1 })
+  const hazardDraftRepository = createDraftStore<HazardDraft>(createMemoryStorage(), { key: 'drafts', version: 1 })
 
-  return { createUuid: uniqueId, draftStore, now: () => NOW }
+  return { createUuid: uniqueId, hazardDraftRepository, now: () => NOW }
 }
 
 it('stores the position and the time', () => {
@@ -19,7 +19,7 @@ it('stores the position and the time', () => {
 
   markHazard(dependencies, USER_ID, LIVE_POSITION)
 
-  expect(dependencies.draftStore.listDrafts()).toMatchObject([
+  expect(dependencies.hazardDraftRepository.listDrafts()).toMatchObject([
     { isMarked: true, observedAt: NOW.toISOString(), values: { position: ORIGIN, positionSource: { kind: 'gps' } } }
   ])
 })
@@ -39,5 +39,5 @@ it.each([
 
   markHazard({ ...dependencies, now: () => new Date(NOW.getTime() + intervalMs) }, USER_ID, LIVE_POSITION)
 
-  expect(dependencies.draftStore.listDrafts()).toHaveLength(expectedCount)
+  expect(dependencies.hazardDraftRepository.listDrafts()).toHaveLength(expectedCount)
 })
