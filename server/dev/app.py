@@ -1,8 +1,8 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from covewatch.api.checksums import MD5_HEADER, SIZE_HEADER
 from covewatch.app import create_app
-from covewatch.checksums import MD5_HEADER, SIZE_HEADER
 from covewatch.clock import SystemClock
 from covewatch.providers import create_providers
 from covewatch.settings import load_settings

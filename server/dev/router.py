@@ -8,16 +8,16 @@ from fastapi import APIRouter, Query, Request
 from covewatch.accounts.models import UserRole
 from covewatch.accounts.schemas import Email
 from covewatch.accounts.service import get_or_create_user
+from covewatch.api.dependencies import NowDep, SettingsDep
+from covewatch.api.schemas import ApiModel
 from covewatch.auth.dependencies import UserDep
 from covewatch.auth.sessions import create_session_token
 from covewatch.billing.models import SubscriptionPlan, SubscriptionStatus
 from covewatch.billing.schemas import Subscription
 from covewatch.billing.service import get_subscription
 from covewatch.database import SessionDep
-from covewatch.dependencies import NowDep, SettingsDep
 from covewatch.errors import InvalidInputError
 from covewatch.mail.sender import MailMessage
-from covewatch.schemas import ApiModel
 from dev.billing.events import SubscriptionUpdate, update_subscription
 from dev.mail import ConsoleMailSender
 from dev.push import ConsolePushSender

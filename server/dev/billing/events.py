@@ -8,10 +8,10 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.schemas import API_PREFIX, ApiModel, Timestamp
 from covewatch.billing.models import ProPlan, Subscription, SubscriptionPlan, SubscriptionStatus
 from covewatch.billing.schemas import BillingEventCreate
 from covewatch.billing.signatures import SIGNATURE_HEADER, TIMESTAMP_HEADER, compute_signature
-from covewatch.schemas import API_PREFIX, ApiModel, Timestamp
 
 PERIOD_LENGTHS_BY_PLAN = {ProPlan.PRO_MONTHLY: timedelta(days=30), ProPlan.PRO_ANNUAL: timedelta(days=365)}
 TIMES_SINCE_PERIOD_END_BY_STATUS = {

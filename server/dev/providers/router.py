@@ -5,13 +5,13 @@ from fastapi import APIRouter, Request
 from pydantic import Field
 from sqlalchemy import delete, update
 
+from covewatch.api.dependencies import NowDep
+from covewatch.api.schemas import ApiModel
 from covewatch.database import SessionDep
-from covewatch.dependencies import NowDep
 from covewatch.errors import ConflictError
 from covewatch.providers import ProviderName
 from covewatch.radar.models import RadarTile
 from covewatch.radar.service import FRAME_LIST_CACHE_POLICY, SOURCE_TILE_CACHE_POLICY
-from covewatch.schemas import ApiModel
 from covewatch.upstream.models import CacheEntry
 from covewatch.weather.service import FORECAST_CACHE_POLICY
 from dev.providers.transport import FailureMode, FakeTransport

@@ -9,20 +9,21 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
-from covewatch.access_log import AccessLogMiddleware
 from covewatch.accounts.router import router as accounts_router
 from covewatch.alerts.router import router as alerts_router
+from covewatch.api.access_log import AccessLogMiddleware
+from covewatch.api.body_limit import BodyLimitMiddleware
+from covewatch.api.cache_control import NoStoreMiddleware
+from covewatch.api.error_handlers import register_error_handlers
+from covewatch.api.schemas import API_PREFIX, ErrorResponse
 from covewatch.auth.address_limit import create_address_limiter
 from covewatch.auth.router import router as auth_router
 from covewatch.bathymetry.router import router as bathymetry_router
 from covewatch.billing.router import router as billing_router
-from covewatch.body_limit import BodyLimitMiddleware
-from covewatch.cache_control import NoStoreMiddleware
 from covewatch.capabilities.router import router as capabilities_router
 from covewatch.catches.router import router as catches_router
 from covewatch.curation.router import router as curation_router
 from covewatch.database import open_session_factory
-from covewatch.error_handlers import register_error_handlers
 from covewatch.events.listener import run_revision_listener
 from covewatch.events.router import router as events_router
 from covewatch.fish_ids.router import router as fish_ids_router
@@ -39,7 +40,6 @@ from covewatch.offline_packs.router import router as offline_packs_router
 from covewatch.planner.router import outlook_router, plans_router
 from covewatch.providers import Providers
 from covewatch.radar.router import router as radar_router
-from covewatch.schemas import API_PREFIX, ErrorResponse
 from covewatch.settings import Settings
 from covewatch.species.router import router as species_router
 from covewatch.weather.router import router as weather_router

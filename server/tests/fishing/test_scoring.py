@@ -2,6 +2,7 @@ from datetime import UTC, timedelta
 
 import pytest
 
+from covewatch.api.schemas import build_local_time
 from covewatch.fishing.models import WaterClarity
 from covewatch.fishing.rules import (
     SunEvent,
@@ -14,7 +15,6 @@ from covewatch.fishing.rules import (
 )
 from covewatch.fishing.schemas import FishingHour
 from covewatch.fishing.scoring import build_factors, find_fishing_windows
-from covewatch.schemas import build_local_time
 from covewatch.times import ONE_HOUR
 from tests.fakes.clock import START_TIME, build_hour_range
 

@@ -9,8 +9,8 @@ from pydantic_core import PydanticCustomError
 
 from covewatch.accounts.emails import normalize_email
 from covewatch.accounts.models import UserRole
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
-from covewatch.validation_messages import USER_MESSAGE_ERROR_TYPE
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
+from covewatch.api.validation_messages import USER_MESSAGE_ERROR_TYPE
 
 
 def validate_email_field(email: str) -> str:

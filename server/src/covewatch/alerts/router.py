@@ -6,9 +6,9 @@ from covewatch.alerts import device_tokens, service
 from covewatch.alerts.errors import PushNotConfiguredError
 from covewatch.alerts.schemas import AlertPositionUpdate, AlertSettings, AlertSettingsUpdate, DeviceTokenCreate
 from covewatch.alerts.sender import PushToken
+from covewatch.api.dependencies import NowDep, ProvidersDep
 from covewatch.auth.dependencies import AuthenticationDep
 from covewatch.database import SessionDep
-from covewatch.dependencies import NowDep, ProvidersDep
 
 router = APIRouter(prefix="/me", tags=["alerts"])
 

@@ -4,8 +4,8 @@ from typing import Annotated
 from pydantic import Field, StrictBool
 
 from covewatch.alerts.sender import DevicePlatform
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
 from covewatch.lakes.schemas import Position
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
 
 MAX_TOKEN_LENGTH = 1024
 

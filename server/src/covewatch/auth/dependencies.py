@@ -4,9 +4,9 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from covewatch.accounts.models import User, UserRole
+from covewatch.api.dependencies import NowDep, SettingsDep
 from covewatch.auth.sessions import Authentication, authenticate_token
 from covewatch.database import SessionDep
-from covewatch.dependencies import NowDep, SettingsDep
 from covewatch.errors import ForbiddenError, UnauthorizedError
 
 CredentialsDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]

@@ -5,9 +5,9 @@ from pydantic import AfterValidator
 from pydantic_core import PydanticCustomError
 
 from covewatch.accounts.schemas import Email, User
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
+from covewatch.api.validation_messages import USER_MESSAGE_ERROR_TYPE
 from covewatch.auth.codes import CODE_LENGTH
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
-from covewatch.validation_messages import USER_MESSAGE_ERROR_TYPE
 
 
 def validate_code_format(code: str) -> str:

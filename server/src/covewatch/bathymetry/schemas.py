@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field, StrictBool
 
-from covewatch.schemas import ApiModel, Timestamp
+from covewatch.api.schemas import ApiModel, Timestamp
 
 
 class DepthBand(ApiModel):

@@ -3,13 +3,13 @@ from typing import Annotated
 from fastapi import Depends, Header, Request
 
 from covewatch.accounts.models import User
+from covewatch.api.dependencies import NowDep, SettingsDep
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
 from covewatch.billing.errors import BillingNotConfiguredError, ProRequiredError
 from covewatch.billing.models import Subscription
 from covewatch.billing.rules import has_pro_entitlement
 from covewatch.billing.signatures import SIGNATURE_HEADER, TIMESTAMP_HEADER, verify_signature
 from covewatch.database import SessionDep
-from covewatch.dependencies import NowDep, SettingsDep
 from covewatch.settings import BillingSettings
 
 

@@ -8,11 +8,11 @@ import jwt
 from httpx import URL
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.schemas import ApiModel
 from covewatch.auth.sessions import load_signing_key
 from covewatch.billing.errors import AlreadySubscribedError, NoSubscriptionError
 from covewatch.billing.models import ProPlan, Subscription
 from covewatch.billing.rules import has_pro_entitlement
-from covewatch.schemas import ApiModel
 from covewatch.settings import BillingSettings
 
 PAGE_TOKEN_LIFETIME = timedelta(minutes=30)

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
 from covewatch.billing.models import ProPlan, SubscriptionPlan, SubscriptionStatus
-from covewatch.pagination import Page
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Timestamp
 
 VendorId = Annotated[str, Field(min_length=1, max_length=255), NORMALIZED_TEXT]
 

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
-from covewatch.dependencies import ProvidersDep, SettingsDep
-from covewatch.schemas import ApiModel
+from covewatch.api.dependencies import ProvidersDep, SettingsDep
+from covewatch.api.schemas import ApiModel
 
 router = APIRouter(tags=["capabilities"])
 

@@ -3,12 +3,12 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.pagination import TimestampCursor, build_cursor_condition, split_page
 from covewatch.catches import schemas
 from covewatch.catches.models import Catch
 from covewatch.catches.rules import FREE_CATCH_LIMIT
 from covewatch.catches.versions import get_log_version
 from covewatch.lakes.models import Lake
-from covewatch.pagination import TimestampCursor, build_cursor_condition, split_page
 
 
 async def serialize_catch(session: AsyncSession, *, catch: Catch) -> schemas.Catch:

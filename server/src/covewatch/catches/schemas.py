@@ -5,10 +5,10 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 from pydantic.json_schema import SkipJsonSchema
 
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
 from covewatch.catches.rules import MAX_LENGTH_IN, MAX_NOTE_LENGTH, MAX_WEIGHT_LB
-from covewatch.pagination import Page
 from covewatch.photos.schemas import RecordWithPhoto
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
 from covewatch.species.schemas import SpeciesName
 
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), NORMALIZED_TEXT]

@@ -5,11 +5,11 @@ from uuid import UUID, uuid4
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
+from covewatch.api.schemas import NORMALIZED_TEXT, UNIQUE_ITEMS, ApiModel, Latitude, Longitude
 from covewatch.bathymetry.schemas import DepthChart
 from covewatch.fishing.schemas import FishingGuide, FishingGuideUpdate
 from covewatch.levels.schemas import Gauge, LevelFt, LevelReading
 from covewatch.marinas.schemas import MarinaSummary
-from covewatch.schemas import NORMALIZED_TEXT, UNIQUE_ITEMS, ApiModel, Latitude, Longitude
 from covewatch.zones.schemas import FishingZone
 
 Name = Annotated[str, Field(min_length=1, max_length=100), NORMALIZED_TEXT]

@@ -7,10 +7,10 @@ from typing import Annotated
 
 from pydantic import BaseModel, Field, SecretStr, StrictBool
 
+from covewatch.api.schemas import NORMALIZED_TEXT
 from covewatch.fish_ids.rules import MAX_CANDIDATE_COUNT
 from covewatch.fish_ids.schemas import SpeciesCandidate
 from covewatch.photos.processing import downscale_jpeg
-from covewatch.schemas import NORMALIZED_TEXT
 from covewatch.settings import FishIdSettings
 from covewatch.species.schemas import FishSpecies, SpeciesName
 from covewatch.upstream.client import ProviderClient, ProviderError, parse_response

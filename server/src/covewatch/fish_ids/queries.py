@@ -3,10 +3,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, build_cursor_condition, split_page
 from covewatch.fish_ids import schemas
 from covewatch.fish_ids.errors import FishIdNotFoundError
 from covewatch.fish_ids.models import FishId
-from covewatch.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, build_cursor_condition, split_page
 
 
 async def get_own_fish_id(session: AsyncSession, *, fish_id_id: UUID, user_id: UUID) -> FishId:

@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field, computed_field
 
-from covewatch.pagination import Page
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import ApiModel
 from covewatch.photos.schemas import build_photo_url
 from covewatch.photos.storage import PhotoSize
-from covewatch.schemas import ApiModel
 
 
 class FishIdCreate(ApiModel):

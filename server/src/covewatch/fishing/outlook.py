@@ -1,10 +1,10 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from covewatch.api.schemas import build_local_time
 from covewatch.fishing.models import WaterClarity
 from covewatch.fishing.schemas import FishingOutlook
 from covewatch.fishing.scoring import find_fishing_windows, score_hours
-from covewatch.schemas import build_local_time
 from covewatch.times import TimeRange, get_day_range
 from covewatch.weather.cautions import find_cautions_shown_before
 from covewatch.weather.open_meteo import ATTRIBUTION

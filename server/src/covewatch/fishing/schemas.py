@@ -4,9 +4,9 @@ from uuid import UUID
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
+from covewatch.api.schemas import NORMALIZED_TEXT, UNIQUE_ITEMS, ApiModel, Attribution, LocalTime, LocalTimeRange
 from covewatch.fishing.models import WaterClarity
 from covewatch.fishing.rules import FishingRating, PressureTrend, SunEventKind, WindStrength
-from covewatch.schemas import NORMALIZED_TEXT, UNIQUE_ITEMS, ApiModel, Attribution, LocalTime, LocalTimeRange
 from covewatch.species.schemas import FishSpecies, SpeciesIds
 from covewatch.weather.schemas import WeatherCaution
 

@@ -3,11 +3,11 @@
 from collections.abc import Sequence
 from datetime import tzinfo
 
+from covewatch.api.schemas import build_local_time
 from covewatch.fishing import rules, schemas
 from covewatch.fishing.models import WaterClarity
 from covewatch.fishing.rules import PressureTrend, SunEvent, SunEventKind, WindStrength
 from covewatch.runs import find_runs
-from covewatch.schemas import build_local_time
 from covewatch.times import ONE_HOUR
 from covewatch.weather.data import SunDay, WeatherData
 from covewatch.weather.schemas import DetailedForecastHour

@@ -5,12 +5,12 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.schemas import build_optional_local_time
 from covewatch.fishing import schemas
 from covewatch.fishing.models import LakeFishing
 from covewatch.fishing.outlook import build_fishing_outlook
 from covewatch.lakes.models import Lake
 from covewatch.providers import Providers
-from covewatch.schemas import build_optional_local_time
 from covewatch.species.service import check_species_exist, load_species_by_id
 from covewatch.weather.service import find_weather
 

@@ -4,10 +4,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.models import User
+from covewatch.api.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, build_cursor_condition, split_page
 from covewatch.hazards import schemas
 from covewatch.hazards.models import Hazard, HazardVote, VoteKind
 from covewatch.lakes.models import Lake
-from covewatch.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, build_cursor_condition, split_page
 
 # Lists select these columns, because loading ORM entities takes several times as long.
 HAZARD_COLUMNS = [Hazard.__table__.columns[field_name] for field_name in schemas.Hazard.model_fields]

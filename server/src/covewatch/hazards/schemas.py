@@ -5,11 +5,11 @@ from uuid import UUID
 from pydantic import Field, computed_field
 from pydantic.json_schema import SkipJsonSchema
 
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
 from covewatch.hazards.models import HazardStatus, HazardType, VoteKind
 from covewatch.hazards.rules import MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT
-from covewatch.pagination import Page
 from covewatch.photos.schemas import RecordWithPhoto
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
 
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), NORMALIZED_TEXT]
 DepthFt = Annotated[float, Field(ge=MIN_DEPTH_FT, le=MAX_DEPTH_FT, description="Negative above the surface.")]

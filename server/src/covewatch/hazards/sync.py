@@ -9,13 +9,13 @@ from pydantic import BaseModel, NonNegativeInt
 from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from covewatch.api.pagination import decode_cursor, split_page
 from covewatch.database import SessionFactory, begin_connection
 from covewatch.hazards import schemas
 from covewatch.hazards.models import Hazard, HazardStatus, HazardTombstone
 from covewatch.hazards.queries import HAZARD_COLUMNS
 from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import Lake
-from covewatch.pagination import decode_cursor, split_page
 
 DELTA_PAGE_SIZE = 1000
 

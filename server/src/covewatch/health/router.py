@@ -3,8 +3,8 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
+from covewatch.api.schemas import ApiModel
 from covewatch.database import SessionDep
-from covewatch.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
 

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
+from covewatch.api.pagination import DEFAULT_PAGE_SIZE
+from covewatch.api.schemas import NORMALIZED_TEXT, Latitude, Longitude
 from covewatch.database import SessionDep
 from covewatch.errors import InvalidInputError
 from covewatch.lakes import service
 from covewatch.lakes.coordinates import check_coordinate_pair
 from covewatch.lakes.schemas import Bounds, Lake, LakeBoundary, LakePage, Position
-from covewatch.pagination import DEFAULT_PAGE_SIZE
-from covewatch.schemas import NORMALIZED_TEXT, Latitude, Longitude
 
 MAX_PAGE_SIZE = 200
 MAX_QUERY_LENGTH = 100

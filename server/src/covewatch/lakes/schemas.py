@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from covewatch.pagination import Page
-from covewatch.schemas import ApiModel, Latitude, Longitude
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import ApiModel, Latitude, Longitude
 
 
 class Position(ApiModel):

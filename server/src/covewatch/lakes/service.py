@@ -7,13 +7,13 @@ from shapely.geometry import mapping
 from sqlalchemy import ColumnElement, Double, exists, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.pagination import DEFAULT_PAGE_SIZE, decode_cursor, split_page
 from covewatch.bathymetry.service import load_public_tile_urls
 from covewatch.lakes import schemas
 from covewatch.lakes.dependencies import require_lake
 from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary, LakeSubdivision
 from covewatch.lakes.search import build_name_match
-from covewatch.pagination import DEFAULT_PAGE_SIZE, decode_cursor, split_page
 
 MAX_CURSOR_OFFSET = 10_000_000
 

@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.schemas import build_local_time
 from covewatch.lakes.models import Lake
 from covewatch.levels import schemas
 from covewatch.levels.models import LakeGauge, LakeLevelReading
@@ -16,7 +17,6 @@ from covewatch.levels.rules import (
     calculate_difference_ft,
     list_qualifier_labels,
 )
-from covewatch.schemas import build_local_time
 from covewatch.times import UNIX_EPOCH
 
 SERIES_INTERVAL = timedelta(hours=6)

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, LocalTime, Timestamp
 from covewatch.levels.rules import MAX_LEVEL_FT, MIN_LEVEL_FT
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, LocalTime, Timestamp
 
 LevelFt = Annotated[float, Field(ge=MIN_LEVEL_FT, le=MAX_LEVEL_FT)]
 

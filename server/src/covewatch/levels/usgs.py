@@ -6,7 +6,7 @@ from datetime import datetime
 
 from pydantic import BaseModel, HttpUrl
 
-from covewatch.schemas import Timestamp
+from covewatch.api.schemas import Timestamp
 from covewatch.upstream.client import ProviderClient, ProviderError, parse_response
 
 SOURCE_NAME = "USGS"

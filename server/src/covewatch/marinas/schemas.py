@@ -5,11 +5,11 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, computed_field
 from pydantic_core import PydanticCustomError
 
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import ApiModel, Timestamp
+from covewatch.api.validation_messages import USER_MESSAGE_ERROR_TYPE
 from covewatch.marinas.models import FuelReportStatus, FuelType
 from covewatch.marinas.rules import MAX_CURRENT_REPORT_AGE, MAX_PRICE_PER_GAL, MIN_PRICE_PER_GAL, PRICE_DECIMAL_PLACES
-from covewatch.pagination import Page
-from covewatch.schemas import ApiModel, Timestamp
-from covewatch.validation_messages import USER_MESSAGE_ERROR_TYPE
 
 PRICE_RANGE_MESSAGE = f"Enter a price between ${MIN_PRICE_PER_GAL:.2f} and ${MAX_PRICE_PER_GAL:.2f}."
 PRICE_PRECISION_MESSAGE = f"Use at most {PRICE_DECIMAL_PLACES} decimal places."

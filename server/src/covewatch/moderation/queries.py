@@ -7,6 +7,7 @@ from sqlalchemy import Select, literal, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.models import User
+from covewatch.api.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, decode_cursor, split_page
 from covewatch.hazards import schemas as hazard_schemas
 from covewatch.hazards.models import Hazard
 from covewatch.lakes.models import Lake
@@ -19,7 +20,6 @@ from covewatch.moderation.schemas import (
     ModerationItem,
     ModerationItemPage,
 )
-from covewatch.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, decode_cursor, split_page
 
 ITEM_STATEMENTS = [
     select(literal(model.item_kind.value).label("kind"), model.id, model.flagged_at, model.hidden_at)

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
+from covewatch.api.dependencies import NowDep
 from covewatch.auth.dependencies import ModeratorDep, require_moderator
 from covewatch.database import SessionDep
-from covewatch.dependencies import NowDep
 from covewatch.moderation import queries, service
 from covewatch.moderation.schemas import ModerationDecisionCreate, ModerationItemPage
 

@@ -3,11 +3,11 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import ApiModel
 from covewatch.hazards.schemas import Hazard
 from covewatch.marinas.schemas import FuelReport
 from covewatch.moderation.rules import ModerationDecision
-from covewatch.pagination import Page
-from covewatch.schemas import ApiModel
 
 
 class ModerationDecisionCreate(ApiModel):

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from pydantic import Field
 
+from covewatch.api.schemas import ApiModel
 from covewatch.bathymetry.schemas import DepthChart, DepthContour
 from covewatch.fishing.schemas import LakeClarity, LakeFishing
 from covewatch.hazards.schemas import HazardDelta
 from covewatch.lakes.schemas import Lake, LakeBoundary
 from covewatch.levels.schemas import LakeLevels
 from covewatch.marinas.schemas import MarinaPage
-from covewatch.schemas import ApiModel
 from covewatch.weather.schemas import Forecast
 from covewatch.zones.schemas import FishingZonePage
 

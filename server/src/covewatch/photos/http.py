@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import Depends, Response
 
-from covewatch.dependencies import SettingsDep
+from covewatch.api.dependencies import SettingsDep
 from covewatch.photos.storage import PhotoStorage
 
 JPEG_MEDIA_TYPE = "image/jpeg"

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
+from covewatch.api.schemas import API_PREFIX, ApiModel
 from covewatch.photos.storage import PhotoSize
-from covewatch.schemas import API_PREFIX, ApiModel
 
 
 def build_photo_url(record_path: str, *, photo_id: UUID, size: PhotoSize) -> str:

@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from datetime import date, datetime, tzinfo
 
+from covewatch.api.schemas import build_local_time, build_local_time_range
 from covewatch.fishing.rules import calculate_mean_score, get_rating
 from covewatch.fishing.schemas import FishingHour
 from covewatch.fishing.scoring import find_fishing_windows, score_hours
 from covewatch.planner.forecasts import LakeForecast
 from covewatch.planner.rules import CandidateHour, find_best_window
 from covewatch.planner.schemas import BestWindow, DayOutlook, DayOutlookHour
-from covewatch.schemas import build_local_time, build_local_time_range
 from covewatch.times import TimeRange, get_day_range
 from covewatch.weather.cautions import find_cautions
 from covewatch.weather.data import SunDay

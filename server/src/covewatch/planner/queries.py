@@ -10,9 +10,9 @@ from pydantic import BaseModel
 from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.pagination import DEFAULT_PAGE_SIZE, decode_cursor, split_page
 from covewatch.database import SessionFactory
 from covewatch.lakes.models import Lake
-from covewatch.pagination import DEFAULT_PAGE_SIZE, decode_cursor, split_page
 from covewatch.planner import schemas
 from covewatch.planner.errors import DayPlanNotFoundError
 from covewatch.planner.forecasts import find_lake_forecast, load_forecasts_by_lake_id

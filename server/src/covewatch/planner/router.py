@@ -5,10 +5,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Response
 
+from covewatch.api.dependencies import NowDep, ProvidersDep
 from covewatch.auth.dependencies import UserDep
 from covewatch.billing.dependencies import IsProDep, ProUserDep, require_pro_user
 from covewatch.database import SessionDep, SessionFactoryDep
-from covewatch.dependencies import NowDep, ProvidersDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.planner import queries, service
 from covewatch.planner.schemas import DayOutlook, DayPlan, DayPlanCreate, DayPlanPage, DayPlanUpdate

@@ -4,11 +4,11 @@ from uuid import UUID
 
 from pydantic import Field
 
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Attribution, LocalTime, LocalTimeRange
 from covewatch.fishing.rules import FishingRating
 from covewatch.fishing.schemas import FishingWindow
-from covewatch.pagination import Page
 from covewatch.planner.rules import BestWindowChange
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel, Attribution, LocalTime, LocalTimeRange
 from covewatch.weather.schemas import DetailedForecastHour, ForecastDay, WeatherCaution
 
 Notes = Annotated[str, Field(max_length=1000), NORMALIZED_TEXT]

@@ -3,13 +3,13 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from covewatch.api.schemas import build_local_time, build_optional_local_time
 from covewatch.lakes.models import Lake
 from covewatch.planner import schemas
 from covewatch.planner.forecasts import LakeForecast
 from covewatch.planner.models import DayPlan
 from covewatch.planner.outlook import build_day_outlook
 from covewatch.planner.rules import BestWindowChange, classify_window_change
-from covewatch.schemas import build_local_time, build_optional_local_time
 from covewatch.times import TimeRange, get_day_range
 
 

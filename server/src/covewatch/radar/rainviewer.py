@@ -6,9 +6,9 @@ from hashlib import sha256
 
 from pydantic import BaseModel, Field, HttpUrl
 
+from covewatch.api.schemas import Attribution, Timestamp
 from covewatch.radar.schemas import RadarLegendStop
 from covewatch.radar.tiles import SOURCE_TILE_SIZE_PIXELS, TileIndex, decode_source_tile
-from covewatch.schemas import Attribution, Timestamp
 from covewatch.upstream.client import ProviderClient, ProviderError, parse_response
 
 ATTRIBUTION = Attribution(text="Weather data by RainViewer", url="https://www.rainviewer.com/")

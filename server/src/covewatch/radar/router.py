@@ -3,12 +3,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Response
 
+from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
 from covewatch.database import SessionDep
-from covewatch.dependencies import NowDep, ProvidersDep
 from covewatch.radar import service
 from covewatch.radar.schemas import RadarFramePage
 from covewatch.radar.tiles import TileIndex
-from covewatch.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
 
 router = APIRouter(prefix="/radar", tags=["radar"])
 

@@ -2,8 +2,8 @@ from datetime import datetime
 
 from pydantic import Field
 
-from covewatch.pagination import Page
-from covewatch.schemas import ApiModel, Attribution
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import ApiModel, Attribution
 
 
 class RadarFrame(ApiModel):

@@ -9,13 +9,13 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.schemas import API_PREFIX
 from covewatch.errors import NotFoundError, ServiceUnavailableError
 from covewatch.providers import Providers
 from covewatch.radar.models import RadarTile
 from covewatch.radar.rainviewer import ATTRIBUTION, LEGEND, FrameList
 from covewatch.radar.schemas import RadarFrame, RadarFramePage
 from covewatch.radar.tiles import TileIndex, get_source_index, render_tile
-from covewatch.schemas import API_PREFIX
 from covewatch.upstream.cache import CachePolicy, delete_old_entries, get_cached_content
 
 # One fewer than the provider lists, so that a client's oldest frame still has tiles after the next frame appears.

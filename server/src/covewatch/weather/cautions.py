@@ -1,8 +1,8 @@
 from collections.abc import Sequence
 from datetime import datetime, tzinfo
 
+from covewatch.api.schemas import build_local_time
 from covewatch.runs import find_runs
-from covewatch.schemas import build_local_time
 from covewatch.weather.rules import CAUTION_LEAD_TIME, CautionKind
 from covewatch.weather.schemas import ForecastHour, WeatherCaution
 

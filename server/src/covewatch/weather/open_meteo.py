@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field, NonNegativeFloat, NonNegativeInt, PositiveFloat, model_validator
 
-from covewatch.schemas import Attribution, Timestamp, build_local_time
+from covewatch.api.schemas import Attribution, Timestamp, build_local_time
 from covewatch.times import ONE_HOUR
 from covewatch.upstream.client import ProviderClient, ProviderError, parse_response
 from covewatch.weather.data import SunDay, WeatherData

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from covewatch.schemas import ApiModel, Attribution, LocalTime
+from covewatch.api.schemas import ApiModel, Attribution, LocalTime
 from covewatch.times import ONE_HOUR
 from covewatch.weather.rules import CautionKind, WeatherCondition
 

@@ -5,8 +5,8 @@ from collections.abc import Callable, Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from covewatch.api.schemas import build_local_time, build_optional_local_time
 from covewatch.lakes.models import Lake
-from covewatch.schemas import build_local_time, build_optional_local_time
 from covewatch.times import get_day_range
 from covewatch.weather import schemas
 from covewatch.weather.cautions import find_cautions_shown_before

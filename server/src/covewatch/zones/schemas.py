@@ -3,9 +3,9 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from covewatch.api.pagination import Page
+from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel
 from covewatch.lakes.schemas import Position
-from covewatch.pagination import Page
-from covewatch.schemas import NORMALIZED_TEXT, ApiModel
 from covewatch.species.schemas import FishSpecies, SpeciesIds
 
 Vertex = Annotated[list[float], Field(min_length=2, max_length=2)]

@@ -9,8 +9,8 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, SQLColumnExpression, true, tuple_
 
+from covewatch.api.schemas import ApiModel, Timestamp
 from covewatch.errors import InvalidInputError
-from covewatch.schemas import ApiModel, Timestamp
 
 DEFAULT_PAGE_SIZE = 50
 

@@ -10,11 +10,11 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from covewatch.body_limit import BodyLimitError
+from covewatch.api.body_limit import BodyLimitError
+from covewatch.api.schemas import ErrorResponse
+from covewatch.api.validation_messages import build_field_errors
 from covewatch.errors import ApiError, InvalidInputError, NotFoundError, ServiceUnavailableError
 from covewatch.request_ids import REQUEST_ID_HEADER, current_request_id
-from covewatch.schemas import ErrorResponse
-from covewatch.validation_messages import build_field_errors
 
 logger = logging.getLogger(__name__)
 
