@@ -1,12 +1,11 @@
-import { ModalSheet } from '@components/Sheets/ModalSheet'
+import Wrench from 'lucide-react-native/icons/wrench'
 import { useState, type ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
-import Wrench from 'lucide-react-native/icons/wrench'
 import type { PushSimulationStore } from '../fakes/createSimulatedPushNotifications'
 import type { SimulationStore } from '../fakes/createSimulationStore'
 import { PROVIDER_NAMES } from '../setDevProvider'
 import { DeviceSection } from './DeviceSection'
+import { DevMenuModal } from './DevMenuModal'
 import { IdentifierSection } from './IdentifierSection'
 import { LocationSection } from './LocationSection'
 import { NotificationSection } from './NotificationSection'
@@ -39,21 +38,18 @@ export function DevMenu({ hasDeviceLocation = false, pushStore, simulationStore 
     )
   }
 
-  // The menu is a sibling of the router, and so outside the router's SafeAreaProvider.
   return (
-    <SafeAreaProvider style={StyleSheet.absoluteFill}>
-      <ModalSheet onClose={closeMenu} title="Dev menu">
-        <TestLoginSection onSignIn={closeMenu} />
-        <SubscriptionSection simulationStore={simulationStore} />
-        <LocationSection hasDeviceLocation={hasDeviceLocation} simulationStore={simulationStore} />
-        <DeviceSection simulationStore={simulationStore} />
-        <NotificationSection onTap={closeMenu} pushStore={pushStore} />
-        {PROVIDER_NAMES.map(name => (
-          <ProviderSection key={name} name={name} simulationStore={simulationStore} />
-        ))}
-        <IdentifierSection simulationStore={simulationStore} />
-      </ModalSheet>
-    </SafeAreaProvider>
+    <DevMenuModal onClose={closeMenu}>
+      <TestLoginSection onSignIn={closeMenu} />
+      <SubscriptionSection simulationStore={simulationStore} />
+      <LocationSection hasDeviceLocation={hasDeviceLocation} simulationStore={simulationStore} />
+      <DeviceSection simulationStore={simulationStore} />
+      <NotificationSection onTap={closeMenu} pushStore={pushStore} />
+      {PROVIDER_NAMES.map(name => (
+        <ProviderSection key={name} name={name} simulationStore={simulationStore} />
+      ))}
+      <IdentifierSection simulationStore={simulationStore} />
+    </DevMenuModal>
   )
 }
 
