@@ -7,7 +7,7 @@ from shapely import Point
 
 from covewatch.bathymetry.contour_field import build_contour_field
 from covewatch.bathymetry.grid import TILE_SIZE, find_tile, project_to_pixels
-from covewatch.bathymetry.labels import place_labels
+from covewatch.bathymetry.labels import Label, draw_label, place_labels
 from covewatch.bathymetry.rendering import render_tile
 from covewatch.bathymetry.rules import BAND_COLOR, OPACITIES_BY_MIN_DEPTH_FT, UNSURVEYED_COLOR
 from tests.bathymetry.factories import build_model, convert_to_degrees, get_block, get_position, write_soundings
@@ -33,6 +33,11 @@ def render_pixel(model, *, east, zoom=19):
 def build_slope_field(*, east_slope, south_slope, center_depth_ft=30):
     y, x = np.mgrid[-129:129, -129:129]
     return build_contour_field(center_depth_ft + x * east_slope + y * south_slope)
+
+
+def calculate_luminances(image):
+    """WCAG's relative luminance of each pixel."""
+    return (((np.asarray(image.convert("RGB")) / 255 + 0.055) / 1.055) ** 2.4) @ [0.2126, 0.7152, 0.0722]
 
 
 @pytest.mark.parametrize(("east", "min_depth_ft"), [(170, 0), (112, 10), (50, 20)])
@@ -73,3 +78,13 @@ def test_contour_along_the_edge_of_a_tile_has_no_label():
 
 def test_contour_outside_surveyed_water_has_no_label():
     assert place_labels(build_slope_field(east_slope=0.02, south_slope=0), OPEN_WATER * 0) == []
+
+
+@pytest.mark.parametrize("water_color", ["#E3F1FB", "#0B2034"], ids=["light", "dark"])
+def test_label_has_text_contrast_on_the_water_of_each_theme(water_color):
+    image = Image.new("RGBA", (TILE_SIZE, TILE_SIZE), water_color)
+
+    draw_label(image, Label("30", x=100, y=100, angle_degrees=0))
+
+    luminances = calculate_luminances(image.crop((94, 96, 106, 104)))
+    assert (luminances.max() + 0.05) / (luminances.min() + 0.05) >= 4.5

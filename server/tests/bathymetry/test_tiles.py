@@ -1,19 +1,21 @@
 import shutil
 from io import BytesIO
+from uuid import uuid4
 
 import pytest
 from PIL import Image
 
+from covewatch.bathymetry import models
 from covewatch.bathymetry.grid import Tile, find_tile, project_to_pixels
 from covewatch.bathymetry.rendering import EMPTY_TILE_PNG
-from covewatch.bathymetry.service import get_public_chart, serialize_chart
-from covewatch.bathymetry.tiles import list_water_tiles
+from covewatch.bathymetry.service import build_tile_url_template, get_public_chart
+from covewatch.bathymetry.water_tiles import load_chart_water
 from tests.bathymetry.factories import SHORELINE, get_position, write_soundings
 
 
 def build_tile_url(chart, *, zoom=15, east=10):
     tile = find_tile(**get_position(east), zoom=zoom)
-    return serialize_chart(chart).tile_url_template.format(z=zoom, x=tile.x, y=tile.y)
+    return build_tile_url_template(chart).format(z=zoom, x=tile.x, y=tile.y)
 
 
 def list_cached_tiles(settings):
@@ -80,12 +82,30 @@ async def test_replaced_chart_loses_its_cached_tiles(client, session, lake, char
     assert (await client.get(build_tile_url(chart))).status_code == 404
 
 
+async def test_new_style_is_not_served_from_the_cache_of_the_old_one(client, chart, settings, monkeypatch):
+    await client.get(build_tile_url(chart))
+    (path,) = list_cached_tiles(settings)
+    path.write_bytes(b"old style")
+    monkeypatch.setattr(models, "TILE_STYLE_VERSION", models.TILE_STYLE_VERSION + 1)
+
+    assert (await client.get(build_tile_url(chart))).content.startswith(b"\x89PNG")
+
+
+def test_new_style_changes_the_tile_url(monkeypatch):
+    chart = models.DepthChart(id=uuid4(), lake_id=uuid4())
+    old_url = build_tile_url(chart)
+
+    monkeypatch.setattr(models, "TILE_STYLE_VERSION", models.TILE_STYLE_VERSION + 1)
+
+    assert build_tile_url(chart) != old_url
+
+
 @pytest.mark.parametrize("zoom", [3, 15, 19])
 async def test_lists_exactly_the_tiles_that_touch_the_water(session, chart, zoom):
     center = find_tile(**get_position(), zoom=zoom)
     candidates = [Tile(zoom, center.x + x, center.y + y) for x in range(-5, 6) for y in range(-5, 6)]
     water = project_to_pixels(SHORELINE, zoom)
 
-    tiles = await list_water_tiles(session, chart=chart, zoom=zoom)
+    tiles = (await load_chart_water(session, chart=chart)).list_tiles(zoom)
 
     assert tiles == list(filter(lambda tile: water.intersects(tile.build_box(zoom)), candidates))

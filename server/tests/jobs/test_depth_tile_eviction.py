@@ -15,9 +15,9 @@ def settings(settings):
 
 
 def cache_tile(settings, *, written_minute, read_minute=0, png=HALF_MEGABYTE):
-    chart_id = uuid4()
-    TileCache(settings.data_directory, lake_id=uuid4(), chart_id=chart_id).write_tile(Tile(10, 1, 1), png)
-    (path,) = settings.data_directory.rglob(f"{chart_id}/**/*.png")
+    tile_set_id = uuid4()
+    TileCache(settings.data_directory, lake_id=uuid4(), tile_set_id=tile_set_id).write_tile(Tile(10, 1, 1), png)
+    (path,) = settings.data_directory.rglob(f"{tile_set_id}/**/*.png")
     os.utime(path, (read_minute * 60, written_minute * 60))
     return path
 

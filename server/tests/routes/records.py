@@ -68,7 +68,7 @@ async def create_chart(session, lake, survey_directory):
     survey = read_survey(write_soundings(survey_directory), ReadOptions(), options, SHORELINE)
     await import_survey(session, lake=lake, survey=survey, options=options, now=START_TIME)
     await session.commit()
-    return {"chart_id": str((await get_public_chart(session, lake_id=lake.id)).id)}
+    return {"tile_set_id": str((await get_public_chart(session, lake_id=lake.id)).tile_set_id)}
 
 
 async def create_lake_content(session, moderator_client, lake):

@@ -135,7 +135,7 @@ ROUTES = [
     Route("GET /v1/lakes/{lake_id}", PUBLIC),
     Route("GET /v1/lakes/{lake_id}/boundary", PUBLIC),
     Route("GET /v1/lakes/{lake_id}/bathymetry", PUBLIC),
-    Route("GET /v1/lakes/{lake_id}/bathymetry/{chart_id}/{z}/{x}/{y}.png", PUBLIC),
+    Route("GET /v1/lakes/{lake_id}/bathymetry/{tile_set_id}/{z}/{x}/{y}.png", PUBLIC),
     Route("GET /v1/lakes/{lake_id}/depth", PUBLIC, query=POSITION),
     Route("GET /v1/lakes/{lake_id}/offline-pack", PRO),
     Route("GET /v1/lakes/{lake_id}/offline-pack/data", PRO, query={"chartVersion": 1}),

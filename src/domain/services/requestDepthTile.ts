@@ -1,7 +1,7 @@
 import type { TileIndex } from '@domain/entities/MapTile'
 import type { ApiClient } from './ApiClient'
 
-const CHART_ID_PATTERN = /([^/]+)\/\{z\}/
+const TILE_SET_ID_PATTERN = /([^/]+)\/\{z\}/
 
 type DepthTileRequest = { lakeId: string; signal?: AbortSignal; tile: TileIndex; tileUrlTemplate: string }
 
@@ -9,11 +9,11 @@ export async function requestDepthTile(
   api: ApiClient,
   { lakeId, signal, tile, tileUrlTemplate }: DepthTileRequest
 ): Promise<void> {
-  const chartId = tileUrlTemplate.match(CHART_ID_PATTERN)?.[1]
-  if (!chartId) {
-    throw new Error(`tileUrlTemplate must have a chart id before {z}, got ${tileUrlTemplate}`)
+  const tileSetId = tileUrlTemplate.match(TILE_SET_ID_PATTERN)?.[1]
+  if (!tileSetId) {
+    throw new Error(`tileUrlTemplate must have a tile set id before {z}, got ${tileUrlTemplate}`)
   }
 
-  const params = { path: { ...tile, chart_id: chartId, lake_id: lakeId } }
-  await api.GET('/v1/lakes/{lake_id}/bathymetry/{chart_id}/{z}/{x}/{y}.png', { params, parseAs: 'text', signal })
+  const params = { path: { ...tile, lake_id: lakeId, tile_set_id: tileSetId } }
+  await api.GET('/v1/lakes/{lake_id}/bathymetry/{tile_set_id}/{z}/{x}/{y}.png', { params, parseAs: 'text', signal })
 }

@@ -11,13 +11,16 @@ from covewatch.bathymetry.grid import TILE_SIZE, FloatArray
 from covewatch.bathymetry.rules import CONTOUR_DEPTHS_FT
 
 SUPERSAMPLING_FACTOR = 4
-FONT = ImageFont.load_default(size=12 * SUPERSAMPLING_FACTOR)
+FONT = ImageFont.load_default(size=11 * SUPERSAMPLING_FACTOR)
 MAX_LABELS_PER_TILE = 3
+# No single color has a contrast of 4.5 with the water of both themes, so a label has its own background.
+TEXT_COLOR = "#0B2034"
+BACKGROUND_COLOR = "#8DBDE2"
 
 # In pixels.
 LABEL_RADIUS = 16
-HALO_WIDTH = 2
-LINE_GAP_WIDTH = 4
+LABEL_PADDING = 2.25
+CORNER_RADIUS = 4
 TEXT_STROKE_WIDTH = 0.25
 BASELINE_RADIUS = 15
 MAX_BASELINE_DEVIATION = 3
@@ -70,19 +73,19 @@ def place_labels(field: ContourField, water_coverage: FloatArray) -> list[Label]
     return labels
 
 
-def rasterize_labels(labels: list[Label], *, stroke_width: float) -> FloatArray:
-    """Return the share of each pixel that the text covers when it is thickened by `stroke_width` pixels."""
-    mask = Image.new("L", (TILE_SIZE, TILE_SIZE))
-    for label in labels:
-        image = _draw_text(label.text, stroke_width).rotate(label.angle_degrees).reduce(SUPERSAMPLING_FACTOR)
-        mask.paste(image, (label.x - LABEL_RADIUS, label.y - LABEL_RADIUS))
-    return np.asarray(mask, dtype=np.float32) / 255
+def draw_label(tile_image: Image.Image, label: Label) -> None:
+    image = _build_label_image(label.text).rotate(label.angle_degrees).reduce(SUPERSAMPLING_FACTOR)
+    tile_image.alpha_composite(image, (label.x - LABEL_RADIUS, label.y - LABEL_RADIUS))
 
 
 @cache
-def _draw_text(text: str, stroke_width: float) -> Image.Image:
-    center = LABEL_RADIUS * SUPERSAMPLING_FACTOR
-    image = Image.new("L", (2 * center, 2 * center))
+def _build_label_image(text: str) -> Image.Image:
+    center, padding = LABEL_RADIUS * SUPERSAMPLING_FACTOR, LABEL_PADDING * SUPERSAMPLING_FACTOR
+    image = Image.new("RGBA", (2 * center, 2 * center))
     draw = ImageDraw.Draw(image)
-    draw.text((center, center), text, 255, FONT, anchor="mm", stroke_width=stroke_width * SUPERSAMPLING_FACTOR)
+    left, top, right, bottom = draw.textbbox((center, center), text, FONT, anchor="mm")
+    box = (left - padding, top - padding, right + padding, bottom + padding)
+    draw.rounded_rectangle(box, CORNER_RADIUS * SUPERSAMPLING_FACTOR, BACKGROUND_COLOR)
+    stroke_width = TEXT_STROKE_WIDTH * SUPERSAMPLING_FACTOR
+    draw.text((center, center), text, TEXT_COLOR, FONT, anchor="mm", stroke_width=stroke_width)
     return image

@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from geoalchemy2 import Geometry, WKBElement
 from sqlalchemy import ForeignKey
@@ -8,9 +8,12 @@ from sqlalchemy.orm import Mapped, mapped_column
 from covewatch.database import Base
 from covewatch.lakes.models import WGS84_SRID
 
+# Part of each tile URL, so that a change to `rendering.py` replaces the tiles in HTTP caches and offline packs.
+TILE_STYLE_VERSION = 2
+
 
 class DepthChart(Base):
-    """A lake's current chart. Each import replaces the row, so an `id` identifies one immutable set of tiles."""
+    """A lake's current chart. Each import replaces the row, so an `id` identifies one immutable depth model."""
 
     __tablename__ = "depth_charts"
 
@@ -25,6 +28,10 @@ class DepthChart(Base):
     # The zoom at which one cell of the depth model is one pixel of a tile.
     model_zoom: Mapped[int]
     imported_at: Mapped[datetime]
+
+    @property
+    def tile_set_id(self) -> UUID:
+        return uuid5(self.id, str(TILE_STYLE_VERSION))
 
 
 class DepthChartBlock(Base):

@@ -1,4 +1,7 @@
-"""Draws a tile from the block that contains it. Transparency is part of the image, so one tile serves both themes."""
+"""Draws a tile from the block that contains it. Transparency is part of the image, so one tile serves both themes.
+
+Increment `TILE_STYLE_VERSION` with any visible change.
+"""
 
 from io import BytesIO
 
@@ -10,14 +13,7 @@ from shapely.geometry.base import BaseGeometry
 from covewatch.bathymetry.blocks import BLOCK_MARGIN, DepthBlock
 from covewatch.bathymetry.contour_field import ContourField, build_contour_field
 from covewatch.bathymetry.grid import TILE_SIZE, FloatArray, Tile
-from covewatch.bathymetry.labels import (
-    HALO_WIDTH,
-    LINE_GAP_WIDTH,
-    SUPERSAMPLING_FACTOR,
-    TEXT_STROKE_WIDTH,
-    place_labels,
-    rasterize_labels,
-)
+from covewatch.bathymetry.labels import SUPERSAMPLING_FACTOR, draw_label, place_labels
 from covewatch.bathymetry.rules import BAND_COLOR, CONTOUR_DEPTHS_FT, OPACITIES_BY_MIN_DEPTH_FT, UNSURVEYED_COLOR
 from covewatch.lakes.geometry import extract_polygons
 
@@ -25,8 +21,6 @@ from covewatch.lakes.geometry import extract_polygons
 BAND_OPACITIES = np.array([OPACITIES_BY_MIN_DEPTH_FT.get(depth, 0) for depth in (0, *CONTOUR_DEPTHS_FT)], np.float32)
 LINE_COLOR = "#4C88B5"
 LINE_OPACITY = 0.7
-# About equal in contrast to the water of both themes.
-LABEL_COLOR = "#4484B8"
 UNSURVEYED_OPACITY = 0.2
 HATCH_OPACITY = 0.3
 # Fewer distinct edge colors make a smaller PNG.
@@ -39,6 +33,7 @@ OPAQUE_LINE_SPACING = 6
 # Divides TILE_SIZE, so the hatching continues across tiles.
 HATCH_PERIOD = 8
 HATCH_PATTERN = np.indices((TILE_SIZE, TILE_SIZE)).sum(axis=0) % HATCH_PERIOD == 0
+HATCH_OPACITIES = UNSURVEYED_OPACITY + HATCH_OPACITY * HATCH_PATTERN
 
 
 def encode_png(image: Image.Image) -> bytes:
@@ -58,16 +53,12 @@ def render_tile(block: DepthBlock, tile: Tile) -> bytes | None:
         return None
 
     field = build_contour_field(_resample_depths(block, tile))
-    labels = place_labels(field, surveyed_coverage)
-    # A label's halo is a hole in the bands. The map's water shows through it, light or dark as the theme requires.
-    band_opacities = _calculate_band_opacities(field) * (1 - rasterize_labels(labels, stroke_width=HALO_WIDTH))
-    line_opacities = _calculate_line_opacities(field) * (1 - rasterize_labels(labels, stroke_width=LINE_GAP_WIDTH))
-    hatch_opacities = UNSURVEYED_OPACITY + HATCH_OPACITY * HATCH_PATTERN
-
-    image = _build_layer(BAND_COLOR, band_opacities * surveyed_coverage)
-    image.alpha_composite(_build_layer(LINE_COLOR, line_opacities * surveyed_coverage))
-    image.alpha_composite(_build_layer(UNSURVEYED_COLOR, hatch_opacities * unsurveyed_coverage))
-    image.alpha_composite(_build_layer(LABEL_COLOR, rasterize_labels(labels, stroke_width=TEXT_STROKE_WIDTH)))
+    image = _build_layer(BAND_COLOR, _calculate_band_opacities(field) * surveyed_coverage)
+    image.alpha_composite(_build_layer(LINE_COLOR, _calculate_line_opacities(field) * surveyed_coverage))
+    if unsurveyed_coverage.any():
+        image.alpha_composite(_build_layer(UNSURVEYED_COLOR, HATCH_OPACITIES * unsurveyed_coverage))
+    for label in place_labels(field, surveyed_coverage):
+        draw_label(image, label)
     return encode_png(image)
 
 

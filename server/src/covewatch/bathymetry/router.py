@@ -5,16 +5,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Response
 
+from covewatch.api.checksums import CHECKSUM_HEADERS_SPEC, build_checksum_headers
+from covewatch.api.dependencies import SettingsDep
+from covewatch.api.schemas import Latitude, Longitude
+from covewatch.api.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
 from covewatch.auth.dependencies import require_moderator
 from covewatch.bathymetry import service
 from covewatch.bathymetry.grid import MAX_ZOOM, MIN_ZOOM, Tile
 from covewatch.bathymetry.schemas import ChartedDepth, DepthChart, DepthChartUpdate
 from covewatch.bathymetry.tiles import get_tile_png
-from covewatch.checksums import CHECKSUM_HEADERS_SPEC, build_checksum_headers
 from covewatch.database import SessionDep, SessionFactoryDep
-from covewatch.dependencies import SettingsDep
-from covewatch.schemas import Latitude, Longitude
-from covewatch.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
 
 TILE_MAX_AGE = timedelta(days=365)
 
@@ -35,7 +35,7 @@ async def get_charted_depth(session: SessionDep, lake_id: UUID, lat: Latitude, l
 
 
 @router.get(
-    "/lakes/{lake_id}/bathymetry/{chart_id}/{z}/{x}/{y}.png",
+    "/lakes/{lake_id}/bathymetry/{tile_set_id}/{z}/{x}/{y}.png",
     response_class=Response,
     responses={HTTPStatus.OK.value: {**PNG_RESPONSE_SPEC, "headers": CHECKSUM_HEADERS_SPEC}},
 )
@@ -43,14 +43,18 @@ async def get_depth_tile(
     session_factory: SessionFactoryDep,
     settings: SettingsDep,
     lake_id: UUID,
-    chart_id: UUID,
+    tile_set_id: UUID,
     z: Annotated[int, Path(ge=MIN_ZOOM, le=MAX_ZOOM)],
     x: TileIndex,
     y: TileIndex,
 ) -> Response:
     """A tile of `tileUrlTemplate`. A map sends no token, so a withdrawn chart's tiles stay available for review."""
     png = await get_tile_png(
-        session_factory, data_directory=settings.data_directory, lake_id=lake_id, chart_id=chart_id, tile=Tile(z, x, y)
+        session_factory,
+        data_directory=settings.data_directory,
+        lake_id=lake_id,
+        tile_set_id=tile_set_id,
+        tile=Tile(z, x, y),
     )
     response = build_tile_response(png, max_age=TILE_MAX_AGE)
     response.headers.update(build_checksum_headers(png))

@@ -6,6 +6,7 @@ import shapely
 from sqlalchemy import ColumnElement, Integer, Select, and_, exists, func, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from covewatch.api.schemas import API_PREFIX
 from covewatch.bathymetry import schemas
 from covewatch.bathymetry.blocks import decode_block
 from covewatch.bathymetry.errors import DepthChartNotFoundError
@@ -15,7 +16,6 @@ from covewatch.bathymetry.rules import BAND_COLOR, UNSURVEYED_COLOR, get_depth_r
 from covewatch.bathymetry.schemas import ChartedDepth, DepthCoverage
 from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import Lake
-from covewatch.schemas import API_PREFIX
 
 LAND_DEPTH = ChartedDepth(coverage=DepthCoverage.LAND, min_depth_ft=None, max_depth_ft=None, reference_level_ft=None)
 UNSURVEYED_DEPTH = ChartedDepth(
@@ -44,7 +44,7 @@ async def load_public_tile_urls(session: AsyncSession, *, lakes: Sequence[Lake])
     if not lake_ids:
         return {}
     charts = await session.scalars(select(DepthChart).where(DepthChart.lake_id.in_(lake_ids), DepthChart.is_published))
-    return {chart.lake_id: _build_tile_url_template(chart) for chart in charts}
+    return {chart.lake_id: build_tile_url_template(chart) for chart in charts}
 
 
 async def find_chart(session: AsyncSession, *, lake_id: UUID) -> DepthChart | None:
@@ -61,9 +61,9 @@ async def set_chart_published(session: AsyncSession, *, lake_id: UUID, is_publis
 
 
 async def get_charted_depth(session: AsyncSession, *, lake_id: UUID, lat: float, lng: float) -> ChartedDepth:
-    statement = build_block_query(find_tile(lat=lat, lng=lng, zoom=MAX_ZOOM)).add_columns(DepthChart.reference_level_ft)
+    statement = build_block_query(find_tile(lat=lat, lng=lng, zoom=MAX_ZOOM))
     result = await session.execute(statement.where(build_public_chart_condition(lake_id)))
-    _, block_row, reference_level_ft = await _require_chart(session, result.one_or_none(), lake_id)
+    chart, block_row = await _require_chart(session, result.one_or_none(), lake_id)
     if block_row is None:
         return LAND_DEPTH
 
@@ -76,12 +76,12 @@ async def get_charted_depth(session: AsyncSession, *, lake_id: UUID, lat: float,
         coverage=DepthCoverage.SURVEYED,
         min_depth_ft=min_depth_ft,
         max_depth_ft=max_depth_ft,
-        reference_level_ft=reference_level_ft,
+        reference_level_ft=chart.reference_level_ft,
     )
 
 
-def build_block_query(tile: Tile) -> Select[UUID, DepthChartBlock]:
-    """Select each chart's id and its block that contains `tile`, which is None away from the water.
+def build_block_query(tile: Tile) -> Select[DepthChart, DepthChartBlock]:
+    """Select each chart and its block that contains `tile`, which is None away from the water.
 
     It is one statement, so that a concurrent import cannot replace the chart between reading it and its block.
     """
@@ -92,13 +92,13 @@ def build_block_query(tile: Tile) -> Select[UUID, DepthChartBlock]:
         DepthChartBlock.x == literal(tile.x).bitwise_rshift(shift),
         DepthChartBlock.y == literal(tile.y).bitwise_rshift(shift),
     )
-    return select(DepthChart.id, DepthChartBlock).outerjoin(DepthChartBlock, contains_tile)
+    return select(DepthChart, DepthChartBlock).outerjoin(DepthChartBlock, contains_tile)
 
 
 def serialize_chart(chart: DepthChart) -> schemas.DepthChart:
     return schemas.DepthChart(
         version=chart.version,
-        tile_url_template=_build_tile_url_template(chart),
+        tile_url_template=build_tile_url_template(chart),
         min_zoom=MIN_ZOOM,
         max_zoom=MAX_ZOOM,
         source=chart.source,
@@ -113,8 +113,8 @@ def serialize_chart(chart: DepthChart) -> schemas.DepthChart:
     )
 
 
-def _build_tile_url_template(chart: DepthChart) -> str:
-    return f"{API_PREFIX}/lakes/{chart.lake_id}/bathymetry/{chart.id}/{{z}}/{{x}}/{{y}}.png"
+def build_tile_url_template(chart: DepthChart) -> str:
+    return f"{API_PREFIX}/lakes/{chart.lake_id}/bathymetry/{chart.tile_set_id}/{{z}}/{{x}}/{{y}}.png"
 
 
 async def _require_chart(session: AsyncSession, row: RowT | None, lake_id: UUID) -> RowT:

@@ -11,10 +11,10 @@ logger = logging.getLogger(__name__)
 
 
 class TileCache:
-    """The cached tiles of one chart."""
+    """The cached tiles of one tile set."""
 
-    def __init__(self, data_directory: Path, *, lake_id: UUID, chart_id: UUID) -> None:
-        self._chart_directory = data_directory / "bathymetry" / str(lake_id) / str(chart_id)
+    def __init__(self, data_directory: Path, *, lake_id: UUID, tile_set_id: UUID) -> None:
+        self._tile_set_directory = data_directory / "bathymetry" / str(lake_id) / str(tile_set_id)
 
     def read_tile(self, tile: Tile) -> bytes | None:
         try:
@@ -27,21 +27,21 @@ class TileCache:
         """Log a failure instead of raising it, so that a full disk does not take the chart off the map."""
         path = self._get_path(tile)
         try:
-            if not self._chart_directory.exists():
-                self._delete_other_charts()
+            if not self._tile_set_directory.exists():
+                self._delete_other_tile_sets()
             path.parent.mkdir(parents=True, exist_ok=True)
             _write_atomically(path, png)
         except OSError:
             logger.exception("Cannot write a depth tile under DATA_DIRECTORY")
 
-    def _delete_other_charts(self) -> None:
-        for directory in self._chart_directory.parent.glob("*"):
-            if directory != self._chart_directory:
+    def _delete_other_tile_sets(self) -> None:
+        for directory in self._tile_set_directory.parent.glob("*"):
+            if directory != self._tile_set_directory:
                 # Another worker may be deleting the same files.
                 shutil.rmtree(directory, ignore_errors=True)
 
     def _get_path(self, tile: Tile) -> Path:
-        return self._chart_directory / str(tile.zoom) / str(tile.x) / f"{tile.y}.png"
+        return self._tile_set_directory / str(tile.zoom) / str(tile.x) / f"{tile.y}.png"
 
 
 def _write_atomically(path: Path, content: bytes) -> None:

@@ -1,20 +1,16 @@
 """A chart's tiles, for the tile route and for offline packs."""
 
 import asyncio
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from uuid import UUID
 
-import shapely
-from shapely.geometry.base import BaseGeometry
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
+from sqlalchemy import select, tuple_
 
 from covewatch.bathymetry.blocks import decode_block
 from covewatch.bathymetry.errors import DepthChartNotFoundError
-from covewatch.bathymetry.grid import MAX_ZOOM, MIN_ZOOM, Tile
+from covewatch.bathymetry.grid import Tile
 from covewatch.bathymetry.models import DepthChart, DepthChartBlock
 from covewatch.bathymetry.rendering import EMPTY_TILE_PNG, render_tile
 from covewatch.bathymetry.service import build_block_query
@@ -26,53 +22,50 @@ RENDER_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="depth-ti
 
 
 async def get_tile_png(
-    session_factory: SessionFactory, *, data_directory: Path, lake_id: UUID, chart_id: UUID, tile: Tile
+    session_factory: SessionFactory, *, data_directory: Path, lake_id: UUID, tile_set_id: UUID, tile: Tile
 ) -> bytes:
     """Return the tile from the disk cache, or render and cache it. No connection is held while it renders."""
-    cache = TileCache(data_directory, lake_id=lake_id, chart_id=chart_id)
+    cache = TileCache(data_directory, lake_id=lake_id, tile_set_id=tile_set_id)
     if png := await asyncio.to_thread(cache.read_tile, tile):
         return png
-    statement = build_block_query(tile).where(DepthChart.id == chart_id, DepthChart.lake_id == lake_id)
-    async with session_factory() as session:
-        result = (await session.execute(statement)).one_or_none()
-    if result is None:
+    async with session_factory.begin() as session:
+        result = await session.execute(build_block_query(tile).where(DepthChart.lake_id == lake_id))
+        chart, block_row = result.one_or_none() or (None, None)
+    if chart is None or chart.tile_set_id != tile_set_id:
         raise DepthChartNotFoundError
-    _, row = result
-    if row is None:
+    return await _render_in_executor(block_row, tile, cache)
+
+
+async def get_tile_pngs(
+    session_factory: SessionFactory, *, data_directory: Path, chart: DepthChart, tiles: Sequence[Tile]
+) -> dict[Tile, bytes]:
+    """Like `get_tile_png`, with one query for all `tiles`."""
+    cache = TileCache(data_directory, lake_id=chart.lake_id, tile_set_id=chart.tile_set_id)
+    cached_pngs = await asyncio.to_thread(lambda: {tile: png for tile in tiles if (png := cache.read_tile(tile))})
+    block_tiles_by_tile = {tile: tile.get_ancestor(chart.model_zoom) for tile in tiles if tile not in cached_pngs}
+    block_key = tuple_(DepthChartBlock.zoom, DepthChartBlock.x, DepthChartBlock.y)
+    statement = select(DepthChartBlock).filter_by(chart_id=chart.id).where(block_key.in_(block_tiles_by_tile.values()))
+    async with session_factory.begin() as session:
+        rows_by_block_tile = {Tile(row.zoom, row.x, row.y): row for row in await session.scalars(statement)}
+    rendered_pngs = await asyncio.gather(
+        *(
+            _render_in_executor(rows_by_block_tile.get(block_tile), tile, cache)
+            for tile, block_tile in block_tiles_by_tile.items()
+        )
+    )
+    return cached_pngs | dict(zip(block_tiles_by_tile, rendered_pngs, strict=True))
+
+
+async def _render_in_executor(block_row: DepthChartBlock | None, tile: Tile, cache: TileCache) -> bytes:
+    if block_row is None:
         return EMPTY_TILE_PNG
-    return await asyncio.get_running_loop().run_in_executor(RENDER_EXECUTOR, _render_and_cache_tile, row, tile, cache)
+    loop = asyncio.get_running_loop()
+    return await loop.run_in_executor(RENDER_EXECUTOR, _render_and_cache_tile, block_row, tile, cache)
 
 
-async def list_water_tiles(session: AsyncSession, *, chart: DepthChart, zoom: int) -> list[Tile]:
-    """Return the tiles at `zoom` that touch the lake's water, ordered by x and y."""
-    if not MIN_ZOOM <= zoom <= MAX_ZOOM:
-        raise ValueError(f"zoom must be from {MIN_ZOOM} to {MAX_ZOOM}, got {zoom}")
-    statement = select(DepthChartBlock).filter_by(chart_id=chart.id, zoom=min(zoom, chart.model_zoom))
-    rows = (await session.scalars(statement.options(defer(DepthChartBlock.depths)))).all()
-    return await asyncio.to_thread(_list_tiles_of_blocks, rows, zoom)
-
-
-def _render_and_cache_tile(row: DepthChartBlock, tile: Tile, cache: TileCache) -> bytes:
-    png = render_tile(decode_block(row), tile)
+def _render_and_cache_tile(block_row: DepthChartBlock, tile: Tile, cache: TileCache) -> bytes:
+    png = render_tile(decode_block(block_row), tile)
     if png is None:
         return EMPTY_TILE_PNG
     cache.write_tile(tile, png)
     return png
-
-
-def _list_tiles_of_blocks(rows: Sequence[DepthChartBlock], zoom: int) -> list[Tile]:
-    tiles: list[Tile] = []
-    for row in rows:
-        waters = [shapely.from_wkb(row.surveyed_water), shapely.from_wkb(row.unsurveyed_water)]
-        tiles += _find_water_descendants(Tile(row.zoom, row.x, row.y), zoom, waters, row.zoom)
-    return sorted(tiles)
-
-
-def _find_water_descendants(tile: Tile, zoom: int, waters: Sequence[BaseGeometry], water_zoom: int) -> Iterator[Tile]:
-    if not shapely.intersects(waters, tile.build_box(water_zoom)).any():
-        return
-    if tile.zoom == zoom:
-        yield tile
-        return
-    for child in tile.list_children():
-        yield from _find_water_descendants(child, zoom, waters, water_zoom)

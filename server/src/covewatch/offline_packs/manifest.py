@@ -12,8 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from covewatch.bathymetry.contours import CONTOUR_VERTEX_BUDGET
 from covewatch.bathymetry.grid import MIN_ZOOM, Tile
 from covewatch.bathymetry.models import DepthChart, DepthChartContour
-from covewatch.bathymetry.service import find_public_chart, serialize_chart
-from covewatch.bathymetry.tiles import get_tile_png, list_water_tiles
+from covewatch.bathymetry.service import build_tile_url_template, find_public_chart
+from covewatch.bathymetry.tiles import get_tile_pngs
+from covewatch.bathymetry.water_tiles import load_chart_water
 from covewatch.database import SessionFactory
 from covewatch.hazards.models import Hazard
 from covewatch.lakes.models import LakeBoundary
@@ -64,9 +65,10 @@ async def list_pack_tiles(
     session: AsyncSession, *, chart: DepthChart, max_tile_count: int = MAX_PACK_TILE_COUNT
 ) -> list[Tile]:
     """Return whole zoom levels, from the lowest up to the last one that fits `max_tile_count`."""
+    water = await load_chart_water(session, chart=chart)
     tiles: list[Tile] = []
     for zoom in range(MIN_ZOOM, MAX_PACK_ZOOM + 1):
-        zoom_tiles = await list_water_tiles(session, chart=chart, zoom=zoom)
+        zoom_tiles = await asyncio.to_thread(water.list_tiles, zoom)
         if len(tiles) + len(zoom_tiles) > max_tile_count:
             break
         tiles += zoom_tiles
@@ -75,7 +77,7 @@ async def list_pack_tiles(
 
 def _build_tile_set(chart: DepthChart, tiles: Sequence[Tile]) -> OfflinePackTileSet:
     return OfflinePackTileSet(
-        tile_url_template=serialize_chart(chart).tile_url_template,
+        tile_url_template=build_tile_url_template(chart),
         min_zoom=tiles[0].zoom,
         max_zoom=tiles[-1].zoom,
         tiles=[OfflinePackTile(z=tile.zoom, x=tile.x, y=tile.y) for tile in tiles],
@@ -85,16 +87,11 @@ def _build_tile_set(chart: DepthChart, tiles: Sequence[Tile]) -> OfflinePackTile
 async def _estimate_tiles_size_bytes(
     session_factory: SessionFactory, data_directory: Path, chart: DepthChart, tiles: Sequence[Tile]
 ) -> int:
-    async def measure_tile_size(tile: Tile) -> int:
-        png = await get_tile_png(
-            session_factory, data_directory=data_directory, lake_id=chart.lake_id, chart_id=chart.id, tile=tile
-        )
-        return len(png)
-
     # Evenly spaced indexes weight each zoom by its tile count, and hit the tile cache on the next request.
     sample_count = min(SAMPLE_TILE_COUNT, len(tiles))
     sample_tiles = [tiles[int((index + 0.5) * len(tiles) / sample_count)] for index in range(sample_count)]
-    return round(mean(await asyncio.gather(*map(measure_tile_size, sample_tiles))) * len(tiles))
+    pngs_by_tile = await get_tile_pngs(session_factory, data_directory=data_directory, chart=chart, tiles=sample_tiles)
+    return round(mean(map(len, pngs_by_tile.values())) * len(tiles))
 
 
 async def _estimate_data_size_bytes(session: AsyncSession, lake_id: UUID, chart: DepthChart | None) -> int:
