@@ -1,8 +1,7 @@
-import type { AppServices } from '@/types/services'
+import type { AppDependencies } from '@/types/dependencies'
 import { PreferredThemeProvider } from '@components/PreferredThemeProvider'
 import { DependenciesContext } from '@hooks/useDependencies'
-import { createQueryPersistOptions } from '@infrastructure/api/createTanStackQueryClient'
-import { createAppDependencies } from '@infrastructure/di/createAppDependencies'
+import { createQueryPersistOptions } from '@infrastructure/api/createQueryPersistOptions'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { useState, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -10,12 +9,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 
 type AppProvidersProps = {
   children: ReactNode
-  services: AppServices
+  dependencies: AppDependencies
 }
 
-export function AppProviders({ children, services }: AppProvidersProps): ReactNode {
-  const [dependencies] = useState(() => createAppDependencies(services))
-  const [persistOptions] = useState(() => createQueryPersistOptions(services))
+export function AppProviders({ children, dependencies }: AppProvidersProps): ReactNode {
+  const [persistOptions] = useState(() => createQueryPersistOptions(dependencies))
 
   return (
     <GestureHandlerRootView>

@@ -19,7 +19,15 @@ export function createPushSimulationStore(storage: KeyValueStorage): PushSimulat
   return createPersistedStore<PushSimulation>(
     storage,
     { key: 'dev.push', version: 1 },
-    { isMuted: false, notice: null, permission: 'undetermined', promptResult: 'granted', tappedData: null, token: null }
+    {
+      isMuted: false,
+      notice: null,
+      permission: 'undetermined',
+      promptResult: 'granted',
+      tappedData: null,
+      token: null
+    },
+    console.error
   )
 }
 

@@ -1,24 +1,35 @@
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import { createStore, type StoreApi } from 'zustand'
-import { readStoredValue, writeStoredValue, type StoredFormat } from './storedValue'
+import { readReplaceableValue, writeStoredValue, type ReadErrorHandler, type StoredFormat } from './storedValue'
 
 export type ReadableStore<State> = Omit<StoreApi<State>, 'setState'>
 
 export type PersistedStore<State> = ReadableStore<State> & { setState: (changes: Partial<State>) => void }
 
-/** Writes before it notifies, unlike zustand's `persist`: a screen never shows a change that failed to be stored. */
+/** An unreadable stored state is replaced by `defaultState`. */
 export function createPersistedStore<State extends object>(
   storage: KeyValueStorage,
   format: StoredFormat<State>,
-  defaultState: State
+  defaultState: State,
+  onReadError: ReadErrorHandler
 ): PersistedStore<State> {
-  const store = createStore<State>(() => ({ ...defaultState, ...readStoredValue(storage, format) }))
+  const initialState = { ...defaultState, ...readReplaceableValue(storage, format, onReadError) }
+
+  return createWriteThroughStore(initialState, state => writeStoredValue(storage, format, state))
+}
+
+/** Writes before it notifies, unlike zustand's `persist`: a screen never shows a change that failed to be stored. */
+export function createWriteThroughStore<State extends object>(
+  initialState: State,
+  writeState: (state: State) => void
+): PersistedStore<State> {
+  const store = createStore(() => initialState)
 
   return {
     ...store,
     setState: changes => {
       const nextState = { ...store.getState(), ...changes }
-      writeStoredValue(storage, format, nextState)
+      writeState(nextState)
       store.setState(nextState)
     }
   }

@@ -2,11 +2,12 @@ import type { Lake, LakeBoundary } from '@domain/entities/Lake'
 import type { LakeRepository } from '@domain/repositories/LakeRepository'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import isEqual from 'lodash/isEqual'
+import isObject from 'lodash/isObject'
 import keyBy from 'lodash/keyBy'
 import union from 'lodash/union'
 import { createStore } from 'zustand'
 import type { ReadableStore } from './createPersistedStore'
-import { readStoredValue, writeStoredValue, type StoredFormat } from './storedValue'
+import { readReplaceableValue, writeStoredValue, type LakeReadErrorHandler, type StoredFormat } from './storedValue'
 
 type LakeCatalog = { cellIds: string[]; lakesById: Record<string, Lake> }
 
@@ -15,16 +16,24 @@ type LakeState = LakeCatalog & { boundariesByLakeId: Record<string, LakeBoundary
 
 export type LakeStore = ReadableStore<LakeState> & LakeRepository & { setLoadedLakes: (lakeIds: string[]) => void }
 
-const CATALOG_FORMAT: StoredFormat<LakeCatalog> = { key: 'lakes', version: 1 }
+const CATALOG_FORMAT: StoredFormat<LakeCatalog> = {
+  isValid: ({ cellIds, lakesById }) =>
+    Array.isArray(cellIds) && Object.values(lakesById).every(lake => isObject(lake.bounds) && isObject(lake.centroid)),
+  key: 'lakes',
+  version: 1
+}
 
-export function createLakeStore(storage: KeyValueStorage): LakeStore {
+export function createLakeStore(storage: KeyValueStorage, onReadError: LakeReadErrorHandler): LakeStore {
   const store = createStore<LakeState>(() => ({
     boundariesByLakeId: {},
-    ...(readStoredValue(storage, CATALOG_FORMAT) ?? { cellIds: [], lakesById: {} })
+    ...(readReplaceableValue(storage, CATALOG_FORMAT, onReadError) ?? { cellIds: [], lakesById: {} })
   }))
 
   function getBoundary(lakeId: string): LakeBoundary | undefined {
-    return store.getState().boundariesByLakeId[lakeId] ?? readStoredValue(storage, getBoundaryFormat(lakeId))
+    return (
+      store.getState().boundariesByLakeId[lakeId] ??
+      readReplaceableValue(storage, getBoundaryFormat(lakeId), error => onReadError(error, lakeId))
+    )
   }
 
   return {
@@ -51,5 +60,5 @@ export function createLakeStore(storage: KeyValueStorage): LakeStore {
 }
 
 function getBoundaryFormat(lakeId: string): StoredFormat<LakeBoundary> {
-  return { key: `boundary.${lakeId}`, version: 1 }
+  return { isValid: ({ geometry }) => Array.isArray(geometry.coordinates), key: `boundary.${lakeId}`, version: 1 }
 }

@@ -1,8 +1,13 @@
 import type { PendingAction } from '@domain/entities/PendingAction'
 import type { PendingActionRepository } from '@domain/repositories/PendingActionRepository'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
+import isObject from 'lodash/isObject'
+import mapValues from 'lodash/mapValues'
 import pickBy from 'lodash/pickBy'
-import { createPersistedStore, type ReadableStore } from './createPersistedStore'
+import type { ReadableStore } from './createPersistedStore'
+import { createUserInputStore } from './createUserInputStore'
+import type { ReadErrorHandler } from './storedValue'
+import { isValidAction } from './userInputSchemas'
 
 type PendingActionState = { actionsByUserId: Record<string, PendingAction[]> }
 
@@ -10,11 +15,17 @@ export type PendingActionStore = ReadableStore<PendingActionState> & PendingActi
 
 export const NO_ACTIONS: PendingAction[] = []
 
-export function createPendingActionStore(storage: KeyValueStorage): PendingActionStore {
-  const store = createPersistedStore<PendingActionState>(
+export function createPendingActionStore(storage: KeyValueStorage, onReadError: ReadErrorHandler): PendingActionStore {
+  const store = createUserInputStore<PendingActionState>(
     storage,
-    { key: 'pendingActions', version: 1 },
-    { actionsByUserId: {} }
+    {
+      isValid: ({ actionsByUserId }) => isObject(actionsByUserId),
+      key: 'pendingActions',
+      omitInvalidEntries: state => ({ ...state, actionsByUserId: mapValues(state.actionsByUserId, listValidActions) }),
+      version: 1
+    },
+    { actionsByUserId: {} },
+    onReadError
   )
 
   function listActions(userId: string): PendingAction[] {
@@ -36,4 +47,8 @@ export function createPendingActionStore(storage: KeyValueStorage): PendingActio
         listActions(userId).map(action => (action.id === id ? { ...action, ...progress } : action))
       )
   }
+}
+
+function listValidActions(actions: PendingAction[]): PendingAction[] {
+  return Array.isArray(actions) ? actions.filter(isValidAction) : []
 }

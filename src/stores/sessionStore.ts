@@ -4,17 +4,21 @@ import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import type { TokenStorage } from '@domain/services/TokenStorage'
 import { createStore } from 'zustand'
 import type { ReadableStore } from './createPersistedStore'
-import { readStoredValue, writeStoredValue, type StoredFormat } from './storedValue'
+import { readReplaceableValue, writeStoredValue, type ReadErrorHandler, type StoredFormat } from './storedValue'
 
 /** A guest has neither field. A user without a token has an expired session. */
 export type SessionState = { token: string | null; user: User | null }
 
 export type SessionStore = ReadableStore<SessionState> & SessionRepository & { updateUser: (user: User) => void }
 
-const USER_FORMAT: StoredFormat<User> = { key: 'user', version: 1 }
+const USER_FORMAT: StoredFormat<User> = { isValid: user => typeof user.id === 'string', key: 'user', version: 1 }
 
-export function createSessionStore(storage: KeyValueStorage, tokenStorage: TokenStorage): SessionStore {
-  const storedUser = readStoredValue(storage, USER_FORMAT) ?? null
+export function createSessionStore(
+  storage: KeyValueStorage,
+  tokenStorage: TokenStorage,
+  onReadError: ReadErrorHandler
+): SessionStore {
+  const storedUser = readReplaceableValue(storage, USER_FORMAT, onReadError) ?? null
   // The iOS keychain outlives an uninstall, so a token without a stored user is ignored.
   const store = createStore<SessionState>(() => ({ token: storedUser && tokenStorage.getToken(), user: storedUser }))
 

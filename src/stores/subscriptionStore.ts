@@ -1,6 +1,7 @@
 import type { Subscription } from '@domain/entities/Subscription'
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import { createPersistedStore, type ReadableStore } from './createPersistedStore'
+import type { ReadErrorHandler } from './storedValue'
 
 type SubscriptionState = {
   /** When the user completed a checkout that has not made them Pro yet. */
@@ -17,8 +18,8 @@ export type SubscriptionStore = ReadableStore<SubscriptionState> & {
 const EMPTY_STATE: SubscriptionState = { paymentPendingSince: null, subscription: null }
 
 /** Holds the server's last answer, so that neither a restart nor a network error removes Pro. */
-export function createSubscriptionStore(storage: KeyValueStorage): SubscriptionStore {
-  const store = createPersistedStore(storage, { key: 'subscription', version: 1 }, EMPTY_STATE)
+export function createSubscriptionStore(storage: KeyValueStorage, onReadError: ReadErrorHandler): SubscriptionStore {
+  const store = createPersistedStore(storage, { key: 'subscription', version: 1 }, EMPTY_STATE, onReadError)
 
   return {
     ...store,

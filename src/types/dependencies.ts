@@ -22,13 +22,10 @@ import type { ToastStore } from '@stores/toastStore'
 import type { QueryClient } from '@tanstack/react-query'
 import type { AppServices } from './services'
 
-/** Satisfies the dependencies type of every use case. A store that implements a repository has that name. */
-export type AppDependencies = AppServices & {
-  api: ApiClient
-  billing: Billing
+/** A store that implements a repository has that name. */
+export type AppStores = {
   catchDraftRepository: DraftStore<CatchDraft>
   catchRepository: CatchStore
-  clearPrivateCaches: () => void
   hazardDraftRepository: DraftStore<HazardDraft>
   hazardIndexStore: HazardIndexStore
   hazardRepository: HazardStore
@@ -36,14 +33,22 @@ export type AppDependencies = AppServices & {
   locationStore: LocationStore
   mapStore: MapStore
   offlineLakeRepository: OfflineLakeStore
-  packApi: PackApi
   packDownloadRepository: PackDownloadStore
-  packReader: PackReader
   pendingActionRepository: PendingActionStore
-  queryClient: QueryClient
-  sendAction: QueueDependencies['sendAction']
   sessionRepository: SessionStore
   settingsStore: SettingsStore
   subscriptionStore: SubscriptionStore
   toastStore: ToastStore
 }
+
+/** Satisfies the dependencies type of every use case. */
+export type AppDependencies = AppServices &
+  AppStores & {
+    api: ApiClient
+    billing: Billing
+    clearPrivateCaches: () => void
+    packApi: PackApi
+    packReader: PackReader
+    queryClient: QueryClient
+    sendAction: QueueDependencies['sendAction']
+  }

@@ -22,7 +22,7 @@ export function seedDeviceStorage(
   storage: KeyValueStorage,
   { isOnboarded = true, offlineLakeCount = 0, push = {}, settings = {}, user, ...simulation }: DeviceOptions
 ): void {
-  const settingsStore = createSettingsStore(storage)
+  const settingsStore = createSettingsStore(storage, console.error)
   const simulationStore = createSimulationStore(storage)
 
   if (isOnboarded) {
@@ -30,7 +30,7 @@ export function seedDeviceStorage(
     simulationStore.setState({ locationPermission: 'granted' })
   }
   if (user) {
-    createSessionStore(storage, createPlaintextTokenStorage(storage)).saveSession(user.session)
+    createSessionStore(storage, createPlaintextTokenStorage(storage), console.error).saveSession(user.session)
   }
   seedOfflineLakes(storage, offlineLakeCount)
   createPushSimulationStore(storage).setState(push)

@@ -8,8 +8,8 @@ import { createKeyValuePackStorage } from '../../dev/fakes/createKeyValuePackSto
 
 /** Stores `lakeCount` packs that count towards the limit. The server does not know their lakes, so open none of them. */
 export function seedOfflineLakes(storage: KeyValueStorage, lakeCount: number): void {
-  const lakeStore = createLakeStore(storage)
-  const offlineLakeStore = createOfflineLakeStore(storage)
+  const lakeStore = createLakeStore(storage, console.error)
+  const offlineLakeStore = createOfflineLakeStore(storage, console.error)
 
   for (let index = 0; index < lakeCount; index++) {
     const lakeId = randomUUID()

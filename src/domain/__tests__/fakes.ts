@@ -16,8 +16,8 @@ export function createFakeConnectivity(isOnline: boolean) {
 /** The user `USER_ID` is signed in, and `sendAction` succeeds. */
 export function buildQueueDependencies({ actions = new Array<PendingAction>(), isOnline = true } = {}) {
   const storage = createMemoryStorage()
-  const pendingActionRepository = createPendingActionStore(storage)
-  const sessionRepository = createSessionStore(storage, createPlaintextTokenStorage(storage))
+  const pendingActionRepository = createPendingActionStore(storage, jest.fn())
+  const sessionRepository = createSessionStore(storage, createPlaintextTokenStorage(storage), jest.fn())
   pendingActionRepository.saveActions(USER_ID, actions)
   sessionRepository.saveSession({ token: 'token-1', user: buildUser() })
 

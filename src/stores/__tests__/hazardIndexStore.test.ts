@@ -7,7 +7,7 @@ import { createHazardStore } from '../hazardStore'
 
 function createIndex(hazards: Hazard[], queueOptions = {}) {
   const { pendingActionRepository, sessionRepository } = buildQueueDependencies(queueOptions)
-  const hazardStore = createHazardStore(createMemoryStorage())
+  const hazardStore = createHazardStore(createMemoryStorage(), jest.fn())
   const indexStore = createHazardIndexStore(hazardStore, pendingActionRepository, sessionRepository)
   hazards.forEach(hazard => hazardStore.saveChanges(hazard.lakeId, { hazards: [hazard], removedIds: [] }))
   hazardStore.setLoadedLakes(['lake-1', 'lake-2'])

@@ -1,4 +1,4 @@
-import { buildHazard } from '@domain/__tests__/builders'
+import { buildHazard, NOW } from '@domain/__tests__/builders'
 import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage'
 import { createHazardStore } from '../hazardStore'
 
@@ -7,8 +7,8 @@ const hazards = [buildHazard({ id: '01' }), buildHazard({ id: 'f1' })]
 describe('createHazardStore', () => {
   it('loads the hazards that an earlier run stored', () => {
     const storage = createMemoryStorage()
-    createHazardStore(storage).saveChanges('lake-1', { hazards, removedIds: [] })
-    const store = createHazardStore(storage)
+    createHazardStore(storage, jest.fn()).saveChanges('lake-1', { hazards, removedIds: [] })
+    const store = createHazardStore(storage, jest.fn())
 
     store.setLoadedLakes(['lake-1'])
 
@@ -17,7 +17,7 @@ describe('createHazardStore', () => {
 
   it('rewrites only the shard of a changed hazard', () => {
     const storage = createMemoryStorage()
-    const store = createHazardStore(storage)
+    const store = createHazardStore(storage, jest.fn())
     store.saveChanges('lake-1', { hazards, removedIds: [] })
     const setSpy = jest.spyOn(storage, 'set')
 
@@ -27,12 +27,25 @@ describe('createHazardStore', () => {
   })
 
   it('keeps an unloaded lake in storage', () => {
-    const store = createHazardStore(createMemoryStorage())
+    const store = createHazardStore(createMemoryStorage(), jest.fn())
     store.setLoadedLakes(['lake-1'])
     store.saveChanges('lake-1', { hazards, removedIds: [] })
 
     store.setLoadedLakes([])
 
     expect(store.listHazards('lake-1')).toEqual(hazards)
+  })
+
+  it('does not count a lake as loaded because it was synced', () => {
+    const store = createHazardStore(createMemoryStorage(), jest.fn())
+
+    store.saveSyncState('lake-1', {
+      revision: 1,
+      syncedAt: NOW.toISOString(),
+      syncEpoch: 'epoch-1',
+      unconfirmedIds: []
+    })
+
+    expect(store.getState().syncStatesByLakeId).toEqual({})
   })
 })

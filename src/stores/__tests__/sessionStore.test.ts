@@ -8,7 +8,7 @@ const session = { token: 'secret-token', user: buildUser() }
 function createSignedInStore() {
   const storedValues = new Map<string, string>()
   const tokenStorage = createPlaintextTokenStorage(createMemoryStorage())
-  const store = createSessionStore(createMemoryStorage(storedValues), tokenStorage)
+  const store = createSessionStore(createMemoryStorage(storedValues), tokenStorage, jest.fn())
   store.saveSession(session)
 
   return { store, storedValues, tokenStorage }
@@ -18,7 +18,7 @@ describe('createSessionStore', () => {
   it('restores the session after a restart', () => {
     const { storedValues, tokenStorage } = createSignedInStore()
 
-    expect(createSessionStore(createMemoryStorage(storedValues), tokenStorage).getSession()).toEqual(session)
+    expect(createSessionStore(createMemoryStorage(storedValues), tokenStorage, jest.fn()).getSession()).toEqual(session)
   })
 
   it('keeps the token out of ordinary storage', () => {
@@ -28,7 +28,10 @@ describe('createSessionStore', () => {
   it('ignores a token that outlived an uninstall', () => {
     const { tokenStorage } = createSignedInStore()
 
-    expect(createSessionStore(createMemoryStorage(), tokenStorage).getState()).toEqual({ token: null, user: null })
+    expect(createSessionStore(createMemoryStorage(), tokenStorage, jest.fn()).getState()).toEqual({
+      token: null,
+      user: null
+    })
   })
 
   it('ignores a user update that arrives after sign-out', async () => {

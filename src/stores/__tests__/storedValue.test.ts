@@ -7,14 +7,19 @@ describe('readStoredValue', () => {
     const storage = createMemoryStorage()
     writeStoredValue(storage, { key: 'count', version: 1 }, 3)
 
-    expect(readStoredValue(storage, { key: 'count', migrate: count => ({ count }), version: 2 })).toEqual({ count: 3 })
+    expect(readStoredValue(storage, { key: 'count', migrate: count => ({ count }), version: 2 }, jest.fn())).toEqual({
+      count: 3
+    })
   })
 
-  it('refuses a value of a later version', () => {
+  it('reports a value of a later version', () => {
     const storage = createMemoryStorage()
     writeStoredValue(storage, { key: 'count', version: 2 }, 3)
+    const onReadError = jest.fn()
 
-    expect(() => readStoredValue(storage, { key: 'count', version: 1 })).toThrow("'count' has version 2, expected 1")
+    readStoredValue(storage, { key: 'count', version: 1 }, onReadError)
+
+    expect(onReadError.mock.calls).toMatchObject([[{ cause: { message: 'Expected format version 1, got 2' } }]])
   })
 })
 
@@ -23,14 +28,17 @@ describe('createPersistedStore', () => {
 
   it('fills in a field that the stored state lacks', () => {
     const storage = createMemoryStorage()
-    createPersistedStore(storage, format, { count: 0 }).setState({ count: 3 })
+    createPersistedStore(storage, format, { count: 0 }, jest.fn()).setState({ count: 3 })
 
-    expect(createPersistedStore(storage, format, { count: 0, step: 1 }).getState()).toEqual({ count: 3, step: 1 })
+    expect(createPersistedStore(storage, format, { count: 0, step: 1 }, jest.fn()).getState()).toEqual({
+      count: 3,
+      step: 1
+    })
   })
 
   it('keeps its state when the write fails', () => {
     const storage = createMemoryStorage()
-    const store = createPersistedStore(storage, format, { count: 0 })
+    const store = createPersistedStore(storage, format, { count: 0 }, jest.fn())
     jest.spyOn(storage, 'set').mockImplementation(() => {
       throw new Error('Disk full')
     })

@@ -1,4 +1,5 @@
 import { PACK_FORMAT_VERSION, type OfflineLake } from '@domain/entities/OfflineLake'
+import type { LakeRepository } from '@domain/repositories/LakeRepository'
 import type { OfflineLakeRepository, PackDownloadRepository } from '@domain/repositories/OfflineLakeRepository'
 import type { PackStorage } from '@domain/services/PackStorage'
 import compact from 'lodash/compact'
@@ -26,18 +27,29 @@ export function removeOfflineLake(dependencies: PackStorageDependencies, lakeId:
 }
 
 /** For start-up: marks the packs that cannot be read as failed, and deletes what a killed download left. Reads no file. */
-export function removeUnusablePacks(dependencies: PackStorageDependencies): void {
-  const { offlineLakeRepository, packStorage } = dependencies
+export function removeUnusablePacks(dependencies: PackStorageDependencies & { lakeRepository: LakeRepository }): void {
+  const { lakeRepository, offlineLakeRepository, packStorage } = dependencies
   const directories = packStorage.listDirectories()
 
   for (const offlineLake of offlineLakeRepository.listOfflineLakes()) {
-    const missingDirectories = difference(listPackDirectories(offlineLake), directories)
-    if (offlineLake.version !== PACK_FORMAT_VERSION || missingDirectories.length > 0) {
-      offlineLakeRepository.saveFailure(offlineLake.lakeId, 'filesMissing')
-      offlineLakeRepository.removeOfflineLake(offlineLake.lakeId)
+    const hasFiles = listPackDirectories(offlineLake).every(directory => directories.includes(directory))
+    const hasLake = lakeRepository.listLakes().some(({ id }) => id === offlineLake.lakeId)
+    if (offlineLake.version !== PACK_FORMAT_VERSION || !hasFiles || !hasLake) {
+      invalidatePack(dependencies, offlineLake.lakeId)
     }
   }
   deleteUnusedPackFiles(dependencies)
+}
+
+/** Replaces the lake's pack, if it has one, with a failure that asks for a new download. */
+export function invalidatePack(
+  { offlineLakeRepository }: Pick<PackStorageDependencies, 'offlineLakeRepository'>,
+  lakeId: string
+): void {
+  if (offlineLakeRepository.getOfflineLake(lakeId)) {
+    offlineLakeRepository.saveFailure(lakeId, 'filesMissing')
+    offlineLakeRepository.removeOfflineLake(lakeId)
+  }
 }
 
 /** Deletes each directory that neither a saved pack nor a running download refers to. */

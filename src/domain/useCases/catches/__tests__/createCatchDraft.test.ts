@@ -11,7 +11,7 @@ const FIX = buildFix()
 const CONTEXT = { chosenLake: undefined, fix: FIX, userId: USER_ID }
 
 function buildDependencies() {
-  const lakeRepository = createLakeStore(createMemoryStorage())
+  const lakeRepository = createLakeStore(createMemoryStorage(), jest.fn())
   lakeRepository.saveLakes(
     [buildLake()],
     listGridCells(getBoundsAround(ORIGIN, 5000)).map(({ id }) => id)

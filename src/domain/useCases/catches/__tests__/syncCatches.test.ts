@@ -7,7 +7,7 @@ import { syncCatches } from '../syncCatches'
 
 /** The stored log holds the catch 'a1' at version 'v1'. */
 function buildDependencies(serverVersion = 'v2') {
-  const catchRepository = createCatchStore(createMemoryStorage())
+  const catchRepository = createCatchStore(createMemoryStorage(), jest.fn())
   catchRepository.saveChanges({ records: [buildCatch({ id: 'a1' })], removedIds: [] })
   catchRepository.markSynced('v1', NOW)
 

@@ -1,7 +1,6 @@
 import { NOW, ORIGIN, USER_ID } from '@domain/__tests__/builders'
 import { buildFix } from '@domain/__tests__/locationBuilders'
-import type { HazardDraft } from '@domain/entities/HazardDraft'
-import { createDraftStore } from '@stores/draftStore'
+import { createHazardDraftStore } from '@stores/draftStore'
 import uniqueId from 'lodash/uniqueId'
 import { createMemoryStorage } from '../../../../../dev/fakes/createMemoryStorage'
 import { markHazard, type MarkHazardDependencies } from '../markHazard'
@@ -9,7 +8,7 @@ import { markHazard, type MarkHazardDependencies } from '../markHazard'
 const LIVE_POSITION = { fix: buildFix(), hasSignal: true }
 
 function buildDependencies(): MarkHazardDependencies {
-  const hazardDraftRepository = createDraftStore<HazardDraft>(createMemoryStorage(), { key: 'drafts', version: 1 })
+  const hazardDraftRepository = createHazardDraftStore(createMemoryStorage(), jest.fn())
 
   return { createUuid: uniqueId, hazardDraftRepository, now: () => NOW }
 }

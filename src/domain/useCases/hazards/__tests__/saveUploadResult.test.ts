@@ -4,7 +4,7 @@ import { buildHazard, NOW } from '../../../__tests__/builders'
 import { saveUploadResult } from '../saveUploadResult'
 
 function buildDependencies() {
-  const hazardRepository = createHazardStore(createMemoryStorage())
+  const hazardRepository = createHazardStore(createMemoryStorage(), jest.fn())
   hazardRepository.setLoadedLakes(['lake-1'])
   hazardRepository.saveChanges('lake-1', { hazards: [buildHazard()], removedIds: [] })
   hazardRepository.saveSyncState('lake-1', {

@@ -11,7 +11,7 @@ function buildDelta(overrides: Partial<HazardDelta>): HazardDelta {
 
 /** The lake holds the hazard `a1` at revision 5. The request after the last of `pages` fails. */
 function buildDependencies(...pages: Partial<HazardDelta>[]) {
-  const hazardRepository = createHazardStore(createMemoryStorage())
+  const hazardRepository = createHazardStore(createMemoryStorage(), jest.fn())
   hazardRepository.saveChanges('lake-1', { hazards: [buildHazard()], removedIds: [] })
   hazardRepository.saveSyncState('lake-1', {
     revision: 5,

@@ -9,7 +9,7 @@ const ALL_CELL_IDS = listGridCells(getBoundsAround(ORIGIN, 5000)).map(cell => ce
 const RINGS_WITH_ISLAND = [buildSquareRing(ORIGIN, 1000), buildSquareRing(ORIGIN, 500)]
 
 function buildDependencies({ boundary = buildBoundary(), cellIds = ALL_CELL_IDS } = {}) {
-  const lakeRepository = createLakeStore(createMemoryStorage())
+  const lakeRepository = createLakeStore(createMemoryStorage(), jest.fn())
   lakeRepository.saveLakes([buildLake()], cellIds)
   lakeRepository.saveBoundary('lake-1', boundary)
 

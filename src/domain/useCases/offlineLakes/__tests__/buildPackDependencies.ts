@@ -26,10 +26,10 @@ export function buildPackDependencies(storage = createMemoryStorage()) {
     connectivity: createFakeConnectivity(true),
     createUuid: () => uniqueId('directory-'),
     errorReporter: { captureError: jest.fn() },
-    hazardRepository: createHazardStore(storage),
-    lakeRepository: createLakeStore(storage),
+    hazardRepository: createHazardStore(storage, jest.fn()),
+    lakeRepository: createLakeStore(storage, jest.fn()),
     now: () => NOW,
-    offlineLakeRepository: createOfflineLakeStore(storage),
+    offlineLakeRepository: createOfflineLakeStore(storage, jest.fn()),
     packApi: {
       fetchData: jest.fn(async () => buildPackFile(JSON.stringify(buildPackData()))),
       fetchManifest: jest.fn(async () => buildManifest()),

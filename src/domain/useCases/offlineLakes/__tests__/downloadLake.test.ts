@@ -237,6 +237,16 @@ describe('removeUnusablePacks', () => {
     expect(getSavedState(restartedDependencies)).toEqual(savedState)
   })
 
+  it('removes a pack whose lake is no longer stored, which no list would show', async () => {
+    const { storage } = (await buildSavedPack()).dependencies
+    storage.remove('lakes')
+    const restartedDependencies = buildPackDependencies(storage)
+
+    removeUnusablePacks(restartedDependencies)
+
+    expect(getSavedState(restartedDependencies)).toEqual({ directories: [], offlineLakes: [] })
+  })
+
   it('replaces a pack whose files are gone with a failure', async () => {
     const { dependencies, savedState } = await buildSavedPack()
     savedState.directories.forEach(dependencies.packStorage.deleteDirectory)
