@@ -7,6 +7,7 @@ import { isDesktopWindow, mountPhoneFrame } from './phoneFrame'
 import './preview.css'
 import { createBrowserStorage } from './services/createBrowserStorage'
 import { createPreviewServices } from './services/createPreviewServices'
+import { simulateFontScale } from './simulateFontScale'
 
 if (isDesktopWindow()) {
   mountPhoneFrame()
@@ -15,6 +16,7 @@ if (isDesktopWindow()) {
   const pushStore = createPushSimulationStore(storage)
   const simulationStore = createSimulationStore(storage)
   window.updateSimulation = changes => simulationStore.setState(changes)
+  simulateFontScale()
   registerApp(
     createPreviewServices(storage, simulationStore, pushStore),
     <DevMenu pushStore={pushStore} simulationStore={simulationStore} />

@@ -8,14 +8,18 @@ import { createTestBackend, type TestBackend } from '../../support/createTestBac
 import { seedDeviceStorage, type DeviceOptions } from '../../support/seedDeviceStorage'
 import { resetDatabase } from '../../support/testDatabase'
 import { getTestServer, type TestServer } from '../../support/testServers'
+import { listScreenDefects } from './listScreenDefects'
 import { saveStableScreenshot } from './saveStableScreenshot'
 
-type Fixtures = {
+export type ProjectOptions = { shouldSaveImages: boolean }
+
+type Fixtures = ProjectOptions & {
   backend: TestBackend
   failOnPageErrors: void
   /** Set it with `test.use({ hasDemoHazards: false })` to start with empty lakes and no users. */
   hasDemoHazards: boolean
   openApp: (options?: DeviceOptions & { url?: string }) => Promise<void>
+  /** Fails the test if the screen has a defect that `listScreenDefects` finds. */
   saveScreenshot: (name: string) => Promise<void>
   testServer: TestServer
   updateSimulation: (changes: Partial<Simulation>) => Promise<void>
@@ -55,8 +59,15 @@ export const test = baseTest.extend<Fixtures>({
       await page.goto(url)
     }),
 
-  saveScreenshot: ({ page }, provide, { project }) =>
-    provide(name => saveStableScreenshot(page, path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`))),
+  saveScreenshot: ({ page, shouldSaveImages }, provide, { project }) =>
+    provide(async name => {
+      if (shouldSaveImages) {
+        await saveStableScreenshot(page, path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`))
+      }
+      expect.soft(await page.evaluate(listScreenDefects), `defects of screen "${name}"`).toEqual([])
+    }),
+
+  shouldSaveImages: [true, { option: true }],
 
   testServer: async ({ hasDemoHazards }, provide, { parallelIndex }) => {
     const testServer = getTestServer(parallelIndex)
