@@ -3,7 +3,7 @@ import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, OVERLAY_Z_INDEX } from '@constants/map'
 import { buildPolygonOutlines, dispatchMapPress } from '@domain/entities/MapPolygon'
 import type { Position } from '@domain/entities/Position'
 import sortBy from 'lodash/sortBy'
-import { useCallback, useEffect, useRef } from 'react'
+import { useCallback, useEffect, useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import MapView, {
   Circle,
@@ -17,9 +17,8 @@ import MapView, {
 import { convertToLatLng, convertToPosition } from './googleCoordinates'
 import { buildGoogleMapStyle } from './googleMapStyle'
 import { GoogleMarker } from './GoogleMarker'
-import { GooglePolygonFill } from './GooglePolygonFill'
+import { GooglePolygon } from './GooglePolygon'
 import { GooglePolyline } from './GooglePolyline'
-import { GoogleWaterPolygon } from './GoogleWaterPolygon'
 import { useGoogleCamera } from './useGoogleCamera'
 import { useGoogleViewport } from './useGoogleViewport'
 
@@ -49,7 +48,7 @@ export function GoogleMapView({
   theme,
   tileOverlays,
   waterPolygons
-}: MapViewProps) {
+}: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null)
   const camera = useGoogleCamera(mapRef, ref, initialCamera, padding)
   const viewport = useGoogleViewport(mapRef, padding, camera.getHeading, onViewportChange)
@@ -65,25 +64,25 @@ export function GoogleMapView({
     []
   )
 
-  function handleMapReady() {
+  function handleMapReady(): void {
     camera.handleMapReady()
     viewport.handleMapReady()
   }
 
-  function handleMarkerPress({ nativeEvent }: MarkerPressEvent) {
+  function handleMarkerPress({ nativeEvent }: MarkerPressEvent): void {
     // iOS ignores `moveOnMarkerPress` and centers on the marker.
     camera.clearTarget()
     onMarkerPress?.(nativeEvent.id)
   }
 
-  function handlePress({ nativeEvent }: MapPressEvent) {
+  function handlePress({ nativeEvent }: MapPressEvent): void {
     // A marker's press event bubbles to the map.
     if (nativeEvent.action !== 'marker-press') {
       dispatchMapPress(convertToPosition(nativeEvent.coordinate), { onPolygonPress, onPress, polygons })
     }
   }
 
-  function handleRegionChangeStart(_region: Region, { isGesture }: Details) {
+  function handleRegionChangeStart(_region: Region, { isGesture }: Details): void {
     if (isGesture) {
       camera.clearTarget()
       onPan?.()
@@ -128,21 +127,29 @@ export function GoogleMapView({
         userInterfaceStyle={theme.name}
         zoomEnabled={isInteractive}
       >
-        {/* Sorted because a reordered child is re-added natively, and an iOS polygon then loses its path. */}
+        {/* Sorted because a reordered child is re-added natively: tiles reload, and an iOS polygon loses its path. */}
         {sortBy(waterPolygons, 'id').map(({ geometry, id }) => (
-          <GoogleWaterPolygon
+          <GooglePolygon
             fillColor={isSatellite ? 'transparent' : colors.mapWater}
             geometry={geometry}
             key={id}
-            shorelineColor={colors.mapShoreline}
+            strokeColor={colors.mapShoreline}
+            zIndex={OVERLAY_Z_INDEX.water}
           />
         ))}
-        {tileOverlays?.map(({ urlTemplate, zIndex }) => (
+        {sortBy(tileOverlays, 'urlTemplate').map(({ urlTemplate, zIndex }) => (
           // iOS does not apply a changed `urlTemplate`, so each template is its own overlay.
           <UrlTile key={urlTemplate} urlTemplate={urlTemplate} zIndex={zIndex} />
         ))}
         {sortBy(polygons, 'id').map(({ fillColor, geometry, id }) => (
-          <GooglePolygonFill fillColor={fillColor} geometry={geometry} key={id} />
+          // Android ignores a polygon's `zIndex`, so the outline is a polyline, which the water cannot cover.
+          <GooglePolygon
+            fillColor={fillColor}
+            geometry={geometry}
+            key={id}
+            strokeColor="transparent"
+            zIndex={OVERLAY_Z_INDEX.polygon}
+          />
         ))}
         {sortBy([...polygons.flatMap(buildPolygonOutlines), ...polylines], 'id').map(polyline => (
           <GooglePolyline {...polyline} key={polyline.id} />

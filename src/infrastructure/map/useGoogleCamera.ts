@@ -7,13 +7,20 @@ import { convertToLatLng } from './googleCoordinates'
 
 const ANIMATION_DURATION_MS = 350
 
+type GoogleCamera = {
+  clearTarget: () => void
+  getHeading: () => number
+  handleMapReady: () => void
+  initialCamera: Camera
+}
+
 /** Implements `MapViewHandle` on `handleRef`. */
 export function useGoogleCamera(
   mapRef: RefObject<MapView | null>,
   handleRef: Ref<MapViewHandle> | undefined,
   { center: initialCenter, zoom: initialZoom }: MapCamera,
   padding: MapPadding
-) {
+): GoogleCamera {
   const isMotionReduced = useReducedMotion()
   const [initialCamera] = useState<Camera>({
     center: convertToLatLng(initialCenter),
@@ -26,7 +33,7 @@ export function useGoogleCamera(
   // The last requested camera, or null once the user has moved the map.
   const targetRef = useRef<Partial<Camera> | null>(initialCamera)
 
-  function moveToTarget() {
+  function moveToTarget(): void {
     if (!isReadyRef.current || !targetRef.current) {
       return
     }
@@ -55,18 +62,18 @@ export function useGoogleCamera(
   useEffect(() => resumeMove(), [padding.bottom, padding.top])
 
   // Android reports ready again each time the screen is re-attached, with the camera saved when it was detached.
-  function handleMapReady() {
+  function handleMapReady(): void {
     isReadyRef.current = true
     if (targetRef.current) {
       mapRef.current?.setCamera(targetRef.current)
     }
   }
 
-  function clearTarget() {
+  function clearTarget(): void {
     targetRef.current = null
   }
 
-  function getHeading() {
+  function getHeading(): number {
     return headingRef.current ?? 0
   }
 

@@ -5,17 +5,23 @@ import type MapView from 'react-native-maps'
 import type { Region } from 'react-native-maps'
 import { convertToRegion, convertToViewport } from './googleCoordinates'
 
+type GoogleViewport = {
+  handleLayout: (event: LayoutChangeEvent) => void
+  handleMapReady: () => void
+  reportRegion: (region: Region) => void
+}
+
 /** Calls `onViewportChange` after a camera movement, and when the map becomes ready or its size or padding changes. */
 export function useGoogleViewport(
   mapRef: RefObject<MapView | null>,
   padding: MapPadding,
   getHeading: () => number,
   onViewportChange: ((viewport: MapViewport) => void) | undefined
-) {
+): GoogleViewport {
   const [isReady, setIsReady] = useState(false)
   const [{ height, width }, setSize] = useState({ height: 0, width: 0 })
 
-  function reportRegion(region: Region) {
+  function reportRegion(region: Region): void {
     // Android can report an empty region before its first layout.
     if (width > 0 && region.longitudeDelta > 0) {
       const size = { height: height - padding.top - padding.bottom, width }

@@ -11,11 +11,17 @@ import type {
 
 export const nativeMap = { animateCamera: jest.fn(), getMapBoundaries: jest.fn(), setCamera: jest.fn() }
 
+export const nativeMarker = { redraw: jest.fn() }
+
 export const PROVIDER_GOOGLE = 'google'
 
 export const Circle = jest.fn((props: MapCircleProps) => <View {...props} testID="circle" />)
 
-export const Marker = jest.fn((props: MapMarkerProps) => <View {...props} testID="marker" />)
+export const Marker = jest.fn(function Marker({ ref, ...props }: MapMarkerProps & { ref: Ref<typeof nativeMarker> }) {
+  useImperativeHandle(ref, () => nativeMarker, [])
+
+  return <View {...props} testID="marker" />
+})
 
 export const Polygon = jest.fn((props: MapPolygonProps) => <View {...props} testID="polygon" />)
 
