@@ -15,7 +15,7 @@ export function createPackReader(packStorage: PackStorage, errorReporter: ErrorR
     try {
       return JSON.parse(packStorage.readText(dataDirectory, fileName))
     } catch (error) {
-      // This runs during a render, where an exception would take the hazard map down with it.
+      // This runs during a render, where an exception would unmount the hazard map.
       errorReporter.captureError(error)
 
       return undefined

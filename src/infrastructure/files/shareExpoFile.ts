@@ -1,8 +1,8 @@
 import type { SharedFile } from '@/types/services'
-import { Directory, File, Paths } from 'expo-file-system'
+import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
-const EXPORT_DIRECTORY = 'exports'
+export const EXPORT_DIRECTORY = 'exports'
 
 /** The file stays in the cache, because on Android the receiving app can read it after the share sheet has closed. */
 export async function shareExpoFile({ content, mimeType, name, uniformTypeIdentifier }: SharedFile): Promise<void> {
@@ -11,11 +11,4 @@ export async function shareExpoFile({ content, mimeType, name, uniformTypeIdenti
   file.write(content)
 
   await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifier })
-}
-
-export function deleteSharedFiles(): void {
-  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY)
-  if (directory.exists) {
-    directory.delete()
-  }
 }

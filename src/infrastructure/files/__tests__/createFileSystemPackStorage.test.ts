@@ -6,6 +6,7 @@ import { createFileSystemPackStorage } from '../createFileSystemPackStorage'
 const packStorage = createFileSystemPackStorage()
 
 const BYTES = new Uint8Array([0x89, 0x50, 0x00, 0xff])
+const PACK_TILES = { directory: 'tiles', maxZoom: 3, sizeBytes: 4, tileUrlTemplate: '' }
 const TILE_FILE = { bytes: BYTES, md5: computeMd5(BYTES) }
 
 function computeMd5(bytes: Uint8Array): string {
@@ -25,13 +26,16 @@ it('lists no directory before the first download', () => {
   expect(packStorage.listDirectories()).toEqual([])
 })
 
-it('saves a tile in the documents directory, where the URL template points', () => {
+it('points the tile URL template at the documents directory', () => {
+  expect(packStorage.getTileUrlTemplate(PACK_TILES)).toBe(`${Paths.document.uri}offline-packs/tiles/{z}-{x}-{y}.png`)
+})
+
+it('saves a tile where the URL template points', () => {
   packStorage.saveFile('tiles', getTileFileName({ x: 1, y: 2, z: 3 }), TILE_FILE)
 
-  const template = packStorage.getTileUrlTemplate({ directory: 'tiles', maxZoom: 3, sizeBytes: 4, tileUrlTemplate: '' })
+  const tileUrl = packStorage.getTileUrlTemplate(PACK_TILES).replace('{z}-{x}-{y}', '3-1-2')
 
-  expect(template).toBe(`${Paths.document.uri}offline-packs/tiles/{z}-{x}-{y}.png`)
-  expect(new File(template.replace('{z}-{x}-{y}', '3-1-2')).bytesSync()).toEqual(BYTES)
+  expect(new File(tileUrl).bytesSync()).toEqual(BYTES)
 })
 
 it.each([
