@@ -11,14 +11,16 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn()
 }))
 
-const library = jest.requireMock('expo-notifications')
+const expoNotifications = jest.requireMock('expo-notifications')
 const pushNotifications = createExpoPushNotifications()
 
 const DATA = { hazardId: 'a1' }
 
 function setLaunchRequest(request: unknown): void {
-  library.getLastNotificationResponse.mockReturnValue({ notification: { request } })
-  library.clearLastNotificationResponse.mockImplementation(() => library.getLastNotificationResponse.mockReset())
+  expoNotifications.getLastNotificationResponse.mockReturnValue({ notification: { request } })
+  expoNotifications.clearLastNotificationResponse.mockImplementation(() =>
+    expoNotifications.getLastNotificationResponse.mockReset()
+  )
 }
 
 afterEach(() => jest.useRealTimers())
@@ -28,20 +30,20 @@ it.each([
   ['undetermined', { canAskAgain: true, granted: false, status: 'denied' }],
   ['denied', { canAskAgain: false, granted: false, status: 'denied' }]
 ])('reads the permission %p from %p', async (expectedPermission, response) => {
-  library.getPermissionsAsync.mockResolvedValue(response)
+  expoNotifications.getPermissionsAsync.mockResolvedValue(response)
 
   await expect(pushNotifications.getPermission()).resolves.toBe(expectedPermission)
 })
 
 it('returns the platform’s own token', async () => {
-  library.getDevicePushTokenAsync.mockResolvedValue({ data: 'apns-token', type: 'ios' })
+  expoNotifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'apns-token', type: 'ios' })
 
   await expect(pushNotifications.getDeviceToken()).resolves.toEqual({ platform: 'ios', token: 'apns-token' })
 })
 
 it('times out when the platform returns no token', async () => {
   jest.useFakeTimers()
-  library.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}))
+  expoNotifications.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}))
 
   await expect(Promise.all([pushNotifications.getDeviceToken(), jest.runAllTimersAsync()])).rejects.toThrow(
     NetworkError
@@ -74,7 +76,7 @@ it.each([
   [true, { shouldPlaySound: false, shouldShowBanner: false, shouldShowList: true }],
   [false, { shouldPlaySound: true, shouldShowBanner: true, shouldShowList: true }]
 ])('with isMuted %p, presents a notification as %j', async (isMuted, expectedBehavior) => {
-  const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall
+  const [{ handleNotification }] = expoNotifications.setNotificationHandler.mock.lastCall
 
   pushNotifications.setMuted(isMuted)
 
@@ -85,10 +87,10 @@ it.each([
   [true, 1],
   [false, 0]
 ])('with granted %p, posts a notice %d times', async (granted, expectedCount) => {
-  library.scheduleNotificationAsync.mockClear()
-  library.getPermissionsAsync.mockResolvedValue({ granted })
+  expoNotifications.scheduleNotificationAsync.mockClear()
+  expoNotifications.getPermissionsAsync.mockResolvedValue({ granted })
 
   await pushNotifications.showNotice({ body: 'Body', title: 'Title' })
 
-  expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(expectedCount)
+  expect(expoNotifications.scheduleNotificationAsync).toHaveBeenCalledTimes(expectedCount)
 })

@@ -28,12 +28,23 @@ it('returns null after the token is deleted', async () => {
   expect(tokenStorage.getToken()).toBeNull()
 })
 
-it('reports a keystore error and returns null', () => {
+describe('when the keystore cannot decrypt the token', () => {
   const error = new Error('Could not decrypt the value')
-  jest.mocked(SecureStore.getItem).mockImplementationOnce(() => {
-    throw error
+
+  beforeEach(() => {
+    errorReporter.captureError.mockClear()
+    jest.mocked(SecureStore.getItem).mockImplementationOnce(() => {
+      throw error
+    })
   })
 
-  expect(createSecureStoreTokenStorage(errorReporter).getToken()).toBeNull()
-  expect(errorReporter.captureError).toHaveBeenCalledWith(error)
+  it('returns null', () => {
+    expect(createSecureStoreTokenStorage(errorReporter).getToken()).toBeNull()
+  })
+
+  it('reports the error', () => {
+    createSecureStoreTokenStorage(errorReporter).getToken()
+
+    expect(errorReporter.captureError).toHaveBeenCalledWith(error)
+  })
 })
