@@ -1,4 +1,5 @@
 import type { AppServices } from '@/types/services'
+import { createAppDependencies } from '@infrastructure/di/createAppDependencies'
 import { registerRootComponent } from 'expo'
 import { ExpoRoot } from 'expo-router'
 import { preventAutoHideAsync } from 'expo-splash-screen'
@@ -11,8 +12,12 @@ const routeContext = require.context('./app')
 export function registerApp(services: AppServices, overlay?: ReactNode): void {
   preventAutoHideAsync().catch(services.errorReporter.captureError)
 
+  // Android mounts the root component again when it recreates the activity. With a second set of stores, an upload or a
+  // download still running on the first set would overwrite newer stored data.
+  const dependencies = createAppDependencies(services)
+
   registerRootComponent(() => (
-    <AppProviders services={services}>
+    <AppProviders dependencies={dependencies}>
       <ExpoRoot context={routeContext} />
       {overlay}
     </AppProviders>

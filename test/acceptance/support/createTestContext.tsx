@@ -1,4 +1,5 @@
 import { AppProviders } from '@/AppProviders'
+import { createAppDependencies } from '@infrastructure/di/createAppDependencies'
 import { act, renderAsync } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
@@ -26,8 +27,9 @@ export async function createTestContext({ url = '/', ...deviceOptions }: DeviceO
     const storage = createMemoryStorage(storedValues)
     const pushStore = createPushSimulationStore(storage)
     const simulationStore = createSimulationStore(storage)
+    const services = createTestServices({ fetch, mocks, now, pushStore, simulationStore, storage })
     const { unmountAsync } = await renderAsync(
-      <AppProviders services={createTestServices({ fetch, mocks, now, pushStore, simulationStore, storage })}>
+      <AppProviders dependencies={createAppDependencies(services)}>
         <ExpoRoot context={getMockContext('./src/app')} location={launchUrl} />
       </AppProviders>
     )
