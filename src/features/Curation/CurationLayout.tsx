@@ -4,7 +4,7 @@ import { ScrollBody } from '@components/Layout/ScrollBody'
 import { CardSkeleton } from '@components/States/CardSkeleton'
 import { ErrorState } from '@components/States/ErrorState'
 import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoader'
-import { MODAL_OPTIONS, useStackScreenOptions } from '@features/Shell/useStackScreenOptions'
+import { STACK_OPTIONS, useModalOptions } from '@features/Shell/stackOptions'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { CuratedLakeContext, useCuratedLakeQuery } from './useCuratedLake'
@@ -15,7 +15,7 @@ type CurationLayoutProps = { lakeId: string }
 
 /** Loads the lake once for all its curation screens. */
 export function CurationLayout({ lakeId }: CurationLayoutProps): ReactNode {
-  const screenOptions = useStackScreenOptions()
+  const modalOptions = useModalOptions()
   const query = useCuratedLakeQuery(lakeId)
   useLakeBoundaryLoader(lakeId)
 
@@ -36,10 +36,10 @@ export function CurationLayout({ lakeId }: CurationLayoutProps): ReactNode {
 
   return (
     <CuratedLakeContext value={{ ...query.data, query }}>
-      <Stack screenOptions={screenOptions}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="index" />
         {FORM_ROUTE_NAMES.map(name => (
-          <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+          <Stack.Screen key={name} name={name} options={modalOptions} />
         ))}
       </Stack>
     </CuratedLakeContext>

@@ -9,6 +9,7 @@ import { useFonts } from 'expo-font'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { useEffect, type ReactNode } from 'react'
 import { AppLifecycle } from './AppLifecycle'
+import { NavigationThemeProvider } from './NavigationThemeProvider'
 import { RootStack } from './RootStack'
 
 const FONT_SOURCES = {
@@ -37,10 +38,10 @@ export function RootLayout(): ReactNode {
   }
 
   return (
-    <>
+    <NavigationThemeProvider>
       <RootStack />
       <AppLifecycle />
       <ToastHost />
-    </>
+    </NavigationThemeProvider>
   )
 }

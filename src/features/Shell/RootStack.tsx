@@ -2,37 +2,37 @@ import { useUser } from '@hooks/useSession'
 import { useSetting } from '@hooks/useSetting'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
-import { MODAL_OPTIONS, useStackScreenOptions } from './useStackScreenOptions'
+import { STACK_OPTIONS, useModalOptions } from './stackOptions'
 
 export function RootStack(): ReactNode {
-  const screenOptions = useStackScreenOptions()
+  const modalOptions = useModalOptions()
   const user = useUser()
   const isOnboarded = useSetting('onboardingStep') === 'done'
 
   return (
-    <Stack screenOptions={screenOptions}>
+    <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="lake-search" options={{ animation: 'fade' }} />
-        <Stack.Screen name="report/[draftId]" options={MODAL_OPTIONS} />
-        <Stack.Screen name="underway" options={MODAL_OPTIONS} />
-        <Stack.Screen name="marked-hazards" options={MODAL_OPTIONS} />
+        <Stack.Screen name="report/[draftId]" options={modalOptions} />
+        <Stack.Screen name="underway" options={modalOptions} />
+        <Stack.Screen name="marked-hazards" options={modalOptions} />
         <Stack.Screen name="hazards/[hazardId]/index" />
         <Stack.Screen name="lakes/[lakeId]/marinas/[marinaId]/index" />
-        <Stack.Screen name="lakes/[lakeId]/marinas/[marinaId]/fuel-report" options={MODAL_OPTIONS} />
+        <Stack.Screen name="lakes/[lakeId]/marinas/[marinaId]/fuel-report" options={modalOptions} />
         <Stack.Screen name="settings" />
         <Stack.Screen name="offline-lakes" />
         <Stack.Screen name="alerts" />
-        <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+        <Stack.Screen name="paywall" options={modalOptions} />
         <Stack.Protected guard={user !== null}>
-          <Stack.Screen name="hazards/[hazardId]/edit" options={MODAL_OPTIONS} />
-          <Stack.Screen name="catches/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="hazards/[hazardId]/edit" options={modalOptions} />
+          <Stack.Screen name="catches/new" options={modalOptions} />
           <Stack.Screen name="catches/bests" />
           <Stack.Screen name="catches/[catchId]/index" />
-          <Stack.Screen name="catches/[catchId]/edit" options={MODAL_OPTIONS} />
+          <Stack.Screen name="catches/[catchId]/edit" options={modalOptions} />
           <Stack.Screen name="fish-id/index" />
           <Stack.Screen name="fish-id/[fishIdId]" />
           <Stack.Screen name="uploads" />
@@ -44,7 +44,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="moderation" />
         </Stack.Protected>
       </Stack.Protected>
-      <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
+      <Stack.Screen name="sign-in" options={modalOptions} />
       <Stack.Screen name="documents/[documentName]" />
     </Stack>
   )
