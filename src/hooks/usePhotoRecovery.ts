@@ -1,7 +1,7 @@
 import type { LocalPhoto } from '@domain/entities/Photo'
+import { useEffect, useEffectEvent } from 'react'
 import { useDependencies } from './useDependencies'
 import { useToast } from './useToast'
-import { useEffect, useEffectEvent } from 'react'
 
 /** If `isEnabled` on mount, passes `onRecover` the photo of a pick during which Android ended the app. */
 export function usePhotoRecovery(isEnabled: boolean, onRecover: (photo: LocalPhoto) => void): void {

@@ -1,7 +1,10 @@
 import { useState } from 'react'
+import type { RefreshControlProps } from 'react-native'
+import { useTheme } from './useTheme'
 
 /** The props of a `RefreshControl` that spins for a pull only, not for a refresh in the background. */
-export function usePullToRefresh(refresh: () => Promise<unknown>): { onRefresh: () => void; refreshing: boolean } {
+export function usePullToRefresh(refresh: () => Promise<unknown>): RefreshControlProps {
+  const { colors } = useTheme()
   const [isRefreshing, setIsRefreshing] = useState(false)
 
   async function handleRefresh(): Promise<void> {
@@ -10,5 +13,12 @@ export function usePullToRefresh(refresh: () => Promise<unknown>): { onRefresh: 
     setIsRefreshing(false)
   }
 
-  return { onRefresh: handleRefresh, refreshing: isRefreshing }
+  // iOS reads `tintColor`, and Android the other two colors.
+  return {
+    colors: [colors.primary],
+    onRefresh: handleRefresh,
+    progressBackgroundColor: colors.surface,
+    refreshing: isRefreshing,
+    tintColor: colors.primary
+  }
 }

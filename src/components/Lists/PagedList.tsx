@@ -46,7 +46,7 @@ export function PagedList<Item>({ emptyState, getKey, items, query, renderItem }
       ListHeaderComponent={<StaleDataBanner query={query} style={styles.spaced} />}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
-      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.primary} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
       renderItem={({ item }) => renderItem(item)}
     />
   )

@@ -10,7 +10,6 @@ import { EmptyState } from '@components/States/EmptyState'
 import { SPACING } from '@constants/theme'
 import { listPersonalBests, type PersonalBest } from '@domain/entities/PersonalBest'
 import { formatCatchCount, formatCatchDayAndLake, formatCatchSize } from '@domain/formatting/formatCatch'
-import { useCatches } from '@hooks/useCatches'
 import { useGoBack } from '@hooks/useGoBack'
 import { useNow } from '@hooks/useNow'
 import { FlashList } from '@shopify/flash-list'
@@ -21,6 +20,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CatchThumbnail } from './FishArtwork'
+import { useCatches } from './hooks/useCatches'
 
 export function PersonalBestsScreen(): ReactNode {
   const insets = useSafeAreaInsets()

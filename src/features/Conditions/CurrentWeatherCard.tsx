@@ -4,11 +4,11 @@ import { Row } from '@components/Layout/Row'
 import { SPACING } from '@constants/theme'
 import type { RemainingForecast } from '@domain/entities/Forecast'
 import { formatCondition, formatTemperature, formatWind } from '@domain/formatting/formatWeather'
-import { useWeatherUnits } from '@hooks/useWeatherUnits'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { ConditionIcon } from './ConditionIcon'
 import { HourlyStrip } from './HourlyStrip'
+import { useWeatherUnits } from './useWeatherUnits'
 
 type CurrentWeatherCardProps = { forecast: RemainingForecast; now: Date }
 

@@ -4,9 +4,9 @@ import { SPACING } from '@constants/theme'
 import type { DetailedForecastDay } from '@domain/entities/Forecast'
 import { formatHour } from '@domain/formatting/formatLocalTime'
 import { formatCondition, formatDaySummary, formatSunTime } from '@domain/formatting/formatWeather'
-import { useWeatherUnits } from '@hooks/useWeatherUnits'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useWeatherUnits } from './useWeatherUnits'
 import {
   buildCloudRow,
   buildNightBands,

@@ -13,11 +13,11 @@ import {
   formatSpeed,
   formatTemperature
 } from '@domain/formatting/formatWeather'
-import { useWeatherUnits } from '@hooks/useWeatherUnits'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { ConditionIcon } from './ConditionIcon'
 import { DayDetail } from './DayDetail'
+import { useWeatherUnits } from './useWeatherUnits'
 
 type DayRowProps = { day: DetailedForecastDay; isInitiallyExpanded: boolean; now: Date }
 

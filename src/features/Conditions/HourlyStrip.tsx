@@ -12,13 +12,13 @@ import {
   formatTemperature
 } from '@domain/formatting/formatWeather'
 import { useTheme } from '@hooks/useTheme'
-import { useWeatherUnits } from '@hooks/useWeatherUnits'
 import clamp from 'lodash/clamp'
 import Navigation2 from 'lucide-react-native/icons/navigation-2'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Svg } from 'react-native-svg'
 import { ConditionIcon } from './ConditionIcon'
+import { useWeatherUnits } from './useWeatherUnits'
 import { MIN_TEMPERATURE_SPAN_C } from './weatherChartRows'
 
 const COLUMN_WIDTH = 54

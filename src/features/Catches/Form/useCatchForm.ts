@@ -9,7 +9,6 @@ import {
 import { removeCatchDrafts } from '@domain/useCases/catches/removeCatchDrafts'
 import { saveCatch } from '@domain/useCases/catches/saveCatch'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useCatches } from '@hooks/useCatches'
 import { useDependencies } from '@hooks/useDependencies'
 import { useDiscardGuard, type DiscardGuard } from '@hooks/useDiscardGuard'
 import { useProAccess } from '@hooks/useProAccess'
@@ -17,6 +16,7 @@ import { useToast } from '@hooks/useToast'
 import { useEffect, useRef } from 'react'
 import { useForm, useWatch, type Control } from 'react-hook-form'
 import { Keyboard } from 'react-native'
+import { useCatches } from '../hooks/useCatches'
 import { useCatchSync } from '../hooks/useCatchSync'
 
 export type CatchFormControl = Control<CatchFormValues, unknown, CatchSubmission>

@@ -4,10 +4,8 @@ import { EmptyState } from '@components/States/EmptyState'
 import { SPACING } from '@constants/theme'
 import { EMPTY_CATCH_FILTER, filterCatches } from '@domain/entities/CatchFilter'
 import { getPersonalBestIds } from '@domain/entities/PersonalBest'
-import { useCatches } from '@hooks/useCatches'
 import { useNow } from '@hooks/useNow'
 import { usePullToRefresh } from '@hooks/usePullToRefresh'
-import { useTheme } from '@hooks/useTheme'
 import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import Fish from 'lucide-react-native/icons/fish'
@@ -15,6 +13,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import Trophy from 'lucide-react-native/icons/trophy'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useCatches } from '../hooks/useCatches'
 import { useCatchSync } from '../hooks/useCatchSync'
 import { buildGridRows, type GridRow } from './buildGridRows'
 import { CatchTile } from './CatchTile'
@@ -26,7 +25,6 @@ import { LogHeader } from './LogHeader'
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3
 
 export function CatchLog(): ReactNode {
-  const { colors } = useTheme()
   const now = useNow()
   const catches = useCatches()
   const sync = useCatchSync()
@@ -103,7 +101,7 @@ export function CatchLog(): ReactNode {
         </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.primary} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
       renderItem={({ item }) => renderRow(item)}
     />
   )

@@ -3,7 +3,6 @@ import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { StaleDataBanner } from '@components/States/StaleDataBanner'
 import { SPACING } from '@constants/theme'
 import { usePullToRefresh } from '@hooks/usePullToRefresh'
-import { useTheme } from '@hooks/useTheme'
 import type { ReactNode } from 'react'
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -13,7 +12,6 @@ import { OverviewSections } from './OverviewSections'
 import { SummaryCard } from './SummaryCard'
 
 export function OverviewScreen(): ReactNode {
-  const { colors } = useTheme()
   const { query } = useCuratedLake()
   const insets = useSafeAreaInsets()
   const refreshProps = usePullToRefresh(query.refetch)
@@ -23,7 +21,7 @@ export function OverviewScreen(): ReactNode {
       <ScreenHeader title="Curate lake" />
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.primary} />}
+        refreshControl={<RefreshControl {...refreshProps} />}
       >
         <RequestBanner error={null} />
         <StaleDataBanner query={query} />

@@ -1,11 +1,11 @@
 import { applyCatchActions } from '@domain/entities/applyCatchActions'
 import type { LocalCatch } from '@domain/entities/Catch'
 import { isCatchAction } from '@domain/entities/PendingAction'
+import { useDependencies } from '@hooks/useDependencies'
+import { useUser } from '@hooks/useSession'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/shallow'
-import { useDependencies } from './useDependencies'
-import { useUser } from './useSession'
 
 /** The user's whole log with their pending actions applied, newest first. */
 export function useCatches(): LocalCatch[] {
