@@ -85,7 +85,7 @@ function listPlugins(environment: NodeJS.ProcessEnv, isDevelopment: boolean): Ex
         mode: isDevelopment ? 'development' : 'production'
       }
     ],
-    ['expo-router', { root: 'src/app' }],
+    ['expo-router', { root: 'src/app', sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

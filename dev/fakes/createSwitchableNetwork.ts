@@ -1,7 +1,7 @@
 import type { AppServices } from '@/types/services'
 import type { SimulationStore } from './createSimulationStore'
 
-export type NetworkServices = Pick<AppServices, 'connectivity' | 'createWebSocket' | 'fetch'>
+type NetworkServices = Pick<AppServices, 'connectivity' | 'createWebSocket' | 'fetch'>
 
 /** Wraps `network` so that requests and sockets fail while the simulation is offline, as in airplane mode. */
 export function createSwitchableNetwork(simulationStore: SimulationStore, network: NetworkServices): NetworkServices {

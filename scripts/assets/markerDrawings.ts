@@ -2,10 +2,9 @@ import { getHazardPinPaths, HAZARD_VIEW_BOX_SIZE, PIN_RIM_COLOR } from '@constan
 import { MARINA_PIN_PATHS, MARINA_VIEW_BOX_SIZE } from '@constants/marinaGlyph'
 import { MARKER_SIZE } from '@constants/markerSizes'
 import { DARK_THEME, LIGHT_THEME } from '@constants/theme'
-import type { HazardAppearance, HazardType } from '@domain/entities/Hazard'
+import { HAZARD_TYPES, type HazardAppearance, type HazardType } from '@domain/entities/Hazard'
 import { drawPaths, type Drawing } from './svg'
 
-const HAZARD_TYPES: HazardType[] = ['stump', 'rock', 'shallow', 'debris', 'other']
 const HAZARD_APPEARANCES: HazardAppearance[] = ['active', 'gone', 'pending']
 const CLUSTER_LABELS = ['2', '3', '4', '5', '6', '7', '8', '9', '10+', '20+', '50+', '100+', '500+', '1k+']
 const SHADOW_MARGIN = 5
