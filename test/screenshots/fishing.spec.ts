@@ -1,5 +1,5 @@
 import { KINGFISHER_LAKE_POSITION } from '../../dev/demoPositions'
-import { pressButton, scrollLakeHome, waitForHazards, waitForText } from './support/actions'
+import { pressButton, scrollLakeHome, waitForText } from './support/actions'
 import { test } from './support/fixtures'
 
 test('free fishing', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
@@ -15,7 +15,7 @@ test('free fishing', async ({ openApp, page, saveScreenshot, updateSimulation })
   await saveScreenshot('fishing-unsupported')
 })
 
-test('Pro fishing and zones', async ({ backend, openApp, page, saveScreenshot }) => {
+test('Pro fishing', async ({ backend, openApp, page, saveScreenshot }) => {
   const user = await backend.createUser({ plan: 'pro_annual' })
   await openApp({ url: '/lake?tab=fishing', user })
 
@@ -24,20 +24,6 @@ test('Pro fishing and zones', async ({ backend, openApp, page, saveScreenshot })
   await saveScreenshot('fishing-week')
   await pressButton(page, /^South Basin Ledge/)
   await saveScreenshot('fishing-zone')
-  await pressButton(page, 'Show on map')
-  await waitForHazards(page)
-  await saveScreenshot('zones-map')
-  await page.locator('.leaflet-shadow-pane path').nth(3).click({ force: true })
-  await waitForText(page, /^Charted/)
-  await saveScreenshot('zones-sheet')
-  await pressButton(page, 'Close sheet')
-  await pressButton(page, 'Map layers')
-  await saveScreenshot('zones-layers')
-  await user.setSubscription({ status: 'expired' })
-  await page.reload()
-  await pressButton(page, 'Map layers')
-  await waitForText(page, 'Renew Pro')
-  await saveScreenshot('zones-lapsed')
 })
 
 test('fishing and planner during a weather outage', async ({ backend, openApp, page, saveScreenshot }) => {

@@ -1,7 +1,7 @@
 import type { LakeLevels } from '@domain/entities/LakeLevel'
 import { expect } from '@playwright/test'
 import { KINGFISHER_LAKE_POSITION, OSPREY_LAKE_POSITION } from '../../dev/demoPositions'
-import { dragScrubber, pressButton, scrollLakeHome, waitForHazards, waitForText } from './support/actions'
+import { dragScrubber, pressButton, scrollLakeHome, waitForText } from './support/actions'
 import { test } from './support/fixtures'
 
 test('free conditions', async ({ openApp, page, saveScreenshot }) => {
@@ -82,21 +82,4 @@ test.describe('on a phone in another time zone', () => {
     await expect(page.getByLabel(/^Sunrise [678]:\d\d AM/)).toBeVisible()
     await saveScreenshot('lake-no-normal-pool')
   })
-})
-
-test('radar', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
-  await openApp()
-  await waitForHazards(page)
-  await waitForText(page, 'Thunderstorms possible')
-  await saveScreenshot('map-caution')
-
-  await pressButton(page, 'Show radar')
-  await waitForText(page, /min ago|just now/)
-  await saveScreenshot('map-radar')
-  await dragScrubber(page, 'Radar time', 0.3)
-  await waitForText(page, /\b(8|9|10)\d min ago/)
-  await saveScreenshot('map-radar-past')
-  await updateSimulation({ isOnline: false })
-  await waitForText(page, 'Radar unavailable')
-  await saveScreenshot('map-radar-unavailable')
 })

@@ -1,0 +1,23 @@
+import { pressButton, waitForHazards, waitForText } from './support/actions'
+import { test } from './support/fixtures'
+
+test('zones on the map', async ({ backend, openApp, page, saveScreenshot }) => {
+  const user = await backend.createUser({ plan: 'pro_annual' })
+  await openApp({ url: '/lake?tab=fishing', user })
+
+  await pressButton(page, /^South Basin Ledge/)
+  await pressButton(page, 'Show on map')
+  await waitForHazards(page)
+  await saveScreenshot('zones-map')
+  await page.locator('.leaflet-shadow-pane path').nth(3).click({ force: true })
+  await waitForText(page, /^Charted/)
+  await saveScreenshot('zones-sheet')
+  await pressButton(page, 'Close sheet')
+  await pressButton(page, 'Map layers')
+  await saveScreenshot('zones-layers')
+  await user.setSubscription({ status: 'expired' })
+  await page.reload()
+  await pressButton(page, 'Map layers')
+  await waitForText(page, 'Renew Pro')
+  await saveScreenshot('zones-lapsed')
+})
