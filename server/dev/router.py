@@ -10,12 +10,12 @@ from covewatch.accounts.schemas import Email
 from covewatch.accounts.service import get_or_create_user
 from covewatch.api.dependencies import NowDep, SettingsDep
 from covewatch.api.schemas import ApiModel
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import UserDep
 from covewatch.auth.sessions import create_session_token
 from covewatch.billing.models import SubscriptionPlan, SubscriptionStatus
 from covewatch.billing.schemas import Subscription
 from covewatch.billing.service import get_subscription
-from covewatch.database import SessionDep
 from covewatch.errors import InvalidInputError
 from covewatch.mail.sender import MailMessage
 from dev.billing.events import SubscriptionUpdate, update_subscription

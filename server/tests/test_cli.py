@@ -170,3 +170,16 @@ def test_grant_moderator_reports_a_bad_email_in_one_line(run_covewatch, database
     result = run_covewatch("grant-moderator", email, DATABASE_URL=database_url)
 
     assert (result.returncode, result.stderr) == (1, f"Error: {expected_error}\n")
+
+
+@pytest.mark.parametrize(
+    ("arguments", "unused_packages"),
+    [
+        (["--help"], {"fastapi", "numpy", "pydantic", "sqlalchemy"}),
+        (["migrate"], {"fastapi", "PIL", "pyogrio", "scipy"}),
+    ],
+)
+def test_command_does_not_load_unused_packages(run_covewatch, database_url, arguments, unused_packages):
+    result = run_covewatch(*arguments, DATABASE_URL=database_url, PYTHONPROFILEIMPORTTIME="1")
+
+    assert set(result.stderr.split()) & {"typer", *unused_packages} == {"typer"}

@@ -4,7 +4,7 @@ import pytest
 
 from covewatch.errors import ConfigurationError
 from covewatch.fish_ids.chat_completions import ChatCompletionsIdentifier
-from covewatch.serving import create_production_app
+from covewatch.production import create_production_app
 from covewatch.settings import DatabaseSettings, Settings, SmtpSettings, load_settings
 from tests.fakes.push import FakePushSender
 from tests.processes import SERVER_DIRECTORY, list_variable_names, write_production_env_file

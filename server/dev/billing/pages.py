@@ -11,12 +11,12 @@ from fastapi import APIRouter, Form, Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from covewatch.api.dependencies import NowDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.sessions import JWT_ALGORITHM, load_signing_key
 from covewatch.billing.dependencies import BillingSettingsDep
 from covewatch.billing.hosted_pages import HostedPage, PageClaims
 from covewatch.billing.models import ProPlan, SubscriptionPlan, SubscriptionStatus
 from covewatch.billing.service import get_subscription, list_offers
-from covewatch.database import SessionDep
 from covewatch.errors import ForbiddenError
 from covewatch.settings import BillingSettings
 from dev.billing.events import SubscriptionUpdate, update_subscription

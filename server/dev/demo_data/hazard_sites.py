@@ -6,7 +6,7 @@ from random import Random
 import shapely
 from shapely import Point
 
-from covewatch.hazards.models import HazardType
+from covewatch.hazards.types import HazardType
 from dev.demo_data.catalog import HERON_RESERVOIR
 from dev.demo_data.terrain import Terrain
 

@@ -5,8 +5,9 @@ from itertools import cycle
 from random import Random
 from uuid import UUID
 
-from covewatch.hazards.models import Hazard, HazardType
+from covewatch.hazards.models import Hazard
 from covewatch.hazards.rules import has_gone_majority
+from covewatch.hazards.types import HazardType
 from dev.demo_data.hazard_sites import generate_hazard_sites
 from dev.demo_data.terrain import Terrain
 

@@ -7,7 +7,7 @@ from sqlalchemy import delete, update
 
 from covewatch.api.dependencies import NowDep
 from covewatch.api.schemas import ApiModel
-from covewatch.database import SessionDep
+from covewatch.api.sessions import SessionDep
 from covewatch.errors import ConflictError
 from covewatch.providers import ProviderName
 from covewatch.radar.models import RadarTile

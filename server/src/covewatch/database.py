@@ -1,13 +1,10 @@
-"""The declarative base, the engine and the per-request transaction."""
+"""The declarative base and the engine."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
 
-from fastapi import Depends
-from fastapi.requests import HTTPConnection
 from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, func, make_url, select
 from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
@@ -99,23 +96,3 @@ async def begin_connection(
 async def acquire_advisory_lock(session: AsyncSession, *, name: str) -> None:
     """Wait for the lock `name` and hold it until the transaction ends."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(name))))
-
-
-async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
-    session_factory: SessionFactory = connection.app.state.session_factory
-    return session_factory
-
-
-SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
-
-
-async def get_session(session_factory: SessionFactoryDep) -> AsyncIterator[AsyncSession]:
-    """Commit when the route returns; roll back when it raises."""
-    async with session_factory() as session:
-        yield session
-        await session.commit()
-
-
-# scope="function" commits before the response is sent. With the default scope a client could receive 201 for a
-# transaction that then fails, and would drop the report from its queue.
-SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

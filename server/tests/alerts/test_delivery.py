@@ -9,8 +9,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from covewatch.alerts import delivery
 from covewatch.alerts.sender import DevicePlatform, PushPayload, PushToken
 from covewatch.hazards.models import Hazard
-from covewatch.imports.features import ReadOptions
 from covewatch.imports.hazards import HazardImportOptions, import_hazards
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.reader import read_features
 from tests.alerts.api import TOKEN, fetch_user_id, post_token, put_opt_in, put_position, subscribe_to_alerts
 from tests.fakes.clock import START_TIME

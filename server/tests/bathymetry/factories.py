@@ -12,7 +12,7 @@ from covewatch.bathymetry.grid import convert_to_pixels, find_tile, project_to_p
 from covewatch.bathymetry.importing.depth_model import build_depth_model
 from covewatch.bathymetry.importing.options import ChartOptions, DepthUnit
 from covewatch.bathymetry.importing.survey_reader import read_survey
-from covewatch.imports.features import ReadOptions
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.report import ImportReport
 from tests.imports.files import write_geojson, write_text_file
 from tests.lakes.factories import LAKE_LAT, LAKE_LNG

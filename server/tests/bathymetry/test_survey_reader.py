@@ -4,7 +4,7 @@ import pytest
 
 from covewatch.bathymetry.importing.survey_reader import read_survey
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
+from covewatch.imports.options import ReadOptions
 from tests.bathymetry.factories import SHORELINE, build_options
 from tests.imports.files import write_text_file
 

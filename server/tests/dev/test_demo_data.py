@@ -7,7 +7,8 @@ from sqlalchemy import func, select
 
 from covewatch.database import open_session_factory
 from covewatch.fishing.service import get_guide
-from covewatch.hazards.models import Hazard, HazardStatus, HazardType
+from covewatch.hazards.models import Hazard, HazardStatus
+from covewatch.hazards.types import HazardType
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary
 from covewatch.levels.queries import get_lake_levels
 from covewatch.marinas.models import FuelReport

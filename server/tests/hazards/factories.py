@@ -2,8 +2,9 @@ from uuid import uuid4
 
 from sqlalchemy import insert
 
-from covewatch.hazards.models import Hazard, HazardType
+from covewatch.hazards.models import Hazard
 from covewatch.hazards.revisions import reserve_revisions
+from covewatch.hazards.types import HazardType
 from tests.fakes.clock import START_TIME
 
 

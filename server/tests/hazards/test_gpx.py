@@ -6,7 +6,7 @@ from xml.etree.ElementTree import fromstring
 import pytest
 
 from covewatch.hazards import gpx
-from covewatch.hazards.models import HazardType
+from covewatch.hazards.types import HazardType
 from tests.hazards.api import report_hazard
 from tests.hazards.factories import create_hazards
 from tests.helpers import get_status_and_code

@@ -5,7 +5,8 @@ import sys
 import pytest
 from sqlalchemy import select
 
-from covewatch.hazards.models import Hazard, HazardType
+from covewatch.hazards.models import Hazard
+from covewatch.hazards.types import HazardType
 from covewatch.imports.errors import ImportFileError
 from covewatch.lakes.models import Lake
 from tests.imports.files import write_dataset, write_text_file

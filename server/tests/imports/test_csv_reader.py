@@ -2,7 +2,7 @@ import pytest
 from shapely import Point
 
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.reader import read_features
 from tests.imports.files import write_text_file
 

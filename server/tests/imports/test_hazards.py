@@ -4,12 +4,13 @@ import pytest
 from shapely import LineString, MultiPoint, Point
 from sqlalchemy import select, update
 
-from covewatch.hazards.models import Hazard, HazardStatus, HazardType
+from covewatch.hazards.models import Hazard, HazardStatus
 from covewatch.hazards.revisions import record_hazard_deletion
+from covewatch.hazards.types import HazardType
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
 from covewatch.imports.hazards import HazardImportOptions, import_hazards
 from covewatch.imports.lakes import LakeImportOptions, import_lakes
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.reader import read_features
 from covewatch.imports.report import Diagnostic, Outcome
 from tests.imports.files import write_dataset, write_geojson, write_gpx, write_text_file

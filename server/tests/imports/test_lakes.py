@@ -5,8 +5,8 @@ from shapely import GeometryCollection, LineString, MultiPolygon, Point, Polygon
 from sqlalchemy import select
 
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
 from covewatch.imports.lakes import LakeImportOptions, import_lakes
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.reader import read_features
 from covewatch.imports.report import Diagnostic, Outcome
 from covewatch.lakes.models import Lake

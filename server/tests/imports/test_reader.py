@@ -3,7 +3,7 @@ import shapely
 from shapely import Point
 
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.reader import read_features
 from covewatch.imports.report import Diagnostic
 from tests.imports.files import read_shapefile_members, write_dataset, write_geojson, write_text_file, write_zip

@@ -3,7 +3,8 @@
 import pytest
 from sqlalchemy import func, select
 
-from covewatch.hazards.models import Hazard, HazardType
+from covewatch.hazards.models import Hazard
+from covewatch.hazards.types import HazardType
 from covewatch.lakes.geometry import BOUNDARY_VERTEX_BUDGET
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary
 

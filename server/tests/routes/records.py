@@ -9,7 +9,7 @@ from covewatch.bathymetry.importing.importer import import_survey
 from covewatch.bathymetry.importing.survey_reader import read_survey
 from covewatch.bathymetry.service import get_public_chart
 from covewatch.billing.models import Subscription
-from covewatch.imports.features import ReadOptions
+from covewatch.imports.options import ReadOptions
 from tests.accounts.factories import create_user
 from tests.alerts.api import subscribe_to_alerts
 from tests.bathymetry.factories import SHORELINE, build_options, write_soundings

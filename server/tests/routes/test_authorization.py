@@ -4,7 +4,7 @@ import pytest
 from fastapi.routing import iter_route_contexts
 from websockets.asyncio.client import connect
 
-from covewatch.serving import create_production_app
+from covewatch.production import create_production_app
 from tests.helpers import serve_app
 from tests.processes import write_production_env_file
 from tests.routes.populated_api import create_app_with_fakes

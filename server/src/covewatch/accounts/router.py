@@ -6,8 +6,8 @@ from covewatch.accounts import service
 from covewatch.accounts.deletion import delete_account
 from covewatch.accounts.schemas import User, UserUpdate
 from covewatch.api.dependencies import NowDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import UserDep
-from covewatch.database import SessionDep
 from covewatch.photos.http import PhotoStorageDep
 
 router = APIRouter(tags=["account"])

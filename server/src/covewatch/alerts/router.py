@@ -7,8 +7,8 @@ from covewatch.alerts.errors import PushNotConfiguredError
 from covewatch.alerts.schemas import AlertPositionUpdate, AlertSettings, AlertSettingsUpdate, DeviceTokenCreate
 from covewatch.alerts.sender import PushToken
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import AuthenticationDep
-from covewatch.database import SessionDep
 
 router = APIRouter(prefix="/me", tags=["alerts"])
 

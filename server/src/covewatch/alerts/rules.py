@@ -1,8 +1,8 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 
-from covewatch.hazards.models import HazardType
 from covewatch.hazards.rules import LABELS_BY_HAZARD_TYPE
+from covewatch.hazards.types import HazardType
 
 ALERT_RADIUS_METERS = 5000
 ALERT_CAP_WINDOW = timedelta(hours=24)

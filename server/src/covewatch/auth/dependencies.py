@@ -5,8 +5,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from covewatch.accounts.models import User, UserRole
 from covewatch.api.dependencies import NowDep, SettingsDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.sessions import Authentication, authenticate_token
-from covewatch.database import SessionDep
 from covewatch.errors import ForbiddenError, UnauthorizedError
 
 CredentialsDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]

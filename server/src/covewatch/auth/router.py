@@ -5,12 +5,12 @@ from fastapi import APIRouter, Depends
 from covewatch.accounts.schemas import User, UserUpdate
 from covewatch.accounts.service import get_or_create_user, update_user
 from covewatch.api.dependencies import NowDep, ProvidersDep, SettingsDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.address_limit import enforce_address_limit
 from covewatch.auth.codes import redeem_sign_in_code, send_sign_in_code
 from covewatch.auth.dependencies import AuthenticationDep
 from covewatch.auth.schemas import Session, SessionCreate, SignInCodeCreate
 from covewatch.auth.sessions import create_session_token, revoke_session
-from covewatch.database import SessionDep
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

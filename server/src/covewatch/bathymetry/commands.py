@@ -1,4 +1,4 @@
-"""The command imports its implementation when it runs, so that `covewatch serve` loads neither GDAL nor scipy."""
+"""The command imports its implementation when it runs, so that no other command loads GDAL or scipy."""
 
 from datetime import UTC, datetime
 from functools import partial
@@ -17,8 +17,7 @@ from covewatch.imports.commands import (
     parse_conditions,
     validate_text,
 )
-from covewatch.imports.features import ReadOptions
-from covewatch.imports.runner import run_import
+from covewatch.imports.options import ReadOptions
 
 app = typer.Typer()
 
@@ -43,6 +42,7 @@ def run_bathymetry_import(
 ) -> None:
     """Build a lake's depth chart from contour polygons, contour lines, soundings or a raster."""
     from covewatch.bathymetry.importing.importer import import_bathymetry
+    from covewatch.imports.runner import run_import
 
     importer = partial(
         import_bathymetry,

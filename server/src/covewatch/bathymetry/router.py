@@ -8,13 +8,13 @@ from fastapi import APIRouter, Depends, Path, Response
 from covewatch.api.checksums import CHECKSUM_HEADERS_SPEC, build_checksum_headers
 from covewatch.api.dependencies import SettingsDep
 from covewatch.api.schemas import Latitude, Longitude
+from covewatch.api.sessions import SessionDep, SessionFactoryDep
 from covewatch.api.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
 from covewatch.auth.dependencies import require_moderator
 from covewatch.bathymetry import service
 from covewatch.bathymetry.grid import MAX_ZOOM, MIN_ZOOM, Tile
 from covewatch.bathymetry.schemas import ChartedDepth, DepthChart, DepthChartUpdate
 from covewatch.bathymetry.tiles import get_tile_png
-from covewatch.database import SessionDep, SessionFactoryDep
 
 TILE_MAX_AGE = timedelta(days=365)
 

@@ -4,12 +4,12 @@ from fastapi import Depends, Header, Request
 
 from covewatch.accounts.models import User
 from covewatch.api.dependencies import NowDep, SettingsDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
 from covewatch.billing.errors import BillingNotConfiguredError, ProRequiredError
 from covewatch.billing.models import Subscription
 from covewatch.billing.rules import has_pro_entitlement
 from covewatch.billing.signatures import SIGNATURE_HEADER, TIMESTAMP_HEADER, verify_signature
-from covewatch.database import SessionDep
 from covewatch.settings import BillingSettings
 
 

@@ -4,6 +4,7 @@ from urllib.parse import urljoin
 from fastapi import APIRouter, Depends, Request
 
 from covewatch.api.dependencies import NowDep, SettingsDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import UserDep
 from covewatch.billing import hosted_pages, service
 from covewatch.billing.dependencies import BillingSettingsDep, require_event_signature
@@ -15,7 +16,6 @@ from covewatch.billing.schemas import (
     OfferPage,
     Subscription,
 )
-from covewatch.database import SessionDep
 
 router = APIRouter(tags=["billing"])
 

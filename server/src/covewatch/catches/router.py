@@ -6,11 +6,11 @@ from fastapi import APIRouter, Query, Response, UploadFile
 
 from covewatch.api.dependencies import NowDep
 from covewatch.api.pagination import DEFAULT_PAGE_SIZE
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import UserDep
 from covewatch.billing.dependencies import IsProDep
 from covewatch.catches import access, queries, service
 from covewatch.catches.schemas import Catch, CatchCreate, CatchPage, CatchSummary, CatchUpdate
-from covewatch.database import SessionDep
 from covewatch.photos.errors import PhotoNotFoundError
 from covewatch.photos.http import JPEG_RESPONSE_SPEC, PhotoStorageDep, build_photo_response
 from covewatch.photos.storage import PhotoSize

@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Depends, Response
 
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep, SessionFactoryDep
 from covewatch.auth.dependencies import require_moderator
 from covewatch.curation import gauges, marinas, service
 from covewatch.curation.schemas import GaugeTest, LakeCuration, LakeCurationUpdate, MarinaCreate, MarinaFields
-from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.levels.ingestion import ingest_lake_gauge
 from covewatch.levels.queries import get_lake_levels

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from sqlalchemy import select
 
-from covewatch.database import SessionFactoryDep
+from covewatch.api.sessions import SessionFactoryDep
 from covewatch.events.broadcaster import RevisionBroadcaster, Subscription
 from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import Lake

@@ -5,9 +5,9 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Response
 
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import UserDep
 from covewatch.billing.dependencies import IsProDep
-from covewatch.database import SessionDep
 from covewatch.fish_ids import queries, quota, service
 from covewatch.fish_ids.errors import FishIdNotConfiguredError
 from covewatch.fish_ids.schemas import FishId, FishIdCreate, FishIdPage, FishIdQuota

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep
 from covewatch.billing.dependencies import IsProDep
-from covewatch.database import SessionDep
 from covewatch.fishing import service
 from covewatch.fishing.schemas import LakeClarity, LakeFishing
 from covewatch.lakes.dependencies import LakeDep

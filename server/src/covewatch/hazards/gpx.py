@@ -8,8 +8,9 @@ from uuid import UUID
 from xml.etree.ElementTree import Element, SubElement, indent, tostring
 from zlib import crc32
 
-from covewatch.hazards.models import HazardStatus, HazardType
+from covewatch.hazards.models import HazardStatus
 from covewatch.hazards.rules import LABELS_BY_HAZARD_TYPE
+from covewatch.hazards.types import HazardType
 from covewatch.lakes.names import normalize_name
 
 GPX_MEDIA_TYPE = "application/gpx+xml"

@@ -6,8 +6,8 @@ from fastapi import APIRouter, BackgroundTasks, Query, Response, UploadFile
 
 from covewatch.alerts.delivery import send_hazard_alerts
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep, SessionFactoryDep
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
-from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.hazards import access, exports, gpx, photos, queries, service, sync, votes
 from covewatch.hazards.schemas import (
     Hazard,

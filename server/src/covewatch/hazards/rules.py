@@ -1,5 +1,6 @@
 from covewatch.accounts.models import User, UserRole
-from covewatch.hazards.models import Hazard, HazardType
+from covewatch.hazards.models import Hazard
+from covewatch.hazards.types import HazardType
 
 MAX_NOTE_LENGTH = 280
 MIN_DEPTH_FT = -30

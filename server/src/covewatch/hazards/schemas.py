@@ -7,8 +7,9 @@ from pydantic.json_schema import SkipJsonSchema
 
 from covewatch.api.pagination import Page
 from covewatch.api.schemas import NORMALIZED_TEXT, ApiModel, Latitude, Longitude, Timestamp
-from covewatch.hazards.models import HazardStatus, HazardType, VoteKind
+from covewatch.hazards.models import HazardStatus, VoteKind
 from covewatch.hazards.rules import MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT
+from covewatch.hazards.types import HazardType
 from covewatch.photos.schemas import RecordWithPhoto
 
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), NORMALIZED_TEXT]

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from covewatch.api.schemas import ApiModel
-from covewatch.database import SessionDep
+from covewatch.api.sessions import SessionDep
 
 router = APIRouter(tags=["health"])
 

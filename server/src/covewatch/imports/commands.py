@@ -1,4 +1,4 @@
-"""The import commands. Each imports its implementation when it runs, so that `covewatch serve` does not load GDAL."""
+"""The import commands. Each imports its implementation when it runs, so that no other command loads GDAL."""
 
 from datetime import UTC, datetime
 from functools import partial
@@ -8,10 +8,9 @@ from zoneinfo import available_timezones
 
 import typer
 
-from covewatch.hazards.models import HazardType
+from covewatch.hazards.types import HazardType
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
-from covewatch.imports.runner import run_import
+from covewatch.imports.options import ReadOptions
 
 app = typer.Typer()
 
@@ -66,6 +65,7 @@ def run_lake_import(
     """Import shorelines from a Shapefile, GeoJSON, GeoPackage or KML file."""
     from covewatch.imports.lakes import LakeImportOptions, import_lakes
     from covewatch.imports.reader import read_features
+    from covewatch.imports.runner import run_import
 
     if name is not None and name_field is not None:
         raise ImportFileError("Pass either --name or --name-field, not both")
@@ -91,6 +91,7 @@ def run_hazard_import(
     """Import hazard points from a CSV, GPX, Shapefile, GeoJSON, GeoPackage or KML file."""
     from covewatch.imports.hazards import HazardImportOptions, import_hazards
     from covewatch.imports.reader import read_features
+    from covewatch.imports.runner import run_import
 
     if hazard_type is not None and type_field is not None:
         raise ImportFileError("Pass either --type or --type-field, not both")
@@ -113,6 +114,7 @@ def run_marina_import(
     """Import marinas from a CSV, GPX, Shapefile, GeoJSON, GeoPackage or KML file."""
     from covewatch.imports.marinas import import_marinas
     from covewatch.imports.reader import read_features
+    from covewatch.imports.runner import run_import
 
     feature_set = read_features(path, ReadOptions(parse_conditions(where), crs, lat_field, lng_field))
     importer = partial(import_marinas, feature_set=feature_set, name_field=name_field)

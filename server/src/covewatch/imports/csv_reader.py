@@ -16,8 +16,9 @@ from typing import TextIO
 from shapely import Point
 
 from covewatch.imports.errors import ImportFileError, InvalidValueError
-from covewatch.imports.features import Feature, FeatureSet, ReadOptions, build_attributes
+from covewatch.imports.features import Feature, FeatureSet, build_attributes
 from covewatch.imports.fields import find_fields, format_fields, require_field
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.projection import WGS84_CRS, parse_crs
 from covewatch.imports.values import LATITUDE, LONGITUDE, parse_degrees, parse_number
 

@@ -9,14 +9,6 @@ from covewatch.imports.fields import find_fields
 from covewatch.imports.report import Diagnostic
 
 
-@dataclass(frozen=True)
-class ReadOptions:
-    where: Sequence[tuple[str, str]] = ()
-    crs: str | None = None
-    lat_field: str | None = None
-    lng_field: str | None = None
-
-
 @dataclass(frozen=True, slots=True)
 class Feature:
     # Identifies the feature in messages: "line 7", "feature 12".

@@ -14,7 +14,8 @@ import shapely
 from pyogrio.errors import DataLayerError, DataSourceError
 
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import Feature, FeatureSet, ReadOptions, build_attributes
+from covewatch.imports.features import Feature, FeatureSet, build_attributes
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.report import Diagnostic
 
 GEOJSON_SUFFIXES = (".geojson", ".json")

@@ -7,16 +7,13 @@ from datetime import datetime, tzinfo
 from typing import TypeVar
 
 from covewatch.api.schemas import MIN_TIMESTAMP
-from covewatch.hazards.models import HazardType
 from covewatch.hazards.rules import MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT
+from covewatch.hazards.types import HazardType
 from covewatch.imports.errors import InvalidValueError
 from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.fields import find_fields, normalize_field_name, require_field
 from covewatch.imports.report import Diagnostic, ImportReport
-from covewatch.imports.values import parse_number, parse_timestamp, select_date_formats
-
-FEET_PER_METER = 1 / 0.3048
-FEET_BY_UNIT = {"ft": 1.0, "feet": 1.0, "m": FEET_PER_METER, "meters": FEET_PER_METER, "metres": FEET_PER_METER}
+from covewatch.imports.values import FEET_BY_UNIT, parse_number, parse_timestamp, select_date_formats
 
 TYPE_FIELDS = ("hazard_type", "type", "kind", "category", "sym")
 NOTE_FIELDS = ("name", "title", "description", "desc", "note", "notes", "comment", "comments", "cmt", "remarks")

@@ -10,8 +10,9 @@ from shapely import MultiPoint, Point
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from covewatch.hazards.models import Hazard, HazardTombstone, HazardType
+from covewatch.hazards.models import Hazard, HazardTombstone
 from covewatch.hazards.revisions import record_hazard_changes
+from covewatch.hazards.types import HazardType
 from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.hazard_records import HazardRecord, build_hazard_record, select_hazard_fields
 from covewatch.imports.locking import acquire_import_lock

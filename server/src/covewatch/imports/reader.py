@@ -8,9 +8,10 @@ from typing import TypeVar
 
 from covewatch.imports.csv_reader import CSV_SUFFIXES, CsvRow, is_csv_path, read_csv_features
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import Feature, FeatureSet, ReadOptions
+from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.fields import require_field
 from covewatch.imports.gdal_reader import GDAL_SUFFIXES, ZIP_SUFFIX, read_gdal_features
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.projection import WGS84_CRS, project_to_wgs84, require_crs
 from covewatch.imports.report import Diagnostic
 

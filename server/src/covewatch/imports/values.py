@@ -9,6 +9,9 @@ from itertools import product
 
 from covewatch.imports.errors import InvalidValueError
 
+FEET_PER_METER = 1 / 0.3048
+FEET_BY_UNIT = {"ft": 1.0, "feet": 1.0, "m": FEET_PER_METER, "meters": FEET_PER_METER, "metres": FEET_PER_METER}
+
 NUMBER_PATTERN = re.compile(r"[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?", re.IGNORECASE)
 THOUSANDS_OR_DECIMAL_PATTERN = re.compile(r"[+-]?[1-9]\d{0,2},\d{3}")
 

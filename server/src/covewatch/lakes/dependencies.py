@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import Depends
 
-from covewatch.database import SessionDep
+from covewatch.api.sessions import SessionDep
 from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import Lake
 

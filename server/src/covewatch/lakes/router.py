@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Query
 
 from covewatch.api.pagination import DEFAULT_PAGE_SIZE
 from covewatch.api.schemas import NORMALIZED_TEXT, Latitude, Longitude
-from covewatch.database import SessionDep
+from covewatch.api.sessions import SessionDep
 from covewatch.errors import InvalidInputError
 from covewatch.lakes import service
 from covewatch.lakes.coordinates import check_coordinate_pair

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from covewatch.api.dependencies import NowDep
-from covewatch.database import SessionDep
+from covewatch.api.sessions import SessionDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.levels import queries
 from covewatch.levels.schemas import LakeLevels

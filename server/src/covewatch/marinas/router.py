@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Depends, Response
 
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
-from covewatch.database import SessionDep
 from covewatch.lakes.dependencies import require_lake
 from covewatch.marinas import queries, service
 from covewatch.marinas.schemas import FuelReport, FuelReportCreate, MarinaPage

@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from covewatch.api.dependencies import NowDep
+from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import ModeratorDep, require_moderator
-from covewatch.database import SessionDep
 from covewatch.moderation import queries, service
 from covewatch.moderation.schemas import ModerationDecisionCreate, ModerationItemPage
 

@@ -5,8 +5,8 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from covewatch.api.checksums import CHECKSUM_HEADERS_SPEC, build_checksum_headers
 from covewatch.api.dependencies import NowDep, ProvidersDep, SettingsDep
+from covewatch.api.sessions import SessionDep, SessionFactoryDep
 from covewatch.billing.dependencies import require_pro_user
-from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.offline_packs.data import render_pack_data
 from covewatch.offline_packs.manifest import build_manifest

@@ -6,9 +6,9 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Response
 
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep, SessionFactoryDep
 from covewatch.auth.dependencies import UserDep
 from covewatch.billing.dependencies import IsProDep, ProUserDep, require_pro_user
-from covewatch.database import SessionDep, SessionFactoryDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.planner import queries, service
 from covewatch.planner.schemas import DayOutlook, DayPlan, DayPlanCreate, DayPlanPage, DayPlanUpdate

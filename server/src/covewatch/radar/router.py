@@ -4,8 +4,8 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Response
 
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep
 from covewatch.api.tile_responses import PNG_RESPONSE_SPEC, build_tile_response
-from covewatch.database import SessionDep
 from covewatch.radar import service
 from covewatch.radar.schemas import RadarFramePage
 from covewatch.radar.tiles import TileIndex

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from covewatch.database import SessionDep
+from covewatch.api.sessions import SessionDep
 from covewatch.species import service
 from covewatch.species.schemas import FishSpeciesPage
 

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from covewatch.api.dependencies import NowDep, ProvidersDep
+from covewatch.api.sessions import SessionDep
 from covewatch.billing.dependencies import IsProDep
-from covewatch.database import SessionDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.weather.schemas import Forecast
 from covewatch.weather.serialization import build_forecast

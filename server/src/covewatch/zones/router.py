@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Depends
 
+from covewatch.api.sessions import SessionDep
 from covewatch.billing.dependencies import require_pro_user
-from covewatch.database import SessionDep
 from covewatch.lakes.dependencies import LakeDep
 from covewatch.zones import service
 from covewatch.zones.schemas import FishingZonePage

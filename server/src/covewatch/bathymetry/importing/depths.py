@@ -7,7 +7,7 @@ from covewatch.bathymetry.grid import BoolArray, FloatArray
 from covewatch.bathymetry.importing.options import ChartOptions
 from covewatch.bathymetry.rules import MAX_DEPTH_FT
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.hazard_records import FEET_BY_UNIT
+from covewatch.imports.values import FEET_BY_UNIT
 
 MAX_DRY_FRACTION = 0.25
 MAX_DRY_HEIGHT_FT = 50

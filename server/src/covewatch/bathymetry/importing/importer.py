@@ -18,8 +18,8 @@ from covewatch.bathymetry.importing.survey import Survey
 from covewatch.bathymetry.importing.survey_reader import read_survey
 from covewatch.bathymetry.models import DepthChart, DepthChartContour
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
 from covewatch.imports.locking import acquire_import_lock
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.report import Diagnostic, ImportReport, Outcome, ProgressCallback, ignore_progress
 from covewatch.lakes.geometry import extract_polygons
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary

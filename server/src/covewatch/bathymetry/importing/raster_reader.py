@@ -16,7 +16,7 @@ from covewatch.bathymetry.grid import BoolArray, FloatArray
 from covewatch.bathymetry.importing.samples import find_minimum_per_bin
 from covewatch.bathymetry.importing.survey import RasterSurvey
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.features import ReadOptions
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.projection import convert_to_wgs84, create_wgs84_transformer, require_crs
 
 RASTER_SUFFIXES = (".tif", ".tiff", ".asc", ".img", ".adf", ".bag")

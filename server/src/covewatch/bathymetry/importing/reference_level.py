@@ -3,8 +3,8 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.imports.errors import ImportFileError
-from covewatch.imports.hazard_records import FEET_BY_UNIT
 from covewatch.imports.report import Diagnostic
+from covewatch.imports.values import FEET_BY_UNIT
 from covewatch.lakes.models import Lake
 from covewatch.levels.queries import find_latest_reading
 

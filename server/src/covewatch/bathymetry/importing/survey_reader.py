@@ -16,9 +16,9 @@ from covewatch.bathymetry.importing.raster_reader import RASTER_SUFFIXES, read_r
 from covewatch.bathymetry.importing.survey import BaseSurvey, ContourPolygon, ContourSurvey, PointSurvey, Survey
 from covewatch.imports.csv_reader import CsvFile, is_csv_path
 from covewatch.imports.errors import ImportFileError, InvalidValueError
-from covewatch.imports.features import FeatureSet, ReadOptions
+from covewatch.imports.features import FeatureSet
 from covewatch.imports.fields import find_fields, format_fields, require_field
-from covewatch.imports.hazard_records import FEET_BY_UNIT
+from covewatch.imports.options import ReadOptions
 from covewatch.imports.projection import (
     COORDINATE_RANGE_ERROR,
     WGS84_CRS,
@@ -28,7 +28,7 @@ from covewatch.imports.projection import (
 )
 from covewatch.imports.reader import FEATURE_SUFFIXES, AttributeFilter, read_features, require_suffix
 from covewatch.imports.report import Diagnostic
-from covewatch.imports.values import parse_number
+from covewatch.imports.values import FEET_BY_UNIT, parse_number
 from covewatch.lakes.geometry import extract_polygons
 
 DEPTH_FIELDS = ("depth", "contour", "sounding", "z")
