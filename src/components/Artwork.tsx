@@ -1,4 +1,5 @@
 import type { SvgPath } from '@/types/artwork'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { G, Path } from 'react-native-svg'
 
@@ -9,7 +10,7 @@ type ArtworkProps = {
 }
 
 /** A square, decorative drawing that screen readers skip. */
-export function Artwork({ paths, size, viewBoxSize }: ArtworkProps) {
+export function Artwork({ paths, size, viewBoxSize }: ArtworkProps): ReactNode {
   return (
     <View aria-hidden>
       <Svg height={size} viewBox={`0 0 ${viewBoxSize} ${viewBoxSize}`} width={size}>

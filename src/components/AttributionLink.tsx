@@ -13,7 +13,7 @@ export function AttributionLink({ attribution: { text, url } }: AttributionLinkP
 
   return (
     <Touchable hitSlop={SPACING.lg} onPress={() => Linking.openURL(url).catch(showError)} role="link">
-      <AppText color="textMuted" maxFontSizeMultiplier={1.3} style={styles.text} variant="footnote">
+      <AppText color="textMuted" isCompact style={styles.text} variant="footnote">
         {text}
       </AppText>
     </Touchable>

@@ -9,10 +9,10 @@ export function FigureRow({ figures }: FigureRowProps): ReactNode {
     <View style={styles.row}>
       {figures.map(({ label, value }) => (
         <View accessible aria-label={`${value} ${label}`} key={label} style={styles.figure}>
-          <AppText isCentered maxFontSizeMultiplier={1.4} variant="figureLarge">
+          <AppText isCentered variant="figureLarge">
             {value}
           </AppText>
-          <AppText color="textMuted" isCentered maxFontSizeMultiplier={1.4} variant="caption">
+          <AppText color="textMuted" isCentered isCompact variant="caption">
             {label}
           </AppText>
         </View>

@@ -1,5 +1,6 @@
 import { getHazardPinPaths, HAZARD_VIEW_BOX_SIZE } from '@constants/hazardGlyphs'
 import type { HazardAppearance, HazardType } from '@domain/entities/Hazard'
+import type { ReactNode } from 'react'
 import { Artwork } from './Artwork'
 
 type HazardIconProps = {
@@ -9,6 +10,6 @@ type HazardIconProps = {
   type: HazardType | null
 }
 
-export function HazardIcon({ appearance = 'active', size, type }: HazardIconProps) {
+export function HazardIcon({ appearance = 'active', size, type }: HazardIconProps): ReactNode {
   return <Artwork paths={getHazardPinPaths(type, appearance)} size={size} viewBoxSize={HAZARD_VIEW_BOX_SIZE} />
 }

@@ -105,6 +105,25 @@ export const TYPOGRAPHY = {
   title: { fontFamily: FONT_FAMILY.bold, fontSize: 26, lineHeight: 32 }
 }
 
+export type TextVariant = keyof typeof TYPOGRAPHY
+
+/** As on both platforms, large text grows less than body text with the system's text size. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  body: 2,
+  bodyStrong: 2,
+  button: 1.8,
+  caption: 2,
+  captionStrong: 2,
+  display: 1.3,
+  figure: 1.5,
+  figureDisplay: 1.2,
+  figureHero: 1.2,
+  figureLarge: 1.4,
+  footnote: 2,
+  heading: 1.7,
+  title: 1.4
+}
+
 export const SPACING = { lg: 16, md: 12, sm: 8, xl: 24, xs: 4, xxl: 32 }
 
 export const RADIUS = { card: 12, control: 8, sheet: 16 }

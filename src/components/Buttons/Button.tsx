@@ -69,8 +69,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     justifyContent: 'center',
     minHeight: 52,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm
+    padding: SPACING.md
   },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 }

@@ -1,14 +1,13 @@
 import { SPACING } from '@constants/theme'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { Children, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-
-const STACKED_FONT_SCALE = 1.3
+import { StyleSheet, View } from 'react-native'
 
 type ButtonRowProps = { children: ReactNode }
 
 /** Gives its buttons equal widths, and stacks them when the text is enlarged. */
 export function ButtonRow({ children }: ButtonRowProps): ReactNode {
-  const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE
+  const isStacked = useIsLargeText()
 
   return (
     <View style={[styles.container, !isStacked && styles.row]}>

@@ -47,7 +47,8 @@ const buildStyles = ({ colors }: Theme) =>
       flex: 1,
       justifyContent: 'center',
       minHeight: TOUCH_TARGET_SIZE,
-      paddingHorizontal: SPACING.xs
+      paddingHorizontal: SPACING.xs,
+      paddingVertical: SPACING.sm
     },
     selectedSegment: { backgroundColor: colors.primaryTint, boxShadow: `0 0 0 1.5px ${colors.primary}` },
     track: {

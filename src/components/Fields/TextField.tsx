@@ -1,8 +1,8 @@
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY, type Theme } from '@constants/theme'
+import { MAX_FONT_SCALES, RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY, type Theme } from '@constants/theme'
 import { useStyles, useTheme } from '@hooks/useTheme'
 import { useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
-import { AppText, MAX_FONT_SCALE } from '../AppText'
+import { AppText } from '../AppText'
 import { FieldError } from './FieldError'
 
 export type TextFieldProps = Omit<TextInputProps, 'onBlur' | 'onFocus'> & {
@@ -43,7 +43,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={theme.name}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           onBlur={() => setIsFocused(false)}
           onFocus={() => setIsFocused(true)}
           placeholderTextColor={theme.colors.textMuted}
@@ -72,8 +72,6 @@ const buildStyles = ({ colors }: Theme) =>
       color: colors.text,
       fontFamily: TYPOGRAPHY.body.fontFamily,
       fontSize: TYPOGRAPHY.body.fontSize,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
       paddingHorizontal: 0
     },
     invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },

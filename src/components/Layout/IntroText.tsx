@@ -8,7 +8,7 @@ type IntroTextProps = { description: string; title: string }
 export function IntroText({ description, title }: IntroTextProps): ReactNode {
   return (
     <View style={styles.container}>
-      <AppText maxFontSizeMultiplier={1.3} role="heading" variant="display">
+      <AppText role="heading" variant="display">
         {title}
       </AppText>
       <AppText color="textMuted">{description}</AppText>

@@ -1,4 +1,5 @@
 import { SPACING, type ColorName } from '@constants/theme'
+import { useLayoutSize } from '@hooks/useLayoutSize'
 import { useTheme } from '@hooks/useTheme'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
@@ -8,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 type ScrollBodyProps = {
   children: ReactNode
   contentStyle?: StyleProp<ViewStyle>
-  /** Stays at the bottom of the screen, above the keyboard. */
+  /** Stays at the bottom of the screen, above the keyboard. A divider separates it from content that overflows. */
   footer?: ReactNode
   footerBackground?: ColorName
 }
@@ -22,23 +23,35 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactNode {
   const { colors } = useTheme()
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, SPACING.lg)
-  const [footerHeight, setFooterHeight] = useState(0)
+  const footerSize = useLayoutSize()
+  const viewportSize = useLayoutSize()
+  const [contentHeight, setContentHeight] = useState(0)
+  const isOverflowing = contentHeight - viewportSize.height > SPACING.md
 
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxl}
-        contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.sm : bottomPadding }, contentStyle]}
+        bottomOffset={footerSize.height + SPACING.xxl}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.md : bottomPadding }, contentStyle]}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={viewportSize.onLayout}
         style={styles.scrollView}
       >
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomPadding - SPACING.sm }}>
+        <KeyboardStickyView offset={{ opened: bottomPadding - SPACING.md }}>
           <View
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor: colors[footerBackground], paddingBottom: bottomPadding }]}
+            onLayout={footerSize.onLayout}
+            style={[
+              styles.footer,
+              {
+                backgroundColor: colors[footerBackground],
+                borderTopColor: colors[isOverflowing ? 'border' : footerBackground],
+                paddingBottom: bottomPadding
+              }
+            ]}
           >
             {footer}
           </View>
@@ -50,6 +63,6 @@ export function ScrollBody({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { borderTopWidth: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   scrollView: { flex: 1 }
 })

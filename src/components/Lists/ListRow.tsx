@@ -1,15 +1,19 @@
 import { SPACING } from '@constants/theme'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../AppText'
 import { Touchable } from '../Buttons/Touchable'
 import { Row } from '../Layout/Row'
 
 type ListRowProps = {
+  /** An icon or a spinner before the chevron. */
   accessory?: ReactNode
+  /** Shown before the chevron, or below the label when the text is enlarged. */
+  badge?: ReactNode
   description?: string
   icon: LucideIcon
   isDestructive?: boolean
@@ -19,6 +23,7 @@ type ListRowProps = {
 
 export function ListRow({
   accessory,
+  badge,
   description,
   icon: Icon,
   isDestructive,
@@ -26,6 +31,7 @@ export function ListRow({
   onPress
 }: ListRowProps): ReactNode {
   const { colors } = useTheme()
+  const isStacked = useIsLargeText()
 
   return (
     <Touchable onPress={() => onPress()}>
@@ -34,6 +40,7 @@ export function ListRow({
         style={styles.row}
         trailing={
           <>
+            {!isStacked && badge}
             {accessory}
             <ChevronRight color={colors.textMuted} size={20} />
           </>
@@ -47,11 +54,13 @@ export function ListRow({
             {description}
           </AppText>
         )}
+        {isStacked && badge && <View style={styles.stackedBadge}>{badge}</View>}
       </Row>
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: SPACING.md }
+  row: { minHeight: 52, paddingVertical: SPACING.md },
+  stackedBadge: { alignItems: 'flex-start', marginTop: SPACING.xs }
 })

@@ -4,7 +4,7 @@ import { useTheme } from '@hooks/useTheme'
 import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
-import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native'
+import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ErrorState } from '../States/ErrorState'
 import { ListSkeleton } from '../States/ListSkeleton'
@@ -31,7 +31,13 @@ export function PagedList<Item>({ emptyState, getKey, items, query, renderItem }
   }
 
   if (items.length === 0 && query.data === undefined) {
-    return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <ListSkeleton />
+    return query.isError ? (
+      <ScrollView>
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </ScrollView>
+    ) : (
+      <ListSkeleton />
+    )
   }
 
   return (

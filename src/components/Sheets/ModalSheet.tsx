@@ -1,9 +1,11 @@
 import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import { useStyles } from '@hooks/useTheme'
+import { useIsFocused } from 'expo-router'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native'
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '../AppText'
 import { IconButton } from '../Buttons/IconButton'
@@ -15,17 +17,25 @@ type ModalSheetProps = {
   title: string
 }
 
-/** Open for as long as it is mounted. */
+/** Open while it is mounted and its screen is focused: a native modal would cover a screen that opens above its own. */
 export function ModalSheet({ children, onClose, title }: ModalSheetProps): ReactNode {
   const styles = useStyles(buildStyles)
   const insets = useSafeAreaInsets()
+  const isFocused = useIsFocused()
 
   return (
-    <Modal animationType="fade" navigationBarTranslucent onRequestClose={onClose} statusBarTranslucent transparent>
+    <Modal
+      animationType="fade"
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      transparent
+      visible={isFocused}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, { minHeight: insets.top + SPACING.lg }]} />
         {/* On Android a modal is its own window, outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.sheet}>
+        <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.sheet}>
           <Row style={styles.header} trailing={<IconButton icon={X} label="Close sheet" onPress={onClose} />}>
             <AppText role="heading" variant="heading">
               {title}

@@ -15,7 +15,7 @@ export function Badge({ icon: Icon, label, tone }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {Icon && <Icon color={colors[foreground]} size={16} />}
-      <AppText color={foreground} maxFontSizeMultiplier={1.3} variant="captionStrong">
+      <AppText color={foreground} isCompact variant="captionStrong">
         {label}
       </AppText>
     </View>

@@ -1,5 +1,6 @@
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
 import { useAnnouncement } from '@hooks/useAnnouncement'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
@@ -13,40 +14,49 @@ export type BannerProps = {
   action?: { label: string; onPress: () => void }
   description?: string
   icon: LucideIcon
+  /** Limits the font scale, for a banner that covers a map. */
+  isCompact?: boolean
   style?: StyleProp<ViewStyle>
   title: string
   tone: Tone
 }
 
-export function Banner({ action, description, icon: Icon, style, title, tone }: BannerProps): ReactNode {
+export function Banner({ action, description, icon: Icon, isCompact, style, title, tone }: BannerProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONE_COLORS[tone]
+  const isStacked = useIsLargeText() && !isCompact
   useAnnouncement(title)
+
+  const actionButton = action && (
+    <Touchable onPress={() => action.onPress()} style={[styles.action, isStacked && styles.stackedAction]}>
+      <AppText
+        color={foreground}
+        isCompact={isCompact}
+        style={isStacked && styles.underlined}
+        variant={isStacked ? 'captionStrong' : 'bodyStrong'}
+      >
+        {action.label}
+      </AppText>
+    </Touchable>
+  )
 
   return (
     <Row
       leading={<Icon color={colors[foreground]} size={22} />}
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
-      trailing={
-        action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <AppText color={foreground} variant="bodyStrong">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )
-      }
+      trailing={!isStacked && actionButton}
     >
       <View accessible role="alert" style={styles.text}>
-        <AppText color={foreground} variant="captionStrong">
+        <AppText color={foreground} isCompact={isCompact} variant="captionStrong">
           {title}
         </AppText>
         {description && (
-          <AppText color={foreground} variant="caption">
+          <AppText color={foreground} isCompact={isCompact} variant="caption">
             {description}
           </AppText>
         )}
       </View>
+      {isStacked && actionButton}
     </Row>
   )
 }
@@ -54,5 +64,7 @@ export function Banner({ action, description, icon: Icon, style, title, tone }: 
 const styles = StyleSheet.create({
   action: { alignItems: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE },
   banner: { borderRadius: RADIUS.control, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
-  text: { paddingVertical: SPACING.sm }
+  stackedAction: { alignSelf: 'flex-start', marginBottom: SPACING.sm, marginTop: -SPACING.sm },
+  text: { paddingVertical: SPACING.sm },
+  underlined: { textDecorationLine: 'underline' }
 })

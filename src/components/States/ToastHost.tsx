@@ -2,12 +2,16 @@ import { SPACING } from '@constants/theme'
 import { useDependencies } from '@hooks/useDependencies'
 import { useEffect, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { FadeInUp } from 'react-native-reanimated'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import Animated, { FadeInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { ToastCard } from './ToastCard'
 
 const TOAST_DURATIONS_MS = { error: 5000, success: 2500 }
+
+/** Clears the tab bar, or a footer with one button. */
+const BOTTOM_OFFSET = 84
 
 export function ToastHost(): ReactNode {
   const { locationStore, toastStore } = useDependencies()
@@ -31,9 +35,11 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <Animated.View entering={FadeInUp} style={[styles.container, { top: insets.top + SPACING.sm }]} testID="toast">
-      <ToastCard toast={toast} />
-    </Animated.View>
+    <KeyboardStickyView style={[styles.container, { bottom: Math.max(insets.bottom, SPACING.lg) + BOTTOM_OFFSET }]}>
+      <Animated.View entering={FadeInDown} testID="toast">
+        <ToastCard toast={toast} />
+      </Animated.View>
+    </KeyboardStickyView>
   )
 }
 

@@ -10,11 +10,6 @@ export function AlertsRow(): ReactNode {
   const badge = useAreAlertsActive() ? <Badge label="On" tone="success" /> : <Badge label="Paused" tone="warning" />
 
   return (
-    <ListRow
-      accessory={isEnabled && badge}
-      icon={Bell}
-      label="Hazard alerts"
-      onPress={() => router.navigate('/alerts')}
-    />
+    <ListRow badge={isEnabled && badge} icon={Bell} label="Hazard alerts" onPress={() => router.navigate('/alerts')} />
   )
 }

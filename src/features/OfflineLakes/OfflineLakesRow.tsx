@@ -20,7 +20,7 @@ export function OfflineLakesRow({ onNavigate }: OfflineLakesRowProps): ReactNode
 
   return (
     <ListRow
-      accessory={badge && <Badge {...badge} />}
+      badge={badge && <Badge {...badge} />}
       icon={CloudDownload}
       label="Offline lakes"
       onPress={openOfflineLakes}

@@ -51,7 +51,7 @@ export function SavedPlans({ now, onOpen, query }: SavedPlansProps): ReactNode {
           <Fragment key={plan.id}>
             <Divider />
             <ListRow
-              accessory={<PlanBadges now={now} plan={plan} />}
+              badge={<PlanBadges now={now} plan={plan} />}
               description={formatPlanWindow(getSavedWindow(plan))}
               icon={CalendarDays}
               label={formatCalendarDate(plan.date)}

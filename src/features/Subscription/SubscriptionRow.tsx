@@ -22,7 +22,7 @@ export function SubscriptionRow(): ReactNode {
 
   return (
     <ListRow
-      accessory={<Badge {...BADGES[isPastDue ? 'pastDue' : proStatus]} />}
+      badge={<Badge {...BADGES[isPastDue ? 'pastDue' : proStatus]} />}
       icon={Gem}
       label="Covewatch Pro"
       onPress={() => (proStatus === 'free' ? openPaywall() : router.navigate('/subscription'))}

@@ -18,7 +18,7 @@ export function UploadsRow(): ReactNode {
 
   return (
     <ListRow
-      accessory={actions.length > 0 && badge}
+      badge={actions.length > 0 && badge}
       icon={CloudUpload}
       label="Uploads"
       onPress={() => router.navigate('/uploads')}
