@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router'
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library'
-import type { ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { Text } from 'react-native'
 import { useGoBack } from '../useGoBack'
 import { useSetting } from '../useSetting'
 
 jest.mock('../useSetting')
 
-function GuardedStack(): ReactNode {
+function GuardedStack(): ReactElement {
   const isOnboarded = useSetting('onboardingStep') === 'done'
 
   return (
@@ -19,7 +19,7 @@ function GuardedStack(): ReactNode {
   )
 }
 
-function LinkedScreen(): ReactNode {
+function LinkedScreen(): ReactElement {
   return <Text onPress={useGoBack()}>Back</Text>
 }
 
