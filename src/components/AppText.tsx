@@ -3,7 +3,7 @@ import { useTheme } from '@hooks/useTheme'
 import type { ReactNode } from 'react'
 import { StyleSheet, Text, type TextProps } from 'react-native'
 
-const MAX_COMPACT_FONT_SCALE = 1.3
+export const MAX_COMPACT_FONT_SCALE = 1.3
 
 type AppTextProps = TextProps & {
   color?: ColorName

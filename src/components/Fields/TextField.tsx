@@ -7,6 +7,8 @@ import { FieldError } from './FieldError'
 
 export type TextFieldProps = Omit<TextInputProps, 'onBlur' | 'onFocus'> & {
   error?: string
+  /** Marks the field without a message, where the error is shown elsewhere. */
+  isInvalid?: boolean
   /** Keeps `label` for screen readers only, where the surroundings already name the field. */
   isLabelHidden?: boolean
   label: string
@@ -17,6 +19,7 @@ export type TextFieldProps = Omit<TextInputProps, 'onBlur' | 'onFocus'> & {
 
 export function TextField({
   error,
+  isInvalid = error !== undefined,
   isLabelHidden,
   label,
   leading,
@@ -36,7 +39,7 @@ export function TextField({
           styles.box,
           !inputProps.multiline && styles.singleLineBox,
           isFocused && styles.focusedBox,
-          error !== undefined && styles.invalidBox
+          isInvalid && styles.invalidBox
         ]}
       >
         {leading}

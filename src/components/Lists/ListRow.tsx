@@ -9,7 +9,7 @@ import { AppText } from '../AppText'
 import { Touchable } from '../Buttons/Touchable'
 import { Row } from '../Layout/Row'
 
-type ListRowProps = {
+export type ListRowProps = {
   /** An icon or a spinner before the chevron. */
   accessory?: ReactNode
   /** Shown before the chevron, or below the label when the text is enlarged. */

@@ -4,25 +4,36 @@ import { useTheme } from '@hooks/useTheme'
 import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet } from 'react-native'
+import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ErrorState } from '../States/ErrorState'
-import { ListSkeleton } from '../States/ListSkeleton'
 import { StaleDataBanner } from '../States/StaleDataBanner'
 
 type PagedListProps<Item> = {
   emptyState: ReactElement
   getKey: (item: Item) => string
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode
   items: Item[]
   query: UseInfiniteQueryResult
   renderItem: (item: Item) => ReactElement
+  skeleton: ReactElement
 }
 
 /** A virtualised list with the loading, error, stale and empty states of `query`, paging and pull to refresh. */
-export function PagedList<Item>({ emptyState, getKey, items, query, renderItem }: PagedListProps<Item>): ReactNode {
+export function PagedList<Item>({
+  emptyState,
+  getKey,
+  header,
+  items,
+  query,
+  renderItem,
+  skeleton
+}: PagedListProps<Item>): ReactNode {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const refreshProps = usePullToRefresh(query.refetch)
+  const hasContent = items.length > 0 || query.data !== undefined
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -30,26 +41,23 @@ export function PagedList<Item>({ emptyState, getKey, items, query, renderItem }
     }
   }
 
-  if (items.length === 0 && query.data === undefined) {
-    return query.isError ? (
-      <ScrollView>
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      </ScrollView>
-    ) : (
-      <ListSkeleton />
-    )
-  }
+  const unloadedState = query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton
 
   return (
     <FlashList
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg, paddingHorizontal: SPACING.lg }}
       data={items}
       keyExtractor={getKey}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={hasContent ? emptyState : unloadedState}
       ListFooterComponent={
-        query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} style={styles.spaced} /> : null
+        query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} style={styles.spinner} /> : null
       }
-      ListHeaderComponent={<StaleDataBanner query={query} style={styles.spaced} />}
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasContent && <StaleDataBanner query={query} style={styles.banner} />}
+        </>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       refreshControl={<RefreshControl {...refreshProps} />}
@@ -59,5 +67,6 @@ export function PagedList<Item>({ emptyState, getKey, items, query, renderItem }
 }
 
 const styles = StyleSheet.create({
-  spaced: { marginVertical: SPACING.sm }
+  banner: { marginBottom: SPACING.md },
+  spinner: { marginVertical: SPACING.sm }
 })

@@ -7,11 +7,16 @@ import { Row } from '../Layout/Row'
 
 const ROW_COUNT = 5
 
-export function ListSkeleton(): ReactNode {
+type ListSkeletonProps = {
+  /** Leaves out the side padding, inside a list that has its own. */
+  isFullWidth?: boolean
+}
+
+export function ListSkeleton({ isFullWidth }: ListSkeletonProps): ReactNode {
   const styles = useStyles(buildStyles)
 
   return (
-    <View accessible aria-label="Loading" role="progressbar">
+    <View accessible aria-label="Loading" role="progressbar" style={!isFullWidth && styles.padded}>
       {range(ROW_COUNT).map(index => (
         <Row
           key={index}
@@ -30,6 +35,7 @@ const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     icon: { backgroundColor: colors.border, borderRadius: RADIUS.control, height: 40, width: 40 },
     line: { backgroundColor: colors.border, borderRadius: 6, height: 12, marginVertical: SPACING.xs, width: '70%' },
-    row: { height: 60, paddingHorizontal: SPACING.lg },
+    padded: { paddingHorizontal: SPACING.lg },
+    row: { height: 60 },
     titleLine: { width: '40%' }
   })

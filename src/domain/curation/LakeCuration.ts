@@ -2,10 +2,12 @@ import type { ApiSchemas } from '@/types/api'
 
 export type LakeCuration = ApiSchemas['LakeCuration']
 
+type ChecklistItem = 'clarity' | 'depthChart' | 'fish' | 'level' | 'marinas' | 'normalPool' | 'tips' | 'zones'
+
 const DATUM_MISMATCH_THRESHOLD_FT = 30
 
 /** Whether each part of a complete lake is set. */
-export function getCurationChecklist(curation: LakeCuration) {
+export function getCurationChecklist(curation: LakeCuration): Record<ChecklistItem, boolean> {
   return {
     clarity: curation.clarity !== null,
     depthChart: curation.depthChart?.isPublished ?? false,

@@ -36,13 +36,7 @@ export function AlertRadiusArtwork(): ReactNode {
             strokeDasharray="5 5"
             strokeWidth={1.5}
           />
-          <Circle
-            {...CENTER}
-            fill={LIGHT_THEME.colors.primary}
-            r={8}
-            stroke={LIGHT_THEME.colors.surface}
-            strokeWidth={3}
-          />
+          <Circle {...CENTER} fill={colors.boat} r={8} stroke={LIGHT_THEME.colors.surface} strokeWidth={3} />
         </Svg>
         {PINS.map(({ type, ...offsets }) => (
           <View key={type} style={[styles.pin, offsets]}>

@@ -11,7 +11,6 @@ import { ErrorState } from '@components/States/ErrorState'
 import { SPACING } from '@constants/theme'
 import type { AlertSettings } from '@domain/entities/HazardAlert'
 import { NEARBY_RADIUS_METERS } from '@domain/entities/HazardIndex'
-import { getErrorMessage } from '@domain/entities/RequestError'
 import { formatDistance } from '@domain/formatting/formatDistance'
 import { LayerToggle } from '@features/Map/Layers/LayerToggle'
 import { useCapabilities } from '@hooks/useCapabilities'
@@ -89,13 +88,13 @@ type AlertControlsProps = { settings: AlertSettings }
 
 function AlertControls({ settings }: AlertControlsProps): ReactNode {
   const { colors } = useTheme()
-  const { showFailure } = useToast()
+  const { showError } = useToast()
   const radiusText = formatDistance(NEARBY_RADIUS_METERS, useSetting('distanceUnit'))
   const optIn = useAlertOptIn()
 
   function setEnabled(isEnabled: boolean): void {
     if (!optIn.isPending) {
-      optIn.mutate(isEnabled, { onError: error => showFailure(getErrorMessage(error)) })
+      optIn.mutate(isEnabled, { onError: showError })
     }
   }
 
@@ -130,6 +129,6 @@ function AlertControls({ settings }: AlertControlsProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  fact: { paddingVertical: SPACING.md },
+  fact: { alignItems: 'flex-start', paddingVertical: SPACING.md },
   toggle: { padding: SPACING.lg }
 })

@@ -12,19 +12,19 @@ export function DocumentLinks({ leadingText, links }: DocumentLinksProps): React
   return (
     <View style={styles.row}>
       {leadingText && (
-        <AppText color="textMuted" style={styles.leadingText} variant="caption">
+        <AppText color="textMuted" isCompact style={styles.leadingText} variant="caption">
           {leadingText}
         </AppText>
       )}
       {links.map(({ documentName, label }, index) => (
         <Fragment key={documentName}>
           {(index > 0 || leadingText) && (
-            <AppText aria-hidden color="textMuted" variant="caption">
+            <AppText aria-hidden color="textMuted" isCompact variant="caption">
               ·
             </AppText>
           )}
           <Touchable onPress={() => router.navigate(`/documents/${documentName}`)} role="link" style={styles.link}>
-            <AppText color="textMuted" variant="caption">
+            <AppText color="textMuted" isCompact variant="caption">
               {label}
             </AppText>
           </Touchable>

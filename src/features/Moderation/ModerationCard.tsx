@@ -47,6 +47,7 @@ export function ModerationCard({
       </Row>
       {item.isAutoHidden && <Banner icon={EyeOff} title="Hidden by flags until you decide" tone="warning" />}
       {children}
+      {/* The list recycles its cards, so the key resets a failed decision's error. */}
       <DecisionButtons
         isAutoHidden={item.isAutoHidden}
         isInQueue={isInQueue}

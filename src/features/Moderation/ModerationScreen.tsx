@@ -4,6 +4,7 @@ import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { ListRow } from '@components/Lists/ListRow'
 import { ListSection } from '@components/Lists/ListSection'
 import { PagedList } from '@components/Lists/PagedList'
+import { CardSkeleton } from '@components/States/CardSkeleton'
 import { EmptyState } from '@components/States/EmptyState'
 import { MEMORY_ONLY_QUERY_META, MODERATION_QUERY_KEY } from '@constants/queryKeys'
 import { SPACING } from '@constants/theme'
@@ -47,17 +48,18 @@ export function ModerationScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Moderation" />
-      <View style={styles.controls}>
-        <ListSection>
-          <ListRow icon={Waves} label="Curate a lake" onPress={() => router.navigate('/moderation/lakes')} />
-        </ListSection>
-        <SegmentedControl label="List" onChange={setListName} options={LIST_OPTIONS} value={listName} />
-      </View>
       <PagedList
         emptyState={<EmptyState {...EMPTY_STATES[listName]} action={{ label: 'Refresh', onPress: query.refetch }} />}
         getKey={item => (item.kind === 'hazard' ? item.hazard.id : item.fuelReport.id)}
+        header={
+          <View style={styles.controls}>
+            <ListSection>
+              <ListRow icon={Waves} label="Curate a lake" onPress={() => router.navigate('/moderation/lakes')} />
+            </ListSection>
+            <SegmentedControl label="List" onChange={setListName} options={LIST_OPTIONS} value={listName} />
+          </View>
+        }
         items={query.data ?? []}
-        key={listName}
         query={query}
         renderItem={item =>
           item.kind === 'hazard' ? (
@@ -66,11 +68,12 @@ export function ModerationScreen(): ReactNode {
             <FuelModerationCard isInQueue={listName === 'queue'} item={item} />
           )
         }
+        skeleton={<CardSkeleton bodyHeights={[240, 240]} />}
       />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }
+  controls: { gap: SPACING.md, paddingBottom: SPACING.md, paddingTop: SPACING.xs }
 })

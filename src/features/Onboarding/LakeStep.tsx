@@ -4,6 +4,7 @@ import { Row } from '@components/Layout/Row'
 import { SPACING } from '@constants/theme'
 import { useChooseLake } from '@features/Lakes/hooks/useChooseLake'
 import { LakeSearch } from '@features/Lakes/LakeSearch'
+import { useBackButton } from '@hooks/useBackButton'
 import { useDependencies } from '@hooks/useDependencies'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
@@ -11,6 +12,7 @@ import { StyleSheet } from 'react-native'
 export function LakeStep(): ReactNode {
   const { settingsStore } = useDependencies()
   const chooseLake = useChooseLake()
+  useBackButton(true, () => settingsStore.setState({ onboardingStep: 'location' }))
 
   function finishOnboarding(): void {
     settingsStore.setState({ onboardingStep: 'done' })

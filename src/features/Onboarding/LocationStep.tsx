@@ -1,6 +1,7 @@
 import { Button } from '@components/Buttons/Button'
 import { useDependencies } from '@hooks/useDependencies'
 import { useRequestLocation } from '@hooks/useRequestLocation'
+import { useToast } from '@hooks/useToast'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Lock from 'lucide-react-native/icons/lock'
 import Radar from 'lucide-react-native/icons/radar'
@@ -16,6 +17,7 @@ const POINTS: OnboardingPoint[] = [
 export function LocationStep(): ReactNode {
   const { settingsStore } = useDependencies()
   const requestLocation = useRequestLocation()
+  const { showError } = useToast()
 
   async function enableLocation(): Promise<void> {
     const isGranted = await requestLocation()
@@ -27,7 +29,7 @@ export function LocationStep(): ReactNode {
       description="Covewatch uses your location to put you on the map."
       footer={
         <>
-          <Button label="Use my location" onPress={enableLocation} />
+          <Button label="Use my location" onPress={() => enableLocation().catch(showError)} />
           <Button
             label="Choose a lake instead"
             onPress={() => settingsStore.setState({ onboardingStep: 'lake' })}

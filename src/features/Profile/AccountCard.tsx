@@ -26,7 +26,7 @@ export function AccountCard({ user }: AccountCardProps): ReactNode {
         }
       >
         <AppText variant="heading">{user.displayName ?? 'Add your name'}</AppText>
-        <AppText color="textMuted" numberOfLines={1} variant="caption">
+        <AppText color="textMuted" ellipsizeMode="middle" isCompact numberOfLines={1} variant="caption">
           {user.email}
         </AppText>
       </Row>

@@ -40,24 +40,6 @@ export function DeleteAccountScreen(): ReactNode {
       <ScreenHeader title="Delete account" />
       <ScrollBody footer={<Button label="Delete my account" onPress={() => setIsPromptOpen(true)} variant="danger" />}>
         <RenewalWarning />
-        <Card>
-          <Row leading={<IconTile icon={Trash} tone="danger" />}>
-            <AppText variant="bodyStrong">Deleted for good</AppText>
-            <AppText color="textMuted">
-              Your email, your name, your catches, your fish IDs, their photos and your day plans. To keep your log,
-              export it from Catches first.
-            </AppText>
-          </Row>
-        </Card>
-        <Card>
-          <Row leading={<IconTile icon={MapPin} />}>
-            <AppText variant="bodyStrong">Stays on the map</AppText>
-            <AppText color="textMuted">
-              Your hazard reports, their photos, your votes and your fuel prices, with no link to you. Other boaters
-              rely on them.
-            </AppText>
-          </Row>
-        </Card>
         {pendingCount > 0 && (
           <Banner
             action={{ label: 'Review', onPress: () => router.navigate('/uploads') }}
@@ -66,6 +48,28 @@ export function DeleteAccountScreen(): ReactNode {
             tone="warning"
           />
         )}
+        <Card>
+          <Row leading={<IconTile icon={Trash} tone="danger" />}>
+            <AppText role="heading" variant="heading">
+              Deleted for good
+            </AppText>
+          </Row>
+          <AppText color="textMuted">
+            Your email, your name, your catches, your fish IDs, their photos and your day plans. To keep your log,
+            export it from Catches first.
+          </AppText>
+        </Card>
+        <Card>
+          <Row leading={<IconTile icon={MapPin} />}>
+            <AppText role="heading" variant="heading">
+              Stays on the map
+            </AppText>
+          </Row>
+          <AppText color="textMuted">
+            Your hazard reports, their photos, your votes and your fuel prices, with no link to you. Other boaters rely
+            on them.
+          </AppText>
+        </Card>
       </ScrollBody>
       {isPromptOpen && user && (
         <ConfirmSheet

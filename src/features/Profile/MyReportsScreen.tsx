@@ -3,6 +3,7 @@ import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { Divider } from '@components/Lists/Divider'
 import { PagedList } from '@components/Lists/PagedList'
 import { EmptyState } from '@components/States/EmptyState'
+import { ListSkeleton } from '@components/States/ListSkeleton'
 import { OWN_HAZARDS_QUERY_KEY } from '@constants/queryKeys'
 import { applyHazardActions } from '@domain/entities/applyHazardActions'
 import { getResponseData } from '@domain/services/ApiClient'
@@ -39,7 +40,7 @@ export function MyReportsScreen(): ReactNode {
         emptyState={
           <EmptyState
             action={{ label: 'Open the map', onPress: () => router.dismissTo('/') }}
-            description="Seen a stump, a rock or a shallow spot? Tap + on the map to warn the next boat."
+            description={'Seen a stump, a rock or a shallow spot? Tap\u00A0+ on the map to warn the next boat.'}
             icon={MapPinPlus}
             title="No reports yet"
           />
@@ -58,6 +59,7 @@ export function MyReportsScreen(): ReactNode {
             <Divider />
           </>
         )}
+        skeleton={<ListSkeleton isFullWidth />}
       />
     </Screen>
   )

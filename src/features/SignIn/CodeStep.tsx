@@ -4,7 +4,7 @@ import { TextField } from '@components/Fields/TextField'
 import { IntroText } from '@components/Layout/IntroText'
 import { ScrollBody } from '@components/Layout/ScrollBody'
 import { ErrorBanner } from '@components/States/ErrorBanner'
-import { FONT_FAMILY } from '@constants/theme'
+import { FONT_FAMILY, MAX_FONT_SCALES } from '@constants/theme'
 import { getFieldErrorMessage } from '@domain/entities/RequestError'
 import type { Session } from '@domain/entities/User'
 import { getResponseData } from '@domain/services/ApiClient'
@@ -25,15 +25,15 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
   const { showSuccess } = useToast()
   const acceptedSafetyAt = useSetting('acceptedSafetyAt')
   const [code, setCode] = useState('')
-  const sendCode = useSendCode()
-  const createSession = useMutation({
+  const codeRequest = useSendCode()
+  const verification = useMutation({
     mutationFn: (enteredCode: string) =>
       getResponseData(api.POST('/v1/auth/sessions', { body: { acceptedSafetyAt, code: enteredCode, email } }))
   })
 
   function verifyCode(enteredCode: string): void {
-    if (enteredCode.length === CODE_LENGTH && !createSession.isPending) {
-      createSession.mutate(enteredCode, { onSuccess: onVerified })
+    if (enteredCode.length === CODE_LENGTH && !verification.isPending) {
+      verification.mutate(enteredCode, { onSuccess: onVerified })
     }
   }
 
@@ -48,8 +48,8 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
 
   function resendCode(): void {
     setCode('')
-    createSession.reset()
-    sendCode.mutate(email, { onSuccess: () => showSuccess('New code sent') })
+    verification.reset()
+    codeRequest.mutate(email, { onSuccess: () => showSuccess('New code sent') })
   }
 
   return (
@@ -57,7 +57,7 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
       footer={
         <Button
           isDisabled={code.length < CODE_LENGTH}
-          isLoading={createSession.isPending}
+          isLoading={verification.isPending}
           label="Sign in"
           onPress={() => verifyCode(code)}
         />
@@ -67,16 +67,17 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
       <TextField
         autoComplete="one-time-code"
         autoFocus
-        error={getFieldErrorMessage(createSession.error, 'code')}
+        error={getFieldErrorMessage(verification.error, 'code')}
         inputMode="numeric"
         label="6-digit code"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.figureLarge}
         onChangeText={changeCode}
         style={styles.codeInput}
         value={code}
       />
-      <ErrorBanner error={sendCode.error} />
+      <ErrorBanner error={codeRequest.error} />
       <ButtonRow>
-        <Button isLoading={sendCode.isPending} label="Resend code" onPress={resendCode} variant="plain" />
+        <Button isLoading={codeRequest.isPending} label="Resend code" onPress={resendCode} variant="plain" />
         <Button label="Change email" onPress={onChangeEmail} variant="plain" />
       </ButtonRow>
     </ScrollBody>

@@ -14,7 +14,7 @@ export function DisplayNameStep({ onSaved }: DisplayNameStepProps): ReactNode {
     <ScrollBody footer={<Button isLoading={isSaving} label="Continue" onPress={submitForm} />}>
       <IntroText
         description="Other boaters see this name on your reports. Your email stays private."
-        title="What should we call you?"
+        title={'What should we call\u00A0you?'}
       />
       <FormTextField {...fieldProps} placeholder="Your name or your boat’s" />
     </ScrollBody>

@@ -21,12 +21,12 @@ type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => voi
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
   const isSessionExpired = useIsSessionExpired()
-  const sendCode = useSendCode()
+  const codeRequest = useSendCode()
   const form = useForm({ defaultValues: { email: initialEmail }, resolver: zodResolver(emailFormSchema) })
-  const submitForm = form.handleSubmit(({ email }) => sendCode.mutate(email, { onSuccess: () => onCodeSent(email) }))
+  const submitForm = form.handleSubmit(({ email }) => codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) }))
 
   return (
-    <ScrollBody footer={<Button isLoading={sendCode.isPending} label="Email me a code" onPress={submitForm} />}>
+    <ScrollBody footer={<Button isLoading={codeRequest.isPending} label="Email me a code" onPress={submitForm} />}>
       {isSessionExpired ? (
         <IntroText
           description="Your session has ended. Anything waiting to upload is safe on this phone."
@@ -44,7 +44,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         autoCorrect={false}
         autoFocus
         control={form.control}
-        error={getFieldErrorMessage(sendCode.error, 'email')}
+        error={getFieldErrorMessage(codeRequest.error, 'email')}
         inputMode="email"
         label="Email"
         name="email"

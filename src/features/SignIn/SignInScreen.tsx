@@ -3,6 +3,7 @@ import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { DARK_THEME } from '@constants/theme'
 import type { Session } from '@domain/entities/User'
 import { startSession } from '@domain/useCases/session/startSession'
+import { useBackButton } from '@hooks/useBackButton'
 import { useDependencies } from '@hooks/useDependencies'
 import { useGoBack } from '@hooks/useGoBack'
 import { useUser } from '@hooks/useSession'
@@ -20,6 +21,7 @@ export function SignInScreen(): ReactNode {
   const user = useUser()
   const [email, setEmail] = useState(user?.email ?? '')
   const [step, setStep] = useState<'email' | 'code' | 'displayName'>('email')
+  useBackButton(step === 'code', () => setStep('email'))
 
   function showCodeStep(sentEmail: string): void {
     setEmail(sentEmail)

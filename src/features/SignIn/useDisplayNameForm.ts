@@ -26,11 +26,11 @@ export function useDisplayNameForm(onSaved: () => void): DisplayNameForm {
     defaultValues: { displayName: user?.displayName ?? '' },
     resolver: zodResolver(displayNameFormSchema)
   })
-  const updateUser = useMutation({
+  const nameUpdate = useMutation({
     mutationFn: (body: DisplayNameValues) => getResponseData(api.PATCH('/v1/me', { body })),
     onSuccess: sessionRepository.updateUser
   })
-  const submitForm = form.handleSubmit(values => updateUser.mutate(values, { onSuccess: onSaved }))
+  const submitForm = form.handleSubmit(values => nameUpdate.mutate(values, { onSuccess: onSaved }))
 
   return {
     fieldProps: {
@@ -38,13 +38,13 @@ export function useDisplayNameForm(onSaved: () => void): DisplayNameForm {
       autoCorrect: false,
       autoFocus: true,
       control: form.control,
-      error: getFieldErrorMessage(updateUser.error, 'displayName'),
+      error: getFieldErrorMessage(nameUpdate.error, 'displayName'),
       label: 'Display name',
       name: 'displayName',
       onSubmitEditing: () => submitForm(),
       returnKeyType: 'done'
     },
-    isSaving: updateUser.isPending,
+    isSaving: nameUpdate.isPending,
     submitForm
   }
 }

@@ -46,7 +46,8 @@ export function Paywall({ feature, isInline }: PaywallProps): ReactNode {
   const { billing } = useDependencies()
   const user = useUser()
   const isConfigured = useCapabilities().data?.billing !== false
-  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT
+  const { fontScale, height } = useWindowDimensions()
+  const isShortWindow = height / fontScale < MIN_FULL_LAYOUT_HEIGHT
   const [plan, setPlan] = useState<ProPlan>('pro_annual')
   // Prices are not kept across restarts, so an old one is never offered.
   const offersQuery = useQuery({
@@ -81,7 +82,7 @@ export function Paywall({ feature, isInline }: PaywallProps): ReactNode {
           Covewatch Pro
         </AppText>
       </Row>
-      <AppText maxFontSizeMultiplier={1.4} role="heading" variant="title">
+      <AppText role="heading" variant="title">
         {feature ? HEADLINES[feature] : 'Get more from every day on the water'}
       </AppText>
       {!isConfigured && (

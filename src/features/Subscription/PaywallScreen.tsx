@@ -1,12 +1,13 @@
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
-import { DARK_THEME } from '@constants/theme'
+import { DARK_THEME, SPACING } from '@constants/theme'
 import type { ProFeature } from '@domain/entities/Subscription'
 import { useGoBack } from '@hooks/useGoBack'
 import { useProAccess } from '@hooks/useProAccess'
 import { ThemeContext } from '@hooks/useTheme'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { Paywall } from './Paywall'
 import { RestoreButton } from './RestoreButton'
 
@@ -26,9 +27,13 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
   return (
     <ThemeContext value={DARK_THEME}>
       <Screen>
-        <ScreenHeader isModal trailing={<RestoreButton label="Restore" />} />
+        <ScreenHeader isModal trailing={<RestoreButton label="Restore" style={styles.restoreButton} />} />
         <Paywall feature={feature} />
       </Screen>
     </ThemeContext>
   )
 }
+
+const styles = StyleSheet.create({
+  restoreButton: { marginRight: -SPACING.md }
+})

@@ -1,10 +1,11 @@
-import { AppText } from '@components/AppText'
+import { AppText, MAX_COMPACT_FONT_SCALE } from '@components/AppText'
 import { Card } from '@components/Layout/Card'
 import { SPACING, type ColorName } from '@constants/theme'
 import { useTheme } from '@hooks/useTheme'
+import clamp from 'lodash/clamp'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 type Allowance = string | boolean
 
@@ -40,7 +41,7 @@ function ComparisonRow({ free, label, pro }: ComparisonRowProps): ReactNode {
       aria-label={`${label}. Free: ${describeAllowance(free)}. Pro: ${describeAllowance(pro)}.`}
       style={styles.row}
     >
-      <AppText maxFontSizeMultiplier={1.5} style={styles.label}>
+      <AppText isCompact style={styles.label}>
         {label}
       </AppText>
       <AllowanceCell allowance={free} color="textMuted" width={44} />
@@ -53,13 +54,14 @@ type AllowanceCellProps = { allowance: Allowance; color: ColorName; width: numbe
 
 function AllowanceCell({ allowance, color, width }: AllowanceCellProps): ReactNode {
   const { colors } = useTheme()
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_COMPACT_FONT_SCALE)
 
   return (
-    <View style={[styles.cell, { width }]}>
+    <View style={[styles.cell, { width: width * fontScale }]}>
       {allowance === true ? (
         <Check color={colors[color]} size={20} />
       ) : (
-        <AppText color={color} maxFontSizeMultiplier={1.15} variant={color === 'primary' ? 'bodyStrong' : 'body'}>
+        <AppText color={color} isCompact variant={color === 'primary' ? 'bodyStrong' : 'body'}>
           {allowance || '–'}
         </AppText>
       )}
@@ -79,5 +81,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
   cell: { alignItems: 'center' },
   label: { flex: 1 },
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, minHeight: 33 }
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, minHeight: 33, paddingVertical: SPACING.xs }
 })

@@ -1,16 +1,20 @@
 import { AppText } from '@components/AppText'
 import { Touchable } from '@components/Buttons/Touchable'
 import { Banner } from '@components/States/Banner'
+import { SkeletonBlock } from '@components/States/CardSkeleton'
 import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import { getErrorMessage } from '@domain/entities/RequestError'
 import { getAnnualSavingPercent, type Offer, type ProPlan } from '@domain/entities/Subscription'
 import { formatOfferPrice, PLAN_NAMES } from '@domain/formatting/formatSubscription'
 import { useStyles } from '@hooks/useTheme'
 import type { UseQueryResult } from '@tanstack/react-query'
+import range from 'lodash/range'
 import sortBy from 'lodash/sortBy'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+
+const PLAN_COUNT = 2
 
 type PlanPickerProps = { offersQuery: UseQueryResult<Offer[]>; onChange: (plan: ProPlan) => void; value: ProPlan }
 
@@ -32,8 +36,13 @@ export function PlanPicker({ offersQuery, onChange, value }: PlanPickerProps): R
   if (!offers) {
     return (
       <View accessible aria-label="Loading prices" role="progressbar" style={styles.group}>
-        <View style={styles.option} />
-        <View style={styles.option} />
+        {range(PLAN_COUNT).map(index => (
+          <View key={index} style={[styles.option, styles.skeleton]}>
+            <SkeletonBlock height={14} width="45%" />
+            <SkeletonBlock height={26} width="65%" />
+            <SkeletonBlock height={12} width="80%" />
+          </View>
+        ))}
       </View>
     )
   }
@@ -55,10 +64,8 @@ export function PlanPicker({ offersQuery, onChange, value }: PlanPickerProps): R
           style={[styles.option, offer.plan === value && styles.selectedOption]}
         >
           <AppText variant="bodyStrong">{PLAN_NAMES[offer.plan]}</AppText>
-          <AppText maxFontSizeMultiplier={1.3} variant="figureLarge">
-            {formatOfferPrice(offer)}
-          </AppText>
-          <AppText color="textMuted" variant="caption">
+          <AppText variant="figureLarge">{formatOfferPrice(offer)}</AppText>
+          <AppText color="textMuted" isCompact variant="caption">
             {periodLabels[offer.plan]}
           </AppText>
         </Touchable>
@@ -79,5 +86,6 @@ const buildStyles = ({ colors }: Theme) =>
       minHeight: 103,
       padding: SPACING.md
     },
-    selectedOption: { backgroundColor: colors.primaryTint, borderColor: colors.primary }
+    selectedOption: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
+    skeleton: { justifyContent: 'space-between' }
   })

@@ -5,10 +5,11 @@ import { useToast } from '@hooks/useToast'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
 
-type RestoreButtonProps = { label: string }
+type RestoreButtonProps = { label: string; style?: StyleProp<ViewStyle> }
 
-export function RestoreButton({ label }: RestoreButtonProps): ReactNode {
+export function RestoreButton({ label, style }: RestoreButtonProps): ReactNode {
   const { billing, subscriptionStore } = useDependencies()
   const user = useUser()
   const { showError, showFailure, showSuccess } = useToast()
@@ -30,6 +31,7 @@ export function RestoreButton({ label }: RestoreButtonProps): ReactNode {
       isLoading={restoration.isPending}
       label={label}
       onPress={() => (user ? restoration.mutate() : router.navigate('/sign-in'))}
+      style={style}
       variant="plain"
     />
   )

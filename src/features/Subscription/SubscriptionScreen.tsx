@@ -41,7 +41,6 @@ export function SubscriptionScreen(): ReactNode {
           variant={isPro ? 'primary' : 'secondary'}
         />
       )}
-      {!isPro && <RestoreButton label="Restore purchase" />}
     </>
   )
 
@@ -67,6 +66,7 @@ export function SubscriptionScreen(): ReactNode {
           )}
         </Card>
         <PlanComparison />
+        {!isPro && <RestoreButton label="Restore purchase" />}
       </ScrollBody>
     </Screen>
   )

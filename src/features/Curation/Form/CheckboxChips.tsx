@@ -55,7 +55,8 @@ const buildStyles = ({ colors }: Theme) =>
       gap: 6,
       maxWidth: '100%',
       minHeight: TOUCH_TARGET_SIZE,
-      paddingHorizontal: SPACING.md
+      paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.sm
     },
     label: { flexShrink: 1 },
     list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm }

@@ -2,7 +2,7 @@ import { Button } from '@components/Buttons/Button'
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { ScrollBody } from '@components/Layout/ScrollBody'
-import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
+import { DiscardSheet } from '@components/Sheets/DiscardSheet'
 import { SPACING } from '@constants/theme'
 import { ApiError, getErrorMessage } from '@domain/entities/RequestError'
 import { useDiscardGuard } from '@hooks/useDiscardGuard'
@@ -85,16 +85,7 @@ export function CurationForm<Values extends FieldValues, Submission>({
           {children}
         </ScrollBody>
       )}
-      {guard.isPromptVisible && (
-        <ConfirmSheet
-          cancelLabel="Keep editing"
-          confirmLabel="Discard changes"
-          message="They haven’t been saved, so boaters won’t see them."
-          onCancel={guard.cancelPrompt}
-          onConfirm={guard.closeScreen}
-          title="Discard your changes?"
-        />
-      )}
+      <DiscardSheet guard={guard} message="They haven’t been saved, so boaters won’t see them." />
     </Screen>
   )
 }

@@ -1,10 +1,8 @@
 import { AppText } from '@components/AppText'
+import { RadioIndicator } from '@components/Fields/RadioIndicator'
 import { RadioTile } from '@components/Fields/RadioTile'
 import { Row } from '@components/Layout/Row'
 import { SPACING } from '@constants/theme'
-import { useTheme } from '@hooks/useTheme'
-import Circle from 'lucide-react-native/icons/circle'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -18,22 +16,11 @@ type RadioListProps<Value> = {
 }
 
 export function RadioList<Value>({ label, onChange, options, value }: RadioListProps<Value>): ReactNode {
-  const { colors } = useTheme()
-
   return (
     <View aria-label={label} role="radiogroup" style={styles.list}>
       {options.map(option => (
         <RadioTile isSelected={option.value === value} key={option.label} onSelect={() => onChange(option.value)}>
-          <Row
-            leading={
-              option.value === value ? (
-                <CircleCheck color={colors.primary} size={22} />
-              ) : (
-                <Circle color={colors.textMuted} size={22} />
-              )
-            }
-            style={styles.row}
-          >
+          <Row leading={<RadioIndicator isSelected={option.value === value} />} style={styles.row}>
             <AppText variant="bodyStrong">{option.label}</AppText>
             <AppText color="textMuted" variant="caption">
               {option.description}

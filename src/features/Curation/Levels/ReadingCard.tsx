@@ -22,9 +22,7 @@ export function ReadingCard({ label, reading }: ReadingCardProps): ReactNode {
         <AppText color="textMuted" variant="captionStrong">
           {label}
         </AppText>
-        <AppText maxFontSizeMultiplier={1.3} variant="figureHero">
-          {formatFeet(reading.levelFt)}
-        </AppText>
+        <AppText variant="figureHero">{formatFeet(reading.levelFt)}</AppText>
         <AppText variant="bodyStrong">{formatPoolDifference(reading)}</AppText>
         <AppText color="textMuted" variant="caption">
           {[formatReadingSource(reading, now), ...reading.qualifierLabels].join(' · ')}

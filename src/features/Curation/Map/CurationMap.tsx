@@ -1,6 +1,4 @@
-import type { MapPolygon } from '@/types/map'
 import { OVERLAY_Z_INDEX } from '@constants/map'
-import type { LakeCuration } from '@domain/curation/LakeCuration'
 import { getCameraForBounds } from '@domain/entities/MapCamera'
 import { expandBounds, type Bounds } from '@domain/entities/Position'
 import { LakeMap, type LakeMapProps } from '@features/Map/LakeMap'
@@ -11,7 +9,6 @@ import { useCuratedLake } from '../useCuratedLake'
 
 const BOUNDS_MARGIN_RATIO = 0.06
 const PANEL_MAP_HEIGHT_RATIO = 0.5
-const ZONE_FILL_ALPHA_HEX = '40'
 
 export type CurationMapProps = Omit<LakeMapProps, 'initialCamera' | 'tileOverlays'> & {
   /** The area that the map opens on. Defaults to the whole lake. */
@@ -37,11 +34,4 @@ export function CurationMap({ bounds, height, ...mapProps }: CurationMapProps): 
       {...mapProps}
     />
   )
-}
-
-export function buildZoneShape(
-  { id, polygon }: Pick<LakeCuration['zones'][number], 'id' | 'polygon'>,
-  color: string
-): MapPolygon {
-  return { fillColor: color + ZONE_FILL_ALPHA_HEX, geometry: polygon, id, strokeColor: color }
 }

@@ -14,10 +14,8 @@ import {
 import { getCurationChecklist } from '@domain/curation/LakeCuration'
 import { isReadingStale } from '@domain/entities/LakeLevel'
 import { useNow } from '@hooks/useNow'
-import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import Anchor from 'lucide-react-native/icons/anchor'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Droplets from 'lucide-react-native/icons/droplets'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Fish from 'lucide-react-native/icons/fish'
@@ -30,6 +28,7 @@ import Ruler from 'lucide-react-native/icons/ruler'
 import Waves from 'lucide-react-native/icons/waves-horizontal'
 import type { ReactNode } from 'react'
 import { useCuratedLake } from '../useCuratedLake'
+import { ChecklistRow } from './ChecklistRow'
 
 export function OverviewSections(): ReactNode {
   const { curation } = useCuratedLake()
@@ -49,68 +48,61 @@ export function OverviewSections(): ReactNode {
         />
       )}
       <ListSection title="Lake">
-        <ListRow
-          accessory={checklist.normalPool ? <StatusMark isSet /> : <Badge label="Incomplete" tone="neutral" />}
+        <ChecklistRow
           description={formatDetailsSummary(curation)}
           icon={Waves}
+          isSet={checklist.normalPool}
           label="Details"
+          missingLabel="Incomplete"
           onPress={() => router.navigate(`${lakeHref}/details`)}
         />
-        <ListRow
-          accessory={
-            depthChart?.isPublished === false ? (
-              <Badge label="Withdrawn" tone="warning" />
-            ) : (
-              <StatusMark isSet={checklist.depthChart} />
-            )
-          }
+        <ChecklistRow
           description={formatChartSummary(curation)}
           icon={Layers}
+          isSet={checklist.depthChart}
           label="Depth chart"
           onPress={() => router.navigate(`${lakeHref}/depth-chart`)}
+          warningLabel={depthChart?.isPublished === false ? 'Withdrawn' : undefined}
         />
       </ListSection>
       <ListSection title="Water level">
-        <ListRow
-          accessory={gauge?.ingestionError ? <Badge label="Failing" tone="warning" /> : gauge && <StatusMark isSet />}
+        <ChecklistRow
           description={formatGaugeSummary(curation)}
           icon={Gauge}
+          isSet={gauge !== null}
           label="Gauge"
+          missingLabel={null}
           onPress={() => router.navigate(`${lakeHref}/gauge`)}
+          warningLabel={gauge?.ingestionError ? 'Failing' : undefined}
         />
-        <ListRow
-          accessory={
-            latestLevel && isReadingStale(latestLevel, now) ? (
-              <Badge label="Outdated" tone="warning" />
-            ) : (
-              <StatusMark isSet={checklist.level} />
-            )
-          }
+        <ChecklistRow
           description={formatLevelSummary(curation, now)}
           icon={Ruler}
+          isSet={checklist.level}
           label="Enter a level"
           onPress={() => router.navigate(`${lakeHref}/level`)}
+          warningLabel={latestLevel && isReadingStale(latestLevel, now) ? 'Outdated' : undefined}
         />
       </ListSection>
       <ListSection title="Fishing guide">
-        <ListRow
-          accessory={<StatusMark isSet={checklist.fish} />}
+        <ChecklistRow
           description={formatSpeciesSummary(species) || 'No fish listed'}
           icon={Fish}
+          isSet={checklist.fish}
           label="Known fish"
           onPress={() => router.navigate(`${lakeHref}/fish`)}
         />
-        <ListRow
-          accessory={<StatusMark isSet={checklist.tips} />}
+        <ChecklistRow
           description={formatTipsSummary(curation)}
           icon={FishingHook}
+          isSet={checklist.tips}
           label="Approaches and baits"
           onPress={() => router.navigate(`${lakeHref}/tips`)}
         />
-        <ListRow
-          accessory={<StatusMark isSet={checklist.clarity} />}
+        <ChecklistRow
           description={formatClaritySummary(curation, now)}
           icon={Droplets}
+          isSet={checklist.clarity}
           label="Water clarity"
           onPress={() => router.navigate(`${lakeHref}/clarity`)}
         />
@@ -126,7 +118,7 @@ export function OverviewSections(): ReactNode {
           />
         ))}
         <ListRow
-          accessory={!checklist.zones && <StatusMark isSet={false} />}
+          badge={!checklist.zones && <Badge label="Missing" tone="neutral" />}
           icon={Plus}
           label="Draw a zone"
           onPress={() => router.navigate(`${lakeHref}/zone`)}
@@ -143,7 +135,7 @@ export function OverviewSections(): ReactNode {
           />
         ))}
         <ListRow
-          accessory={!checklist.marinas && <StatusMark isSet={false} />}
+          badge={!checklist.marinas && <Badge label="Missing" tone="neutral" />}
           icon={Plus}
           label="Add a marina"
           onPress={() => router.navigate(`${lakeHref}/marina`)}
@@ -151,12 +143,4 @@ export function OverviewSections(): ReactNode {
       </ListSection>
     </>
   )
-}
-
-type StatusMarkProps = { isSet: boolean }
-
-function StatusMark({ isSet }: StatusMarkProps): ReactNode {
-  const { colors } = useTheme()
-
-  return isSet ? <CircleCheck color={colors.success} size={20} /> : <Badge label="Missing" tone="neutral" />
 }

@@ -1,6 +1,5 @@
 import { AppText } from '@components/AppText'
 import { Card } from '@components/Layout/Card'
-import { Row } from '@components/Layout/Row'
 import { Badge } from '@components/States/Badge'
 import { SPACING } from '@constants/theme'
 import { getCurationChecklist } from '@domain/curation/LakeCuration'
@@ -26,8 +25,7 @@ const CHECKLIST_ITEMS = [
 ] as const
 
 export function SummaryCard(): ReactNode {
-  const theme = useTheme()
-  const { colors } = theme
+  const { colors } = useTheme()
   const { curation } = useCuratedLake()
   const checklist = getCurationChecklist(curation)
   const missingLabels = CHECKLIST_ITEMS.filter(({ key }) => !checklist[key]).map(({ label }) => label)
@@ -40,26 +38,25 @@ export function SummaryCard(): ReactNode {
           height={MAP_HEIGHT}
           isInteractive={false}
           markers={[]}
-          polygons={curation.zones.map(zone => buildZonePolygon(zone, theme))}
+          polygons={curation.zones.map(zone => buildZonePolygon(zone, colors.mapZone))}
           testID="overview-map"
         />
       </View>
-      <Row
-        trailing={
-          curation.supported ? (
-            <Badge icon={BadgeCheck} label="Supported" tone="success" />
-          ) : (
-            <Badge label="Not supported" tone="neutral" />
-          )
-        }
-      >
-        <AppText role="heading" variant="heading">
-          {curation.name}
-        </AppText>
-        <AppText color="textMuted" variant="caption">
-          {curation.region}
-        </AppText>
-      </Row>
+      <View style={styles.titleRow}>
+        <View style={styles.title}>
+          <AppText role="heading" variant="heading">
+            {curation.name}
+          </AppText>
+          <AppText color="textMuted" variant="caption">
+            {curation.region}
+          </AppText>
+        </View>
+        {curation.supported ? (
+          <Badge icon={BadgeCheck} label="Supported" tone="success" />
+        ) : (
+          <Badge label="Not supported" tone="neutral" />
+        )}
+      </View>
       <View aria-hidden style={styles.progressBar}>
         {CHECKLIST_ITEMS.map(({ key }, index) => (
           <View
@@ -81,5 +78,7 @@ export function SummaryCard(): ReactNode {
 const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT, marginHorizontal: -SPACING.lg, marginTop: -SPACING.lg },
   progressBar: { flexDirection: 'row', gap: SPACING.xs },
-  segment: { borderRadius: 3, flex: 1, height: 6 }
+  segment: { borderRadius: 3, flex: 1, height: 6 },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  titleRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm }
 })

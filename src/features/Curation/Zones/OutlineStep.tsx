@@ -10,13 +10,14 @@ import { MIN_VERTEX_COUNT, verticesSchema } from '@domain/curation/zoneForm'
 import { closeRing, convertToPolygon } from '@domain/curation/zoneOutline'
 import type { Bounds, Position } from '@domain/entities/Position'
 import { MARKER_Z_INDEX } from '@features/Map/markers'
+import { buildZonePolygon } from '@features/Zones/buildZonePolygon'
 import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useTheme } from '@hooks/useTheme'
 import { formatCount } from '@utils/formatCount'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { buildZoneShape, CurationMap } from '../Map/CurationMap'
+import { CurationMap } from '../Map/CurationMap'
 import { MapPanel } from '../Map/MapPanel'
 import { useOutlineEditor } from './useOutlineEditor'
 
@@ -67,8 +68,8 @@ export function OutlineStep({ bounds, onChange, onDone, otherZones, vertices }: 
           onPress={position => editor.handleMapPress(position, zoom)}
           onViewportChange={viewport => setZoom(viewport.zoom)}
           polygons={[
-            ...otherZones.map(zone => buildZoneShape(zone, colors.textMuted)),
-            ...(isValid ? [buildZoneShape({ id: 'outline', polygon: convertToPolygon(vertices) }, color)] : [])
+            ...otherZones.map(zone => buildZonePolygon(zone, colors.textMuted)),
+            ...(isValid ? [buildZonePolygon({ id: 'outline', polygon: convertToPolygon(vertices) }, color)] : [])
           ]}
           polylines={
             vertices.length > 1 ? [{ color, id: 'edges', positions: closeRing(vertices), width: OUTLINE_WIDTH }] : []

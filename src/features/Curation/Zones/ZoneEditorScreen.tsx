@@ -3,6 +3,7 @@ import { zoneFormSchema } from '@domain/curation/zoneForm'
 import { convertToPolygon, listVertices } from '@domain/curation/zoneOutline'
 import { expandBounds, getEnclosingBounds } from '@domain/entities/Position'
 import { NotFoundScreen } from '@features/Shell/NotFoundScreen'
+import { buildZonePolygon } from '@features/Zones/buildZonePolygon'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useDependencies } from '@hooks/useDependencies'
 import { useTheme } from '@hooks/useTheme'
@@ -10,7 +11,6 @@ import { useState, type ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { SpeciesField } from '../Fishing/SpeciesField'
 import { CurationForm } from '../Form/CurationForm'
-import { buildZoneShape } from '../Map/CurationMap'
 import { MapPreviewField } from '../Map/MapPreviewField'
 import { useCuratedLake } from '../useCuratedLake'
 import { OutlineStep } from './OutlineStep'
@@ -87,7 +87,7 @@ export function ZoneEditorScreen({ zoneId }: ZoneEditorScreenProps): ReactNode {
         label="Outline"
         markers={[]}
         onEdit={() => setIsDrawing(true)}
-        polygons={[buildZoneShape({ id: 'outline', polygon: convertToPolygon(vertices) }, colors.mapZone)]}
+        polygons={[buildZonePolygon({ id: 'outline', polygon: convertToPolygon(vertices) }, colors.mapZone)]}
       />
       <FormTextField control={form.control} label="Name" name="name" />
       <FormTextField

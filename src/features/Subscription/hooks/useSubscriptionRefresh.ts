@@ -1,6 +1,6 @@
 import { MEMORY_ONLY_QUERY_META, SUBSCRIPTION_QUERY_KEY } from '@constants/queryKeys'
 import { useDependencies } from '@hooks/useDependencies'
-import { useIsSessionExpired, useUser } from '@hooks/useSession'
+import { useHasSession, useUser } from '@hooks/useSession'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useIsPaymentPending } from './useIsPaymentPending'
 
@@ -11,11 +11,11 @@ const POLL_INTERVAL_MS = 900_000
 export function useSubscriptionRefresh(): UseQueryResult<null> {
   const { billing, subscriptionStore } = useDependencies()
   const user = useUser()
-  const isSessionExpired = useIsSessionExpired()
+  const hasSession = useHasSession()
   const isPaymentPending = useIsPaymentPending()
 
   return useQuery({
-    enabled: user !== null && !isSessionExpired,
+    enabled: hasSession,
     meta: MEMORY_ONLY_QUERY_META,
     queryFn: async ({ signal }) => {
       const subscription = await billing.getStatus()
