@@ -61,7 +61,10 @@ export function createHazardIndexStore(
 function mergeLakes(lakeHazards: Hazard[][]): Hazard[] {
   // The largest lake is only compared with the map; inserting it would take most of the time of a rebuild.
   const [largestLake = [], ...otherLakes] = sortBy(lakeHazards, hazards => -hazards.length)
-  const otherHazardsById = new Map(sortBy(otherLakes.flat(), 'updatedAt').map(hazard => [hazard.id, hazard]))
+  const otherHazardsById = new Map<string, Hazard>()
+  for (const hazard of flatten(otherLakes)) {
+    otherHazardsById.set(hazard.id, getLatestCopy(hazard, otherHazardsById.get(hazard.id)))
+  }
   if (otherHazardsById.size === 0) {
     return largestLake
   }
@@ -73,8 +76,12 @@ function mergeLakes(lakeHazards: Hazard[][]): Hazard[] {
     }
     otherHazardsById.delete(hazard.id)
 
-    return otherCopy.updatedAt > hazard.updatedAt ? otherCopy : hazard
+    return getLatestCopy(hazard, otherCopy)
   })
 
   return hazards.concat([...otherHazardsById.values()])
+}
+
+function getLatestCopy(hazard: Hazard, otherCopy: Hazard | undefined): Hazard {
+  return otherCopy && otherCopy.updatedAt > hazard.updatedAt ? otherCopy : hazard
 }

@@ -1,10 +1,10 @@
 import { HAZARD_TYPES } from '@domain/entities/Hazard'
 import type { ActionRequest, PendingAction } from '@domain/entities/PendingAction'
+import { positionSchema } from '@domain/entities/Position'
 import { z } from 'zod'
 
 // These schemas check only what screens dereference. A stricter one could set aside input that the server accepts.
 const objectSchema = z.object({})
-const positionSchema = z.object({ lat: z.number(), lng: z.number() })
 const hazardPayloadSchema = z.object({ fields: positionSchema.extend({ type: z.enum(HAZARD_TYPES) }) })
 const photoPayloadSchema = z.object({ photoPath: z.string() })
 

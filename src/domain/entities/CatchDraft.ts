@@ -9,7 +9,7 @@ import type { FishIdReference } from './FishId'
 import type { Lake } from './Lake'
 import { buildNoteSchema } from './Note'
 import { photoSchema, type Photo } from './Photo'
-import { doBoundsIntersect, getBoundsAround, type Position } from './Position'
+import { doBoundsIntersect, getBoundsAround, positionSchema, type Position } from './Position'
 
 export const MAX_CATCH_NOTE_LENGTH = 1000
 
@@ -56,7 +56,7 @@ export function buildCatchFormSchema(now: () => Date): z.ZodType<CatchSubmission
       lengthText: buildMeasurementSchema(MAX_LENGTH_IN, 'inches', INCHES_SUFFIX_PATTERN),
       note: buildNoteSchema(MAX_CATCH_NOTE_LENGTH),
       photo: photoSchema.nullable(),
-      position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+      position: positionSchema.nullable(),
       speciesName: z
         .string()
         .trim()

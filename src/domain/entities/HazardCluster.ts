@@ -1,10 +1,10 @@
 import type { MapViewport } from '@/types/map'
-import { around as findNearestIndexes } from 'geokdbush'
 import union from 'lodash/union'
 import type { LocalHazard } from './Hazard'
-import { findIndexesInBounds, getHazardsAt, type HazardIndex } from './HazardIndex'
+import { getHazardsAt, NEARBY_RADIUS_METERS, type HazardIndex } from './HazardIndex'
 import { getDegreesPerPoint } from './MapCamera'
 import { expandBounds, getBoundsCenter, type Position } from './Position'
+import { findIndexesInBounds, findNearestIndexes } from './SpatialIndex'
 
 /** The map mounts at most 150 markers; the remainder is for markers other than hazards. */
 export const MAX_CLUSTER_COUNT = 130
@@ -34,7 +34,7 @@ export function clusterHazards(
   userPosition: Position | null = null
 ): HazardCluster[] {
   // A fixed seed order and half-level zoom steps keep the clusters stable while the map pans.
-  const seedIndexes = Uint32Array.from(
+  const seedIndexes = new Uint32Array(
     findIndexesInBounds(hazardIndex, expandBounds(bounds, VIEWPORT_MARGIN_RATIO))
   ).sort()
   const degreesPerPoint = getDegreesPerPoint(Math.round(zoom * 2) / 2, Math.trunc(getBoundsCenter(bounds).lat))
@@ -43,11 +43,7 @@ export function clusterHazards(
   const initialRadiusPoints = isCoveScale ? COVE_RADIUS_POINTS : LAKE_RADIUS_POINTS
   const ungroupedIndexes = union(
     hazardIndex.pendingIndexes.slice(-UNGROUPED_PENDING_COUNT),
-    userPosition && isCoveScale
-      ? findNearestIndexes(hazardIndex.tree, userPosition.lng, userPosition.lat, UNGROUPED_NEAREST_COUNT).filter(
-          index => !hasCoincidentPin(hazardIndex, index, degreesPerPoint)
-        )
-      : []
+    userPosition && isCoveScale ? findUngroupedNearestIndexes(hazardIndex, userPosition, degreesPerPoint) : []
   )
 
   for (let radiusPoints = initialRadiusPoints; ; radiusPoints *= RADIUS_GROWTH_FACTOR) {
@@ -57,6 +53,18 @@ export function clusterHazards(
       return clusters
     }
   }
+}
+
+function findUngroupedNearestIndexes(
+  hazardIndex: HazardIndex,
+  userPosition: Position,
+  degreesPerPoint: Position
+): number[] {
+  const search = { limit: UNGROUPED_NEAREST_COUNT, maxRadiusMeters: NEARBY_RADIUS_METERS }
+
+  return findNearestIndexes(hazardIndex, userPosition, search).filter(
+    index => !hasCoincidentPin(hazardIndex, index, degreesPerPoint)
+  )
 }
 
 function hasCoincidentPin(hazardIndex: HazardIndex, index: number, degreesPerPoint: Position): boolean {

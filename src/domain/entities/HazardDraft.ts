@@ -1,9 +1,11 @@
 import { parseDecimal } from '@utils/parseDecimal'
+import isEqual from 'lodash/isEqual'
 import { z } from 'zod'
 import { getHazardPhoto, HAZARD_TYPES, MAX_DEPTH_FT, MAX_NOTE_LENGTH, MIN_DEPTH_FT, type LocalHazard } from './Hazard'
 import { isFixReliable, type LocationFix } from './LocationFix'
 import { buildNoteSchema } from './Note'
 import { photoSchema } from './Photo'
+import { positionSchema } from './Position'
 
 const FEET_SUFFIX_PATTERN = /(ft\.?|feet|foot|['’])\s*$/i
 
@@ -34,7 +36,7 @@ export const hazardFormSchema = z
     isPickingPhoto: z.boolean(),
     note: buildNoteSchema(MAX_NOTE_LENGTH),
     photo: photoSchema.nullable(),
-    position: z.object({ lat: z.number(), lng: z.number() }),
+    position: positionSchema,
     positionSource: positionSourceSchema,
     type: z
       .enum(HAZARD_TYPES)
@@ -52,12 +54,14 @@ export type HazardSubmission = z.output<typeof hazardFormSchema>
 
 export type PositionSource = z.infer<typeof positionSourceSchema>
 
-/** An unsubmitted report. `id` becomes the hazard's `clientId`. */
+/** An unsubmitted report or edit. `id` is the hazard's id, and so the `clientId` of a new one. */
 export type HazardDraft = {
   id: string
   /** Set by "Mark hazard here". Its position cannot be captured again, so only the user removes such a draft. */
   isMarked?: boolean
   observedAt: string
+  /** The values of the hazard that is being edited. A new report has none. */
+  savedValues?: HazardFormValues
   /** Null for a guest's draft, which whoever signs in next can finish. */
   userId: string | null
   values: HazardFormValues
@@ -79,6 +83,16 @@ export function getHazardFormValues(hazard: LocalHazard): HazardFormValues {
     positionSource: { kind: 'manual' },
     type
   }
+}
+
+export function createHazardEditDraft(hazard: LocalHazard): HazardDraft {
+  const values = getHazardFormValues(hazard)
+
+  return { id: hazard.id, observedAt: hazard.observedAt, savedValues: values, userId: hazard.authorId, values }
+}
+
+export function hasUnsavedChanges({ savedValues }: HazardDraft, values: HazardFormValues): boolean {
+  return !isEqual(values, savedValues)
 }
 
 export function getFixPositionSource(fix: LocationFix, now: Date): PositionSource {

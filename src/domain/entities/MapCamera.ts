@@ -1,7 +1,7 @@
 import type { MapCamera } from '@/types/map'
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@constants/map'
 import clamp from 'lodash/clamp'
-import { getBoundsCenter, METERS_PER_DEGREE, type Bounds, type Position } from './Position'
+import { convertToRadians, getBoundsCenter, METERS_PER_DEGREE, type Bounds, type Position } from './Position'
 
 /** In points. */
 export type MapSize = { height: number; width: number }
@@ -12,7 +12,7 @@ const WORLD_WIDTH_AT_ZOOM_0_POINTS = 256
 export function getDegreesPerPoint(zoom: number, lat: number): Position {
   const lngDegrees = 360 / (WORLD_WIDTH_AT_ZOOM_0_POINTS * 2 ** zoom)
 
-  return { lat: lngDegrees * Math.cos((lat * Math.PI) / 180), lng: lngDegrees }
+  return { lat: lngDegrees * Math.cos(convertToRadians(lat)), lng: lngDegrees }
 }
 
 /** Returns the closest camera that shows `bounds` in an area of `size` points. */

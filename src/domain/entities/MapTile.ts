@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp'
-import type { Position } from './Position'
+import { convertToRadians, type Position } from './Position'
 
 export type TileIndex = { x: number; y: number; z: number }
 
@@ -7,7 +7,7 @@ export type TileIndex = { x: number; y: number; z: number }
 export function getTileIndex({ lat, lng }: Position, zoom: number): TileIndex {
   const tileCount = 2 ** zoom
   const getIndex = (ratio: number): number => clamp(Math.floor(ratio * tileCount), 0, tileCount - 1)
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180))
+  const mercatorY = Math.asinh(Math.tan(convertToRadians(lat)))
 
   return { x: getIndex(0.5 + lng / 360), y: getIndex(0.5 - mercatorY / (2 * Math.PI)), z: zoom }
 }

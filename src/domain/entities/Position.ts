@@ -1,10 +1,14 @@
 import type { ApiSchemas } from '@/types/api'
 import CheapRuler from 'cheap-ruler'
-import { distance as getGreatCircleKilometers } from 'geokdbush'
+import { z } from 'zod'
 
 export type Position = ApiSchemas['Position']
 
 export type Bounds = ApiSchemas['Bounds']
+
+export const positionSchema = z.object({ lat: z.number(), lng: z.number() })
+
+const EARTH_RADIUS_METERS = 6_371_000
 
 /** Of latitude, on the sphere that `getDistanceMeters` uses. */
 export const METERS_PER_DEGREE = 111_195
@@ -16,8 +20,13 @@ export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180
 }
 
+/** The great-circle distance, by the haversine formula. */
 export function getDistanceMeters(from: Position, to: Position): number {
-  return getGreatCircleKilometers(from.lng, from.lat, to.lng, to.lat) * 1000
+  const latTerm = Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2
+  const lngTerm = Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2
+  const haversine = latTerm + Math.cos(convertToRadians(from.lat)) * Math.cos(convertToRadians(to.lat)) * lngTerm
+
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine))
 }
 
 /** Clockwise from true north, from 0 to 360. */

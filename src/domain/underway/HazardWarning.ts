@@ -31,24 +31,26 @@ export function buildWarning(
   }
 }
 
-/** Returns the hazards of `seeds`, and those of `candidates` that a chain of gaps of at most 50 m links to them. */
-export function collectGroup(hazardIndex: HazardIndex, seeds: Target[], candidates: Target[]): LocalHazard[] {
-  const group = seeds.map(target => target.hazard)
-  const remainingHazards = new Set(candidates.map(target => target.hazard))
-  group.forEach(hazard => remainingHazards.delete(hazard))
+/** Returns the hazards of `seeds`, and each candidate that a chain of gaps of at most 50 m links to them. */
+export function collectGroup(
+  hazardIndex: HazardIndex,
+  seeds: Target[],
+  isCandidate: (hazard: LocalHazard) => boolean
+): LocalHazard[] {
+  const group = new Set(seeds.map(target => target.hazard))
 
-  // The loop also visits the members that it appends.
+  // The loop also visits the members that it adds.
   for (const member of group) {
-    if (remainingHazards.size === 0) {
-      break
-    }
     for (const neighbor of findHazardsAround(hazardIndex, member, MAX_GROUP_GAP_METERS)) {
-      if (remainingHazards.has(neighbor) && getDistanceMeters(member, neighbor) <= MAX_GROUP_GAP_METERS) {
-        remainingHazards.delete(neighbor)
-        group.push(neighbor)
+      if (
+        !group.has(neighbor) &&
+        getDistanceMeters(member, neighbor) <= MAX_GROUP_GAP_METERS &&
+        isCandidate(neighbor)
+      ) {
+        group.add(neighbor)
       }
     }
   }
 
-  return group
+  return [...group]
 }

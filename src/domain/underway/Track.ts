@@ -1,3 +1,4 @@
+import type { LocalHazard } from '@domain/entities/Hazard'
 import type { HazardIndex } from '@domain/entities/HazardIndex'
 import type { LocationFix } from '@domain/entities/LocationFix'
 import minBy from 'lodash/minBy'
@@ -17,8 +18,6 @@ import { listMarkTargets, type MarkedHazard } from './MarkedHazard'
 import { updateSpeedEstimate, type SpeedEstimate } from './SpeedEstimate'
 import { buildTargets, getWarningZone, isTargetInZone, listTargets, type Target, type WarningZone } from './WarningZone'
 
-// Covers the corners of the corridor, and close passes astern.
-const SCAN_MARGIN_METERS = 50
 // How far past the zone's range one warning can cover a group.
 const MAX_GROUP_DEPTH_METERS = 300
 // Half of the range is 10 s ahead, or 50 m for a slow boat.
@@ -84,7 +83,7 @@ function scanZone(
   const course = updateCourse(previousTrack?.course ?? null, fix)
   const speedEstimate = updateSpeedEstimate(previousTrack?.speedEstimate ?? null, fix)
   const zone = getWarningZone(fix, course, speedEstimate.speedMps)
-  const targets = listTargets(hazardIndex, zone, SCAN_MARGIN_METERS)
+  const targets = listTargets(hazardIndex, zone)
   const markTargets = listMarkTargets(marks, zone, previousTrack?.enabledMarkIds)
   const enabledMarkIds = new Set(markTargets.map(({ hazard }) => hazard.id))
   const zoneTargets = [...targets, ...markTargets].filter(target =>
@@ -110,13 +109,22 @@ function getAnnouncement(scan: Scan, approaches: Approach[], hazardIndex: Hazard
     return null
   }
 
-  const candidates = listTargets(hazardIndex, zone, MAX_GROUP_DEPTH_METERS).filter(
-    target => target.aheadMeters >= 0 && !findApproach(approaches, target)
-  )
-  const hazards = collectGroup(hazardIndex, newTargets, candidates)
+  const hazards = collectGroup(hazardIndex, newTargets, hazard => canJoinGroup(zone, approaches, hazard))
   const isUrgent = isClose || approachesInSpeech.length > 0
 
   return { isUrgent, warning: buildWarning(fix.position, course, nearestTarget, hazards) }
+}
+
+function canJoinGroup(zone: WarningZone, approaches: Approach[], hazard: LocalHazard): boolean {
+  const [target] = buildTargets(zone, [hazard])
+
+  return (
+    target !== undefined &&
+    hazard.status === 'active' &&
+    target.aheadMeters >= 0 &&
+    target.distanceMeters <= zone.rangeMeters + MAX_GROUP_DEPTH_METERS &&
+    !findApproach(approaches, target)
+  )
 }
 
 /** Covers the hazards in the zone, and those announced with the nearest one that the boat has not passed. */

@@ -10,6 +10,8 @@ const BASE_HALF_WIDTH_METERS = 20
 const SPREAD_RATIO = Math.tan(convertToRadians(2))
 const HYSTERESIS_METERS = 15
 const HYSTERESIS_SPREAD_RATIO = Math.tan(convertToRadians(3))
+// Covers the corners of the corridor, and close passes astern.
+const SCAN_MARGIN_METERS = 50
 
 /** A corridor of `rangeMeters` along the course, or a circle of that radius when `courseDegrees` is null. */
 export type WarningZone = { courseDegrees: number | null; errorMeters: number; origin: Position; rangeMeters: number }
@@ -34,11 +36,11 @@ export function getHalfWidthMeters({ errorMeters }: WarningZone, aheadMeters: nu
 }
 
 /** Lists the hazards that can warn in a square around the zone: every active one, at any depth, uploaded or not. */
-export function listTargets(hazardIndex: HazardIndex, zone: WarningZone, marginMeters: number): Target[] {
+export function listTargets(hazardIndex: HazardIndex, zone: WarningZone): Target[] {
   const { courseDegrees, origin, rangeMeters } = zone
   const radiusMeters = courseDegrees === null ? rangeMeters : rangeMeters / 2
   const center = courseDegrees === null ? origin : getDestination(origin, radiusMeters, courseDegrees)
-  const activeHazards = findHazardsAround(hazardIndex, center, radiusMeters + marginMeters).filter(
+  const activeHazards = findHazardsAround(hazardIndex, center, radiusMeters + SCAN_MARGIN_METERS).filter(
     hazard => hazard.status === 'active'
   )
 

@@ -16,7 +16,7 @@ export type TripState = {
 
 export type TripEvent = { kind: 'signalAcquired' | 'signalLost' } | (Announcement & { kind: 'warning' })
 
-export type TripMonitorDependencies = {
+type TripMonitorDependencies = {
   getHazardIndex: () => HazardIndex
   listMarks: () => MarkedHazard[]
   now: () => Date
@@ -27,7 +27,7 @@ export type TripMonitorDependencies = {
 type TripListeners = { onChange: (state: TripState) => void; onEvent: (event: TripEvent) => void }
 
 /** `startMonitoring` returns a function that pauses the trip; the next call resumes it. */
-export type TripMonitor = { startMonitoring: (listeners: TripListeners) => () => void }
+type TripMonitor = { startMonitoring: (listeners: TripListeners) => () => void }
 
 export const INITIAL_TRIP_STATE: TripState = { isSignalLost: false, lastTrack: null, track: null }
 

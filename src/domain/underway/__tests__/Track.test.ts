@@ -120,6 +120,18 @@ describe('announcements', () => {
     expect(announcements.map(({ warning }) => warning.hazards.length)).toEqual([12])
   })
 
+  it('ends a group 300 m past the zone', () => {
+    const hazards = times(20, index => buildHazardAt(100 + 40 * index))
+
+    expect(listAnnouncements(hazards, [NORTHBOUND])[0]?.warning.hazards.at(-1)?.id).toBe('500:0')
+  })
+
+  it('leaves a gone hazard out of a group', () => {
+    const hazards = [buildHazardAt(100), buildHazardAt(100, 40, { status: 'gone' })]
+
+    expect(listAnnouncements(hazards, [NORTHBOUND])[0]?.warning.hazards).toHaveLength(1)
+  })
+
   it('announces a member beside the course when the boat turns toward it', () => {
     const hazards = [0, 40, 80, 120].map(eastMeters => buildHazardAt(120, eastMeters))
 

@@ -15,7 +15,7 @@ const POSITION_DEVIATION_METERS = 5
 const COURSE_DEVIATION_DEGREES = 3
 const ON_TRACK_METERS = 15
 
-export type RunResult = {
+type RunResult = {
   /** For each hazard within 15 m of the track, how long before the boat reached it it was announced; 0 for never. */
   leadTimesSeconds: number[]
   /** For each announcement, the distance at which the boat passed the hazard whose distance was spoken. */
