@@ -25,8 +25,11 @@ export function formatShortAge(timestamp: string | number, now: Date): string {
 }
 
 function getAge(timestamp: string | number, now: Date): { abbreviation: string; count: number; name: string } | null {
+  const startTime = dayjs(timestamp)
+  const endTime = dayjs(now)
+
   for (const unit of AGE_UNITS) {
-    const count = dayjs(now).diff(timestamp, unit.name)
+    const count = endTime.diff(startTime, unit.name)
     if (count >= 1) {
       return { ...unit, count }
     }

@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@/types/api'
 import { BASIC_HOUR_COUNT, listRemainingHours } from './Forecast'
-import { getLocalDate, isInTimeRange, type LocalTime } from './LocalTime'
+import { getLocalDate, getTimestampMs, type LocalTime } from './LocalTime'
 
 export type LakeFishing = ApiSchemas['LakeFishing']
 
@@ -38,7 +38,13 @@ export function getRemainingFishingOutlook(
 }
 
 export function findWindowsInHours(windows: FishingWindow[], hours: { start: LocalTime }[]): FishingWindow[] {
-  return windows.filter(fishingWindow => hours.some(hour => isInTimeRange(hour.start, fishingWindow)))
+  const hourStartsMs = hours.map(hour => getTimestampMs(hour.start))
+
+  return windows.filter(({ end, start }) => {
+    const [startMs, endMs] = [getTimestampMs(start), getTimestampMs(end)]
+
+    return hourStartsMs.some(hourStartMs => startMs <= hourStartMs && hourStartMs < endMs)
+  })
 }
 
 /** The hours of the lake-local `date`. The current date runs for 24 hours, so that an evening includes the next dawn. */

@@ -2,7 +2,6 @@ import type { ApiSchemas } from '@/types/api'
 import type { MapViewport } from '@/types/map'
 import sortBy from 'lodash/sortBy'
 import { FUEL_TYPES, type LocalFuelReport } from './FuelReport'
-import { isActionFailed, isFuelAction, type FuelRequest, type PendingAction } from './PendingAction'
 import {
   doBoundsIntersect,
   expandBounds,
@@ -19,7 +18,7 @@ export type LocalMarina = Omit<ApiSchemas['Marina'], 'fuels'> & { fuelReports: L
 export type FuelHistory = [LocalFuelReport, ...LocalFuelReport[]]
 
 /** With 130 hazard clusters and the user's position, this stays within the map's limit of 150 markers. */
-export const MAX_MARINA_MARKER_COUNT = 18
+const MAX_MARINA_MARKER_COUNT = 18
 
 const MIN_MARINA_ZOOM = 11
 const VIEWPORT_MARGIN_RATIO = 0.3
@@ -52,40 +51,4 @@ export function findMarinasInView(marinas: LocalMarina[], { bounds, zoom }: MapV
   const marinasInView = marinas.filter(marina => doBoundsIntersect(searchBounds, getEnclosingBounds([marina])))
 
   return sortMarinasByDistance(marinasInView, getBoundsCenter(bounds)).slice(0, MAX_MARINA_MARKER_COUNT)
-}
-
-/** Does nothing when `report` is for another marina, or `marina` already has it. */
-export function addFuelReport(marina: LocalMarina, report: LocalFuelReport): LocalMarina {
-  const isNew = report.marinaId === marina.id && !marina.fuelReports.some(({ id }) => id === report.id)
-
-  return isNew ? { ...marina, fuelReports: [report, ...marina.fuelReports] } : marina
-}
-
-export function markFuelReportFlagged(marina: LocalMarina, reportId: string): LocalMarina {
-  const fuelReports = marina.fuelReports.map(report =>
-    report.id === reportId ? { ...report, isFlaggedByMe: true } : report
-  )
-
-  return { ...marina, fuelReports }
-}
-
-/** Returns `marina` as it will be once `actions` are uploaded. */
-export function applyFuelActions(marina: LocalMarina, actions: PendingAction[]): LocalMarina {
-  return actions.filter(isFuelAction).reduce(applyFuelAction, marina)
-}
-
-function applyFuelAction(marina: LocalMarina, action: PendingAction<FuelRequest>): LocalMarina {
-  if (action.kind === 'flagFuelReport') {
-    return isActionFailed(action) ? marina : markFuelReportFlagged(marina, action.recordId)
-  }
-
-  return addFuelReport(marina, {
-    ...action.payload.fields,
-    authorId: action.userId,
-    id: action.recordId,
-    isFlaggedByMe: false,
-    marinaId: action.payload.marina.id,
-    status: 'active',
-    uploadState: isActionFailed(action) ? 'failed' : 'pending'
-  })
 }

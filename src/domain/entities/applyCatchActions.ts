@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy'
 import { applyEditAction, applyRecordActions, getUploadState } from './applyRecordActions'
 import type { LocalCatch } from './Catch'
 import type { PendingAction } from './PendingAction'
@@ -16,7 +15,12 @@ const EMPTY_FIELDS = {
 
 /** Returns the log as it will be once `actions` are uploaded, newest `caughtAt` first. */
 export function applyCatchActions(catches: LocalCatch[], actions: PendingAction[]): LocalCatch[] {
-  return sortBy(applyRecordActions(catches, actions, applyAction), ({ caughtAt }) => -Date.parse(caughtAt), 'id')
+  return applyRecordActions(catches, actions, applyAction)
+    .map(loggedCatch => ({ caughtAtMs: Date.parse(loggedCatch.caughtAt), loggedCatch }))
+    .sort(
+      (first, second) => second.caughtAtMs - first.caughtAtMs || (first.loggedCatch.id < second.loggedCatch.id ? -1 : 1)
+    )
+    .map(({ loggedCatch }) => loggedCatch)
 }
 
 /** Returns what the `actions` of one catch hold of it, for a catch that is no longer in the log. */

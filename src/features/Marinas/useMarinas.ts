@@ -1,5 +1,6 @@
 import { getMarinasQueryKey } from '@constants/queryKeys'
-import { applyFuelActions, convertToLocalMarina, type LocalMarina } from '@domain/entities/Marina'
+import { applyFuelActions } from '@domain/entities/applyFuelActions'
+import { convertToLocalMarina, type LocalMarina } from '@domain/entities/Marina'
 import { getResponseData, type ApiClient } from '@domain/services/ApiClient'
 import { useDependencies } from '@hooks/useDependencies'
 import { usePendingActions } from '@hooks/usePendingActions'
@@ -15,7 +16,7 @@ export function useMarinas(lakeId: string): { marinas: LocalMarina[] | undefined
   const actions = usePendingActions()
   const query = useQuery(buildMarinasQuery(api, lakeId, user?.id))
 
-  return { marinas: query.data?.map(marina => applyFuelActions(marina, actions)), query }
+  return { marinas: query.data && applyFuelActions(query.data, actions), query }
 }
 
 export function buildMarinasQuery(

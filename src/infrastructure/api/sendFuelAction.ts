@@ -1,5 +1,6 @@
 import { getMarinasQueryKey } from '@constants/queryKeys'
-import { addFuelReport, markFuelReportFlagged, type LocalMarina } from '@domain/entities/Marina'
+import { addFuelReport, markFuelReportFlagged } from '@domain/entities/applyFuelActions'
+import type { LocalMarina } from '@domain/entities/Marina'
 import type { FuelRequest, PendingAction } from '@domain/entities/PendingAction'
 import { getResponseData, type ApiClient } from '@domain/services/ApiClient'
 import type { QueryClient } from '@tanstack/react-query'

@@ -14,19 +14,26 @@ describe('getRemainingFishingOutlook', () => {
     expect(getRemainingFishingOutlook(buildFishingOutlook(), addHours(65), true)).toBeNull()
   })
 
-  it('drops a window that has ended and keeps one in progress', () => {
-    const outlook = buildFishingOutlook({ windows: [buildFishingWindow(0, 2), buildFishingWindow(3, 6)] })
+  it('drops a window that has ended', () => {
+    const outlook = buildFishingOutlook({ windows: [buildFishingWindow(0, 2)] })
+
+    expect(getRemainingFishingOutlook(outlook, addHours(4), true)?.windows).toEqual([])
+  })
+
+  it('keeps a window in progress', () => {
+    const outlook = buildFishingOutlook({ windows: [buildFishingWindow(3, 6)] })
 
     expect(getRemainingFishingOutlook(outlook, addHours(4), true)?.windows).toEqual([buildFishingWindow(3, 6)])
   })
 
   it('limits a cached Pro outlook to 24 hours after a lapse', () => {
+    expect(getRemainingFishingOutlook(buildFishingOutlook(), NOW, false)?.hours).toHaveLength(24)
+  })
+
+  it('drops a cached window beyond 24 hours after a lapse', () => {
     const outlook = buildFishingOutlook({ windows: [buildFishingWindow(24, 26)] })
 
-    const remainingOutlook = getRemainingFishingOutlook(outlook, NOW, false)
-
-    expect(remainingOutlook?.hours).toHaveLength(24)
-    expect(remainingOutlook?.windows).toEqual([])
+    expect(getRemainingFishingOutlook(outlook, NOW, false)?.windows).toEqual([])
   })
 })
 

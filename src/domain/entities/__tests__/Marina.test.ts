@@ -1,49 +1,11 @@
-import { buildPendingAction, offsetPosition, ORIGIN } from '@domain/__tests__/builders'
+import { offsetPosition, ORIGIN } from '@domain/__tests__/builders'
 import { addHours, buildFuelReport, buildMarina } from '@domain/__tests__/conditionBuilders'
 import times from 'lodash/times'
 import { MAX_CLUSTER_COUNT } from '../HazardCluster'
-import { applyFuelActions, findMarinasInView, listFuelHistories } from '../Marina'
-import type { FuelRequest } from '../PendingAction'
+import { findMarinasInView, listFuelHistories } from '../Marina'
 import { getBoundsAround } from '../Position'
 
-const CREATE_REQUEST: FuelRequest = {
-  kind: 'createFuelReport',
-  payload: { fields: buildFuelReport(), marina: buildMarina() },
-  recordId: 'report-1'
-}
-const FLAG_REQUEST: FuelRequest = { kind: 'flagFuelReport', payload: { marina: buildMarina() }, recordId: 'report-1' }
 const VIEWPORT = { bounds: getBoundsAround(ORIGIN, 1000), zoom: 14 }
-
-describe('applyFuelActions', () => {
-  it.each([
-    [0, 'pending'],
-    [10, 'failed']
-  ])('adds a queued report after %d attempts as %s', (attempts, uploadState) => {
-    const marina = applyFuelActions(buildMarina(), [buildPendingAction(CREATE_REQUEST, { attempts })])
-
-    expect(marina.fuelReports).toMatchObject([{ pricePerGal: 4.29, uploadState }])
-  })
-
-  it('leaves another marina unchanged', () => {
-    expect(applyFuelActions(buildMarina({ id: 'marina-2' }), [buildPendingAction(CREATE_REQUEST)]).fuelReports).toEqual(
-      []
-    )
-  })
-
-  it('does not repeat a report whose response was lost', () => {
-    const marina = buildMarina({ fuelReports: [buildFuelReport()] })
-
-    expect(applyFuelActions(marina, [buildPendingAction(CREATE_REQUEST)])).toEqual(marina)
-  })
-
-  it('applies a queued flag', () => {
-    const marina = applyFuelActions(buildMarina({ fuelReports: [buildFuelReport()] }), [
-      buildPendingAction(FLAG_REQUEST)
-    ])
-
-    expect(marina.fuelReports).toMatchObject([{ isFlaggedByMe: true }])
-  })
-})
 
 describe('listFuelHistories', () => {
   it('groups reports by fuel type, newest first', () => {

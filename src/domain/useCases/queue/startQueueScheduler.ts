@@ -3,7 +3,7 @@ import { retryTransientFailures } from './retryActions'
 
 const STORAGE_FAILURE_DELAY_MS = 30_000
 
-export type QueueScheduler = {
+type QueueScheduler = {
   /** Retries transient failures at once. A start, a sign-in and a reconnect do this by themselves. */
   startNewRound: () => void
   stop: () => void
@@ -40,7 +40,12 @@ export function startQueueScheduler(dependencies: QueueDependencies): QueueSched
   function startNewRound(): void {
     const session = sessionRepository.getSession()
     if (session && connectivity.isOnline()) {
-      retryTransientFailures(dependencies, session.user.id)
+      try {
+        retryTransientFailures(dependencies, session.user.id)
+      } catch (error) {
+        // This runs at the app's start, which a full disk must not stop.
+        errorReporter.captureError(error)
+      }
     }
     scheduleProcessing()
   }

@@ -53,6 +53,27 @@ describe('startQueueScheduler', () => {
     expect(listActions()).toEqual([])
   })
 
+  it('resets all exhausted actions in one write', () => {
+    const dependencies = buildQueueDependencies({ actions: [exhaustedAction, { ...exhaustedAction, id: 'other' }] })
+    const onWrite = jest.fn()
+    dependencies.pendingActionRepository.subscribe(onWrite)
+
+    startQueueScheduler(dependencies).stop()
+
+    expect(onWrite).toHaveBeenCalledTimes(1)
+  })
+
+  it('reports a failure to store the new round instead of throwing it', () => {
+    const dependencies = buildQueueDependencies({ actions: [exhaustedAction] })
+    jest.spyOn(dependencies.pendingActionRepository, 'saveActions').mockImplementation(() => {
+      throw new Error('Disk full')
+    })
+
+    startQueueScheduler(dependencies).stop()
+
+    expect(dependencies.errorReporter.captureError).toHaveBeenCalledWith(new Error('Disk full'))
+  })
+
   it('leaves a rejected action for the user', async () => {
     const action = buildPendingAction(buildCreateRequest(), { error: { kind: 'rejected', message: 'Refused' } })
     const { sendAction } = startScheduler({ actions: [action] })
