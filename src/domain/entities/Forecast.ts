@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@/types/api'
 import maxBy from 'lodash/maxBy'
-import { getTimestampMs, hasTimePassed } from './LocalTime'
+import { getTimestampMs, hasTimePassed, isRangeWithin } from './LocalTime'
 
 export type Forecast = ApiSchemas['Forecast']
 export type ForecastDay = ApiSchemas['ForecastDay']
@@ -61,20 +61,14 @@ export function findCurrentCautions(cautions: WeatherCaution[], now: Date): Weat
 }
 
 /**
- * Returns the most important unended caution, then each lesser one that starts before or ends after all those listed
- * ahead of it. Leaving out a later one would present the end of the first as an all-clear.
+ * Returns the unended `cautions`, which are most important first, without each one that lies within an earlier entry.
+ * Leaving out any other would present the end of a caution as an all-clear.
  */
 export function findRemainingCautions(cautions: WeatherCaution[], now: Date): WeatherCaution[] {
-  return cautions
-    .filter(({ end }) => !hasTimePassed(end, now))
-    .filter(({ end, start }, index, currentCautions) => {
-      const precedingCautions = currentCautions.slice(0, index)
-
-      return (
-        precedingCautions.every(other => getTimestampMs(start) < getTimestampMs(other.start)) ||
-        precedingCautions.every(other => getTimestampMs(end) > getTimestampMs(other.end))
-      )
-    })
+  return cautions.filter(
+    (caution, index) =>
+      !hasTimePassed(caution.end, now) && !cautions.slice(0, index).some(other => isRangeWithin(caution, other))
+  )
 }
 
 export function hasWindCaution({ cautionKinds }: ForecastHour): boolean {

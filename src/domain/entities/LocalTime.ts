@@ -17,7 +17,7 @@ export function getTimestampMs(time: LocalTime): number {
 
 /** The reading of a clock at the lake. It is held in UTC mode, so the phone's own zone and its DST play no part. */
 export function getWallClock(time: LocalTime): Dayjs {
-  return dayjs.utc(getTimestampMs(time)).add(time.utcOffsetMinutes, 'minute')
+  return dayjs.utc(getWallClockMs(time))
 }
 
 export function getLocalHour(time: LocalTime): number {
@@ -39,7 +39,7 @@ export function getCurrentLocalTime(reference: LocalTime, now: Date): LocalTime 
 
 /** The calendar date at the lake, as "2027-01-09". */
 export function getLocalDate(time: LocalTime): string {
-  return getWallClock(time).format(CALENDAR_DATE_FORMAT)
+  return new Date(getWallClockMs(time)).toISOString().slice(0, CALENDAR_DATE_FORMAT.length)
 }
 
 export function hasTimePassed(time: LocalTime, now: Date): boolean {
@@ -49,4 +49,14 @@ export function hasTimePassed(time: LocalTime, now: Date): boolean {
 /** `end` is exclusive. */
 export function isInTimeRange(time: LocalTime, { end, start }: LocalTimeRange): boolean {
   return getTimestampMs(start) <= getTimestampMs(time) && getTimestampMs(time) < getTimestampMs(end)
+}
+
+export function isRangeWithin(inner: LocalTimeRange, outer: LocalTimeRange): boolean {
+  return (
+    getTimestampMs(outer.start) <= getTimestampMs(inner.start) && getTimestampMs(inner.end) <= getTimestampMs(outer.end)
+  )
+}
+
+function getWallClockMs(time: LocalTime): number {
+  return getTimestampMs(time) + time.utcOffsetMinutes * 60_000
 }

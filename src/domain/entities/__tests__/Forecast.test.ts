@@ -67,6 +67,12 @@ describe('findCurrentCautions', () => {
     expect(findCurrentCautions(cautions, NOW)).toEqual(cautions)
   })
 
+  it('keeps wind between two storms', () => {
+    const cautions = [buildCaution('thunder', 0, 1), buildCaution('thunder', 8, 9), buildCaution('wind', 3, 6)]
+
+    expect(findCurrentCautions(cautions, NOW)).toEqual(cautions)
+  })
+
   it('omits wind that starts and ends with the thunder', () => {
     const cautions = [buildCaution('thunder', 2, 4), buildCaution('wind', 2, 4)]
 
