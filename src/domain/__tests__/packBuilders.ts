@@ -43,7 +43,7 @@ export function buildPackData(overrides: Partial<PackData> = {}): PackData {
     forecast: null,
     formatVersion: 1,
     hazards: { items: [buildHazard()], nextCursor: null, removedIds: ['b2'], revision: 5, syncEpoch: 'epoch-1' },
-    lake: buildLake(),
+    lake: { ...buildLake(), tilePackSizeMb: 0 },
     levels: { hasGauge: false, lakeId: 'lake-1', latest: null, normalPoolFt: null, series: [] },
     marinas: emptyPage,
     zones: emptyPage,

@@ -4,7 +4,8 @@ import CheapRuler from 'cheap-ruler'
 import deburr from 'lodash/deburr'
 import { doBoundsIntersect, type Bounds, type Position } from './Position'
 
-export type Lake = ApiSchemas['Lake']
+/** Without `tilePackSizeMb`, which a lake in the stored catalog can lack. */
+export type Lake = Omit<ApiSchemas['Lake'], 'tilePackSizeMb'>
 
 export type LakeBoundary = ApiSchemas['LakeBoundary']
 
@@ -16,8 +17,9 @@ export function findLakesInBounds(lakes: Lake[], bounds: Bounds): Lake[] {
 /** The offline search: largest first, the lakes whose name contains each word of `searchText`. */
 export function filterLakesByName(lakes: Lake[], searchText: string): Lake[] {
   const words = normalizeName(searchText).split(/\s+/)
+  const hasEveryWord = (name: string): boolean => words.every(word => name.includes(word))
 
-  return lakes.filter(lake => words.every(word => normalizeName(lake.name).includes(word))).sort(compareAreasDescending)
+  return lakes.filter(lake => hasEveryWord(normalizeName(lake.name))).sort(compareAreasDescending)
 }
 
 /** Zero on the water; otherwise the distance to the nearest shoreline, island shorelines included. */
