@@ -1,11 +1,26 @@
 """The parts that `conftest.py` and `routes/populated_api.py` share."""
 
+from contextlib import contextmanager
+
 from sqlalchemy import text
 
 from covewatch.database import Base
+from covewatch.database_admin import get_database_name, open_connection
 from covewatch.settings import Settings
 from covewatch.species.models import FishSpecies
+from dev.databases import create_temporary_database
 from dev.settings import DEV_BILLING_SETTINGS
+from tests.helpers import WAIT_TIMEOUT_SECONDS
+
+
+@contextmanager
+def create_test_database():
+    with create_temporary_database("covewatch_test") as url:
+        with open_connection(url) as connection:
+            connection.execute(f"ALTER DATABASE {get_database_name(url)} SET synchronous_commit = off")
+            # A transaction that one test leaves open must fail the next test instead of blocking it.
+            connection.execute(f"ALTER DATABASE {get_database_name(url)} SET lock_timeout = '{WAIT_TIMEOUT_SECONDS}s'")
+        yield url
 
 
 def list_resettable_tables():

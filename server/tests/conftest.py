@@ -1,6 +1,7 @@
 """Tests run on a temporary database with real commits, because a rollback cannot exercise locks or NOTIFY."""
 
 import asyncio
+import gc
 import os
 import socket
 from datetime import datetime
@@ -10,16 +11,17 @@ import pytest
 from httpx import ASGITransport, AsyncClient, Response
 
 from covewatch.accounts.models import UserRole
-from covewatch.app import create_app
+from covewatch.app import create_app, create_unconfigured_app, set_app_state
 from covewatch.auth.sessions import create_session_token
 from covewatch.database import open_session_factory
 from covewatch.database_admin import drop_database
 from covewatch.logs import JsonFormatter, build_logging_config
+from covewatch.production import GC_ALLOCATION_THRESHOLD
 from covewatch.providers import create_providers
-from dev.databases import build_unique_database_url, create_temporary_database
+from dev.databases import build_unique_database_url
 from dev.providers.fakes import create_fake_transports
 from tests.accounts.factories import create_user
-from tests.app_setup import build_reset_statement, build_settings
+from tests.app_setup import build_reset_statement, build_settings, create_test_database
 from tests.billing.api import send_event
 from tests.fakes.clock import FakeClock
 from tests.fakes.fish_identifier import FakeFishIdentifier
@@ -34,9 +36,18 @@ from tests.weather.responses import build_calm_body
 RESET_STATEMENT = build_reset_statement()
 
 
+def pytest_configure():
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
+def pytest_collection_finish():
+    # Otherwise each full collection traverses all imported modules and collected tests.
+    gc.freeze()
+
+
 @pytest.fixture(scope="session")
 def database_url():
-    with create_temporary_database("covewatch_test") as url:
+    with create_test_database() as url:
         yield url
 
 
@@ -110,8 +121,30 @@ def settings(database_url, tmp_path):
     return build_settings(database_url, tmp_path / "data")
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """FastAPI analyses every route for each new instance, which costs more than most tests."""
+    return create_unconfigured_app()
+
+
+@pytest.fixture(scope="session")
+async def app_session_factory(database_url):
+    """The app has its own engine, so that a test can count its statements and connections."""
+    async with open_session_factory(database_url) as factory:
+        yield factory
+
+
 @pytest.fixture
-async def app(settings, providers, session_factory):
+def app(shared_app, app_session_factory, settings, providers, session_factory):
+    """The shared instance with this test's settings and providers. It runs no jobs and no revision listener."""
+    set_app_state(shared_app, settings, providers)
+    shared_app.state.session_factory = app_session_factory
+    return shared_app
+
+
+@pytest.fixture
+async def isolated_app(settings, providers, session_factory):
+    """A new instance, started as in production. A test may add routes to it."""
     app = create_app(settings, providers)
     async with app.router.lifespan_context(app):
         yield app

@@ -66,15 +66,23 @@ def get_engine(app):
 
 
 @contextmanager
+def listen_to_engine(app, event_name, listener):
+    event.listen(get_engine(app), event_name, listener)
+    try:
+        yield
+    finally:
+        event.remove(get_engine(app), event_name, listener)
+
+
+@contextmanager
 def record_statements(app):
     statements = []
 
     def append_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
 
-    event.listen(get_engine(app), "before_cursor_execute", append_statement)
-    yield statements
-    event.remove(get_engine(app), "before_cursor_execute", append_statement)
+    with listen_to_engine(app, "before_cursor_execute", append_statement):
+        yield statements
 
 
 async def wait_until(predicate):

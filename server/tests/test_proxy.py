@@ -33,17 +33,19 @@ async def request_code(app, *, peer_address, forwarded_for):
         pytest.param(BOATER_ADDRESS, OTHER_ADDRESS, id="client's own header without a proxy"),
     ],
 )
-async def test_client_is_the_last_address_that_is_not_a_trusted_proxy(app, caplog, peer_address, forwarded_for):
+async def test_client_is_the_last_address_that_is_not_a_trusted_proxy(
+    isolated_app, caplog, peer_address, forwarded_for
+):
     with caplog.at_level(logging.INFO, logger="covewatch.access"):
-        await request_code(app, peer_address=peer_address, forwarded_for=forwarded_for)
+        await request_code(isolated_app, peer_address=peer_address, forwarded_for=forwarded_for)
 
     assert caplog.records[-1].fields["client_address"] == BOATER_ADDRESS
 
 
 @pytest.mark.parametrize(("second_address", "expected_status"), [(BOATER_ADDRESS, 429), (OTHER_ADDRESS, 204)])
-async def test_clients_of_one_proxy_have_separate_sign_in_limits(app, second_address, expected_status):
-    await request_code(app, peer_address=PROXY_ADDRESS, forwarded_for=BOATER_ADDRESS)
+async def test_clients_of_one_proxy_have_separate_sign_in_limits(isolated_app, second_address, expected_status):
+    await request_code(isolated_app, peer_address=PROXY_ADDRESS, forwarded_for=BOATER_ADDRESS)
 
-    response = await request_code(app, peer_address=PROXY_ADDRESS, forwarded_for=second_address)
+    response = await request_code(isolated_app, peer_address=PROXY_ADDRESS, forwarded_for=second_address)
 
     assert response.status_code == expected_status

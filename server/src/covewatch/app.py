@@ -121,10 +121,14 @@ def create_unconfigured_app() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, providers: Providers) -> FastAPI:
-    app = create_unconfigured_app()
+def set_app_state(app: FastAPI, settings: Settings, providers: Providers) -> None:
     app.state.settings = settings
     app.state.providers = providers
     app.state.address_limiter = create_address_limiter(requests_per_minute=settings.sign_in_requests_per_minute)
+
+
+def create_app(settings: Settings, providers: Providers) -> FastAPI:
+    app = create_unconfigured_app()
+    set_app_state(app, settings, providers)
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=list(map(str, settings.forwarded_allow_ips)))
     return app

@@ -55,11 +55,12 @@ async def test_bad_cursor_is_a_422(moderator_client, path, cursor):
     assert get_status_and_code(await moderator_client.get(path, params={"cursor": cursor})) == (422, "invalid_cursor")
 
 
-async def test_unexpected_exception_is_an_error_response(app):
-    @app.get("/failure")
+async def test_unexpected_exception_is_an_error_response(isolated_app):
+    @isolated_app.get("/failure")
     async def raise_error():
         raise RuntimeError
 
-    client = AsyncClient(transport=ASGITransport(app, raise_app_exceptions=False), base_url="http://testserver")
+    transport = ASGITransport(isolated_app, raise_app_exceptions=False)
+    client = AsyncClient(transport=transport, base_url="http://testserver")
 
     assert get_status_and_code(await client.get("/failure")) == (500, "internal_error")

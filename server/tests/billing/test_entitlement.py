@@ -15,6 +15,11 @@ ONE_SECOND = timedelta(seconds=1)
 
 
 @pytest.fixture
+def app(isolated_app):
+    return isolated_app
+
+
+@pytest.fixture
 def pro_path(app):
     @app.get("/pro-only")
     async def get_pro_content(_user: ProUserDep) -> None:

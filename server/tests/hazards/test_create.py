@@ -4,12 +4,11 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
 
 from covewatch.hazards.models import Hazard
 from tests.hazards.api import build_report, delete_hazard, edit_hazard, fetch_delta, post_report, report_hazard
-from tests.helpers import count_rows, count_status_codes, get_engine, get_status_and_code, send_in_parallel
+from tests.helpers import count_rows, count_status_codes, get_status_and_code, listen_to_engine, send_in_parallel
 from tests.lakes.factories import LAKE_LAT, LAKE_LNG, offset_position
 
 pytestmark = pytest.mark.usefixtures("lake")
@@ -176,10 +175,12 @@ async def test_replay_does_not_recreate_a_deleted_hazard(author_client, session,
 
 
 async def test_failed_commit_is_not_reported_as_success(app, author_client):
-    @event.listens_for(get_engine(app), "commit")
-    def fail_commit(_connection):
+    def fail_commit(connection):
+        # As PostgreSQL does when a commit fails.
+        connection.connection.rollback()
         raise OperationalError("COMMIT", None, ConnectionResetError())
 
-    response = await post_report(author_client)
+    with listen_to_engine(app, "commit", fail_commit):
+        response = await post_report(author_client)
 
     assert get_status_and_code(response) == (503, "service_unavailable")
