@@ -6,7 +6,7 @@ only if there is none to serve. A lookup commits `session`, so that no connectio
 
 import asyncio
 import logging
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from time import monotonic
@@ -64,7 +64,7 @@ async def get_cached_content(
     """Return None if there is no content that `policy` allows. `fetch_content` raises `ProviderError`."""
     now = clock.get_current_time()
     entry = await _read_entry(session, policy, key)
-    if entry and is_client_request and now - entry.requested_at >= REQUEST_TIME_RESOLUTION:
+    if entry and is_client_request and _is_request_time_outdated(entry, now):
         await _update_entry(session, policy, key, requested_at=now)
     await session.commit()
 
@@ -79,6 +79,22 @@ async def get_cached_content(
         entry = await _read_entry(session, policy, key)
         await session.commit()
     return _get_allowed_content(entry, policy, now)
+
+
+async def load_fresh_contents(
+    session: AsyncSession, *, policy: CachePolicy, keys: Sequence[str], now: datetime
+) -> dict[str, CachedContent]:
+    """Return the content of those of `keys` that need no provider call. It counts as a client's request."""
+    is_in_namespace = CacheEntry.namespace == policy.namespace
+    statement = select(CacheEntry).where(is_in_namespace, CacheEntry.key.in_(keys))
+    entries = await session.scalars(statement.execution_options(populate_existing=True))
+    fresh_entries = [entry for entry in entries if _is_fresh(entry, policy, now)]
+    if outdated_keys := [entry.key for entry in fresh_entries if _is_request_time_outdated(entry, now)]:
+        await session.execute(
+            update(CacheEntry).where(is_in_namespace, CacheEntry.key.in_(outdated_keys)).values(requested_at=now)
+        )
+    await session.commit()
+    return {entry.key: content for entry in fresh_entries if (content := _get_allowed_content(entry, policy, now))}
 
 
 async def list_requested_keys(session: AsyncSession, *, policy: CachePolicy, since: datetime) -> list[str]:
@@ -100,6 +116,10 @@ async def _read_entry(session: AsyncSession, policy: CachePolicy, key: str) -> C
 
 async def _update_entry(session: AsyncSession, policy: CachePolicy, key: str, **columns: object) -> None:
     await session.execute(update(CacheEntry).filter_by(namespace=policy.namespace, key=key).values(columns))
+
+
+def _is_request_time_outdated(entry: CacheEntry, now: datetime) -> bool:
+    return now - entry.requested_at >= REQUEST_TIME_RESOLUTION
 
 
 def _is_fresh(entry: CacheEntry, policy: CachePolicy, now: datetime) -> bool:
