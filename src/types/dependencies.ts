@@ -15,6 +15,7 @@ import type { MapStore } from '@stores/mapStore'
 import type { OfflineLakeStore } from '@stores/offlineLakeStore'
 import type { PackDownloadStore } from '@stores/packDownloadStore'
 import type { PendingActionStore } from '@stores/pendingActionStore'
+import type { PlanDraftStore } from '@stores/planDraftStore'
 import type { SessionStore } from '@stores/sessionStore'
 import type { SettingsStore } from '@stores/settingsStore'
 import type { SubscriptionStore } from '@stores/subscriptionStore'
@@ -35,6 +36,7 @@ export type AppStores = {
   offlineLakeRepository: OfflineLakeStore
   packDownloadRepository: PackDownloadStore
   pendingActionRepository: PendingActionStore
+  planDraftStore: PlanDraftStore
   sessionRepository: SessionStore
   settingsStore: SettingsStore
   subscriptionStore: SubscriptionStore

@@ -6,7 +6,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import dayjs from 'dayjs'
 import CalendarPicker from 'react-native-calendar-picker'
 import { HERON_RESERVOIR_POSITION } from '../../dev/demoPositions'
-import { enterText, pressButton, pressRadio, waitForTextRemoval } from './support/actions'
+import { enterText, pressButton, pressRadio, pressTab, waitForTextRemoval } from './support/actions'
 import { backend } from './support/backend'
 import { createTestContext } from './support/createTestContext'
 
@@ -62,7 +62,7 @@ describe('acceptance check 8: planner for free users', () => {
   it('shows the paywall, and the planner after a test checkout', async () => {
     await createTestContext({ url: '/lake', user: await backend.createUser() })
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Planner' }))
+    await pressTab('Planner')
     expect(await screen.findByText(PAYWALL_HEADLINE)).toBeOnTheScreen()
 
     await screen.findByRole('radio', { name: /Annual/ })
@@ -138,6 +138,16 @@ describe('planner', () => {
 
     expect(await listPlans()).toMatchObject([{ lakeName: 'Loon Pond', notes: 'North ramp' }])
     await waitForTextRemoval('You have unsaved notes')
+  })
+
+  it('keeps unsaved notes when the app is killed', async () => {
+    const { testContext } = await openPlanner()
+    await startPlan('North ramp')
+
+    await testContext.restartApp('/lake?tab=planner')
+    await pressButton('Finish')
+
+    expect(screen.getByDisplayValue('North ramp')).toBeOnTheScreen()
   })
 
   it('selects the day that is picked in the calendar', async () => {

@@ -27,6 +27,10 @@ export const planFormSchema = z.object({ notes: buildNoteSchema(MAX_PLAN_NOTES_L
 
 export type PlanFormValues = z.infer<typeof planFormSchema>
 
+export function isSamePlan(first: DayPlanKey, second: DayPlanKey): boolean {
+  return first.date === second.date && first.lakeId === second.lakeId
+}
+
 /** The dates that `outlook` offers, without those that have ended at the lake since it was cached. */
 export function listSelectableDates({ end, selectableDates }: DayOutlook, now: Date): string[] {
   const currentDate = getLocalDate(getCurrentLocalTime(end, now))

@@ -28,8 +28,8 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
   const now = useNow()
   const comparison = getRemainingComparison(plan, now)
   const isForecastCurrent = comparison !== null && !isForecastOutdated(comparison, now)
-  const sharing = useMutation({ mutationFn: () => shareText(formatPlanShareText(plan, now)) })
-  const windowUpdate = usePlanMutation({
+  const shareMutation = useMutation({ mutationFn: () => shareText(formatPlanShareText(plan, now)) })
+  const updateMutation = usePlanMutation({
     onSuccess: onUpdated,
     planKey: plan,
     sendRequest: () => getResponseData(api.POST('/v1/day-plans', { body: { date: plan.date, lakeId: plan.lakeId } })),
@@ -58,17 +58,17 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
       <AppText color={plan.notes ? 'text' : 'textMuted'} selectable>
         {plan.notes ?? 'No notes.'}
       </AppText>
-      <ErrorBanner error={windowUpdate.error ?? sharing.error} />
+      <ErrorBanner error={updateMutation.error ?? shareMutation.error} />
       {comparison && comparison.change !== 'unchanged' && (
         <Button
-          isLoading={windowUpdate.isPending}
+          isLoading={updateMutation.isPending}
           label={isForecastCurrent ? 'Update to the latest forecast' : 'Update best window'}
-          onPress={windowUpdate.mutate}
+          onPress={updateMutation.mutate}
         />
       )}
       <ButtonRow>
         <Button icon={Pencil} label="Edit notes" onPress={onEditNotes} variant="secondary" />
-        <Button icon={Share} label="Share" onPress={sharing.mutate} variant="secondary" />
+        <Button icon={Share} label="Share" onPress={shareMutation.mutate} variant="secondary" />
       </ButtonRow>
       <ListRow icon={Trash} isDestructive label="Delete plan" onPress={onDelete} />
     </>

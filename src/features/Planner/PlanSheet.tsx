@@ -2,23 +2,21 @@ import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
 import { ErrorBanner } from '@components/States/ErrorBanner'
-import { planFormSchema, type PlanFormValues } from '@domain/entities/DayPlan'
+import type { PlanFormValues } from '@domain/entities/DayPlan'
 import { getFieldErrorMessage } from '@domain/entities/RequestError'
 import { formatCalendarDate } from '@domain/formatting/formatLocalTime'
 import { getResponseData } from '@domain/services/ApiClient'
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useDependencies } from '@hooks/useDependencies'
-import { useEffect, useState, type ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
+import { useState, type ReactNode } from 'react'
 import { PlanDetails } from './PlanDetails'
 import { PlanNotesField } from './PlanNotesField'
 import { useDayPlans } from './useDayPlans'
-import { removePlanDraft, savePlanDraft, usePlanDrafts } from './usePlanDrafts'
+import { usePlanForm } from './usePlanForm'
 import { usePlanMutation } from './usePlanMutation'
 
 type Step = 'details' | 'notes' | 'confirmDiscard' | 'confirmDelete'
 
-const QUESTIONS: Partial<Record<Step, string>> = {
+const PROMPT_TITLES: Partial<Record<Step, string>> = {
   confirmDelete: 'Delete this plan?',
   confirmDiscard: 'Discard your notes?'
 }
@@ -27,16 +25,12 @@ type PlanSheetProps = { date: string; lakeId: string; lakeName: string; onClose:
 
 /** Creates, shows, edits and deletes the plan for `date`. The steps share one modal, as iOS presents one at a time. */
 export function PlanSheet({ date, lakeId, lakeName, onClose }: PlanSheetProps): ReactNode {
-  const { api, queryClient } = useDependencies()
+  const { api, planDraftStore } = useDependencies()
   const plan = useDayPlans(lakeId).data?.find(candidate => candidate.date === date)
-  const draft = usePlanDrafts().find(candidate => candidate.date === date && candidate.lakeId === lakeId)
   const savedNotes = plan?.notes ?? ''
-  const [step, setStep] = useState<Step>(plan && !draft ? 'details' : 'notes')
-  const { control, getValues, handleSubmit, reset, subscribe } = useForm({
-    defaultValues: { notes: draft?.notes ?? '' },
-    resolver: zodResolver(planFormSchema)
-  })
-  const saving = usePlanMutation({
+  const { form, hasDraft } = usePlanForm({ date, lakeId, lakeName }, savedNotes)
+  const [step, setStep] = useState<Step>(plan && !hasDraft ? 'details' : 'notes')
+  const saveMutation = usePlanMutation({
     onSuccess: closeSheet,
     planKey: { date, lakeId },
     sendRequest: ({ notes }: PlanFormValues) =>
@@ -47,7 +41,7 @@ export function PlanSheet({ date, lakeId, lakeName, onClose }: PlanSheetProps): 
         : getResponseData(api.POST('/v1/day-plans', { body: { date, lakeId, notes: notes || undefined } })),
     successMessage: 'Plan saved'
   })
-  const deletion = usePlanMutation({
+  const deleteMutation = usePlanMutation({
     onSuccess: closeSheet,
     planKey: { date, lakeId },
     sendRequest: async (planId: string) => {
@@ -58,33 +52,20 @@ export function PlanSheet({ date, lakeId, lakeName, onClose }: PlanSheetProps): 
     successMessage: 'Plan deleted'
   })
 
-  // A change of the chosen lake, which GPS can cause, unmounts this sheet.
-  useEffect(() => {
-    function storeDraft({ notes }: PlanFormValues): void {
-      if (notes === savedNotes) {
-        removePlanDraft(queryClient, { date, lakeId })
-      } else {
-        savePlanDraft(queryClient, { date, lakeId, lakeName, notes })
-      }
-    }
-
-    return subscribe({ callback: ({ values }) => storeDraft(values), formState: { values: true } })
-  }, [date, lakeId, lakeName, queryClient, savedNotes, subscribe])
-
   function closeSheet(): void {
-    removePlanDraft(queryClient, { date, lakeId })
+    planDraftStore.removeDraft({ date, lakeId })
     onClose()
   }
 
   function editNotes(): void {
-    reset({ notes: savedNotes })
+    form.reset({ notes: savedNotes })
     setStep('notes')
   }
 
   function requestClose(): void {
     if (step === 'confirmDiscard') {
       setStep('notes')
-    } else if (step === 'notes' && getValues('notes') !== savedNotes) {
+    } else if (step === 'notes' && form.getValues('notes') !== savedNotes) {
       setStep('confirmDiscard')
     } else {
       closeSheet()
@@ -92,7 +73,7 @@ export function PlanSheet({ date, lakeId, lakeName, onClose }: PlanSheetProps): 
   }
 
   return (
-    <ModalSheet onClose={requestClose} title={QUESTIONS[step] ?? formatCalendarDate(date)}>
+    <ModalSheet onClose={requestClose} title={PROMPT_TITLES[step] ?? formatCalendarDate(date)}>
       {step === 'details' &&
         (plan ? (
           <PlanDetails
@@ -106,11 +87,11 @@ export function PlanSheet({ date, lakeId, lakeName, onClose }: PlanSheetProps): 
         ))}
       {step === 'notes' && (
         <>
-          <PlanNotesField control={control} error={getFieldErrorMessage(saving.error, 'notes')} />
+          <PlanNotesField control={form.control} error={getFieldErrorMessage(saveMutation.error, 'notes')} />
           <Button
-            isLoading={saving.isPending}
+            isLoading={saveMutation.isPending}
             label="Save plan"
-            onPress={handleSubmit(values => saving.mutate(values))}
+            onPress={form.handleSubmit(values => saveMutation.mutate(values))}
           />
         </>
       )}
@@ -124,11 +105,11 @@ export function PlanSheet({ date, lakeId, lakeName, onClose }: PlanSheetProps): 
       {step === 'confirmDelete' && plan && (
         <>
           <AppText color="textMuted">Your plan for {formatCalendarDate(date)} and its notes will be removed.</AppText>
-          <ErrorBanner error={deletion.error} />
+          <ErrorBanner error={deleteMutation.error} />
           <Button
-            isLoading={deletion.isPending}
+            isLoading={deleteMutation.isPending}
             label="Delete"
-            onPress={() => deletion.mutate(plan.id)}
+            onPress={() => deleteMutation.mutate(plan.id)}
             variant="danger"
           />
           <Button label="Keep plan" onPress={() => setStep('details')} variant="secondary" />

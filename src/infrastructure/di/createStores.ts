@@ -1,6 +1,6 @@
 import type { AppStores } from '@/types/dependencies'
 import type { AppServices } from '@/types/services'
-import { invalidatePack } from '@domain/useCases/offlineLakes/removeOfflineLake'
+import { invalidatePack } from '@domain/useCases/offlineLakes/removeUnusablePacks'
 import { createCatchStore } from '@stores/catchStore'
 import { createCatchDraftStore, createHazardDraftStore } from '@stores/draftStore'
 import { createHazardIndexStore } from '@stores/hazardIndexStore'
@@ -11,6 +11,7 @@ import { createMapStore } from '@stores/mapStore'
 import { createOfflineLakeStore } from '@stores/offlineLakeStore'
 import { createPackDownloadStore } from '@stores/packDownloadStore'
 import { createPendingActionStore } from '@stores/pendingActionStore'
+import { createPlanDraftStore } from '@stores/planDraftStore'
 import { createSessionStore } from '@stores/sessionStore'
 import { createSettingsStore } from '@stores/settingsStore'
 import { createSubscriptionStore } from '@stores/subscriptionStore'
@@ -55,6 +56,7 @@ export function createStores({
     offlineLakeRepository,
     packDownloadRepository: createPackDownloadStore(),
     pendingActionRepository,
+    planDraftStore: createPlanDraftStore(storage, sessionRepository, handleInputReadError),
     sessionRepository,
     settingsStore: createSettingsStore(storage, errorReporter.captureError),
     subscriptionStore: createSubscriptionStore(storage, errorReporter.captureError),
