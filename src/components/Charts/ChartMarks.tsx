@@ -4,9 +4,6 @@ import type { ReactNode } from 'react'
 import { Circle, Line, Path, Rect } from 'react-native-svg'
 import { buildAreaPath, buildLinePath, type ChartPoint } from './chartGeometry'
 
-/** The margin that a plot needs so that a `ChartDot` at its edge is not clipped. */
-export const PLOT_INSET = 6
-
 const DASH_PATTERN = [3, 5]
 const MIN_BAR_HEIGHT = 2
 

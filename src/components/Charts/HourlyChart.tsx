@@ -1,21 +1,15 @@
-import { FONT_FAMILY, SPACING, type ColorName } from '@constants/theme'
-import { getLocalHour, type LocalTime } from '@domain/entities/LocalTime'
+import { SPACING, type ColorName } from '@constants/theme'
+import type { LocalTime } from '@domain/entities/LocalTime'
 import { formatHour } from '@domain/formatting/formatLocalTime'
 import { useLayoutSize } from '@hooks/useLayoutSize'
 import { useTheme } from '@hooks/useTheme'
-import clamp from 'lodash/clamp'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Scrubber } from '../Fields/Scrubber'
 import type { Domain } from './chartGeometry'
 import { ChartLabel } from './ChartLabel'
-import { getHourCenterX, HourlyPlot, type HourlySeries } from './HourlyPlot'
-
-const AXIS_LABEL_WIDTH = 48
-const AXIS_LABEL_OVERHANG = 8
-const MIN_AXIS_LABEL_DISTANCE = 40
-const MAX_AXIS_LABEL_COUNT = 5
-const AXIS_STEPS_HOURS = [1, 2, 3, 6, 12]
+import { HourAxis } from './HourAxis'
+import { HourlyPlot, type HourlySeries } from './HourlyPlot'
 
 export type HourlyChartRow = {
   domain: Domain
@@ -94,47 +88,8 @@ export function HourlyChart({
   )
 }
 
-type HourAxisProps = { hourStarts: LocalTime[]; selectedIndex: number; width: number }
-
-function HourAxis({ hourStarts, selectedIndex, width }: HourAxisProps): ReactNode {
-  const stepHours = AXIS_STEPS_HOURS.find(step => hourStarts.length / step <= MAX_AXIS_LABEL_COUNT) ?? 24
-
-  function getLabelLeft(index: number): number {
-    const left = getHourCenterX(index, hourStarts.length, width) - AXIS_LABEL_WIDTH / 2
-
-    return clamp(left, -AXIS_LABEL_OVERHANG, width - AXIS_LABEL_WIDTH + AXIS_LABEL_OVERHANG)
-  }
-
-  function isLabelShown(start: LocalTime, index: number): boolean {
-    const isClearOfCursor = Math.abs(getLabelLeft(index) - getLabelLeft(selectedIndex)) >= MIN_AXIS_LABEL_DISTANCE
-
-    return index === selectedIndex || (getLocalHour(start) % stepHours === 0 && isClearOfCursor)
-  }
-
-  return (
-    <View style={styles.axis}>
-      {hourStarts.map(
-        (start, index) =>
-          isLabelShown(start, index) && (
-            <ChartLabel
-              color={index === selectedIndex ? 'text' : 'textMuted'}
-              isCentered
-              key={start.utc}
-              style={[styles.axisLabel, index === selectedIndex && styles.cursorLabel, { left: getLabelLeft(index) }]}
-            >
-              {formatHour(start)}
-            </ChartLabel>
-          )
-      )}
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
-  axis: { height: 24 },
-  axisLabel: { position: 'absolute', top: SPACING.xs, width: AXIS_LABEL_WIDTH },
   band: { borderRadius: SPACING.xs, bottom: 0, position: 'absolute', top: 0 },
-  cursorLabel: { fontFamily: FONT_FAMILY.bold },
   rowHeader: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -1,8 +1,8 @@
 import type { ColorName } from '@constants/theme'
 import type { ReactNode } from 'react'
 import { Svg } from 'react-native-svg'
-import { createScale, type ChartPoint, type Domain } from './chartGeometry'
-import { ChartBar, ChartDot, ChartLine, ChartRule, PLOT_INSET } from './ChartMarks'
+import { ChartBar, ChartDot, ChartLine, ChartRule } from './ChartMarks'
+import { getHourCenterX, getHourlyPoints, type PlotFrame } from './hourlyGeometry'
 
 const BAR_WIDTH_RATIO = 0.78
 const MAX_BAR_WIDTH = 28
@@ -15,8 +15,6 @@ export type HourlySeries = {
   /** One per hour. Null is unknown and leaves a gap. */
   values: (number | null)[]
 }
-
-type PlotFrame = { domain: Domain; height: number; width: number }
 
 type HourlyPlotProps = PlotFrame & { hourCount: number; selectedIndex: number; series: HourlySeries[] }
 
@@ -36,22 +34,6 @@ export function HourlyPlot({ domain, height, hourCount, selectedIndex, series, w
         )
       )}
     </Svg>
-  )
-}
-
-export function getHourCenterX(index: number, hourCount: number, width: number): number {
-  return ((index + 0.5) * width) / hourCount
-}
-
-export function getHourlyPoints(
-  values: (number | null)[],
-  { domain, height, width }: PlotFrame
-): (ChartPoint | null)[] {
-  // A scale that starts at zero starts on the baseline.
-  const getY = createScale(domain, domain.min === 0 ? height : height - PLOT_INSET, PLOT_INSET)
-
-  return values.map((value, index) =>
-    value === null ? null : { x: getHourCenterX(index, values.length, width), y: getY(value) }
   )
 }
 

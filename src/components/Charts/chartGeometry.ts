@@ -1,5 +1,8 @@
 import round from 'lodash/round'
 
+/** The margin that a plot needs so that a `ChartDot` at its edge is not clipped. */
+export const PLOT_INSET = 6
+
 export type ChartPoint = { x: number; y: number }
 
 export type Domain = { max: number; min: number }

@@ -7,14 +7,7 @@ import { formatCondition, formatDaySummary, formatSunTime } from '@domain/format
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useWeatherUnits } from './useWeatherUnits'
-import {
-  buildCloudRow,
-  buildNightBands,
-  buildPrecipitationRow,
-  buildPressureRow,
-  buildTemperatureRow,
-  buildWindRow
-} from './weatherChartRows'
+import { buildDayRows, buildNightBands } from './weatherChartRows'
 
 const MIDDAY_INDEX = 12
 
@@ -53,13 +46,7 @@ export function DayDetail({ day, dayName, isToday }: DayDetailProps): ReactNode 
         hourStarts={hours.map(hour => hour.start)}
         label={`${dayName}, hour by hour`}
         onSelect={setScrubbedIndex}
-        rows={[
-          buildWindRow(hours, units.speedUnit),
-          buildPrecipitationRow(hours),
-          buildTemperatureRow(hours, units.temperatureUnit),
-          buildPressureRow(hours),
-          buildCloudRow(hours)
-        ]}
+        rows={buildDayRows(hours, units)}
         selectedIndex={selectedIndex}
       />
       <View style={styles.spacedRow}>

@@ -1,7 +1,7 @@
 import { getFittedDomain } from '@components/Charts/chartGeometry'
 import { ChartLabel, MAX_CHART_FONT_SCALE } from '@components/Charts/ChartLabel'
 import { ChartLine } from '@components/Charts/ChartMarks'
-import { getHourlyPoints } from '@components/Charts/HourlyPlot'
+import { getHourlyPoints } from '@components/Charts/hourlyGeometry'
 import { SPACING, TYPOGRAPHY } from '@constants/theme'
 import { hasWindCaution, isCurrentHour, type ForecastHour } from '@domain/entities/Forecast'
 import { formatHour } from '@domain/formatting/formatLocalTime'

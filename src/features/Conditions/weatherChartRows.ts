@@ -1,7 +1,7 @@
 import { getFittedDomain, getZeroBasedDomain } from '@components/Charts/chartGeometry'
 import type { HourlyChartBand, HourlyChartRow } from '@components/Charts/HourlyChart'
 import type { DetailedForecastHour, ForecastHour } from '@domain/entities/Forecast'
-import type { SpeedUnit, TemperatureUnit } from '@domain/entities/Settings'
+import type { SpeedUnit, TemperatureUnit, WeatherUnits } from '@domain/entities/Settings'
 import {
   formatPercent,
   formatPrecipitation,
@@ -22,6 +22,16 @@ const PLOT_HEIGHT = 40
 
 export function buildNightBands(hours: Pick<ForecastHour, 'isDay'>[]): HourlyChartBand[] {
   return findIndexRuns(hours, hour => hour.isDay === false).map(run => ({ ...run, color: 'night' }))
+}
+
+export function buildDayRows(hours: DetailedForecastHour[], units: WeatherUnits): HourlyChartRow[] {
+  return [
+    buildWindRow(hours, units.speedUnit),
+    buildPrecipitationRow(hours),
+    buildTemperatureRow(hours, units.temperatureUnit),
+    buildPressureRow(hours),
+    buildCloudRow(hours)
+  ]
 }
 
 export function buildWindRow(hours: DetailedForecastHour[], unit: SpeedUnit): HourlyChartRow {
@@ -63,19 +73,19 @@ export function buildPrecipitationRow(hours: ForecastHour[]): HourlyChartRow {
   }
 }
 
-export function buildTemperatureRow(hours: ForecastHour[], unit: TemperatureUnit): HourlyChartRow {
+function buildTemperatureRow(hours: ForecastHour[], unit: TemperatureUnit): HourlyChartRow {
   const values = hours.map(hour => hour.temperatureC)
 
   return buildLineRow('Temperature', values, MIN_TEMPERATURE_SPAN_C, value => formatTemperature(value, unit))
 }
 
-export function buildPressureRow(hours: DetailedForecastHour[]): HourlyChartRow {
+function buildPressureRow(hours: DetailedForecastHour[]): HourlyChartRow {
   const values = hours.map(hour => hour.pressureHpa)
 
   return buildLineRow('Pressure', values, MIN_PRESSURE_SPAN_HPA, formatPressure)
 }
 
-export function buildCloudRow(hours: DetailedForecastHour[]): HourlyChartRow {
+function buildCloudRow(hours: DetailedForecastHour[]): HourlyChartRow {
   const values = hours.map(hour => hour.cloudCoverPercent)
 
   return {

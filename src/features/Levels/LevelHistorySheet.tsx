@@ -3,14 +3,14 @@ import { ChartLabel } from '@components/Charts/ChartLabel'
 import { Scrubber } from '@components/Fields/Scrubber'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
 import { SPACING } from '@constants/theme'
-import { LEVEL_HISTORY_MS, listRecentLevels, type LakeLevels, type LevelReading } from '@domain/entities/LakeLevel'
-import { getTimestampMs } from '@domain/entities/LocalTime'
+import { listRecentLevels, type LakeLevels, type LevelReading } from '@domain/entities/LakeLevel'
 import { formatFeet, formatLevelTrend, formatReadingSource } from '@domain/formatting/formatLevel'
 import { formatDateTime } from '@domain/formatting/formatLocalTime'
 import { useNow } from '@hooks/useNow'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { LevelChart } from './LevelChart'
+import { findNearestPointIndex } from './levelChartLayout'
 
 type LevelHistorySheetProps = { levels: LakeLevels; onClose: () => void; reading: LevelReading }
 
@@ -20,13 +20,6 @@ export function LevelHistorySheet({ levels, onClose, reading }: LevelHistoryShee
   const [selectedIndex, setSelectedIndex] = useState(points.length - 1)
   const { levelFt, readAt } = points[selectedIndex] ?? reading
 
-  function findNearestIndex(ratio: number): number {
-    const timestampMs = now.getTime() - (1 - ratio) * LEVEL_HISTORY_MS
-    const intervalsMs = points.map(point => Math.abs(getTimestampMs(point.readAt) - timestampMs))
-
-    return intervalsMs.indexOf(Math.min(...intervalsMs))
-  }
-
   return (
     <ModalSheet onClose={onClose} title="Lake level">
       <View style={styles.spacedRow}>
@@ -35,7 +28,7 @@ export function LevelHistorySheet({ levels, onClose, reading }: LevelHistoryShee
       </View>
       {points.length > 1 && (
         <Scrubber
-          findIndexAt={findNearestIndex}
+          findIndexAt={ratio => findNearestPointIndex(points, ratio, now)}
           itemCount={points.length}
           label="Lake level over 30 days"
           onSelect={setSelectedIndex}
