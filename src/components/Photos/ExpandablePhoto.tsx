@@ -1,6 +1,7 @@
 import { DARK_THEME, SPACING } from '@constants/theme'
 import type { Photo } from '@domain/entities/Photo'
 import { ThemeContext } from '@hooks/useTheme'
+import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
@@ -21,6 +22,7 @@ type ExpandablePhotoProps = {
 
 export function ExpandablePhoto({ fallback, label, photo, style, thumbnail }: ExpandablePhotoProps): ReactNode {
   const insets = useSafeAreaInsets()
+  const isFocused = useIsFocused()
   const [isExpanded, setIsExpanded] = useState(false)
 
   return (
@@ -34,6 +36,7 @@ export function ExpandablePhoto({ fallback, label, photo, style, thumbnail }: Ex
           navigationBarTranslucent
           onRequestClose={() => setIsExpanded(false)}
           statusBarTranslucent
+          visible={isFocused}
         >
           <ThemeContext value={DARK_THEME}>
             <StatusBar style="light" />

@@ -1,69 +1,50 @@
-import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import type { Photo } from '@domain/entities/Photo'
+import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
+import { useDependencies } from '@hooks/useDependencies'
 import { usePhotoRecovery } from '@hooks/usePhotoRecovery'
-import { useStyles, useTheme } from '@hooks/useTheme'
-import Camera from 'lucide-react-native/icons/camera'
+import { useUser } from '@hooks/useSession'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { AppText } from '../AppText'
+import { Button } from '../Buttons/Button'
 import { Touchable } from '../Buttons/Touchable'
-import { PhotoImage } from './PhotoImage'
-import { PhotoSourceSheet } from './PhotoSourceSheet'
+import { ModalSheet } from '../Sheets/ModalSheet'
+import { PhotoSourceButtons } from './PhotoSourceButtons'
+
+type Field<Value> = { onChange: (value: Value) => void; value: Value }
 
 type PhotoFieldProps = {
+  /** The photo, or a placeholder without one. */
+  children: ReactNode
   /** Stored with the draft: true on mount means that the app was ended during a pick. */
-  isPicking: boolean
-  onChange: (photo: Photo | null) => void
-  onPickingChange: (isPicking: boolean) => void
-  value: Photo | null
+  isPickingField: Field<boolean>
+  photoField: Field<Photo | null>
 }
 
-export function PhotoField({ isPicking, onChange, onPickingChange, value }: PhotoFieldProps): ReactNode {
-  const { colors } = useTheme()
-  const styles = useStyles(buildStyles)
+/** Adds, replaces or removes a form's photo, and deletes the file of the previous one. */
+export function PhotoField({ children, isPickingField, photoField }: PhotoFieldProps): ReactNode {
+  const dependencies = useDependencies()
+  const user = useUser()
+  const photo = photoField.value
 
-  function changePhoto(photo: Photo | null): void {
-    onPickingChange(false)
-    onChange(photo)
+  function changePhoto(nextPhoto: Photo | null): void {
+    photoField.onChange(nextPhoto)
+    isPickingField.onChange(false)
+    releasePhoto(dependencies, user?.id, photo)
   }
 
-  usePhotoRecovery(isPicking, changePhoto)
+  usePhotoRecovery(isPickingField.value, changePhoto)
 
+  // The sheet stays open under the system picker: iOS cannot present one while a modal is being dismissed.
   return (
     <>
-      {value ? (
-        <Touchable aria-label="Change photo" onPress={() => onPickingChange(true)}>
-          <PhotoImage label="Attached photo" photo={value} style={styles.tile} />
-        </Touchable>
-      ) : (
-        <Touchable onPress={() => onPickingChange(true)} style={[styles.tile, styles.emptyTile]}>
-          <Camera color={colors.primary} size={26} />
-          <AppText color="primary" isCentered variant="captionStrong">
-            Add photo
-          </AppText>
-        </Touchable>
-      )}
-      {isPicking && (
-        <PhotoSourceSheet
-          onClose={() => onPickingChange(false)}
-          onPick={changePhoto}
-          onRemove={value ? () => changePhoto(null) : undefined}
-        />
+      <Touchable aria-label={photo ? 'Change photo' : 'Add photo'} onPress={() => isPickingField.onChange(true)}>
+        {children}
+      </Touchable>
+      {isPickingField.value && (
+        <ModalSheet onClose={() => isPickingField.onChange(false)} title={photo ? 'Change photo' : 'Add a photo'}>
+          <PhotoSourceButtons onPick={changePhoto} />
+          {photo && <Button label="Remove photo" onPress={() => changePhoto(null)} variant="plain" />}
+        </ModalSheet>
       )}
     </>
   )
 }
-
-const buildStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    emptyTile: {
-      alignItems: 'center',
-      borderColor: colors.controlBorder,
-      borderRadius: RADIUS.control,
-      borderStyle: 'dashed',
-      borderWidth: 1,
-      gap: SPACING.xs,
-      justifyContent: 'center'
-    },
-    tile: { minHeight: 103, width: 96 }
-  })

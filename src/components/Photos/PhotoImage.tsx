@@ -44,6 +44,7 @@ export function PhotoImage({ contentFit = 'cover', fallback, label, photo, style
     <View style={[styles.frame, style]}>
       <Image
         accessibilityLabel={label}
+        accessible
         cachePolicy="memory-disk"
         contentFit={contentFit}
         onError={() => setFailedAttempt({ isOnline, uri })}

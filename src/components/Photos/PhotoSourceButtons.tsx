@@ -1,6 +1,7 @@
 import type { LocalPhoto } from '@domain/entities/Photo'
 import type { PhotoSource } from '@domain/services/PhotoPicker'
 import { useDependencies } from '@hooks/useDependencies'
+import { useToast } from '@hooks/useToast'
 import { useMutation } from '@tanstack/react-query'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
@@ -19,6 +20,7 @@ type PhotoSourceButtonsProps = { onPick: (photo: LocalPhoto) => void }
 /** The caller owns the stored file that `onPick` receives. */
 export function PhotoSourceButtons({ onPick }: PhotoSourceButtonsProps): ReactNode {
   const { openAppSettings, photoPicker, photoStorage } = useDependencies()
+  const { showError } = useToast()
   const pickMutation = useMutation({
     mutationFn: async (source: PhotoSource) => {
       const result = await photoPicker.pickPhoto(source)
@@ -36,7 +38,7 @@ export function PhotoSourceButtons({ onPick }: PhotoSourceButtonsProps): ReactNo
       {pickMutation.data === 'denied' && (
         <Banner
           {...DENIED_TEXTS[pickMutation.variables]}
-          action={{ label: 'Open Settings', onPress: openAppSettings }}
+          action={{ label: 'Open Settings', onPress: () => openAppSettings().catch(showError) }}
           icon={Camera}
           tone="info"
         />

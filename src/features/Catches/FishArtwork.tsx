@@ -1,25 +1,10 @@
-import { PhotoImage } from '@components/Photos/PhotoImage'
-import { RADIUS } from '@constants/theme'
-import { getCatchPhoto, type LocalCatch } from '@domain/entities/Catch'
 import { useTheme } from '@hooks/useTheme'
 import Fish from 'lucide-react-native/icons/fish'
 import type { ReactNode } from 'react'
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import Svg, { G, Path } from 'react-native-svg'
+import type { StyleProp, ViewStyle } from 'react-native'
+import { WaterBackground } from './WaterBackground'
 
-type FishArtworkProps = { iconSize: number; style: StyleProp<ViewStyle> }
-
-type CatchThumbnailProps = FishArtworkProps & { loggedCatch: LocalCatch }
-
-export function CatchThumbnail({ iconSize, loggedCatch, style }: CatchThumbnailProps): ReactNode {
-  const photo = getCatchPhoto(loggedCatch, 'thumbnail')
-
-  return photo ? (
-    <PhotoImage label="Photo" photo={photo} style={style} />
-  ) : (
-    <FishArtwork iconSize={iconSize} style={style} />
-  )
-}
+export type FishArtworkProps = { iconSize: number; style: StyleProp<ViewStyle> }
 
 export function FishArtwork({ iconSize, style }: FishArtworkProps): ReactNode {
   const { colors } = useTheme()
@@ -30,29 +15,3 @@ export function FishArtwork({ iconSize, style }: FishArtworkProps): ReactNode {
     </WaterBackground>
   )
 }
-
-type WaterBackgroundProps = { children: ReactNode; style: StyleProp<ViewStyle> }
-
-export function WaterBackground({ children, style }: WaterBackgroundProps): ReactNode {
-  const { colors } = useTheme()
-
-  return (
-    <View style={[styles.frame, { backgroundColor: colors.primaryTint }, style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg height="100%" preserveAspectRatio="none" viewBox="0 0 100 100" width="100%">
-          <G fill={colors.precipitation} fillOpacity={0.09}>
-            <Path d="M0 20Q25 10 50 18T100 14V100H0Z" />
-            <Path d="M0 52Q25 62 50 54T100 56V100H0Z" />
-            <Path d="M0 84Q25 74 50 82T100 78V100H0Z" />
-          </G>
-        </Svg>
-      </View>
-      <View style={styles.content}>{children}</View>
-    </View>
-  )
-}
-
-const styles = StyleSheet.create({
-  content: { alignItems: 'center' },
-  frame: { borderRadius: RADIUS.control, justifyContent: 'center', overflow: 'hidden' }
-})

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { Divider } from '@components/Lists/Divider'
 import { ListRow } from '@components/Lists/ListRow'
 import { EmptyState } from '@components/States/EmptyState'
+import { StaleDataBanner } from '@components/States/StaleDataBanner'
 import { SPACING } from '@constants/theme'
 import { listPersonalBests, type PersonalBest } from '@domain/entities/PersonalBest'
 import { formatCatchCount, formatCatchDayAndLake, formatCatchSize } from '@domain/formatting/formatCatch'
@@ -19,30 +20,39 @@ import Trophy from 'lucide-react-native/icons/trophy'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { CatchThumbnail } from './FishArtwork'
+import { CatchThumbnail } from './CatchThumbnail'
 import { useCatches } from './hooks/useCatches'
+import { useCatchSync } from './hooks/useCatchSync'
+import { LogDownloadState } from './Log/LogDownloadState'
 
+/** Lists nothing until the log is downloaded, because the best of the pending catches alone would be wrong. */
 export function PersonalBestsScreen(): ReactNode {
   const insets = useSafeAreaInsets()
   const goBack = useGoBack()
   const now = useNow()
   const catches = useCatches()
+  const sync = useCatchSync()
 
   return (
     <Screen>
       <ScreenHeader title="Personal bests" />
       <FlashList
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg, paddingHorizontal: SPACING.lg }}
-        data={listPersonalBests(catches)}
+        data={sync.isDownloaded ? listPersonalBests(catches) : []}
         keyExtractor={({ bestCatch }) => bestCatch.id}
         ListEmptyComponent={
-          <EmptyState
-            action={{ label: 'Back to your log', onPress: goBack }}
-            description="Add a length or a weight to a catch, and your biggest of each species shows up here."
-            icon={Trophy}
-            title="No personal bests yet"
-          />
+          sync.isDownloaded ? (
+            <EmptyState
+              action={{ label: 'Back to your log', onPress: goBack }}
+              description="Add a length or a weight to a catch, and your biggest of each species shows up here."
+              icon={Trophy}
+              title="No personal bests yet"
+            />
+          ) : (
+            <LogDownloadState sync={sync} />
+          )
         }
+        ListHeaderComponent={sync.isDownloaded ? <StaleDataBanner query={sync} /> : null}
         renderItem={({ item }) => <PersonalBestCard now={now} personalBest={item} />}
       />
     </Screen>

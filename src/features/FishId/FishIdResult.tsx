@@ -44,7 +44,7 @@ export function FishIdResult({ fishId, onRestart, photo }: FishIdResultProps): R
             isSelected={speciesName === fishId.species}
             onSelect={() => setSpeciesName(fishId.species)}
             trailing={
-              <AppText color={isReliable ? 'success' : 'caution'} maxFontSizeMultiplier={1.3} variant="figureLarge">
+              <AppText color={isReliable ? 'success' : 'caution'} variant="figureLarge">
                 {formatConfidence(fishId.confidence)}
               </AppText>
             }
@@ -52,9 +52,7 @@ export function FishIdResult({ fishId, onRestart, photo }: FishIdResultProps): R
             <AppText color="textMuted" variant="caption">
               {isReliable ? 'Best match' : 'Best guess, not a sure match'}
             </AppText>
-            <AppText maxFontSizeMultiplier={1.3} variant={isNarrow ? 'heading' : 'title'}>
-              {fishId.species}
-            </AppText>
+            <AppText variant={isNarrow ? 'heading' : 'title'}>{fishId.species}</AppText>
             <AppText color="textMuted" variant="caption">
               {fishId.scientificName}
             </AppText>

@@ -5,7 +5,7 @@ import { Card } from '@components/Layout/Card'
 import { Row } from '@components/Layout/Row'
 import { ScrollBody } from '@components/Layout/ScrollBody'
 import { PhotoImage } from '@components/Photos/PhotoImage'
-import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
+import { DiscardSheet } from '@components/Sheets/DiscardSheet'
 import { CardSkeleton } from '@components/States/CardSkeleton'
 import { ErrorBanner } from '@components/States/ErrorBanner'
 import { RADIUS, SPACING } from '@constants/theme'
@@ -13,6 +13,7 @@ import type { LocalPhoto } from '@domain/entities/Photo'
 import { hasErrorCode } from '@domain/entities/RequestError'
 import { createCatchDraft } from '@domain/useCases/catches/createCatchDraft'
 import { useOpenCatchDraft } from '@features/Catches/hooks/useOpenCatchDraft'
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useDependencies } from '@hooks/useDependencies'
 import { useDiscardGuard } from '@hooks/useDiscardGuard'
 import { useIsOnline } from '@hooks/useIsOnline'
@@ -35,6 +36,7 @@ export function SubmitStep({ identification, photo }: SubmitStepProps): ReactNod
   const openCatchDraft = useOpenCatchDraft(guard.closeScreen)
   const isFishMissing = hasErrorCode(error, 'no_fish_found')
   const isBlocked = error !== null || !isOnline || quota?.remaining === 0
+  useAnnouncement(isFishMissing ? 'No fish found' : undefined)
 
   // A camera photo is in no gallery, so it would be lost with this screen, which also deletes its own file.
   function logWithoutId(): void {
@@ -72,7 +74,7 @@ export function SubmitStep({ identification, photo }: SubmitStepProps): ReactNod
       {isFishMissing && (
         <Card>
           <Row leading={<IconTile icon={FishOff} />}>
-            <AppText role="alert" variant="heading">
+            <AppText role="heading" variant="heading">
               No fish found
             </AppText>
             <AppText color="textMuted" variant="caption">
@@ -91,16 +93,12 @@ export function SubmitStep({ identification, photo }: SubmitStepProps): ReactNod
             Only a result uses one of your IDs. Nobody else can see your photo.
           </AppText>
         ))}
-      {guard.isPromptVisible && (
-        <ConfirmSheet
-          cancelLabel="Keep photo"
-          confirmLabel="Discard photo"
-          message="It isn’t in your log, and a photo taken here isn’t in your gallery."
-          onCancel={guard.cancelPrompt}
-          onConfirm={guard.closeScreen}
-          title="Discard this photo?"
-        />
-      )}
+      <DiscardSheet
+        cancelLabel="Keep photo"
+        guard={guard}
+        message="It isn’t in your log, and a photo taken here isn’t in your gallery."
+        recordNoun="photo"
+      />
     </ScrollBody>
   )
 }

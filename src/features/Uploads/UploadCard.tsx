@@ -4,8 +4,10 @@ import { ButtonRow } from '@components/Buttons/ButtonRow'
 import { IconTile } from '@components/IconTile'
 import { Card } from '@components/Layout/Card'
 import { Row } from '@components/Layout/Row'
+import { UPLOAD_STATE_COLORS } from '@components/States/tones'
 import { SPACING } from '@constants/theme'
-import { isActionFailed, type PendingAction } from '@domain/entities/PendingAction'
+import { getUploadState } from '@domain/entities/applyRecordActions'
+import type { PendingAction } from '@domain/entities/PendingAction'
 import { UPLOAD_STATE_LABELS } from '@domain/formatting/formatHazard'
 import { retryAction } from '@domain/useCases/queue/retryActions'
 import { useDependencies } from '@hooks/useDependencies'
@@ -20,15 +22,16 @@ type UploadCardProps = { action: PendingAction; now: Date; onDiscard: () => void
 export function UploadCard({ action, now, onDiscard }: UploadCardProps): ReactNode {
   const dependencies = useDependencies()
   const { editHref, icon, note, title } = useActionDescription(action)
-  const isFailed = isActionFailed(action)
+  const uploadState = getUploadState(action)
+  const isFailed = uploadState === 'failed'
 
   return (
     <Card style={styles.card}>
       <Row leading={<IconTile icon={icon} tone={isFailed ? 'danger' : 'info'} />}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText color="textMuted" variant="caption">
-          <AppText color={isFailed ? 'danger' : 'primary'} variant="captionStrong">
-            {UPLOAD_STATE_LABELS[isFailed ? 'failed' : 'pending']}
+          <AppText color={UPLOAD_STATE_COLORS[uploadState]} variant="captionStrong">
+            {UPLOAD_STATE_LABELS[uploadState]}
           </AppText>
           {` · saved ${formatAge(action.createdAt, now)}`}
         </AppText>

@@ -1,7 +1,12 @@
+import type { CatchDraft } from '@domain/entities/CatchDraft'
+import type { DraftRepository } from '@domain/repositories/DraftRepository'
+import { removeDrafts } from '../drafts/removeDrafts'
+import type { QueueWriteDependencies } from '../queue/enqueueActions'
 import { enqueueDeletion } from '../queue/enqueueDeletion'
-import { removeCatchDrafts, type RemoveCatchDraftsDependencies } from './removeCatchDrafts'
 
-export function deleteCatch(dependencies: RemoveCatchDraftsDependencies, userId: string, catchId: string): void {
+type DeleteCatchDependencies = QueueWriteDependencies & { catchDraftRepository: DraftRepository<CatchDraft> }
+
+export function deleteCatch(dependencies: DeleteCatchDependencies, userId: string, catchId: string): void {
   enqueueDeletion(dependencies, userId, { kind: 'deleteCatch', payload: null, recordId: catchId })
-  removeCatchDrafts(dependencies, draft => draft.id === catchId)
+  removeDrafts(dependencies, userId, dependencies.catchDraftRepository, draft => draft.id === catchId)
 }

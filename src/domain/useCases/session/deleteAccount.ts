@@ -1,14 +1,21 @@
-import { removeCatchDrafts, type RemoveCatchDraftsDependencies } from '../catches/removeCatchDrafts'
-import { removeActions } from '../queue/enqueueActions'
+import type { CatchDraft } from '@domain/entities/CatchDraft'
+import type { HazardDraft } from '@domain/entities/HazardDraft'
+import type { DraftRepository } from '@domain/repositories/DraftRepository'
+import { removeDrafts } from '../drafts/removeDrafts'
+import { removeActions, type QueueWriteDependencies } from '../queue/enqueueActions'
 import type { SignOutDependencies } from './signOut'
 
-export type DeleteAccountDependencies = RemoveCatchDraftsDependencies & SignOutDependencies
+type DeleteAccountDependencies = QueueWriteDependencies &
+  SignOutDependencies & {
+    catchDraftRepository: DraftRepository<CatchDraft>
+    hazardDraftRepository: DraftRepository<HazardDraft>
+  }
 
 /** Nothing is removed from the phone until the server has deleted the account. */
 export async function deleteAccount(dependencies: DeleteAccountDependencies, userId: string): Promise<void> {
   await dependencies.api.DELETE('/v1/me')
   removeActions(dependencies, userId, () => true)
-  removeCatchDrafts(dependencies, draft => draft.userId === userId)
-  await dependencies.sessionRepository.clearSession()
-  dependencies.clearPrivateCaches()
+  removeDrafts(dependencies, userId, dependencies.catchDraftRepository, draft => draft.userId === userId)
+  removeDrafts(dependencies, userId, dependencies.hazardDraftRepository, draft => draft.userId === userId)
+  await dependencies.sessionRepository.clearSession().finally(dependencies.clearPrivateCaches)
 }

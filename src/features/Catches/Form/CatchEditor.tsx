@@ -6,7 +6,7 @@ import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { ScrollBody } from '@components/Layout/ScrollBody'
 import { Divider } from '@components/Lists/Divider'
-import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
+import { DiscardSheet } from '@components/Sheets/DiscardSheet'
 import { Badge } from '@components/States/Badge'
 import { SPACING } from '@constants/theme'
 import { MAX_CATCH_NOTE_LENGTH, type CatchDraft } from '@domain/entities/CatchDraft'
@@ -25,11 +25,6 @@ const MEASUREMENT_FIELDS = [
   { accessibilityLabel: 'Length in inches', label: 'Length', name: 'lengthText', unit: 'in' },
   { accessibilityLabel: 'Weight in pounds', label: 'Weight', name: 'weightText', unit: 'lb' }
 ] as const
-
-const DISCARD_TEXTS = {
-  edit: { confirmLabel: 'Discard changes', message: 'Your catch will stay as it was.', title: 'Discard your changes?' },
-  new: { confirmLabel: 'Discard catch', message: 'It hasn’t been saved to your log.', title: 'Discard this catch?' }
-}
 
 type CatchEditorProps = { draft: CatchDraft }
 
@@ -50,7 +45,7 @@ export function CatchEditor({ draft }: CatchEditorProps): ReactNode {
         footerBackground="surface"
       >
         {isNew && <CatchLimitBanner catchCount={otherCatchCount} />}
-        <CatchPhotoField control={control} userId={draft.userId} />
+        <CatchPhotoField control={control} />
         <SpeciesField control={control} />
         <View style={styles.measurements}>
           {MEASUREMENT_FIELDS.map(({ accessibilityLabel, label, name, unit }) => (
@@ -84,14 +79,12 @@ export function CatchEditor({ draft }: CatchEditorProps): ReactNode {
           Catches are private. Only you can see the photo, the position and the note.
         </AppText>
       </ScrollBody>
-      {guard.isPromptVisible && (
-        <ConfirmSheet
-          {...DISCARD_TEXTS[isNew ? 'new' : 'edit']}
-          cancelLabel="Keep editing"
-          onCancel={guard.cancelPrompt}
-          onConfirm={closeForm}
-        />
-      )}
+      <DiscardSheet
+        guard={guard}
+        message={isNew ? 'It hasn’t been saved to your log.' : 'Your catch will stay as it was.'}
+        onDiscard={closeForm}
+        recordNoun={isNew ? 'catch' : undefined}
+      />
     </Screen>
   )
 }

@@ -16,7 +16,7 @@ export function EditCatchScreen({ catchId }: EditCatchScreenProps): ReactNode {
   const user = useUser()
   const actions = usePendingActions().filter(({ recordId }) => recordId === catchId)
   const loggedCatch = useCatch(catchId) ?? buildCatchFromActions(actions)
-  const [draft, setDraft] = useState(() => catchDraftRepository.getState().draftsById[catchId])
+  const [draft, setDraft] = useState(() => catchDraftRepository.listDrafts().find(({ id }) => id === catchId))
   if (!draft && loggedCatch && user) {
     setDraft(createEditDraft(loggedCatch, user.id))
   }

@@ -6,14 +6,13 @@ import {
   type CatchFormValues,
   type CatchSubmission
 } from '@domain/entities/CatchDraft'
-import { removeCatchDrafts } from '@domain/useCases/catches/removeCatchDrafts'
 import { saveCatch } from '@domain/useCases/catches/saveCatch'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useDependencies } from '@hooks/useDependencies'
 import { useDiscardGuard, type DiscardGuard } from '@hooks/useDiscardGuard'
 import { useProAccess } from '@hooks/useProAccess'
+import { useStoredDraft } from '@hooks/useStoredDraft'
 import { useToast } from '@hooks/useToast'
-import { useEffect, useRef } from 'react'
 import { useForm, useWatch, type Control } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import { useCatches } from '../hooks/useCatches'
@@ -45,30 +44,21 @@ export function useCatchForm(draft: CatchDraft): CatchForm {
   const guard = useDiscardGuard(
     useWatch({ compute: (values: CatchFormValues) => hasUnsavedInput(draft, values), control })
   )
-  // The screen still receives taps and text events while it closes.
-  const isClosedRef = useRef(false)
+  const storedDraft = useStoredDraft({
+    draft,
+    draftRepository: catchDraftRepository,
+    shouldStore: hasUnsavedInput,
+    subscribe
+  })
   const otherCatchCount = catches.filter(({ id }) => id !== draft.id).length
 
-  useEffect(() => {
-    function storeDraft(values: CatchFormValues): void {
-      if (hasUnsavedInput(draft, values) && !isClosedRef.current) {
-        catchDraftRepository.saveDraft({ ...draft, values })
-      } else {
-        catchDraftRepository.removeDraft(draft.id)
-      }
-    }
-
-    return subscribe({ callback: ({ values }) => storeDraft(values), formState: { values: true } })
-  }, [catchDraftRepository, draft, subscribe])
-
   function closeForm(): void {
-    isClosedRef.current = true
-    removeCatchDrafts(dependencies, ({ id }) => id === draft.id)
+    storedDraft.removeDraft()
     guard.closeScreen()
   }
 
   function saveSubmission(submission: CatchSubmission): void {
-    if (isClosedRef.current) {
+    if (storedDraft.isRemoved()) {
       return
     }
 

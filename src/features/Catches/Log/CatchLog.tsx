@@ -1,9 +1,9 @@
-import { AppText } from '@components/AppText'
 import { ChipButton, ChipRow } from '@components/Buttons/ChipButton'
 import { EmptyState } from '@components/States/EmptyState'
 import { SPACING } from '@constants/theme'
 import { EMPTY_CATCH_FILTER, filterCatches } from '@domain/entities/CatchFilter'
 import { getPersonalBestIds } from '@domain/entities/PersonalBest'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useNow } from '@hooks/useNow'
 import { usePullToRefresh } from '@hooks/usePullToRefresh'
 import { FlashList } from '@shopify/flash-list'
@@ -12,51 +12,25 @@ import Fish from 'lucide-react-native/icons/fish'
 import SearchX from 'lucide-react-native/icons/search-x'
 import Trophy from 'lucide-react-native/icons/trophy'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { RefreshControl, StyleSheet, View } from 'react-native'
 import { useCatches } from '../hooks/useCatches'
 import { useCatchSync } from '../hooks/useCatchSync'
-import { buildGridRows, type GridRow } from './buildGridRows'
-import { CatchTile } from './CatchTile'
+import { buildGridRows } from './buildGridRows'
+import { CatchGridRow } from './CatchGridRow'
 import { FilterChip } from './FilterChip'
 import { LogBanners } from './LogBanners'
 import { LogDownloadState } from './LogDownloadState'
 import { LogHeader } from './LogHeader'
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3
 
 export function CatchLog(): ReactNode {
   const now = useNow()
   const catches = useCatches()
   const sync = useCatchSync()
   const refreshProps = usePullToRefresh(sync.refetch)
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2
+  const columnCount = useIsLargeText() ? 1 : 2
   const [filter, setFilter] = useState(EMPTY_CATCH_FILTER)
   const personalBestIds = useMemo(() => getPersonalBestIds(catches), [catches])
   const rows = useMemo(() => buildGridRows(filterCatches(catches, filter), columnCount), [catches, columnCount, filter])
-
-  function renderRow(row: GridRow): ReactElement {
-    return (
-      <View>
-        {row.monthTitle && (
-          <AppText color="textMuted" role="heading" style={styles.monthTitle} variant="captionStrong">
-            {row.monthTitle}
-          </AppText>
-        )}
-        <View style={styles.row}>
-          {row.catches.map((loggedCatch, columnIndex) => (
-            // An index key lets the list recycle the tiles.
-            <CatchTile
-              isPersonalBest={personalBestIds.has(loggedCatch.id)}
-              key={columnIndex}
-              loggedCatch={loggedCatch}
-              now={now}
-            />
-          ))}
-          {row.catches.length < columnCount && <View style={styles.emptyCell} />}
-        </View>
-      </View>
-    )
-  }
 
   function renderEmptyState(): ReactElement {
     if (catches.length > 0) {
@@ -102,15 +76,14 @@ export function CatchLog(): ReactNode {
       }
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl {...refreshProps} />}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={({ item }) => (
+        <CatchGridRow columnCount={columnCount} now={now} personalBestIds={personalBestIds} row={item} />
+      )}
     />
   )
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  emptyCell: { flex: 1 },
-  header: { gap: SPACING.sm, marginBottom: SPACING.xs },
-  monthTitle: { marginBottom: SPACING.sm, marginTop: SPACING.xs },
-  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.sm }
+  header: { gap: SPACING.sm, marginBottom: SPACING.xs }
 })

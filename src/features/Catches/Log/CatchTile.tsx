@@ -9,7 +9,7 @@ import { useStyles } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { CatchThumbnail } from '../FishArtwork'
+import { CatchThumbnail } from '../CatchThumbnail'
 import { PersonalBestBadge } from '../PersonalBestBadge'
 
 type CatchTileProps = { isPersonalBest: boolean; loggedCatch: LocalCatch; now: Date }
@@ -26,7 +26,7 @@ export function CatchTile({ isPersonalBest, loggedCatch, now }: CatchTileProps):
           {speciesName}
         </AppText>
         <AppText variant="captionStrong">{formatCatchSize(loggedCatch)}</AppText>
-        <AppText color="textMuted" numberOfLines={1} variant="caption">
+        <AppText color="textMuted" numberOfLines={2} variant="caption">
           {formatCatchDayAndLake(loggedCatch, now)}
         </AppText>
       </View>

@@ -46,9 +46,7 @@ export function LogHeader({ catches, isDownloaded }: LogHeaderProps): ReactNode 
           trailing={
             isDownloaded && (
               <>
-                <AppText maxFontSizeMultiplier={1.3} variant="figure">
-                  {formatCatchCounter(catches.length, isPro)}
-                </AppText>
+                <AppText variant="figure">{formatCatchCounter(catches.length, isPro)}</AppText>
                 {catches.length > 0 && (
                   <IconButton
                     color="primary"
@@ -62,7 +60,7 @@ export function LogHeader({ catches, isDownloaded }: LogHeaderProps): ReactNode 
             )
           }
         >
-          <AppText maxFontSizeMultiplier={1.3} role="heading" variant="title">
+          <AppText role="heading" variant="title">
             Catches
           </AppText>
         </Row>

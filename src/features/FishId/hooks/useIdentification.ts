@@ -24,7 +24,7 @@ export type Identification = {
 }
 
 export function useIdentification(): Identification {
-  const { api, catchDraftRepository, createUuid, photoStorage, queryClient } = useDependencies()
+  const { api, catchDraftRepository, createUuid, hazardDraftRepository, photoStorage, queryClient } = useDependencies()
   const { isPro, openPaywall } = useProAccess()
   const lake = useChosenLake()
   const [request, setRequest] = useState<FishIdRequest | null>(null)
@@ -47,8 +47,9 @@ export function useIdentification(): Identification {
     setRequest(photo && { clientId: createUuid(), photo })
   }
 
-  // A photo can be recovered only once, so one that a catch form was picking is left for that form.
-  usePhotoRecovery(!catchDraftRepository.listDrafts().some(draft => draft.values.isPickingPhoto), setPhoto)
+  // A photo can be recovered only once, so one that a form was picking is left for that form.
+  const drafts = [...catchDraftRepository.listDrafts(), ...hazardDraftRepository.listDrafts()]
+  usePhotoRecovery(!drafts.some(draft => draft.values.isPickingPhoto), setPhoto)
 
   function handleError(requestError: Error): void {
     if (!isPro && hasErrorCode(requestError, 'fish_id_quota_reached')) {

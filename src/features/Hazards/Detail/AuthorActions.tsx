@@ -1,5 +1,5 @@
 import { EditDeleteButtons } from '@components/Buttons/EditDeleteButtons'
-import { enqueueDeletion } from '@domain/useCases/queue/enqueueDeletion'
+import { deleteHazard } from '@domain/useCases/hazards/deleteHazard'
 import { useDependencies } from '@hooks/useDependencies'
 import type { ReactNode } from 'react'
 
@@ -12,9 +12,7 @@ export function AuthorActions({ hazardId, userId }: AuthorActionsProps): ReactNo
     <EditDeleteButtons
       deleteWarning="Other boaters will no longer see this hazard."
       editHref={`/hazards/${hazardId}/edit`}
-      onDelete={() =>
-        enqueueDeletion(dependencies, userId, { kind: 'deleteHazard', payload: null, recordId: hazardId })
-      }
+      onDelete={() => deleteHazard(dependencies, userId, hazardId)}
       recordNoun="report"
     />
   )

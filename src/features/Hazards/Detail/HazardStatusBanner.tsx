@@ -16,7 +16,7 @@ export function HazardStatusBanner({ hazard }: HazardStatusBannerProps): ReactNo
     case 'hidden':
       return (
         <Banner
-          description="It stays off the map unless a moderator restores it."
+          description="Only a moderator can put it back on the map."
           icon={EyeOff}
           title="Other boaters flagged this report"
           tone="info"

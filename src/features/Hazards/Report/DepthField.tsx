@@ -3,6 +3,7 @@ import { FieldError } from '@components/Fields/FieldError'
 import { SegmentedControl } from '@components/Fields/SegmentedControl'
 import { TextField } from '@components/Fields/TextField'
 import { SPACING } from '@constants/theme'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
@@ -16,28 +17,34 @@ const SIDE_OPTIONS = [
 type DepthFieldProps = { control: HazardFormControl }
 
 export function DepthField({ control }: DepthFieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name: 'depth' })
+  const isStacked = useIsLargeText()
+  const {
+    field: { onChange, ref, value },
+    fieldState
+  } = useController({ control, name: 'depth' })
 
   return (
     <View style={styles.field}>
       <AppText variant="bodyStrong">Depth (optional)</AppText>
-      <View style={styles.controls}>
-        <View style={styles.amount}>
+      <View style={[styles.controls, !isStacked && styles.row]}>
+        <View style={!isStacked && styles.amount}>
           <TextField
             inputMode="decimal"
+            isInvalid={fieldState.invalid}
             isLabelHidden
             label="Depth in feet"
-            onChangeText={text => field.onChange({ ...field.value, text })}
+            onChangeText={text => onChange({ ...value, text })}
+            ref={ref}
             trailing={<AppText color="textMuted">ft</AppText>}
-            value={field.value.text}
+            value={value.text}
           />
         </View>
-        <View style={styles.side}>
+        <View style={!isStacked && styles.side}>
           <SegmentedControl
             label="Under or above the water"
-            onChange={isAboveWater => field.onChange({ ...field.value, isAboveWater })}
+            onChange={isAboveWater => onChange({ ...value, isAboveWater })}
             options={SIDE_OPTIONS}
-            value={field.value.isAboveWater}
+            value={value.isAboveWater}
           />
         </View>
       </View>
@@ -48,7 +55,8 @@ export function DepthField({ control }: DepthFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   amount: { flex: 1 },
-  controls: { flexDirection: 'row', gap: SPACING.sm },
+  controls: { gap: SPACING.sm },
   field: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
   side: { flex: 2.2 }
 })

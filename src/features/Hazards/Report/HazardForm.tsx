@@ -1,18 +1,15 @@
 import { Button } from '@components/Buttons/Button'
 import { ScrollBody } from '@components/Layout/ScrollBody'
-import { PhotoField } from '@components/Photos/PhotoField'
 import { SafetyNote } from '@components/SafetyNote'
 import { SPACING } from '@constants/theme'
 import type { HazardSubmission } from '@domain/entities/HazardDraft'
-import type { Photo } from '@domain/entities/Photo'
 import { findLakeAtPosition } from '@domain/useCases/lakes/findLakeAtPosition'
-import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
 import { useDependencies } from '@hooks/useDependencies'
-import { useUser } from '@hooks/useSession'
 import type { ReactNode } from 'react'
-import { useController, useWatch } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { DepthField } from './DepthField'
+import { HazardPhotoField } from './HazardPhotoField'
 import { NoteField } from './NoteField'
 import { PinCheckPrompt } from './PinCheckPrompt'
 import { PositionField } from './PositionField'
@@ -30,10 +27,7 @@ type HazardFormProps = {
 
 export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: HazardFormProps): ReactNode {
   const dependencies = useDependencies()
-  const user = useUser()
   const { control } = form
-  const { field: photoField } = useController({ control, name: 'photo' })
-  const { field: pickingField } = useController({ control, name: 'isPickingPhoto' })
   const positionSource = useWatch({ control, name: 'positionSource' })
   const isPinTrusted = positionSource.kind === 'gps' || positionSource.kind === 'manual'
 
@@ -45,12 +39,6 @@ export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: 
       onSubmit(submission)
     }
   })
-
-  function changePhoto(photo: Photo | null): void {
-    const previousPhoto = photoField.value
-    photoField.onChange(photo)
-    releasePhoto(dependencies, user?.id, previousPhoto)
-  }
 
   return (
     <>
@@ -71,12 +59,7 @@ export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: 
           <View style={styles.note}>
             <NoteField control={control} />
           </View>
-          <PhotoField
-            isPicking={pickingField.value}
-            onChange={changePhoto}
-            onPickingChange={pickingField.onChange}
-            value={photoField.value}
-          />
+          <HazardPhotoField control={control} />
         </View>
         <DepthField control={control} />
         <View style={styles.safetyNote}>

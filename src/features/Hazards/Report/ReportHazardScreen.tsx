@@ -1,15 +1,15 @@
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
-import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
+import { DiscardSheet } from '@components/Sheets/DiscardSheet'
 import type { LocalHazard } from '@domain/entities/Hazard'
 import { hasUserInput, type HazardDraft, type HazardSubmission } from '@domain/entities/HazardDraft'
 import { findDuplicateHazard } from '@domain/entities/HazardIndex'
 import { reportHazard } from '@domain/useCases/hazards/reportHazard'
-import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
 import { NotFoundScreen } from '@features/Shell/NotFoundScreen'
 import { useDependencies } from '@hooks/useDependencies'
 import { useDiscardGuard } from '@hooks/useDiscardGuard'
 import { useUser } from '@hooks/useSession'
+import { useStoredDraft } from '@hooks/useStoredDraft'
 import { useToast } from '@hooks/useToast'
 import { router, useNavigation, type Href } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
@@ -17,13 +17,15 @@ import { useWatch } from 'react-hook-form'
 import { useVote } from '../Detail/useVote'
 import { DuplicateSheet } from './DuplicateSheet'
 import { HazardForm } from './HazardForm'
-import { useHazardForm, type HazardFormHandle } from './useHazardForm'
+import { useHazardForm } from './useHazardForm'
 
 type ReportHazardScreenProps = { draftId: string }
 
 export function ReportHazardScreen({ draftId }: ReportHazardScreenProps): ReactNode {
   const { hazardDraftRepository } = useDependencies()
-  const [draft] = useState(() => hazardDraftRepository.getState().draftsById[draftId])
+  const [draft] = useState(() =>
+    hazardDraftRepository.listDrafts().find(({ id, savedValues }) => id === draftId && !savedValues)
+  )
 
   return draft ? <DraftEditor draft={draft} /> : <NotFoundScreen />
 }
@@ -33,18 +35,30 @@ type DraftEditorProps = { draft: HazardDraft }
 function DraftEditor({ draft }: DraftEditorProps): ReactNode {
   const dependencies = useDependencies()
   const user = useUser()
+  const navigation = useNavigation()
   const castVote = useVote()
   const { saveWithToast } = useToast()
   const form = useHazardForm(draft.values)
   const hasInput = useWatch({ compute: hasUserInput, control: form.control })
   const guard = useDiscardGuard(hasInput && !draft.isMarked)
   const [duplicate, setDuplicate] = useState<{ hazard: LocalHazard; submission: HazardSubmission }>()
-  useDraftPersistence(draft, form)
+  const { hazardDraftRepository } = dependencies
+  const storedDraft = useStoredDraft({ draft, draftRepository: hazardDraftRepository, subscribe: form.subscribe })
+
+  // An empty draft closes without a prompt and is removed, unless it holds the position of a mark.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (!draft.isMarked && !hasInput) {
+          hazardDraftRepository.removeDraft(draft.id)
+        }
+      }),
+    [draft, hasInput, hazardDraftRepository, navigation]
+  )
 
   function closeDraft(nextHref?: Href): void {
     setDuplicate(undefined)
-    dependencies.hazardDraftRepository.removeDraft(draft.id)
-    releasePhoto(dependencies, user?.id, form.getValues('photo'))
+    storedDraft.removeDraft()
     guard.closeScreen(nextHref)
   }
 
@@ -88,49 +102,16 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
           position={duplicate.submission.fields}
         />
       )}
-      {guard.isPromptVisible && (
-        <ConfirmSheet
-          cancelLabel="Keep editing"
-          confirmLabel="Discard report"
-          message="It hasn’t been submitted, so other boaters won’t see it."
-          onCancel={guard.cancelPrompt}
-          onConfirm={closeDraft}
-          title="Discard this report?"
-        />
-      )}
+      <DiscardSheet
+        guard={guard}
+        message="It hasn’t been submitted, so other boaters won’t see it."
+        onDiscard={closeDraft}
+        recordNoun="report"
+      />
     </Screen>
   )
 }
 
 function hasDetails({ fields, photo }: HazardSubmission): boolean {
   return fields.note !== null || fields.depthFt !== null || photo !== null
-}
-
-/** Stores each change to the form, and removes a draft that the user leaves empty, unless it is a mark. */
-function useDraftPersistence(draft: HazardDraft, form: HazardFormHandle): void {
-  const { hazardDraftRepository } = useDependencies()
-  const navigation = useNavigation()
-
-  useEffect(
-    () =>
-      form.subscribe({
-        callback: ({ values }) => {
-          if (draft.id in hazardDraftRepository.getState().draftsById) {
-            hazardDraftRepository.saveDraft({ ...draft, values })
-          }
-        },
-        formState: { values: true }
-      }),
-    [draft, hazardDraftRepository, form]
-  )
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        if (!draft.isMarked && !hasUserInput(form.getValues())) {
-          hazardDraftRepository.removeDraft(draft.id)
-        }
-      }),
-    [draft, hazardDraftRepository, form, navigation]
-  )
 }

@@ -1,6 +1,7 @@
 import { buildHazardFields, buildUser, NOW, USER_ID } from '@domain/__tests__/builders'
 import { createFakeConnectivity } from '@domain/__tests__/fakes'
 import { getHazardPhoto } from '@domain/entities/Hazard'
+import { createHazardEditDraft } from '@domain/entities/HazardDraft'
 import { isActionFailed } from '@domain/entities/PendingAction'
 import type { Photo } from '@domain/entities/Photo'
 import { editHazard } from '@domain/useCases/hazards/editHazard'
@@ -20,7 +21,7 @@ import {
 } from '../../../../dev/fakes/createSimulatedPushNotifications'
 import { createFakeHazardServer } from './createFakeHazardServer'
 
-export type UserStep = { photoChange: 'keep' | 'replace' | 'remove'; recordId: string; type: 'save' | 'delete' }
+type UserStep = { photoChange: 'keep' | 'replace' | 'remove'; recordId: string; type: 'save' | 'delete' }
 
 /** `concurrentStep` happens while the request is in flight. A number is a status that the server refuses with. */
 export type RequestPlan = {
@@ -134,7 +135,7 @@ export function createQueueSimulation() {
 
     if (expectedRecord) {
       assert(hazard, `Expected hazard ${recordId} in the index`)
-      editHazard(app, USER_ID, hazard, { fields, photo })
+      editHazard(app, USER_ID, createHazardEditDraft(hazard), { fields, photo })
     } else {
       reportHazard(app, USER_ID, { id: recordId, observedAt: NOW.toISOString() }, { fields, photo })
     }

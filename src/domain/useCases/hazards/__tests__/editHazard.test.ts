@@ -1,3 +1,4 @@
+import { createHazardEditDraft } from '@domain/entities/HazardDraft'
 import {
   buildCreateRequest,
   buildHazard,
@@ -10,12 +11,15 @@ import { editHazard } from '../editHazard'
 
 const fields = buildHazardFields({ note: 'Edited' })
 const photoAction = buildPendingAction({ kind: 'uploadHazardPhoto', payload: { photoPath: 'old.jpg' }, recordId: 'a1' })
+const draft = createHazardEditDraft(buildHazard())
+const pendingPhotoDraft = createHazardEditDraft({ ...buildHazard(), pendingPhotoPath: 'old.jpg' })
+const uploadedPhotoDraft = createHazardEditDraft(buildHazard({ photoUrl: '/photo' }))
 
 describe('editHazard', () => {
   it('rewrites a create that was never sent', () => {
     const dependencies = buildQueueDependencies({ actions: [buildPendingAction()] })
 
-    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: null })
+    editHazard(dependencies, USER_ID, draft, { fields, photo: null })
 
     expect(dependencies.listActions()).toMatchObject([{ kind: 'createHazard', payload: { fields } }])
   })
@@ -25,7 +29,7 @@ describe('editHazard', () => {
       actions: [buildPendingAction(buildCreateRequest(), { wasSent: true })]
     })
 
-    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: null })
+    editHazard(dependencies, USER_ID, draft, { fields, photo: null })
 
     expect(dependencies.listActions()).toMatchObject([{ kind: 'createHazard' }, { kind: 'updateHazard' }])
   })
@@ -34,7 +38,7 @@ describe('editHazard', () => {
     const error = { kind: 'rejected', message: 'Place the hazard on the water' } as const
     const dependencies = buildQueueDependencies({ actions: [buildPendingAction(buildCreateRequest(), { error })] })
 
-    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: null })
+    editHazard(dependencies, USER_ID, draft, { fields, photo: null })
 
     expect(dependencies.listActions()).toMatchObject([{ error: null }])
   })
@@ -42,7 +46,7 @@ describe('editHazard', () => {
   it('queues the removal of an uploaded photo', () => {
     const dependencies = buildQueueDependencies()
 
-    editHazard(dependencies, USER_ID, buildHazard({ photoUrl: '/photo' }), { fields, photo: null })
+    editHazard(dependencies, USER_ID, uploadedPhotoDraft, { fields, photo: null })
 
     expect(dependencies.listActions()).toMatchObject([{ kind: 'updateHazard' }, { kind: 'deleteHazardPhoto' }])
   })
@@ -50,7 +54,7 @@ describe('editHazard', () => {
   it('deletes the file of a replaced pending photo', () => {
     const dependencies = buildQueueDependencies({ actions: [photoAction] })
 
-    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: { kind: 'local', path: 'new.jpg' } })
+    editHazard(dependencies, USER_ID, pendingPhotoDraft, { fields, photo: { kind: 'local', path: 'new.jpg' } })
 
     expect(dependencies.photoStorage.deletePhoto.mock.calls).toEqual([['old.jpg']])
   })
@@ -58,8 +62,32 @@ describe('editHazard', () => {
   it('keeps the file of an unchanged pending photo', () => {
     const dependencies = buildQueueDependencies({ actions: [photoAction] })
 
-    editHazard(dependencies, USER_ID, buildHazard(), { fields, photo: { kind: 'local', path: 'old.jpg' } })
+    editHazard(dependencies, USER_ID, pendingPhotoDraft, { fields, photo: { kind: 'local', path: 'old.jpg' } })
 
     expect(dependencies.photoStorage.deletePhoto).not.toHaveBeenCalled()
+  })
+
+  it('does not upload an unchanged photo again that was uploaded after the draft was created', () => {
+    const dependencies = buildQueueDependencies()
+
+    editHazard(dependencies, USER_ID, pendingPhotoDraft, { fields, photo: pendingPhotoDraft.values.photo })
+
+    expect(dependencies.listActions()).toMatchObject([{ kind: 'updateHazard' }])
+  })
+
+  it('queues the removal of a photo that was uploaded after the draft was created', () => {
+    const dependencies = buildQueueDependencies()
+
+    editHazard(dependencies, USER_ID, pendingPhotoDraft, { fields, photo: null })
+
+    expect(dependencies.listActions()).toMatchObject([{ kind: 'updateHazard' }, { kind: 'deleteHazardPhoto' }])
+  })
+
+  it('keeps an unchanged uploaded photo', () => {
+    const dependencies = buildQueueDependencies()
+
+    editHazard(dependencies, USER_ID, uploadedPhotoDraft, { fields, photo: uploadedPhotoDraft.values.photo })
+
+    expect(dependencies.listActions()).toMatchObject([{ kind: 'updateHazard' }])
   })
 })

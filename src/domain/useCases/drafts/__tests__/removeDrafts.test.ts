@@ -1,0 +1,66 @@
+import { buildHazard, buildPendingAction, USER_ID } from '@domain/__tests__/builders'
+import { buildQueueDependencies } from '@domain/__tests__/fakes'
+import { createHazardEditDraft } from '@domain/entities/HazardDraft'
+import type { PendingAction } from '@domain/entities/PendingAction'
+import type { ApiClient } from '@domain/services/ApiClient'
+import { createCatchDraftStore, createHazardDraftStore } from '@stores/draftStore'
+import createClient from 'openapi-fetch'
+import { createMemoryStorage } from '../../../../../dev/fakes/createMemoryStorage'
+import { deleteHazard } from '../../hazards/deleteHazard'
+import { deleteAccount } from '../../session/deleteAccount'
+import { removeDrafts } from '../removeDrafts'
+
+const OWN_DRAFT = createHazardEditDraft({ ...buildHazard({ authorId: USER_ID }), pendingPhotoPath: 'own.jpg' })
+const OTHER_USER_DRAFT = createHazardEditDraft(buildHazard({ authorId: 'user-2', id: 'b1' }))
+
+function buildDependencies(actions: PendingAction[] = []) {
+  const storage = createMemoryStorage()
+  const hazardDraftRepository = createHazardDraftStore(storage, jest.fn())
+  hazardDraftRepository.saveDraft(OWN_DRAFT)
+  hazardDraftRepository.saveDraft(OTHER_USER_DRAFT)
+
+  return {
+    ...buildQueueDependencies({ actions }),
+    catchDraftRepository: createCatchDraftStore(storage, jest.fn()),
+    hazardDraftRepository
+  }
+}
+
+describe('the photo file of a removed draft', () => {
+  it('is deleted', () => {
+    const dependencies = buildDependencies()
+
+    removeDrafts(dependencies, USER_ID, dependencies.hazardDraftRepository, () => true)
+
+    expect(dependencies.photoStorage.deletePhoto.mock.calls).toEqual([['own.jpg']])
+  })
+
+  it('is kept for a pending upload', () => {
+    const dependencies = buildDependencies([
+      buildPendingAction({ kind: 'uploadHazardPhoto', payload: { photoPath: 'own.jpg' }, recordId: OWN_DRAFT.id })
+    ])
+
+    removeDrafts(dependencies, USER_ID, dependencies.hazardDraftRepository, () => true)
+
+    expect(dependencies.photoStorage.deletePhoto).not.toHaveBeenCalled()
+  })
+})
+
+describe('a hazard draft', () => {
+  it('is removed with its hazard', () => {
+    const dependencies = buildDependencies()
+
+    deleteHazard(dependencies, USER_ID, OWN_DRAFT.id)
+
+    expect(dependencies.hazardDraftRepository.listDrafts()).toEqual([OTHER_USER_DRAFT])
+  })
+
+  it('is removed with its user’s account', async () => {
+    const dependencies = buildDependencies()
+    const api: ApiClient = { ...createClient(), DELETE: jest.fn() }
+
+    await deleteAccount({ ...dependencies, api, clearPrivateCaches: jest.fn() }, USER_ID)
+
+    expect(dependencies.hazardDraftRepository.listDrafts()).toEqual([OTHER_USER_DRAFT])
+  })
+})
