@@ -99,6 +99,18 @@ describe('Log Catch', () => {
     expect(screen.getByDisplayValue('Walleye')).toBeOnTheScreen()
   })
 
+  it('restores an edit after the app is killed', async () => {
+    const user = await backend.createUser()
+    const { id } = await user.logCatch()
+    const testContext = await createTestContext({ url: `/catches/${id}/edit`, user })
+    await enterText('Weight in pounds', '4.5')
+
+    await testContext.restartApp('/catches')
+    await pressButton('Finish')
+
+    expect(await screen.findByLabelText('Weight in pounds')).toHaveDisplayValue('4.5')
+  })
+
   it('suggests only the user’s and the lake’s fish before anything is typed', async () => {
     const user = await backend.createUser()
     await user.logCatch({ speciesName: 'Walleye' })
@@ -107,7 +119,7 @@ describe('Log Catch', () => {
     await screen.findByRole('button', { name: 'Walleye' })
     await screen.findByRole('button', { name: 'Redear sunfish' })
 
-    expect(screen.queryByText('Alabama bass')).toBeNull()
+    expect(screen.queryByText('Alabama bass')).not.toBeOnTheScreen()
   })
 
   it('leaves no draft after a save', async () => {
@@ -117,7 +129,7 @@ describe('Log Catch', () => {
     await saveCatch()
 
     await screen.findByText('1 / 25')
-    expect(screen.queryByText('You have an unfinished catch')).toBeNull()
+    expect(screen.queryByText('You have an unfinished catch')).not.toBeOnTheScreen()
   })
 })
 
@@ -198,6 +210,12 @@ describe('the log without a signal', () => {
     await pressButton('Bests')
 
     expect(await screen.findByRole('button', { name: 'Best of 2 catches' })).toHaveTextContent(/6 lb/)
+  })
+
+  it('shows an error in place of personal bests before the first download', async () => {
+    await createTestContext({ isOnline: false, url: '/catches/bests', user: await backend.createUser() })
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen()
   })
 
   it('exports a CSV file in which a formula stays text', async () => {

@@ -1,10 +1,11 @@
 import { getHazardMarkerImage } from '@constants/markerImages'
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import dayjs from 'dayjs'
 import { voteAsNewUsers } from '../support/voteAsNewUsers'
-import { enterText, pressButton, pressRadio } from './support/actions'
+import { enterText, pressButton, pressRadio, pressTab, waitForLabelRemoval } from './support/actions'
 import { backend } from './support/backend'
 import { createTestContext } from './support/createTestContext'
+import { TEST_PHOTO_URI } from './support/createTestServices'
 import { findMap } from './support/findMap'
 
 async function createReport() {
@@ -21,19 +22,8 @@ async function openDetailFromPin() {
   return testContext
 }
 
-it('dates a confirmation from when it was cast, not from its upload', async () => {
-  const author = await backend.createUser()
-  const { id } = await author.reportHazard({ observedAt: dayjs().subtract(1, 'day').toISOString() })
-  const testContext = await openDetailFromPin()
-  testContext.advanceClock(-3 * 3_600_000)
-
-  await pressButton(/^Confirm/)
-
-  await waitFor(async () => expect(dayjs().diff((await author.getHazard(id)).lastConfirmedAt, 'hour')).toBe(3))
-})
-
 describe('acceptance check 2: hazard hidden by flags', () => {
-  it('leaves the map on the third flag', async () => {
+  it('leaves the map of the user who casts the third flag', async () => {
     await voteAsNewUsers(backend, (await createReport()).hazardId, 'flag', 2)
     await openDetailFromPin()
 
@@ -44,10 +34,14 @@ describe('acceptance check 2: hazard hidden by flags', () => {
     expect((await findMap('hazard-map')).queryMarker(/^Rock pin/)).not.toBeOnTheScreen()
   })
 
-  it('appears in the Moderation queue', async () => {
-    await voteAsNewUsers(backend, (await createReport()).hazardId, 'flag', 3)
-    await createTestContext({ url: '/profile', user: await backend.createUser({ role: 'moderator' }) })
+  it('disappears from the map and appears in the Moderation queue when three different users flag it', async () => {
+    const { hazardId } = await createReport()
+    await createTestContext({ user: await backend.createUser({ role: 'moderator' }) })
+    await screen.findByLabelText('Rock pin, Active')
 
+    await act(() => voteAsNewUsers(backend, hazardId, 'flag', 3))
+    await waitFor(() => expect(screen.queryByLabelText(/^Rock pin/)).not.toBeOnTheScreen())
+    await pressTab('Profile')
     await pressButton('Moderation')
 
     expect(await screen.findByText('Rock · Loon Pond')).toBeOnTheScreen()
@@ -55,8 +49,9 @@ describe('acceptance check 2: hazard hidden by flags', () => {
 })
 
 describe('acceptance check 3: hazard marked gone', () => {
-  it('greys the pin on the third gone vote', async () => {
-    await voteAsNewUsers(backend, (await createReport()).hazardId, 'gone', 2)
+  it('has the status gone and a greyed pin when three users mark it gone and none confirmed it', async () => {
+    const { author, hazardId } = await createReport()
+    await voteAsNewUsers(backend, hazardId, 'gone', 2)
     await openDetailFromPin()
 
     await pressButton('Mark gone')
@@ -65,6 +60,7 @@ describe('acceptance check 3: hazard marked gone', () => {
 
     const pin = await screen.findByLabelText('Rock pin, Gone')
     expect(pin.props.marker.image).toBe(getHazardMarkerImage('rock', 'gone'))
+    expect(await author.getHazard(hazardId)).toMatchObject({ confirmCount: 0, goneCount: 3, status: 'gone' })
   })
 })
 
@@ -77,6 +73,17 @@ describe('hazard detail', () => {
     await pressButton('Confirm')
 
     await waitFor(async () => expect(await author.getHazard(hazardId)).toMatchObject({ status: 'active' }))
+  })
+
+  it('dates a confirmation from when it was cast, not from its upload', async () => {
+    const author = await backend.createUser()
+    const { id } = await author.reportHazard({ observedAt: dayjs().subtract(1, 'day').toISOString() })
+    const testContext = await openDetailFromPin()
+    testContext.advanceClock(-3 * 3_600_000)
+
+    await pressButton(/^Confirm/)
+
+    await waitFor(async () => expect(dayjs().diff((await author.getHazard(id)).lastConfirmedAt, 'hour')).toBe(3))
   })
 
   it('disables a vote that the user has already cast', async () => {
@@ -153,5 +160,42 @@ describe('hazard detail for the author', () => {
     await createTestContext({ url: `${(await createReport()).url}/edit`, user: await backend.createUser() })
 
     expect(await screen.findByText('Page not found')).toBeOnTheScreen()
+  })
+})
+
+describe('an edit during which the app is ended', () => {
+  async function startEdit() {
+    const { author, url } = await createReport()
+    const testContext = await createTestContext({ url: `${url}/edit`, user: author })
+    await enterText('Note', 'Sandbar')
+
+    return { author, testContext }
+  }
+
+  it('can be saved with its input and the photo that the camera took', async () => {
+    const { author, testContext } = await startEdit()
+    await pressButton('Add photo')
+    testContext.mocks.recoverPhoto.mockResolvedValue({ status: 'picked', uri: TEST_PHOTO_URI })
+
+    await testContext.restartApp()
+    await pressButton('Finish')
+    await screen.findByRole('button', { name: 'Change photo' })
+    await pressButton('Save changes')
+
+    await waitFor(async () =>
+      expect(await author.listOwnHazards()).toMatchObject([{ note: 'Sandbar', photoUrl: expect.any(String) }])
+    )
+  })
+
+  it('leaves nothing stored once the user discards it', async () => {
+    const { testContext } = await startEdit()
+
+    await testContext.restartApp()
+    await pressButton('Finish')
+    await pressButton('Close')
+    await pressButton('Discard changes')
+    await waitForLabelRemoval('Note')
+
+    expect(testContext.listStoredValues().join()).not.toContain('Sandbar')
   })
 })

@@ -41,14 +41,9 @@ async function openRefusedReport() {
 }
 
 describe('acceptance check 7: offline report', () => {
-  it('shows "Pending upload" in airplane mode', async () => {
-    await reportWithPhotoOffline()
-
-    expect(getNearbyList().getByText('Pending upload')).toBeOnTheScreen()
-  })
-
-  it('uploads exactly once on reconnect', async () => {
+  it('shows "Pending upload" in airplane mode, then uploads exactly once on reconnect', async () => {
     const { testContext, user } = await reportWithPhotoOffline()
+    expect(getNearbyList().getByText('Pending upload')).toBeOnTheScreen()
 
     await testContext.updateSimulation({ isOnline: true })
     await screen.findByLabelText('Rock pin, Active')

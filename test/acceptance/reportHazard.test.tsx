@@ -37,14 +37,17 @@ async function submitDuplicateReport() {
 }
 
 describe('acceptance check 1: new hazard', () => {
-  it('shows the pin and a list row at 0 m before the server answers', async () => {
+  it('shows a new user’s rock on an empty lake at once, as a pin and in the nearby list at 0 m', async () => {
     const { testContext } = await openMapAsNewUser()
+    await waitForEmptyLake()
+    // The upload fails, so the pin cannot come from the server.
     testContext.interceptRequests('POST /v1/hazards', () => Promise.reject(new TypeError('Network request failed')))
 
     await startReport('Rock')
     await submitReport()
 
     expect(screen.getByLabelText('Rock pin, Pending upload')).toBeOnTheScreen()
+    expect(getNearbyList().getByText('Rock')).toBeOnTheScreen()
     expect(getNearbyList().getByText('0 m')).toBeOnTheScreen()
   })
 
@@ -172,6 +175,17 @@ describe('draft of a report', () => {
     await pressButton('Finish')
 
     expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen()
+  })
+
+  it('keeps Fish ID from recovering the photo of its interrupted pick', async () => {
+    const { testContext } = await openMapAsNewUser()
+    await startReport()
+    await pressButton('Add photo')
+
+    await testContext.restartApp('/fish-id')
+    await screen.findByText('What did you catch?')
+
+    expect(testContext.mocks.recoverPhoto).not.toHaveBeenCalled()
   })
 
   it('is removed when the user confirms discarding it', async () => {
