@@ -9,12 +9,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
-from covewatch.accounts.router import router as accounts_router
 from covewatch.alerts.router import router as alerts_router
-from covewatch.api.access_log import AccessLogMiddleware
-from covewatch.api.body_limit import BodyLimitMiddleware
-from covewatch.api.cache_control import NoStoreMiddleware
-from covewatch.api.error_handlers import register_error_handlers
 from covewatch.api.schemas import API_PREFIX, ErrorResponse
 from covewatch.auth.address_limit import create_address_limiter
 from covewatch.auth.router import router as auth_router
@@ -35,9 +30,14 @@ from covewatch.jobs.scheduler import run_scheduler
 from covewatch.lakes.router import router as lakes_router
 from covewatch.levels.router import router as levels_router
 from covewatch.marinas.router import router as marinas_router
+from covewatch.middleware.access_log import AccessLogMiddleware
+from covewatch.middleware.body_limit import BodyLimitMiddleware
+from covewatch.middleware.cache_control import NoStoreMiddleware
+from covewatch.middleware.error_handlers import register_error_handlers
 from covewatch.moderation.router import router as moderation_router
 from covewatch.offline_packs.router import router as offline_packs_router
 from covewatch.planner.router import outlook_router, plans_router
+from covewatch.profile.router import router as profile_router
 from covewatch.providers import Providers
 from covewatch.radar.router import router as radar_router
 from covewatch.settings import Settings
@@ -53,7 +53,7 @@ GZIP_LEVEL = 2
 API_ROUTERS = (
     capabilities_router,
     auth_router,
-    accounts_router,
+    profile_router,
     alerts_router,
     billing_router,
     lakes_router,

@@ -1,1 +1,1 @@
-"""The middleware, dependencies, schemas and response helpers that the routers of all features share."""
+"""The dependencies, schemas and response helpers that the routers of all features share."""

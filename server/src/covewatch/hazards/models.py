@@ -7,9 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from covewatch.accounts.models import User
 from covewatch.database import Base
+from covewatch.flags.models import ModeratedItem, ModerationItemKind, build_moderation_indexes
 from covewatch.hazards.types import HazardType
 from covewatch.lakes.models import Lake
-from covewatch.moderation.models import ModeratedItem, ModerationItemKind, build_moderation_indexes
 from covewatch.photos.models import PhotoMixin
 
 STATUS_EXPRESSION = "CASE WHEN hidden_at IS NOT NULL THEN 'hidden' WHEN is_gone THEN 'gone' ELSE 'active' END"

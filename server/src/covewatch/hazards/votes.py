@@ -9,13 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from covewatch.accounts.service import lock_user
 from covewatch.contributions.models import ContributionKind
 from covewatch.contributions.service import record_contribution
+from covewatch.flags.rules import apply_flag
 from covewatch.hazards.access import get_hazard
 from covewatch.hazards.errors import OwnHazardVoteError
 from covewatch.hazards.models import Hazard, HazardVote, VoteKind
 from covewatch.hazards.revisions import record_hazard_change
 from covewatch.hazards.rules import has_gone_majority
 from covewatch.hazards.schemas import VoteCreate
-from covewatch.moderation.rules import apply_flag
 
 
 @dataclass(frozen=True)

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from covewatch.accounts.models import User
 from covewatch.database import Base
+from covewatch.flags.models import ModeratedItem, ModerationItemKind, build_moderation_indexes
 from covewatch.lakes.models import Lake
-from covewatch.moderation.models import ModeratedItem, ModerationItemKind, build_moderation_indexes
 
 
 class FuelType(StrEnum):

@@ -6,10 +6,10 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Response
 from covewatch.api.dependencies import NowDep, ProvidersDep
 from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
+from covewatch.flags.alerts import build_auto_hide_alerts, send_alerts
 from covewatch.lakes.dependencies import require_lake
 from covewatch.marinas import queries, service
 from covewatch.marinas.schemas import FuelReport, FuelReportCreate, MarinaPage
-from covewatch.moderation.alerts import build_auto_hide_alerts, send_alerts
 
 router = APIRouter(tags=["marinas"])
 

@@ -12,6 +12,7 @@ from covewatch.accounts.service import lock_user
 from covewatch.contributions.models import ContributionKind
 from covewatch.contributions.service import record_contribution
 from covewatch.errors import ClientIdConflictError, InvalidFieldError
+from covewatch.flags.rules import apply_flag
 from covewatch.lakes.models import Lake
 from covewatch.marinas.errors import (
     FuelReportNotFoundError,
@@ -24,7 +25,6 @@ from covewatch.marinas.errors import (
 from covewatch.marinas.models import FuelReport, FuelReportFlag, Marina
 from covewatch.marinas.rules import MIN_REPORT_INTERVAL
 from covewatch.marinas.schemas import FuelReportCreate
-from covewatch.moderation.rules import apply_flag
 
 
 async def create_fuel_report(

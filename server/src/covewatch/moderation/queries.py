@@ -8,12 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.models import User
 from covewatch.api.pagination import DEFAULT_PAGE_SIZE, TimestampCursor, decode_cursor, split_page
+from covewatch.flags.models import ModerationItemKind
 from covewatch.hazards import schemas as hazard_schemas
 from covewatch.hazards.models import Hazard
 from covewatch.lakes.models import Lake
 from covewatch.marinas import schemas as marina_schemas
 from covewatch.marinas.models import FuelReport, Marina
-from covewatch.moderation.models import ModerationItemKind
 from covewatch.moderation.schemas import (
     FuelReportModerationItem,
     HazardModerationItem,

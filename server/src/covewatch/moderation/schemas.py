@@ -5,9 +5,9 @@ from pydantic import Field
 
 from covewatch.api.pagination import Page
 from covewatch.api.schemas import ApiModel
+from covewatch.flags.rules import ModerationDecision
 from covewatch.hazards.schemas import Hazard
 from covewatch.marinas.schemas import FuelReport
-from covewatch.moderation.rules import ModerationDecision
 
 
 class ModerationDecisionCreate(ApiModel):

@@ -4,11 +4,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.service import lock_user
+from covewatch.flags.models import ModeratedItem
+from covewatch.flags.rules import ModerationDecision, apply_decision
 from covewatch.hazards.access import get_hazard
 from covewatch.hazards.revisions import record_hazard_change
 from covewatch.marinas.service import lock_fuel_report
-from covewatch.moderation.models import ModeratedItem, ModerationLogEntry
-from covewatch.moderation.rules import ModerationDecision, apply_decision
+from covewatch.moderation.models import ModerationLogEntry
 
 
 async def moderate_hazard(

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from covewatch.moderation.rules import ModerationDecision, ModerationState, apply_decision, apply_flag
+from covewatch.flags.rules import ModerationDecision, ModerationState, apply_decision, apply_flag
 from tests.fakes.clock import START_TIME
 
 NOW = START_TIME + timedelta(hours=1)

@@ -7,8 +7,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.models import User, UserRole
+from covewatch.flags.rules import AUTO_HIDE_FLAG_COUNT
 from covewatch.mail.sender import MailDeliveryError, MailMessage, MailSender
-from covewatch.moderation.rules import AUTO_HIDE_FLAG_COUNT
 
 logger = logging.getLogger(__name__)
 

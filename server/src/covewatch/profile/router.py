@@ -3,12 +3,12 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from covewatch.accounts import service
-from covewatch.accounts.deletion import delete_account
 from covewatch.accounts.schemas import User, UserUpdate
 from covewatch.api.dependencies import NowDep
 from covewatch.api.sessions import SessionDep
 from covewatch.auth.dependencies import UserDep
 from covewatch.photos.http import PhotoStorageDep
+from covewatch.profile.deletion import delete_account
 
 router = APIRouter(tags=["account"])
 

@@ -10,10 +10,10 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from covewatch.api.body_limit import BodyLimitError
 from covewatch.api.schemas import ErrorResponse
 from covewatch.api.validation_messages import build_field_errors
 from covewatch.errors import ApiError, InvalidInputError, NotFoundError, ServiceUnavailableError
+from covewatch.middleware.body_limit import BodyLimitError
 from covewatch.request_ids import REQUEST_ID_HEADER, current_request_id
 
 logger = logging.getLogger(__name__)
