@@ -64,8 +64,9 @@ describe('map without a connection', () => {
     testContext.advanceClock(3.5 * 24 * 3_600_000)
     await testContext.restartApp()
 
-    expect(await screen.findByText('Hazards last updated 3 days ago')).toBeOnTheScreen()
+    expect(await screen.findByText('3 d old')).toBeOnTheScreen()
     expect(screen.getByText('Offline – showing cached area')).toBeOnTheScreen()
+    expect(screen.getByLabelText(/Hazards last updated 3 days ago/)).toBeOnTheScreen()
   })
 
   it('shows the offline banner when the device is online but requests fail', async () => {

@@ -24,7 +24,7 @@ describe('radar', () => {
 
     await adjustScrubber('Radar time', 'decrement')
 
-    expect(map.listTileOverlays()).toEqual([expect.not.objectContaining(newestOverlay)])
+    await waitFor(() => expect(map.listTileOverlays()).toEqual([expect.not.objectContaining(newestOverlay)]))
   })
 
   it('plays from the oldest frame', async () => {

@@ -19,7 +19,7 @@ export function ContourLegend({ style }: ContourLegendProps): ReactNode {
       {CONTOUR_STYLES.map(({ color, label, width }) => (
         <View key={label} style={styles.entry}>
           <View style={[styles.swatch, { backgroundColor: colors[color], height: width }]} />
-          <AppText maxFontSizeMultiplier={1.3} variant="footnote">
+          <AppText isCompact variant="footnote">
             {label}
           </AppText>
         </View>

@@ -27,14 +27,14 @@ export function DepthReadout({ point, trailing }: DepthReadoutProps): ReactNode 
   return (
     <Row leading={!isNarrowWindow && <IconTile icon={Crosshair} />} trailing={trailing}>
       <View accessible>
-        <AppText maxFontSizeMultiplier={1.2} variant="figureLarge">
+        <AppText isCompact variant="figureLarge">
           {figure}
-          {suffix && <AppText maxFontSizeMultiplier={1.2} variant="bodyStrong">{` ${suffix}`}</AppText>}
+          {suffix && <AppText isCompact variant="bodyStrong">{` ${suffix}`}</AppText>}
         </AppText>
-        <AppText maxFontSizeMultiplier={1.3} variant="caption">
+        <AppText isCompact variant="caption">
           {detail}
         </AppText>
-        <AppText color="textMuted" maxFontSizeMultiplier={1.3} variant="footnote">
+        <AppText color="textMuted" isCompact variant="footnote">
           Where you tapped · Not for navigation
         </AppText>
       </View>

@@ -2,7 +2,6 @@ import type { MapPadding, MapViewHandle } from '@/types/map'
 import { Divider } from '@components/Lists/Divider'
 import { MAX_MAP_ZOOM } from '@constants/map'
 import type { LocalHazard } from '@domain/entities/Hazard'
-import { clusterHazards } from '@domain/entities/HazardCluster'
 import { getCameraForBounds, type MapSize } from '@domain/entities/MapCamera'
 import { expandBounds, getEnclosingBounds, type Position } from '@domain/entities/Position'
 import { DepthReadout } from '@features/DepthChart/DepthReadout'
@@ -17,10 +16,10 @@ import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import clamp from 'lodash/clamp'
 import compact from 'lodash/compact'
-import round from 'lodash/round'
 import { useMemo, useRef, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { ClusterSheet } from './ClusterSheet'
+import { useHazardClusters } from './hooks/useHazardClusters'
 import { useMapCamera } from './hooks/useMapCamera'
 import { useRadarZoom } from './hooks/useRadarZoom'
 import { useVisibleMarinas } from './hooks/useVisibleMarinas'
@@ -35,10 +34,10 @@ import {
 
 const CLUSTER_MARGIN_RATIO = 0.25
 const MAX_CLUSTER_ZOOM_STEP = 3
-// About 100 m, so that the clusters are not computed again for every GPS fix.
-const CLUSTER_POSITION_DECIMALS = 3
 
 type HazardMapProps = {
+  /** The parts of `size` that lie under notices and buttons. */
+  coveredInsets: MapPadding
   depthSelection: DepthSelection
   onLongPress: (position: Position) => void
   padding: MapPadding
@@ -47,36 +46,36 @@ type HazardMapProps = {
   size: MapSize
 }
 
-export function HazardMap({ depthSelection, onLongPress, padding, radar, size }: HazardMapProps): ReactNode {
-  const { hazardIndexStore, mapStore } = useDependencies()
+export function HazardMap({
+  coveredInsets,
+  depthSelection,
+  onLongPress,
+  padding,
+  radar,
+  size
+}: HazardMapProps): ReactNode {
+  const { mapStore } = useDependencies()
   const mapRef = useRef<MapViewHandle>(null)
-  const initialCamera = useMapCamera(mapRef, size)
-  const hazardIndex = useStore(hazardIndexStore)
+  const initialCamera = useMapCamera(mapRef, size, coveredInsets)
   const viewport = useStore(mapStore, state => state.viewport)
   const { fix, isStale } = useLocationFix({ isPausedUnderway: true })
   const [listedHazards, setListedHazards] = useState<LocalHazard[]>()
 
-  const userLat = fix ? round(fix.position.lat, CLUSTER_POSITION_DECIMALS) : null
-  const userLng = fix ? round(fix.position.lng, CLUSTER_POSITION_DECIMALS) : null
-  const clusters = useMemo(() => {
-    const userPosition = userLat === null || userLng === null ? null : { lat: userLat, lng: userLng }
-
-    return viewport ? clusterHazards(hazardIndex, viewport, userPosition) : []
-  }, [hazardIndex, userLat, userLng, viewport])
+  const clusters = useHazardClusters(viewport, fix?.position)
   const marinas = useVisibleMarinas(viewport)
   const markers = useMemo(
     () => [...clusters.map(buildClusterMarker), ...marinas.map(buildMarinaMarker)],
     [clusters, marinas]
   )
-  const radarOverlay = radar.status === 'ready' ? radar.player.overlay : undefined
+  const radarOverlays = radar.status === 'ready' ? radar.player.overlays : undefined
   // At the radar's zoom, a cluster would cover the position that the rain is judged against.
   const userMarker = fix && {
     ...buildUserMarker(fix.position, isStale),
-    zIndex: radarOverlay ? MARKER_Z_INDEX.selected : MARKER_Z_INDEX.user
+    zIndex: radarOverlays ? MARKER_Z_INDEX.selected : MARKER_Z_INDEX.user
   }
   useRadarZoom(mapRef, radar.status)
 
-  const theme = useTheme()
+  const { colors } = useTheme()
   const { zones } = useVisibleZones()
   const [openedZoneId, setOpenedZoneId] = useState<string>()
   const openedZone = zones?.find(({ id }) => id === openedZoneId)
@@ -135,10 +134,10 @@ export function HazardMap({ depthSelection, onLongPress, padding, radar, size }:
         onPress={selectPoint}
         onViewportChange={nextViewport => mapStore.setState({ viewport: nextViewport })}
         padding={padding}
-        polygons={zones?.map(zone => buildZonePolygon(zone, theme))}
+        polygons={zones?.map(zone => buildZonePolygon(zone, colors.mapZone))}
         ref={mapRef}
         testID="hazard-map"
-        tileOverlays={radarOverlay && [radarOverlay]}
+        tileOverlays={radarOverlays}
       />
       {listedHazards && <ClusterSheet hazards={listedHazards} onClose={() => setListedHazards(undefined)} />}
       {openedZone && (

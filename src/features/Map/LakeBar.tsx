@@ -3,6 +3,7 @@ import { Touchable } from '@components/Buttons/Touchable'
 import { Row } from '@components/Layout/Row'
 import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET_SIZE, type Theme } from '@constants/theme'
 import { LevelBadge } from '@features/Levels/LevelBadge'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useStyles, useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import Search from 'lucide-react-native/icons/search'
@@ -13,6 +14,7 @@ import { useVisibleLake } from './hooks/useVisibleLake'
 export function LakeBar(): ReactNode {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
+  const isNarrow = useIsNarrowWindow()
   const visibleLake = useVisibleLake()
 
   return (
@@ -22,12 +24,12 @@ export function LakeBar(): ReactNode {
         onPress={() => router.navigate('/lake-search')}
         style={styles.searchButton}
       >
-        <Row leading={<Search color={colors.text} size={22} />} style={styles.searchRow}>
+        <Row leading={<Search color={colors.text} size={isNarrow ? 18 : 22} />} style={styles.searchRow}>
           <AppText
             color={visibleLake ? 'text' : 'textMuted'}
-            maxFontSizeMultiplier={1.4}
+            isCompact
             numberOfLines={1}
-            variant="bodyStrong"
+            variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
           >
             {visibleLake?.name ?? 'Search lakes'}
           </AppText>

@@ -2,6 +2,7 @@ import type { MapViewport, MapViewProps } from '@/types/map'
 import { SPACING } from '@constants/theme'
 import { ContourLegend } from '@features/DepthChart/ContourLegend'
 import { buildContourPolyline } from '@features/DepthChart/contourStyles'
+import { MissingChartBadge } from '@features/DepthChart/MissingChartBadge'
 import { useDepthOverlays } from '@features/DepthChart/useDepthOverlays'
 import { useDependencies } from '@hooks/useDependencies'
 import { useSetting } from '@hooks/useSetting'
@@ -10,10 +11,9 @@ import unionBy from 'lodash/unionBy'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
-import { LayerNotice } from './LayerNotice'
 
 export type LakeMapProps = Omit<MapViewProps, 'isSatellite' | 'theme' | 'waterPolygons'> & {
-  /** False for a screen that says in its own banners when the depth chart is missing. */
+  /** False for a screen that says in its own notices when the depth chart is missing. */
   hasDepthNotice?: boolean
 }
 
@@ -58,9 +58,7 @@ export function LakeMap({
         {...mapViewProps}
       />
       {depthCharts.contourLines && <ContourLegend style={[styles.legend, { bottom }]} />}
-      {hasDepthNotice && depthCharts.isUnavailable && (
-        <LayerNotice layerName="depthChart" style={[styles.notice, { bottom }]} />
-      )}
+      {hasDepthNotice && depthCharts.isUnavailable && <MissingChartBadge style={[styles.notice, { bottom }]} />}
     </>
   )
 }

@@ -43,7 +43,7 @@ export function LocateButton(): ReactNode {
         icon={isFollowing ? LocateFixed : Locate}
         isFloating
         label="Show my position"
-        onPress={locateUser}
+        onPress={() => locateUser().catch(showError)}
       />
       {isHelpOpen && (
         <ConfirmSheet

@@ -14,11 +14,13 @@ import { LocateButton } from './LocateButton'
 
 // Raises buttons above Google's logo on the left and the contour legend in the middle.
 const BOTTOM_CLEARANCE = 20
-// With less map than this above the sheet, a column of buttons would reach the banners.
-const MIN_COLUMN_MAP_HEIGHT = 420
+
+export const ACTION_ROW_HEIGHT = SPACING.lg + BOTTOM_CLEARANCE + TOUCH_TARGET_SIZE
 
 type MapActionsProps = {
   isRadarOn: boolean
+  /** Lays the buttons out in one row instead of two columns. */
+  isRow: boolean
   /** The buttons ride on the sheet up to this height; above it the sheet covers them. */
   maxOffset: number
   onReport: () => void
@@ -29,6 +31,7 @@ type MapActionsProps = {
 
 export function MapActions({
   isRadarOn,
+  isRow,
   maxOffset,
   onReport,
   onToggleRadar,
@@ -38,7 +41,6 @@ export function MapActions({
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
   const isNarrow = useIsNarrowWindow()
-  const isShort = screenHeight - maxOffset < MIN_COLUMN_MAP_HEIGHT
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -Math.min(screenHeight - sheetTop.get(), maxOffset) }]
   }))
@@ -49,7 +51,7 @@ export function MapActions({
         <HelpButton size={TOUCH_TARGET_SIZE} style={styles.helpButton} />
         <UnderwayButton />
       </View>
-      <View style={[styles.group, isShort && (isNarrow ? styles.narrowRow : styles.row)]}>
+      <View style={[styles.group, isRow && (isNarrow ? styles.narrowRow : styles.row)]}>
         <IconButton
           color={isRadarOn ? 'onPrimary' : 'text'}
           icon={Radar}

@@ -16,9 +16,14 @@ import { HazardMap } from './HazardMap'
 import { useStartReport } from './hooks/useStartReport'
 import { LakeBar } from './LakeBar'
 import { LayersSheet } from './Layers/LayersSheet'
-import { MapActions } from './MapActions'
-import { MapBanners } from './MapBanners'
-import { NearbySheet, useSheetHeights } from './Nearby/NearbySheet'
+import { ACTION_ROW_HEIGHT, MapActions } from './MapActions'
+import { NearbySheet } from './Nearby/NearbySheet'
+import { useSheetHeights } from './Nearby/useSheetHeights'
+import { MapNotices } from './Notices/MapNotices'
+import { UnsentWorkNotice } from './Notices/UnsentWorkNotice'
+
+// With less map than this above the sheet, a column of buttons would reach the notices.
+const MIN_COLUMN_MAP_HEIGHT = 420
 
 export function MapScreen(): ReactNode {
   const windowSize = useWindowDimensions()
@@ -28,16 +33,25 @@ export function MapScreen(): ReactNode {
   const { radar, toggleRadar } = useRadar()
   const depthSelection = useDepthPoint()
   const accessory = useLayoutSize()
+  const notices = useLayoutSize()
   const sheetHeights = useSheetHeights(screenHeight - topBarBottom, accessory.height)
   const sheetTop = useSharedValue(screenHeight - sheetHeights.half)
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(false)
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false)
   const { reportAtPosition, reportHere } = useStartReport()
   const padding = { bottom: isSheetCollapsed ? sheetHeights.collapsed : sheetHeights.half, top: topBarBottom }
+  const hasActionRow = screenHeight - sheetHeights.half < MIN_COLUMN_MAP_HEIGHT
+  // Notices are not padding, or the map would shift with each one. A lake's caution arrives after the camera has moved,
+  // so there is always room for one.
+  const coveredInsets = {
+    bottom: hasActionRow ? ACTION_ROW_HEIGHT : 0,
+    top: Math.max(notices.height, TOUCH_TARGET_SIZE)
+  }
 
   return (
     <Screen background="mapLand" isFullBleed>
       <HazardMap
+        coveredInsets={coveredInsets}
         depthSelection={depthSelection}
         onLongPress={reportAtPosition}
         padding={padding}
@@ -49,10 +63,14 @@ export function MapScreen(): ReactNode {
           <LakeBar />
           <IconButton icon={Layers} isFloating label="Map layers" onPress={() => setIsLayersSheetOpen(true)} />
         </View>
-        <MapBanners />
+        <View onLayout={notices.onLayout} style={styles.notices}>
+          <MapNotices />
+          <UnsentWorkNotice />
+        </View>
       </View>
       <MapActions
         isRadarOn={radar.status !== 'off'}
+        isRow={hasActionRow}
         maxOffset={sheetHeights.half}
         onReport={reportHere}
         onToggleRadar={toggleRadar}
@@ -76,6 +94,7 @@ export function MapScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  notices: { pointerEvents: 'box-none' },
   topBar: { flexDirection: 'row', gap: SPACING.sm },
-  topOverlay: { gap: SPACING.sm, left: SPACING.lg, pointerEvents: 'box-none', position: 'absolute', right: SPACING.lg }
+  topOverlay: { left: SPACING.lg, pointerEvents: 'box-none', position: 'absolute', right: SPACING.lg }
 })

@@ -72,7 +72,7 @@ export function buildClusterMarker({ hazards, seed }: HazardCluster): MapMarker 
   }
 }
 
-export function buildMarinaMarker({ id, lat, lng, name }: LocalMarina): MapMarker {
+export function buildMarinaMarker({ id, lat, lng, name }: Pick<LocalMarina, 'id' | 'lat' | 'lng' | 'name'>): MapMarker {
   return {
     accessibilityLabel: `Marina pin, ${name}`,
     id,

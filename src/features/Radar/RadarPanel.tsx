@@ -34,12 +34,13 @@ export function RadarPanel({ radar }: RadarPanelProps): ReactNode {
 
   return (
     <AccessoryPanel>
-      {radar.status === 'loading' && <Banner icon={RadarIcon} title="Loading radar…" tone="info" />}
+      {radar.status === 'loading' && <Banner icon={RadarIcon} isCompact title="Loading radar…" tone="info" />}
       {radar.status === 'unavailable' && (
         <Banner
           action={radar.failure === 'offline' ? undefined : { label: 'Retry', onPress: radar.retry }}
           description={FAILURE_DESCRIPTIONS[radar.failure]}
           icon={CloudOff}
+          isCompact
           title="Radar unavailable"
           tone="warning"
         />
@@ -78,10 +79,10 @@ function RadarControls({ player }: RadarControlsProps): ReactNode {
           valueText={`${formatFrameTime(frame)}, ${formatFrameAge(frame, now)}`}
         >
           <View style={styles.spacedRow}>
-            <AppText maxFontSizeMultiplier={1.3} variant="bodyStrong">
+            <AppText isCompact variant="bodyStrong">
               Radar {formatFrameTime(frame)}
             </AppText>
-            <AppText color={isNewestFrame ? 'textMuted' : 'caution'} maxFontSizeMultiplier={1.3} variant="caption">
+            <AppText color={isNewestFrame ? 'textMuted' : 'caution'} isCompact variant="caption">
               {isFrameLoading ? 'Loading…' : formatFrameAge(frame, now)}
             </AppText>
           </View>

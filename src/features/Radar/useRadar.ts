@@ -16,6 +16,7 @@ import { useQuery } from '@tanstack/react-query'
 import { buildPollingOptions, hasLastFetchFailed } from '@utils/queryState'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
+import { useDrawnFrames } from './useDrawnFrames'
 import { useRadarProbe } from './useRadarProbe'
 
 const POLL_INTERVAL_MS = 120_000
@@ -28,7 +29,7 @@ export type RadarPlayer = {
   /** True until a tile of `frame` has loaded. */
   isFrameLoading: boolean
   isPlaying: boolean
-  overlay: TileOverlay
+  overlays: TileOverlay[]
   page: RadarFramePage
   selectFrame: (frameIndex: number) => void
   togglePlayback: () => void
@@ -71,6 +72,7 @@ function useRadarState(playback: Playback | null, setPlayback: (playback: Playba
   const frameIndex = findFrameIndex(frames, playback?.frameId)
   const frame = frames[frameIndex]
   const { hasProbeFailed, probe } = useRadarProbe(frame?.id)
+  const drawnFrames = useDrawnFrames(frames, hasProbeFailed ? undefined : frame?.id, probe.isSuccess)
   const isAdvancing = playback?.isPlaying === true && isFocused && probe.isSuccess
   const nextFrameId = (frames[frameIndex + 1] ?? frames[0])?.id
   const durationMs = frameIndex === frames.length - 1 ? NEWEST_FRAME_DURATION_MS : FRAME_DURATION_MS
@@ -107,7 +109,10 @@ function useRadarState(playback: Playback | null, setPlayback: (playback: Playba
       frameIndex,
       isFrameLoading: probe.isPending,
       isPlaying: playback.isPlaying,
-      overlay: { urlTemplate: apiUrl + frame.tileUrlTemplate, zIndex: OVERLAY_Z_INDEX.radar },
+      overlays: drawnFrames.map(({ tileUrlTemplate }) => ({
+        urlTemplate: apiUrl + tileUrlTemplate,
+        zIndex: OVERLAY_Z_INDEX.radar
+      })),
       page,
       selectFrame: index =>
         setPlayback(index === frames.length - 1 ? INITIAL_PLAYBACK : { frameId: frames[index]?.id, isPlaying: false }),

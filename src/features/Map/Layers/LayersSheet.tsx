@@ -14,6 +14,9 @@ export function LayersSheet({ onClose }: LayersSheetProps): ReactNode {
 
   return (
     <ModalSheet onClose={onClose} title="Map layers">
+      <AppText color="textMuted" variant="caption">
+        Not for navigation.{lake?.source && ` Shoreline: ${lake.source}.`}
+      </AppText>
       <BaseMapPicker />
       {lake?.supported && (
         <>
@@ -25,9 +28,6 @@ export function LayersSheet({ onClose }: LayersSheetProps): ReactNode {
         Pins
       </AppText>
       <PinLegend />
-      <AppText color="textMuted" variant="caption">
-        Not for navigation.{lake?.source && ` Shoreline: ${lake.source}.`}
-      </AppText>
     </ModalSheet>
   )
 }

@@ -23,12 +23,7 @@ export function DistanceLabel({ from, to }: DistanceLabelProps): ReactNode {
           <Navigation2 color={colors.textMuted} size={18} />
         </View>
       )}
-      <AppText
-        aria-label={formatOffset(from, to, distanceUnit)}
-        maxFontSizeMultiplier={1.4}
-        style={styles.distance}
-        variant="figure"
-      >
+      <AppText aria-label={formatOffset(from, to, distanceUnit)} style={styles.distance} variant="figure">
         {formatDistance(distanceMeters, distanceUnit)}
       </AppText>
     </View>

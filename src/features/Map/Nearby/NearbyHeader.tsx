@@ -29,18 +29,18 @@ export function NearbyHeader({ hazardCount, isExpanded, onPress, origin }: Nearb
       <View style={styles.titleRow}>
         <AppText variant="heading">{origin?.kind === 'lake' ? 'Lake hazards' : 'Hazards near you'}</AppText>
         {hazardCount > 0 && (
-          <AppText color="textMuted" variant="caption">
+          <AppText color="textMuted" isCompact variant="caption">
             {hazardCount.toLocaleString('en-US')} within {formatDistance(NEARBY_RADIUS_METERS, distanceUnit)}
           </AppText>
         )}
       </View>
       {origin?.kind === 'lake' && (
-        <AppText color="textMuted" numberOfLines={1} variant="caption">
+        <AppText color="textMuted" isCompact numberOfLines={1} variant="caption">
           From the middle of {origin.lake.name}
         </AppText>
       )}
       {fixWarning && (
-        <AppText color="danger" variant="captionStrong">
+        <AppText color="danger" isCompact variant="captionStrong">
           {fixWarning}
         </AppText>
       )}

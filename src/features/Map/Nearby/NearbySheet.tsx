@@ -1,38 +1,15 @@
-import { Divider } from '@components/Lists/Divider'
 import { FLOATING_SHADOW, RADIUS, SPACING, type Theme } from '@constants/theme'
-import type { LocalHazard } from '@domain/entities/Hazard'
-import { countNearbyHazards, findNearbyHazards } from '@domain/entities/HazardIndex'
-import { HazardRow } from '@features/Hazards/HazardRow'
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet'
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
+import { useBackButton } from '@hooks/useBackButton'
 import { useDependencies } from '@hooks/useDependencies'
-import { useNow } from '@hooks/useNow'
 import { useStyles } from '@hooks/useTheme'
-import { useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
-import { useStore } from 'zustand'
-import { useNearbyOrigin } from '../hooks/useNearbyOrigin'
-import { DistanceLabel } from './DistanceLabel'
-import { NearbyEmptyState } from './NearbyEmptyState'
-import { NearbyHeader } from './NearbyHeader'
+import { NearbyList } from './NearbyList'
+import { HANDLE_HEIGHT, type SheetHeights } from './useSheetHeights'
 
-const PAGE_SIZE = 30
-const HANDLE_HEIGHT = 16
-const HEADER_HEIGHT = 44
-const HALF_HEIGHT = 244
-const MAX_HALF_HEIGHT_RATIO = 0.36
-const MIN_SNAP_DISTANCE = 8
 const SNAP_INDEX = { collapsed: 0, full: 2, half: 1 }
-
-type SheetHeights = Record<keyof typeof SNAP_INDEX, number>
-
-/** `accessoryHeight` is that of the sheet's accessory, which is visible at every snap point. */
-export function useSheetHeights(availableHeight: number, accessoryHeight: number): SheetHeights {
-  const collapsed = HANDLE_HEIGHT + accessoryHeight + HEADER_HEIGHT * Math.min(useWindowDimensions().fontScale, 2)
-  const half = Math.round(Math.min(HALF_HEIGHT, availableHeight * MAX_HALF_HEIGHT_RATIO))
-
-  return { collapsed, full: availableHeight, half: Math.max(half, collapsed + MIN_SNAP_DISTANCE) }
-}
 
 type NearbySheetProps = {
   /** Shown above the list's header. */
@@ -43,74 +20,77 @@ type NearbySheetProps = {
 }
 
 export function NearbySheet({ accessory, heights, onCollapsedChange, sheetTop }: NearbySheetProps): ReactNode {
-  const styles = useStyles(buildStyles)
+  const { mapStore } = useDependencies()
   const sheetRef = useRef<BottomSheet>(null)
   const [isExpanded, setIsExpanded] = useState(false)
+
+  function toggleSheet(): void {
+    sheetRef.current?.snapToIndex(isExpanded ? SNAP_INDEX.half : SNAP_INDEX.full)
+  }
 
   function trackSnapIndex(snapIndex: number): void {
     setIsExpanded(snapIndex === SNAP_INDEX.full)
     onCollapsedChange(snapIndex === SNAP_INDEX.collapsed)
   }
 
+  useBackButton(isExpanded, toggleSheet)
+
+  // The expanded sheet would cover the lake or the zone that the user has asked to see.
+  useEffect(
+    () =>
+      mapStore.subscribe(({ focus }, previousState) => {
+        if (isExpanded && focus !== previousState.focus) {
+          sheetRef.current?.snapToIndex(SNAP_INDEX.half)
+        }
+      }),
+    [isExpanded, mapStore]
+  )
+
   return (
     <BottomSheet
       accessible={false}
       animatedPosition={sheetTop}
       animateOnMount={false}
-      backgroundStyle={styles.background}
+      backgroundComponent={SheetBackground}
       enableDynamicSizing={false}
-      handleIndicatorStyle={styles.handleIndicator}
-      handleStyle={styles.handle}
+      handleComponent={SheetHandle}
       index={SNAP_INDEX.half}
       onChange={trackSnapIndex}
       ref={sheetRef}
       snapPoints={[heights.collapsed, heights.half, heights.full]}
     >
       {accessory}
-      <NearbyList
-        isExpanded={isExpanded}
-        onToggle={() => sheetRef.current?.snapToIndex(isExpanded ? SNAP_INDEX.half : SNAP_INDEX.full)}
-      />
+      <NearbyList isExpanded={isExpanded} onToggle={toggleSheet} />
     </BottomSheet>
   )
 }
 
-type NearbyListProps = { isExpanded: boolean; onToggle: () => void }
-
-function NearbyList({ isExpanded, onToggle }: NearbyListProps): ReactNode {
-  const { hazardIndexStore } = useDependencies()
+// The library's own background and handle are screen-reader stops without an action.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   const styles = useStyles(buildStyles)
-  const hazardIndex = useStore(hazardIndexStore)
-  const origin = useNearbyOrigin()
-  const now = useNow()
-  const [rowLimit, setRowLimit] = useState(PAGE_SIZE)
-  const hazards = origin ? findNearbyHazards(hazardIndex, origin.position, rowLimit) : []
-  const hazardCount = origin ? countNearbyHazards(hazardIndex, origin.position) : 0
+
+  return <View style={[style, styles.background]} />
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles(buildStyles)
 
   return (
-    <>
-      <NearbyHeader hazardCount={hazardCount} isExpanded={isExpanded} onPress={onToggle} origin={origin} />
-      <BottomSheetFlatList<LocalHazard>
-        contentContainerStyle={styles.listContent}
-        data={hazards}
-        ItemSeparatorComponent={Divider}
-        keyExtractor={hazard => hazard.id}
-        ListEmptyComponent={<NearbyEmptyState origin={origin?.position} />}
-        onEndReached={() => setRowLimit(hazards.length + PAGE_SIZE)}
-        renderItem={({ item }) => (
-          <HazardRow hazard={item} now={now} trailing={origin && <DistanceLabel from={origin.position} to={item} />} />
-        )}
-        testID="nearby-list"
-        windowSize={3}
-      />
-    </>
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
   )
 }
 
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    background: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet, boxShadow: FLOATING_SHADOW },
-    handle: { height: HANDLE_HEIGHT, padding: 0, paddingTop: SPACING.sm },
-    handleIndicator: { backgroundColor: colors.controlBorder, width: 40 },
-    listContent: { paddingHorizontal: SPACING.lg }
+    background: {
+      backgroundColor: colors.surface,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      boxShadow: FLOATING_SHADOW,
+      pointerEvents: 'none'
+    },
+    handle: { alignItems: 'center', height: HANDLE_HEIGHT, paddingTop: SPACING.sm },
+    handleIndicator: { backgroundColor: colors.controlBorder, borderRadius: 2, height: 4, width: 40 }
   })

@@ -1,29 +1,29 @@
-import type { MapCamera, MapViewHandle } from '@/types/map'
+import type { MapCamera, MapPadding, MapViewHandle } from '@/types/map'
 import { UNITED_STATES_CAMERA } from '@constants/map'
-import { getCameraForBounds, type MapSize } from '@domain/entities/MapCamera'
-import { expandBounds, type Bounds } from '@domain/entities/Position'
+import type { MapSize } from '@domain/entities/MapCamera'
+import type { Bounds } from '@domain/entities/Position'
 import { useChosenLake } from '@hooks/useChosenLake'
 import { useDependencies } from '@hooks/useDependencies'
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react'
 import { useStore } from 'zustand'
+import { fitCameraToLake } from '../fitCameraToLake'
 
 const USER_ZOOM = 15
 const MIN_FOLLOW_ZOOM = 13.5
-const LAKE_MARGIN_RATIO = 0.06
 
 /** Moves the map to each new focus, and with the user while following and not underway. Returns the initial camera. */
-export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapSize): MapCamera {
+export function useMapCamera(
+  mapRef: RefObject<MapViewHandle | null>,
+  size: MapSize,
+  coveredInsets: MapPadding
+): MapCamera {
   const { locationStore, mapStore } = useDependencies()
   const chosenLake = useChosenLake()
   const focus = useStore(mapStore, state => state.focus)
   const isFollowingUser = useStore(mapStore, state => state.isFollowingUser)
 
-  function getLakeCamera(bounds: Bounds): MapCamera {
-    return getCameraForBounds(expandBounds(bounds, LAKE_MARGIN_RATIO), size)
-  }
-
   const showLake = useEffectEvent((bounds: Bounds) => {
-    const { center, zoom } = getLakeCamera(bounds)
+    const { center, zoom } = fitCameraToLake(bounds, size, coveredInsets)
     mapRef.current?.moveCamera(center, zoom)
   })
 
@@ -52,7 +52,9 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, size: MapS
     return locationStore.subscribe(moveToFix)
   }, [focus, isFollowingUser, locationStore, mapRef, mapStore])
 
-  const [initialCamera] = useState(() => (chosenLake ? getLakeCamera(chosenLake.bounds) : UNITED_STATES_CAMERA))
+  const [initialCamera] = useState(() =>
+    chosenLake ? fitCameraToLake(chosenLake.bounds, size, coveredInsets) : UNITED_STATES_CAMERA
+  )
 
   return initialCamera
 }
