@@ -85,6 +85,12 @@ describe('faults', () => {
     expect(listSpokenMessages().at(-1)).toBe('No GPS signal. Hazard warnings are off.')
   })
 
+  it('says at the start that the app must stay open', async () => {
+    await startTrip()
+
+    expect(listSpokenMessages()).toContain('Hazard warnings on. Keep the app open.')
+  })
+
   it('says that warnings stop in the background', async () => {
     const testContext = await startTrip()
 

@@ -53,7 +53,7 @@ export function InstrumentPanel({ onMark, track, voice }: InstrumentPanelProps):
           <AppText
             adjustsFontSizeToFit
             color="onReport"
-            maxFontSizeMultiplier={1.3}
+            isCompact
             numberOfLines={1}
             style={styles.markLabel}
             variant="heading"

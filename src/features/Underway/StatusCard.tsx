@@ -4,6 +4,7 @@ import { Card } from '@components/Layout/Card'
 import { Row } from '@components/Layout/Row'
 import { FLOATING_SHADOW, SPACING } from '@constants/theme'
 import type { UnderwayStatus } from '@domain/underway/UnderwayStatus'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useLocationAccess } from '@hooks/useLocationAccess'
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
@@ -60,6 +61,7 @@ type StatusCardProps = { status: UnderwayStatus }
 export function StatusCard({ status }: StatusCardProps): ReactNode {
   const { colors } = useTheme()
   const { enableAction } = useLocationAccess()
+  const isNarrow = useIsNarrowWindow()
   const { description, icon: Icon, title } = STATUS_MESSAGES[status]
   const isFault = status !== 'active' && status !== 'acquiringSignal'
 
@@ -67,10 +69,10 @@ export function StatusCard({ status }: StatusCardProps): ReactNode {
     <Card style={[styles.card, isFault && { backgroundColor: colors.warningTint }]}>
       <Row leading={<Icon color={isFault ? colors.warning : colors.primary} size={32} />} style={styles.row}>
         <View accessible role="status">
-          <AppText color={isFault ? 'warning' : 'text'} maxFontSizeMultiplier={1.3} variant="heading">
+          <AppText color={isFault ? 'warning' : 'text'} isCompact variant="heading">
             {title}
           </AppText>
-          <AppText color={isFault ? 'warning' : 'textMuted'} maxFontSizeMultiplier={1.3}>
+          <AppText color={isFault ? 'warning' : 'textMuted'} isCompact variant={isNarrow ? 'caption' : 'body'}>
             {description}
           </AppText>
         </View>

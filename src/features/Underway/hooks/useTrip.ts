@@ -10,7 +10,7 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useSetting } from '@hooks/useSetting'
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { usePauseNotice } from './usePauseNotice'
 import type { Voice } from './useVoice'
 
@@ -20,6 +20,7 @@ export function useTrip(speakMessage: Voice['speakMessage']): TripState {
   const distanceUnit = useSetting('distanceUnit')
   const isForeground = useIsForeground()
   const [trip, setTrip] = useState(INITIAL_TRIP_STATE)
+  const hasAnnouncedStartRef = useRef(false)
   const [monitor] = useState(() =>
     createTripMonitor({
       getHazardIndex: hazardIndexStore.getState,
@@ -47,7 +48,9 @@ export function useTrip(speakMessage: Voice['speakMessage']): TripState {
       speakMessage('No GPS signal. Hazard warnings are off.')
       notificationAsync(NotificationFeedbackType.Warning).catch(errorReporter.captureError)
     } else {
-      speakMessage('Hazard warnings on.', { isUrgent: true })
+      const message = hasAnnouncedStartRef.current ? 'Hazard warnings on.' : 'Hazard warnings on. Keep the app open.'
+      hasAnnouncedStartRef.current = true
+      speakMessage(message, { isUrgent: true })
     }
   })
   usePauseNotice(speakMessage)
