@@ -12,5 +12,6 @@ test('map', async ({ openApp, page, saveScreenshot }) => {
   await openApp()
 
   await expect(page.getByText(/\d+ within 5/)).toBeVisible()
+  await expect(page.getByText('Thunderstorms possible')).toBeVisible()
   await saveScreenshot('map')
 })

@@ -1,35 +1,55 @@
+import { expect } from '@playwright/test'
 import { LOON_POND_POSITION } from '../../dev/demoPositions'
 import { pressButton, waitForHazards, waitForText } from './support/actions'
 import { test } from './support/fixtures'
+import { pauseRequests } from './support/pauseRequests'
 
-test('map with the expanded list', async ({ openApp, page, saveScreenshot }) => {
+const LAKE_SEARCH_URL = /\/v1\/lakes($|\?(lat|query)=)/
+
+test('map sheets', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
   await openApp()
   await waitForHazards(page)
 
+  await pressButton(page, /Thunderstorms possible/)
+  await saveScreenshot('map-notices')
+  await pressButton(page, 'Close sheet')
+  await pressButton(page, 'Map layers')
+  await saveScreenshot('map-layers')
+  await pressButton(page, 'Close sheet')
+  await updateSimulation({ accuracyMeters: 120 })
+  await waitForText(page, 'Weak GPS')
+  await saveScreenshot('map-weak-gps')
+  await updateSimulation({ accuracyMeters: 5 })
+  await expect(page.getByText('Weak GPS')).toBeHidden()
   await pressButton(page, /Hazards near you/)
+  await expect(page.getByRole('button', { expanded: true })).toBeVisible()
   await saveScreenshot('map-list')
 })
 
-test('map layers', async ({ openApp, page, saveScreenshot }) => {
-  await openApp()
-  await waitForHazards(page)
-
-  await pressButton(page, 'Map layers')
-  await saveScreenshot('map-layers')
-})
-
-test('map of an empty lake', async ({ openApp, page, saveScreenshot }) => {
+test('map of an empty lake, then of a cluster', async ({ backend, openApp, page, saveScreenshot }) => {
   await openApp({ position: LOON_POND_POSITION })
-
   await waitForText(page, 'No hazards reported here')
+  await waitForText(page, '0.4 ft high')
   await saveScreenshot('map-empty')
+
+  const author = await backend.createUser()
+  await author.reportHazard({ type: 'rock' })
+  await author.reportHazard({ type: 'stump' })
+  const cluster = page.getByLabel('Group of 2 hazards')
+  await cluster.dispatchEvent('click')
+  await cluster.dispatchEvent('click')
+  await cluster.dispatchEvent('click')
+  await waitForText(page, '2 hazards at this spot')
+  await saveScreenshot('map-cluster')
 })
 
-test('map while loading', async ({ openApp, page, saveScreenshot }) => {
+test('map while loading, during a weather outage', async ({ backend, openApp, page, saveScreenshot }) => {
+  await backend.setProvider('weather', { failureMode: 'unavailable' })
   await page.route('**/v1/lakes/*/hazards*', () => {})
   await openApp()
 
-  await waitForText(page, 'Heron Reservoir')
+  await waitForText(page, 'Loading hazards')
+  await waitForText(page, 'Forecast unavailable')
   await saveScreenshot('map-loading')
 })
 
@@ -38,26 +58,40 @@ test('map offline with nothing saved', async ({ openApp, page, saveScreenshot })
 
   await waitForText(page, 'Offline – showing cached area')
   await saveScreenshot('map-offline-empty')
+  await pressButton(page, 'Search lakes')
+  await waitForText(page, 'No connection')
+  await saveScreenshot('lake-search-error')
 })
 
 test('map without location', async ({ openApp, page, saveScreenshot }) => {
   await openApp({ locationPermission: 'denied' })
+  await waitForText(page, 'Your position isn’t known yet')
+  await saveScreenshot('map-no-lake')
 
   await pressButton(page, 'Search lakes')
   await pressButton(page, /Heron Reservoir/)
   await waitForHazards(page)
+  await waitForText(page, 'Thunderstorms possible')
   await saveScreenshot('map-no-location')
   await pressButton(page, 'Show my position')
   await waitForText(page, 'Location is off')
   await saveScreenshot('map-location-help')
 })
 
-test('lake search', async ({ openApp, page, saveScreenshot }) => {
+test('lake search', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
+  const resumeRequests = await pauseRequests(page, LAKE_SEARCH_URL)
   await openApp({ url: '/lake-search' })
-
-  await waitForText(page, 'Loon Pond')
-  await saveScreenshot('lake-search')
   await page.getByLabel('Lake name').fill('Zzyzx')
+  await expect(page.getByRole('progressbar').last()).toBeVisible()
+  await saveScreenshot('lake-search-loading')
+
+  await resumeRequests()
   await waitForText(page, 'No lakes found')
   await saveScreenshot('lake-search-empty')
+  await pressButton(page, 'Clear search')
+  await waitForText(page, 'Loon Pond')
+  await saveScreenshot('lake-search')
+  await updateSimulation({ isOnline: false })
+  await waitForText(page, 'showing lakes saved on this phone')
+  await saveScreenshot('lake-search-offline')
 })

@@ -28,6 +28,13 @@ async function waitForSoundHintRemoval(page: Page): Promise<void> {
   await expect(page.getByText('Turn the volume up')).toBeHidden()
 }
 
+async function setVisibility(page: Page, visibilityState: DocumentVisibilityState): Promise<void> {
+  await page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', { configurable: true, value })
+    document.dispatchEvent(new Event('visibilitychange'))
+  }, visibilityState)
+}
+
 test.use({ hasDemoHazards: false })
 
 // Headless Chromium has no voices, so it would fail each utterance.
@@ -44,7 +51,6 @@ test('underway trip', async ({ backend, openApp, page, saveScreenshot, updateSim
   await reportHazards(backend)
   await openApp({ ...CRUISING, position: getPositionAhead(-140), user: await backend.createUser() })
   await waitForHazards(page)
-  await saveScreenshot('underway-button')
 
   await pressButton(page, 'Underway')
   await waitForText(page, 'Keep a lookout')
@@ -93,6 +99,14 @@ test('underway with old or missing data', async ({ backend, openApp, page, saveS
   await page.reload()
   await waitForText(page, 'Hazards last updated 1 week ago')
   await saveScreenshot('underway-old-data')
+
+  await setVisibility(page, 'hidden')
+  await waitForText(page, 'Finding your position')
+  await saveScreenshot('underway-acquiring')
+  await setVisibility(page, 'visible')
+  await waitForText(page, 'Warnings were off')
+  await waitForText(page, 'Stump ahead')
+  await saveScreenshot('underway-resumed')
 })
 
 test('underway without location', async ({ openApp, page, saveScreenshot }) => {
@@ -131,16 +145,4 @@ test('underway with a toast', async ({ backend, openApp, page, saveScreenshot })
   await route.continue()
   await waitForText(page, 'Loon Pond is ready offline')
   await saveScreenshot('underway-toast')
-})
-
-test('help sheet', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
-  await openApp()
-  await pressButton(page, 'SOS, get help')
-  await waitForText(page, 'Nearest marina')
-  await saveScreenshot('help')
-
-  await updateSimulation({ hasGpsSignal: false })
-  await page.clock.setSystemTime(Date.now() + 130_000)
-  await waitForText(page, 'Your last known position')
-  await saveScreenshot('help-old-position')
 })

@@ -32,14 +32,14 @@ export function PositionReadout({ fix, lake }: PositionReadoutProps): ReactNode 
   return (
     <View>
       <View accessible style={[styles.position, { backgroundColor: isReliable ? colors.canvas : colors.warningTint }]}>
-        <AppText color={labelColor} variant="captionStrong">
+        <AppText color={labelColor} isCompact variant="captionStrong">
           Your {formatFixLabel(fix, now)}
           {!isFixRecent(fix, now) && ` · ${formatFixAge(fix, now)}`}
         </AppText>
-        <AppText maxFontSizeMultiplier={1.1} selectable style={isNarrow && styles.narrowFigure} variant="figureHero">
+        <AppText selectable style={isNarrow && styles.narrowFigure} variant="figureHero">
           {formatPosition(fix.position, '\n')}
         </AppText>
-        <AppText color={labelColor} selectable variant="caption">
+        <AppText color={labelColor} isCompact selectable variant="caption">
           {formatDecimalPosition(fix.position)} · {formatFixAccuracy(fix, distanceUnit)}
         </AppText>
       </View>

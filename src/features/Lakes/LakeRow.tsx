@@ -6,6 +6,7 @@ import { SPACING } from '@constants/theme'
 import type { Lake } from '@domain/entities/Lake'
 import { getDistanceMeters } from '@domain/entities/Position'
 import { formatDistance } from '@domain/formatting/formatDistance'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useRoundedPosition } from '@hooks/useRoundedPosition'
 import { useSetting } from '@hooks/useSetting'
 import { formatCount } from '@utils/formatCount'
@@ -20,11 +21,12 @@ type LakeRowProps = { lake: Lake; onPress: () => void }
 export function LakeRow({ lake, onPress }: LakeRowProps): ReactNode {
   const position = useRoundedPosition(POSITION_DECIMAL_COUNT)
   const distanceUnit = useSetting('distanceUnit')
+  const isNarrow = useIsNarrowWindow()
 
   return (
     <Touchable onPress={onPress}>
       <Row
-        leading={<IconTile icon={Waves} />}
+        leading={!isNarrow && <IconTile icon={Waves} />}
         style={styles.row}
         trailing={
           position && (

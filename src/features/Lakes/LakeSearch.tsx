@@ -15,6 +15,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLakeSearch } from './hooks/useLakeSearch'
 import { LakeRow } from './LakeRow'
@@ -54,7 +55,9 @@ export function LakeSearch({ onSelect }: LakeSearchProps): ReactNode {
           value={searchText}
         />
       </View>
-      <LakeResults onSelect={onSelect} searchText={searchText} />
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.results}>
+        <LakeResults onSelect={onSelect} searchText={searchText} />
+      </KeyboardAvoidingView>
     </>
   )
 }
@@ -65,9 +68,6 @@ function LakeResults({ onSelect, searchText }: LakeResultsProps): ReactNode {
   const insets = useSafeAreaInsets()
   const { error, isLoading, isLocalOnly, lakes, retrySearch } = useLakeSearch(searchText)
 
-  if (lakes.length === 0 && error) {
-    return <ErrorState error={error} onRetry={retrySearch} />
-  }
   if (lakes.length === 0 && isLoading) {
     return <ListSkeleton />
   }
@@ -81,14 +81,20 @@ function LakeResults({ onSelect, searchText }: LakeResultsProps): ReactNode {
       keyboardShouldPersistTaps="handled"
       keyExtractor={lake => lake.id}
       ListEmptyComponent={
-        <EmptyState
-          description="Check the spelling, or try part of the name. Your lake may not be on Covewatch yet."
-          icon={SearchX}
-          title="No lakes found"
-        />
+        error ? (
+          <ErrorState error={error} onRetry={retrySearch} />
+        ) : (
+          <EmptyState
+            description="Check the spelling, or try part of the name. Your lake may not be on Covewatch yet."
+            icon={SearchX}
+            title="No lakes found"
+          />
+        )
       }
       ListHeaderComponent={
-        isLocalOnly ? <Banner icon={CloudOff} title="Offline – showing lakes saved on this phone" tone="info" /> : null
+        isLocalOnly && lakes.length > 0 ? (
+          <Banner icon={CloudOff} title="Offline – showing lakes saved on this phone" tone="info" />
+        ) : null
       }
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <LakeRow lake={item} onPress={() => onSelect(item)} />}
@@ -98,5 +104,6 @@ function LakeResults({ onSelect, searchText }: LakeResultsProps): ReactNode {
 
 const styles = StyleSheet.create({
   clearButton: { marginRight: -SPACING.md },
-  field: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }
+  field: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  results: { flex: 1 }
 })
