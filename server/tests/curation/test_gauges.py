@@ -1,80 +1,72 @@
 import pytest
 
-from tests.curation.api import curate_lake, fetch_curation
-from tests.helpers import get_status_and_code
-from tests.levels.factories import PARAMETER_CODE, SITE_ID, build_page_response, build_row
-
-TWO_SERIES_ROWS = [build_row(), build_row(time_series_id="series-b", value="401.00")]
+from tests.hazards.api import fetch_hazard
+from tests.helpers import count_status_codes, get_status_and_field_names, send_in_parallel
+from tests.levels.api import fetch_levels, fetch_series_levels_ft
 
 
-@pytest.fixture
-def post_gauge_test(moderator_client, lake, transports):
-    """Returns a function that tests a gauge while the provider answers with `rows`."""
+async def test_new_gauge_is_backfilled_without_waiting_for_the_job(client, lake, put_gauge):
+    await put_gauge()
 
-    def post_with_rows(rows, **fields):
-        transports["levels"].build_response = lambda _request: build_page_response(rows)
-        gauge = {"siteId": SITE_ID, "parameterCode": PARAMETER_CODE, **fields}
-        return moderator_client.post(f"/v1/moderation/lakes/{lake.id}/gauge-tests", json=gauge)
-
-    return post_with_rows
+    levels = await fetch_levels(client, lake)
+    assert (levels["hasGauge"], levels["latest"]["levelFt"], len(levels["series"])) == (True, 399.8, 120)
 
 
-async def test_reading_includes_the_offset_and_is_compared_with_normal_pool(moderator_client, lake, post_gauge_test):
-    await curate_lake(moderator_client, lake, normalPoolFt=503)
+async def test_gauge_without_data_says_so(moderator_client, curation_path, put_gauge):
+    await put_gauge(parameterCode="62615")
 
-    latest = (await post_gauge_test([build_row()], datumOffsetFt=100)).json()["latest"]
-
-    assert (latest["levelFt"], latest["differenceFromNormalPoolFt"]) == (500, -3)
-
-
-async def test_nothing_is_saved(moderator_client, lake, post_gauge_test):
-    (await post_gauge_test([build_row()])).raise_for_status()
-
-    curation = await fetch_curation(moderator_client, lake)
-    assert (curation["gauge"], curation["latestLevel"]) == (None, None)
+    gauge = (await moderator_client.get(curation_path)).json()["gauge"]
+    assert gauge["ingestionError"] == "USGS has no usable reading for this site and parameter."
 
 
-async def test_several_series_are_offered_with_their_readings(post_gauge_test):
-    result = (await post_gauge_test(TWO_SERIES_ROWS)).json()
+async def test_new_offset_shifts_the_whole_series(client, lake, put_gauge):
+    await put_gauge()
+    oldest_level_ft = (await fetch_series_levels_ft(client, lake))[0]
 
-    levels_by_series_id = {series["timeSeriesId"]: series["latest"]["levelFt"] for series in result["series"]}
-    assert (result["outcome"], levels_by_series_id) == ("several_series", {"series-a": 400, "series-b": 401})
+    await put_gauge(datumOffsetFt=100.1)
 
-
-async def test_chosen_series_gives_its_reading(post_gauge_test):
-    result = (await post_gauge_test(TWO_SERIES_ROWS, timeSeriesId="series-b")).json()
-
-    assert (result["outcome"], result["latest"]["levelFt"]) == ("ok", 401)
-
-
-async def test_chosen_series_is_listed_with_the_others(post_gauge_test):
-    result = (await post_gauge_test(TWO_SERIES_ROWS, timeSeriesId="series-b")).json()
-
-    assert [series["timeSeriesId"] for series in result["series"]] == ["series-a", "series-b"]
-
-
-async def test_chosen_series_without_readings_is_not_replaced_by_another(post_gauge_test):
-    result = (await post_gauge_test([build_row()], timeSeriesId="series-b")).json()
-
-    assert (result["outcome"], result["latest"], len(result["series"])) == ("several_series", None, 1)
+    assert (await fetch_series_levels_ft(client, lake))[0] == round(oldest_level_ft + 100.1, 2)
 
 
 @pytest.mark.parametrize(
-    ("rows", "expected_message"),
+    ("changes", "expected_ft"),
+    [({"datumOffsetFt": 100}, 499.8), ({"siteId": "DEMO-0003"}, 512.4), ({"parameterCode": "62615"}, None)],
+)
+async def test_hazard_level_follows_a_change_of_gauge(client, hazard, put_gauge, changes, expected_ft):
+    await put_gauge()
+
+    await put_gauge(**changes)
+
+    assert (await fetch_hazard(client, hazard))["levelFtAtReport"] == expected_ft
+
+
+async def test_parallel_requests_can_set_the_first_gauge(put_gauge):
+    assert count_status_codes(await send_in_parallel(lambda: put_gauge(siteId="DEMO-9999"), count=5)) == {200: 5}
+
+
+async def test_deleting_the_gauge_keeps_only_manual_readings(
+    moderator_client, curation_path, lake, put_gauge, post_reading
+):
+    await put_gauge()
+    await post_reading()
+
+    await moderator_client.delete(f"{curation_path}/gauge")
+
+    assert await fetch_series_levels_ft(moderator_client, lake) == [401.5]
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
     [
-        ([], "USGS has no usable reading for this site and parameter."),
-        ([build_row(unit_of_measure="degC")], "This series isn't in feet or meters. Its unit is degC."),
+        ("siteId", "10337000"),
+        ("siteId", "USGS-1,USGS-2"),
+        ("parameterCode", "65"),
+        ("parameterCode", 62614),
+        ("timeSeriesId", "a\0"),
+        ("datumOffsetFt", 1e9),
     ],
 )
-async def test_unusable_gauge_says_why(post_gauge_test, rows, expected_message):
-    result = (await post_gauge_test(rows)).json()
+async def test_invalid_gauge_names_its_field(put_gauge, field_name, value):
+    response = await put_gauge(**{field_name: value})
 
-    assert (result["outcome"], result["message"]) == ("no_readings", expected_message)
-
-
-@pytest.mark.parametrize("failure_mode", ["unavailable", "rate_limited", "timeout", "truncated"])
-async def test_provider_outage_is_a_503(post_gauge_test, transports, monkeypatch, failure_mode):
-    monkeypatch.setattr("covewatch.curation.gauges.GAUGE_TEST_TIMEOUT_SECONDS", 0.2)
-    transports["levels"].failure_mode = failure_mode
-
-    assert get_status_and_code(await post_gauge_test([build_row()])) == (503, "levels_unavailable")
+    assert get_status_and_field_names(response) == (422, [field_name])

@@ -30,12 +30,19 @@ async def test_edit_keeps_the_fuel_reports(author_client, moderator_client, lake
     assert (saved_marina["name"], len(saved_marina["fuels"])) == ("North Dock", 1)
 
 
-async def test_deletion_removes_the_marina_and_its_flagged_reports(author_client, moderator_client, lake, marina):
-    await post_flag(moderator_client, await report_fuel_price(author_client, marina))
+async def test_deleted_marina_is_not_listed(author_client, moderator_client, lake, marina):
+    await report_fuel_price(author_client, marina)
 
     await moderator_client.delete(f"{get_marinas_path(lake)}/{marina.id}")
 
     assert await fetch_marinas(author_client, lake) == []
+
+
+async def test_deletion_removes_the_flagged_reports_from_the_queue(author_client, moderator_client, lake, marina):
+    await post_flag(moderator_client, await report_fuel_price(author_client, marina))
+
+    await moderator_client.delete(f"{get_marinas_path(lake)}/{marina.id}")
+
     assert (await moderator_client.get("/v1/moderation/queue")).json()["items"] == []
 
 

@@ -70,7 +70,7 @@ async def run_gauge_test(
 
 @router.post("/level-readings", status_code=HTTPStatus.CREATED)
 async def create_level_reading(body: LevelReadingCreate, lake: LakeDep, session: SessionDep, now: NowDep) -> LakeLevels:
-    """`readAt` is capped at the server's time. A manual reading with the same `readAt` is replaced."""
+    """`readAt` is capped at the server's time. The manual readings within 30 minutes of it are replaced."""
     await add_manual_reading(session, lake_id=lake.id, reading=body, now=now)
     return await get_lake_levels(session, lake=lake, now=now)
 

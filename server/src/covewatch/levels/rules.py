@@ -4,6 +4,8 @@ from datetime import timedelta
 MAX_CURRENT_READING_AGE = timedelta(hours=48)
 HISTORY_PERIOD = timedelta(days=30)
 MAX_HAZARD_READING_INTERVAL = timedelta(hours=24)
+# A moderator enters a reading's age in hours, so a correction never has the exact time of the original.
+MANUAL_CORRECTION_INTERVAL = timedelta(minutes=30)
 # Below the Dead Sea and above the highest lakes. The range excludes the no-data marker -999999.
 MIN_LEVEL_FT = -1500
 MAX_LEVEL_FT = 21_000

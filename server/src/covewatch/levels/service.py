@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,7 +14,7 @@ from covewatch.levels.hazard_levels import update_hazard_levels
 from covewatch.levels.models import LakeGauge, LakeLevelReading
 from covewatch.levels.observations import ReadingValues
 from covewatch.levels.queries import find_gauge
-from covewatch.levels.rules import LEVEL_DECIMAL_PLACES
+from covewatch.levels.rules import LEVEL_DECIMAL_PLACES, MANUAL_CORRECTION_INTERVAL
 from covewatch.levels.schemas import GaugeUpdate, LevelReadingCreate
 from covewatch.times import UNIX_EPOCH
 
@@ -46,16 +47,27 @@ async def save_readings(
 async def add_manual_reading(
     session: AsyncSession, *, lake_id: UUID, reading: LevelReadingCreate, now: datetime
 ) -> None:
-    values = ReadingValues(
-        read_at=min(reading.read_at or now, now),
-        level_ft=round(reading.level_ft, LEVEL_DECIMAL_PLACES),
-        source=reading.source,
-        is_manual=True,
-        is_provisional=False,
-        qualifiers=[],
-    )
+    """Replace the manual readings within `MANUAL_CORRECTION_INTERVAL`, so that no hazard keeps a mistyped level."""
+    read_at = min(reading.read_at or now, now)
+    interval_start, interval_end = read_at - MANUAL_CORRECTION_INTERVAL, read_at + MANUAL_CORRECTION_INTERVAL
     await lock_lake_levels(session, lake_id=lake_id)
-    await save_readings(session, lake_id=lake_id, readings=[values], now=now)
+    await session.execute(
+        delete(LakeLevelReading)
+        .filter_by(lake_id=lake_id, is_manual=True)
+        .where(LakeLevelReading.read_at.between(interval_start, interval_end))
+    )
+    await session.execute(
+        insert(LakeLevelReading).values(
+            lake_id=lake_id,
+            read_at=read_at,
+            level_ft=round(reading.level_ft, LEVEL_DECIMAL_PLACES),
+            source=reading.source,
+            is_manual=True,
+            is_provisional=False,
+            qualifiers=[],
+        )
+    )
+    await update_hazard_levels(session, lake_id=lake_id, readings_changed_since=interval_start, now=now)
 
 
 async def set_gauge(session: AsyncSession, *, lake_id: UUID, changes: GaugeUpdate, now: datetime) -> None:
