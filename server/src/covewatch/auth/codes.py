@@ -5,12 +5,14 @@ import secrets
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.auth.models import SignInCode
-from covewatch.errors import InvalidInputError, RateLimitError
+from covewatch.database import acquire_advisory_lock
+from covewatch.errors import InvalidInputError
 from covewatch.mail.sender import MailDeliveryError, MailMessage, MailSender
+from covewatch.rate_limits import check_rate_limit
 
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 10
@@ -83,16 +85,13 @@ async def redeem_sign_in_code(
 
 async def _check_hourly_limit(session: AsyncSession, *, email_hash: str, now: datetime) -> None:
     # An advisory lock, because a new address has no row to lock.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email_hash, 0))))
+    await acquire_advisory_lock(session, name=f"sign_in_codes.{email_hash}")
     await session.execute(
         delete(SignInCode).where(SignInCode.email_hash == email_hash, SignInCode.created_at <= now - LIMIT_WINDOW)
     )
     creation_times = (await session.scalars(select(SignInCode.created_at).filter_by(email_hash=email_hash))).all()
-    if len(creation_times) >= MAX_CODES_PER_HOUR:
-        raise RateLimitError(
-            f"We can send {MAX_CODES_PER_HOUR} codes an hour to one address. Try again later.",
-            retry_after=min(creation_times) + LIMIT_WINDOW - now,
-        )
+    message = f"We can send {MAX_CODES_PER_HOUR} codes an hour to one address. Try again later."
+    check_rate_limit(creation_times, limit=MAX_CODES_PER_HOUR, window=LIMIT_WINDOW, message=message, now=now)
 
 
 def _compute_hash(secret: SecretStr, *parts: str) -> str:

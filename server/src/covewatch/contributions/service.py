@@ -8,7 +8,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.contributions.models import Contribution, ContributionKind
-from covewatch.errors import RateLimitError
+from covewatch.rate_limits import check_rate_limit
 
 LIMIT_WINDOW = timedelta(hours=1)
 MAX_CONTRIBUTIONS_PER_HOUR = 300
@@ -30,8 +30,5 @@ async def record_contribution(session: AsyncSession, *, user_id: UUID, kind: Con
 
 
 def _check_limit(contribution_times: Sequence[datetime], *, limit: int, noun: str, now: datetime) -> None:
-    if len(contribution_times) >= limit:
-        raise RateLimitError(
-            f"You've reached the limit of {limit} {noun} an hour. Try again later.",
-            retry_after=min(contribution_times) + LIMIT_WINDOW - now,
-        )
+    message = f"You've reached the limit of {limit} {noun} an hour. Try again later."
+    check_rate_limit(contribution_times, limit=limit, window=LIMIT_WINDOW, message=message, now=now)

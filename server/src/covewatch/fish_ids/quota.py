@@ -8,11 +8,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.service import lock_user
-from covewatch.errors import ClientIdConflictError, RateLimitError
+from covewatch.errors import ClientIdConflictError
 from covewatch.fish_ids import rules
 from covewatch.fish_ids.errors import FishIdFailedError, FishIdQuotaReachedError
 from covewatch.fish_ids.models import AttemptStatus, FishIdAttempt
 from covewatch.fish_ids.schemas import FishIdQuota
+from covewatch.rate_limits import check_rate_limit
 
 # Longer than the deadline of an attempt, so that a reservation expires only if its worker has stopped.
 RESERVATION_DURATION = timedelta(seconds=30)
@@ -80,8 +81,6 @@ async def _check_no_fish_limit(session: AsyncSession, user_id: UUID, now: dateti
         FishIdAttempt.status == AttemptStatus.NO_FISH,
     )
     attempt_times = (await session.scalars(statement)).all()
-    if len(attempt_times) >= rules.MAX_NO_FISH_COUNT:
-        raise RateLimitError(
-            f"You've reached the limit of {rules.MAX_NO_FISH_COUNT} photos without a fish in a day. Try again later.",
-            retry_after=min(attempt_times) + rules.NO_FISH_LIMIT_WINDOW - now,
-        )
+    limit = rules.MAX_NO_FISH_COUNT
+    message = f"You've reached the limit of {limit} photos without a fish in a day. Try again later."
+    check_rate_limit(attempt_times, limit=limit, window=rules.NO_FISH_LIMIT_WINDOW, message=message, now=now)

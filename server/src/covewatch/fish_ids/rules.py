@@ -18,10 +18,10 @@ def get_quota_period(now: datetime) -> TimeRange:
     return TimeRange(start, (start + timedelta(days=31)).replace(day=1))
 
 
-def rank_candidates(candidates: Sequence[SpeciesCandidate], catalogue: Sequence[FishSpecies]) -> list[SpeciesCandidate]:
-    """Return the most likely distinct species, with the names of `catalogue`, so that a log groups them together."""
+def rank_candidates(candidates: Sequence[SpeciesCandidate], catalog: Sequence[FishSpecies]) -> list[SpeciesCandidate]:
+    """Return the most likely distinct species, with the names of `catalog`, so that a log groups them together."""
     species_by_name = {
-        name.casefold(): species for species in catalogue for name in (species.common_name, species.scientific_name)
+        name.casefold(): species for species in catalog for name in (species.common_name, species.scientific_name)
     }
     candidates_by_name: dict[str, SpeciesCandidate] = {}
     for candidate in sorted(candidates, key=lambda candidate: -candidate.confidence):

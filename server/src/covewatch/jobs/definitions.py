@@ -10,7 +10,7 @@ from covewatch.jobs.depth_tile_eviction import evict_depth_tiles
 from covewatch.jobs.expired_rows import delete_expired_rows
 from covewatch.jobs.orphaned_photos import delete_orphaned_photos
 from covewatch.jobs.scheduler import Job
-from covewatch.levels.ingestion import ingest_all_gauges
+from covewatch.levels.ingestion import ingest_gauges
 from covewatch.photos.storage import PhotoStorage
 from covewatch.providers import Providers
 from covewatch.radar.service import delete_old_tiles
@@ -48,7 +48,7 @@ async def run_tile_eviction_job(settings: Settings, _session: AsyncSession, _pro
 
 
 PERIOD_END_JOB = Job("period_end", timedelta(minutes=5), run_period_end_job)
-LEVEL_INGESTION_JOB = Job("level_ingestion", timedelta(hours=1), ingest_all_gauges)
+LEVEL_INGESTION_JOB = Job("level_ingestion", timedelta(hours=1), ingest_gauges)
 FORECAST_REFRESH_JOB = Job("forecast_refresh", REFRESH_JOB_INTERVAL, refresh_viewed_forecasts)
 CACHE_CLEANUP_JOB = Job("cache_cleanup", timedelta(minutes=30), run_cache_cleanup_job)
 ALERT_CLEANUP_JOB = Job("alert_cleanup", timedelta(minutes=15), run_alert_cleanup_job)

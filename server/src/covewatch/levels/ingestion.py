@@ -25,17 +25,13 @@ NO_READINGS_MESSAGE = "USGS has no usable reading for this site and parameter."
 PROVIDER_FAILURE_MESSAGE = "USGS didn't send readings. We'll try again within an hour."
 
 
-async def ingest_all_gauges(session: AsyncSession, providers: Providers) -> None:
-    await _ingest_gauges(session, providers)
-
-
 async def ingest_lake_gauge(session_factory: SessionFactory, providers: Providers, *, lake_id: UUID) -> None:
     """Run this as a background task after a gauge is set."""
     async with session_factory() as session:
-        await _ingest_gauges(session, providers, LakeGauge.lake_id == lake_id)
+        await ingest_gauges(session, providers, LakeGauge.lake_id == lake_id)
 
 
-async def _ingest_gauges(session: AsyncSession, providers: Providers, *conditions: ColumnElement[bool]) -> None:
+async def ingest_gauges(session: AsyncSession, providers: Providers, *conditions: ColumnElement[bool]) -> None:
     # New gauges are last, so that their backfills cannot use up the rate limit of the others.
     statement = select(LakeGauge).where(*conditions).order_by(LakeGauge.ingested_at.desc().nulls_last(), LakeGauge.id)
     gauges = (await session.scalars(statement)).all()
