@@ -1,7 +1,8 @@
-"""The parts that `conftest.py` and `routes/populated_api.py` share."""
+"""The database, settings and HTTP client of an app under test."""
 
 from contextlib import contextmanager
 
+from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
 
 from covewatch.database import Base
@@ -42,3 +43,7 @@ def build_settings(database_url, data_directory, **fields):
         billing=DEV_BILLING_SETTINGS,
         **fields,
     )
+
+
+def create_app_client(app, *, headers=None, **transport_options):
+    return AsyncClient(transport=ASGITransport(app, **transport_options), base_url="http://testserver", headers=headers)

@@ -3,9 +3,9 @@
 import logging
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from covewatch.settings import Settings
+from tests.app_setup import create_app_client
 
 PROXY_ADDRESS = "192.0.2.10"
 BOATER_ADDRESS = "203.0.113.7"
@@ -19,7 +19,7 @@ def settings(settings):
 
 
 async def request_code(app, *, peer_address, forwarded_for):
-    client = AsyncClient(transport=ASGITransport(app, client=(peer_address, 1234)), base_url="http://testserver")
+    client = create_app_client(app, client=(peer_address, 1234))
     headers = {"X-Forwarded-For": forwarded_for}
     return await client.post("/v1/auth/codes", json={"email": "boater@example.com"}, headers=headers)
 

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from covewatch.accounts.models import User
+from covewatch.auth.sessions import create_session_token
 from tests.fakes.clock import START_TIME
 
 
@@ -10,3 +11,9 @@ async def create_user(session, **columns):
     session.add(user)
     await session.commit()
     return user
+
+
+async def create_session_headers(session, *, settings, user_id, now=START_TIME):
+    token = await create_session_token(session, secret=settings.jwt_secret, user_id=user_id, now=now)
+    await session.commit()
+    return {"Authorization": f"Bearer {token}"}

@@ -19,10 +19,6 @@ async def fetch_alert_settings(client):
     return (await client.get("/v1/me/alert-settings")).raise_for_status().json()
 
 
-async def fetch_user_id(client):
-    return (await client.get("/v1/me")).raise_for_status().json()["id"]
-
-
 async def subscribe_to_alerts(client, *, token=TOKEN):
     (await put_opt_in(client)).raise_for_status()
     (await post_token(client, token=token)).raise_for_status()

@@ -12,7 +12,8 @@ from covewatch.hazards.models import Hazard
 from covewatch.imports.hazards import HazardImportOptions, import_hazards
 from covewatch.imports.options import ReadOptions
 from covewatch.imports.reader import read_features
-from tests.alerts.api import TOKEN, fetch_user_id, post_token, put_opt_in, put_position, subscribe_to_alerts
+from tests.accounts.api import fetch_user_id
+from tests.alerts.api import TOKEN, post_token, put_opt_in, put_position, subscribe_to_alerts
 from tests.fakes.clock import START_TIME
 from tests.hazards.api import edit_hazard, post_report, report_hazard
 from tests.helpers import count_rows, count_status_codes, get_engine, send_in_parallel, serve_app, wait_until

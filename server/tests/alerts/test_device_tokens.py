@@ -3,15 +3,16 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from covewatch.alerts.models import DeviceToken
 from covewatch.alerts.sender import DevicePlatform, PushToken
-from covewatch.auth.sessions import SESSION_LIFETIME, create_session_token
+from covewatch.auth.sessions import SESSION_LIFETIME
 from covewatch.jobs.definitions import ROW_CLEANUP_JOB
 from covewatch.jobs.scheduler import run_job_if_due
-from tests.alerts.api import TOKEN, fetch_alert_settings, fetch_user_id, post_token, put_position, subscribe_to_alerts
-from tests.fakes.clock import START_TIME
+from tests.accounts.api import fetch_user_id
+from tests.accounts.factories import create_session_headers
+from tests.alerts.api import TOKEN, fetch_alert_settings, post_token, put_position, subscribe_to_alerts
+from tests.app_setup import create_app_client
 from tests.hazards.api import report_hazard
 from tests.helpers import (
     count_rows,
@@ -26,13 +27,10 @@ SIGN_OUT_PATH = "/v1/auth/sessions/current"
 
 
 @pytest.fixture
-async def tablet_client(app, settings, session_factory, subscriber_client):
+async def tablet_client(app, settings, session, subscriber_client):
     """A second session of the subscriber, with the token `tablet`."""
-    user_id = UUID(await fetch_user_id(subscriber_client))
-    async with session_factory.begin() as session:
-        token = await create_session_token(session, secret=settings.jwt_secret, user_id=user_id, now=START_TIME)
-    headers = {"Authorization": f"Bearer {token}"}
-    client = AsyncClient(transport=ASGITransport(app), base_url=subscriber_client.base_url, headers=headers)
+    headers = await create_session_headers(session, settings=settings, user_id=await fetch_user_id(subscriber_client))
+    client = create_app_client(app, headers=headers)
     (await post_token(client, token="tablet")).raise_for_status()
     return client
 

@@ -3,8 +3,8 @@ from datetime import timedelta
 import jwt
 import pytest
 
-from covewatch.auth.sessions import create_session_token
-from tests.fakes.clock import START_TIME
+from tests.accounts.api import fetch_user_id
+from tests.accounts.factories import create_session_headers
 from tests.helpers import get_status_and_code
 
 
@@ -27,13 +27,11 @@ async def test_sign_out_revokes_the_token(author_client):
 
 
 async def test_sign_out_keeps_the_sessions_of_other_devices(client, author_client, session, settings):
-    user_id = (await author_client.get("/v1/me")).json()["id"]
-    token = await create_session_token(session, secret=settings.jwt_secret, user_id=user_id, now=START_TIME)
-    await session.commit()
+    headers = await create_session_headers(session, settings=settings, user_id=await fetch_user_id(author_client))
 
     await author_client.delete("/v1/auth/sessions/current")
 
-    assert (await client.get("/v1/me", headers={"Authorization": f"Bearer {token}"})).status_code == 200
+    assert (await client.get("/v1/me", headers=headers)).status_code == 200
 
 
 @pytest.mark.parametrize("header", [b"Bearer", b"Bearer abc", b"Bearer a.b.c", b"Bearer \xff.\xfe.\xfd", b"Basic abc"])

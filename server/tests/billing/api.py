@@ -6,14 +6,11 @@ from datetime import timedelta
 from uuid import uuid4
 
 from dev.settings import DEV_BILLING_SETTINGS
+from tests.accounts.api import fetch_user_id
 from tests.fakes.clock import START_TIME
 
 BILLING_SECRET = DEV_BILLING_SETTINGS.secret.get_secret_value()
 PERIOD_END = START_TIME + timedelta(days=30)
-
-
-async def fetch_user_id(client):
-    return (await client.get("/v1/me")).raise_for_status().json()["id"]
 
 
 async def fetch_subscription(client):

@@ -2,30 +2,14 @@ from datetime import timedelta
 
 import pytest
 
-from covewatch.billing.dependencies import ProUserDep
 from covewatch.billing.models import Subscription, SubscriptionStatus
 from covewatch.billing.rules import has_pro_entitlement
 from covewatch.jobs.definitions import PERIOD_END_JOB
 from covewatch.jobs.scheduler import run_job_if_due
 from tests.billing.api import PERIOD_END, fetch_subscription, send_event
-from tests.helpers import get_status_and_code
 
 GRACE_PERIOD = timedelta(hours=72)
 ONE_SECOND = timedelta(seconds=1)
-
-
-@pytest.fixture
-def app(isolated_app):
-    return isolated_app
-
-
-@pytest.fixture
-def pro_path(app):
-    @app.get("/pro-only")
-    async def get_pro_content(_user: ProUserDep) -> None:
-        """A route that only has the gate."""
-
-    return "/pro-only"
 
 
 @pytest.mark.parametrize(
@@ -41,7 +25,7 @@ def pro_path(app):
         ("expired", -ONE_SECOND, False),
     ],
 )
-def test_entitlement_rule(status, time_since_period_end, expected):
+def test_pro_needs_an_active_subscription_or_a_grace_period(status, time_since_period_end, expected):
     subscription = Subscription(status=SubscriptionStatus(status), current_period_end=PERIOD_END)
 
     assert has_pro_entitlement(subscription, PERIOD_END + time_since_period_end) is expected
@@ -75,26 +59,6 @@ async def test_lapsed_subscription_grants_nothing_offline(pro_client):
     assert (await fetch_subscription(pro_client))["proUntil"] is None
 
 
-async def test_gate_admits_a_subscriber(pro_client, pro_path):
-    assert (await pro_client.get(pro_path)).status_code == 200
-
-
-async def test_gate_asks_a_guest_to_sign_in(client, pro_path):
-    assert (await client.get(pro_path)).status_code == 401
-
-
-async def test_gate_refuses_a_free_user(author_client, pro_path):
-    assert get_status_and_code(await author_client.get(pro_path)) == (403, "pro_required")
-
-
-async def test_gate_refuses_an_existing_token_after_the_grace_period(pro_client, pro_path, clock):
-    await send_event(pro_client, status="past_due")
-
-    clock.current_time = PERIOD_END + GRACE_PERIOD + ONE_SECOND
-
-    assert get_status_and_code(await pro_client.get(pro_path)) == (403, "pro_required")
-
-
 @pytest.mark.parametrize(
     ("status", "cancel_at_period_end", "time_since_period_end", "expected_status"),
     [
@@ -108,7 +72,7 @@ async def test_gate_refuses_an_existing_token_after_the_grace_period(pro_client,
         ("canceled", True, GRACE_PERIOD + ONE_SECOND, "canceled"),
     ],
 )
-async def test_period_end_job(
+async def test_job_advances_the_status_after_the_period_end(
     author_client,
     session_factory,
     providers,

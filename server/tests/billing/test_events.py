@@ -9,7 +9,7 @@ import pytest
 from covewatch.billing.models import BillingEvent, Subscription
 from tests.billing.api import build_event_body, fetch_subscription, post_event, post_event_body, send_event, sign_body
 from tests.fakes.clock import START_TIME
-from tests.helpers import count_rows, get_status_and_code, send_in_parallel
+from tests.helpers import count_rows, get_status_and_code, get_status_and_field_names, send_in_parallel
 
 INVALID_HEADER_BUILDERS = {
     "unsigned": lambda _body: {},
@@ -95,7 +95,7 @@ async def test_event_for_an_unknown_user_is_acknowledged(author_client):
 async def test_invalid_event_names_its_field(author_client, field_name, value):
     response = await post_event(author_client, **{field_name: value})
 
-    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [field_name])
+    assert get_status_and_field_names(response) == (422, [field_name])
 
 
 async def test_profile_update_cannot_grant_pro(author_client):

@@ -2,7 +2,8 @@ import jwt
 import pytest
 from httpx import URL
 
-from tests.billing.api import BILLING_SECRET, fetch_subscription, fetch_user_id, send_event
+from tests.accounts.api import fetch_user_id
+from tests.billing.api import BILLING_SECRET, fetch_subscription, send_event
 from tests.fakes.clock import START_TIME
 from tests.helpers import get_status_and_code
 

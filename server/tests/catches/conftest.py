@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from covewatch.catches.models import Catch
-from tests.billing.api import fetch_user_id
+from tests.accounts.api import fetch_user_id
 from tests.catches.api import log_catch, put_catch_photo
 from tests.fakes.clock import START_TIME
 from tests.photos.factories import build_camera_jpeg

@@ -59,6 +59,9 @@ async def test_pro_user_has_no_limit(pro_client, create_catches):
 
 async def test_lapsed_user_cannot_add_a_catch(lapsed_client):
     assert get_status_and_code(await post_catch(lapsed_client)) == (403, "catch_limit_reached")
+
+
+async def test_count_of_a_lapsed_user_exceeds_the_limit(lapsed_client):
     assert await fetch_count_and_limit(lapsed_client) == (40, 25)
 
 

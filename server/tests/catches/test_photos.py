@@ -6,12 +6,17 @@ from tests.helpers import FILES_PER_PHOTO, count_photo_files, get_status_and_cod
 from tests.photos.factories import build_jpeg, decode_image
 
 
-async def test_list_links_to_a_private_thumbnail(author_client, catch_with_photo):
+async def test_list_links_to_a_thumbnail(author_client, catch_with_photo):
     (catch,) = await fetch_catches(author_client)
 
     response = await author_client.get(catch["thumbnailUrl"])
 
     assert decode_image(response.content).size == (300, 400)
+
+
+async def test_thumbnail_is_not_for_shared_caches(author_client, catch_with_photo):
+    response = await author_client.get(catch_with_photo["thumbnailUrl"])
+
     assert response.headers["Cache-Control"].startswith("private")
 
 

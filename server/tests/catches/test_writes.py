@@ -14,6 +14,20 @@ EDIT_REQUESTS = [
 ]
 WRITE_REQUESTS = [*EDIT_REQUESTS, ("DELETE", "", {})]
 READ_REQUESTS = [("GET", "", {}), ("GET", "/photo", {})]
+INVALID_VALUE_CASES = [
+    ({"speciesName": " "}, "speciesName"),
+    ({"speciesName": "x" * 81}, "speciesName"),
+    ({"lengthIn": -0.1}, "lengthIn"),
+    ({"lengthIn": 100.1}, "lengthIn"),
+    ({"lengthIn": "21,5"}, "lengthIn"),
+    ({"weightLb": 200.1}, "weightLb"),
+    ({"weightLb": True}, "weightLb"),
+    ({"caughtAt": "2026-06-01T12:15:01Z"}, "caughtAt"),
+    ({"caughtAt": "2026-06-01T11:00:00"}, "caughtAt"),
+    ({"lat": 45}, "lng"),
+    ({"lat": 91, "lng": 0}, "lat"),
+    ({"note": "a\0"}, "note"),
+]
 
 
 async def test_catch_keeps_every_field(author_client, lake):
@@ -34,28 +48,15 @@ async def test_catch_keeps_every_field(author_client, lake):
     assert catch.items() >= {**fields, "lakeName": "Test Lake"}.items()
 
 
-@pytest.mark.parametrize(
-    ("fields", "expected_field_name"),
-    [
-        ({"speciesName": " "}, "speciesName"),
-        ({"speciesName": "x" * 81}, "speciesName"),
-        ({"lengthIn": -0.1}, "lengthIn"),
-        ({"lengthIn": 100.1}, "lengthIn"),
-        ({"lengthIn": "21,5"}, "lengthIn"),
-        ({"weightLb": 200.1}, "weightLb"),
-        ({"weightLb": True}, "weightLb"),
-        ({"caughtAt": "2026-06-01T12:15:01Z"}, "caughtAt"),
-        ({"caughtAt": "2026-06-01T11:00:00"}, "caughtAt"),
-        ({"lat": 45}, "lng"),
-        ({"lat": 91, "lng": 0}, "lat"),
-        ({"note": "a\0"}, "note"),
-    ],
-)
-async def test_invalid_value_names_its_field(author_client, catch, fields, expected_field_name):
-    expected = (422, [expected_field_name])
+@pytest.mark.parametrize(("fields", "expected_field_name"), INVALID_VALUE_CASES)
+async def test_invalid_catch_is_refused_with_its_field(author_client, fields, expected_field_name):
+    assert get_status_and_field_names(await post_catch(author_client, **fields)) == (422, [expected_field_name])
+    assert await fetch_catches(author_client) == []
 
-    assert get_status_and_field_names(await post_catch(author_client, **fields)) == expected
-    assert get_status_and_field_names(await patch_catch(author_client, catch, **fields)) == expected
+
+@pytest.mark.parametrize(("fields", "expected_field_name"), INVALID_VALUE_CASES)
+async def test_invalid_edit_is_refused_with_its_field(author_client, catch, fields, expected_field_name):
+    assert get_status_and_field_names(await patch_catch(author_client, catch, **fields)) == (422, [expected_field_name])
     assert await fetch_catches(author_client) == [catch]
 
 
@@ -69,8 +70,11 @@ async def test_clock_slightly_ahead_is_accepted(author_client):
     assert (await post_catch(author_client, caughtAt="2026-06-01T12:15:00Z")).status_code == 201
 
 
-async def test_unknown_lake_is_a_404(author_client, catch):
+async def test_catch_on_an_unknown_lake_is_a_404(author_client):
     assert get_status_and_code(await post_catch(author_client, lakeId=str(uuid4()))) == (404, "lake_not_found")
+
+
+async def test_edit_to_an_unknown_lake_is_a_404(author_client, catch):
     assert get_status_and_code(await patch_catch(author_client, catch, lakeId=str(uuid4()))) == (404, "lake_not_found")
 
 

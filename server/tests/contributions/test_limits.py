@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from covewatch.contributions.models import Contribution, ContributionKind
+from tests.accounts.api import fetch_user_id
 from tests.fakes.clock import START_TIME
 from tests.hazards.api import delete_hazard, fetch_hazard, post_report, post_vote
 from tests.helpers import count_status_codes, send_in_parallel
@@ -11,7 +12,7 @@ from tests.helpers import count_status_codes, send_in_parallel
 @pytest.fixture
 def add_contributions(session):
     async def add_rows(client, *, count, kind=ContributionKind.VOTE):
-        user_id = (await client.get("/v1/me")).json()["id"]
+        user_id = await fetch_user_id(client)
         session.add_all(Contribution(user_id=user_id, kind=kind, created_at=START_TIME) for _ in range(count))
         await session.commit()
 
@@ -26,13 +27,20 @@ async def test_parallel_reports_stop_at_300_contributions(author_client, lake, a
     assert count_status_codes(responses) == {201: 5, 429: 15}
 
 
-async def test_response_names_the_limit_and_when_to_retry(other_user_client, clock, hazard, add_contributions):
+async def test_response_names_the_limit(other_user_client, hazard, add_contributions):
+    await add_contributions(other_user_client, count=300)
+
+    response = await post_vote(other_user_client, hazard, "confirm")
+
+    assert response.json()["message"] == "You've reached the limit of 300 reports and votes an hour. Try again later."
+
+
+async def test_response_says_when_to_retry(other_user_client, clock, hazard, add_contributions):
     await add_contributions(other_user_client, count=300)
     clock.advance_time(timedelta(minutes=50))
 
     response = await post_vote(other_user_client, hazard, "confirm")
 
-    assert response.json()["message"] == "You've reached the limit of 300 reports and votes an hour. Try again later."
     assert response.headers["Retry-After"] == "600"
 
 

@@ -3,13 +3,10 @@ import re
 import pytest
 
 from dev.app import build_preview_origin_pattern
-from tests.alerts.api import TOKEN, fetch_user_id, subscribe_to_alerts
+from tests.accounts.api import fetch_user_id
+from tests.alerts.api import TOKEN, subscribe_to_alerts
+from tests.dev.api import sign_in
 from tests.hazards.api import report_hazard
-
-
-async def sign_in(client, *, email="test@example.com", **fields):
-    token = (await client.post("/dev/sessions", json={"email": email, **fields})).json()["token"]
-    client.headers["Authorization"] = f"Bearer {token}"
 
 
 async def fetch_test_user(client, **fields):
@@ -17,18 +14,18 @@ async def fetch_test_user(client, **fields):
     return (await client.get("/v1/me")).json()
 
 
-async def test_test_login_has_completed_onboarding(client):
+async def test_dev_session_has_completed_onboarding(client):
     user = await fetch_test_user(client)
 
     assert (user["role"], user["displayName"], user["acceptedSafetyAt"]) == ("user", "Test boater", user["createdAt"])
 
 
-async def test_test_login_sets_the_role(client):
+async def test_dev_session_sets_the_role(client):
     assert (await fetch_test_user(client, role="moderator"))["role"] == "moderator"
 
 
 @pytest.mark.parametrize("email", ["boater@example.org", "boater@notexample.com"])
-async def test_test_login_refuses_other_domains(client, email):
+async def test_dev_session_refuses_other_domains(client, email):
     assert (await client.post("/dev/sessions", json={"email": email})).status_code == 422
 
 
@@ -49,10 +46,15 @@ async def test_mailbox_starts_with_the_newest_code_of_that_recipient(client):
     assert response.status_code == 201
 
 
-async def test_preview_origin_can_read_an_error_and_the_headers_that_the_app_uses(client):
+async def test_preview_origin_can_read_an_error(client):
     response = await client.get("/v1/me", headers={"Origin": "http://localhost:8082"})
 
     assert response.headers["Access-Control-Allow-Origin"] == "http://localhost:8082"
+
+
+async def test_preview_origin_can_read_the_headers_that_the_app_uses(client):
+    response = await client.get("/v1/me", headers={"Origin": "http://localhost:8082"})
+
     assert response.headers["Access-Control-Expose-Headers"] == (
         "Retry-After, Content-Disposition, Covewatch-Content-MD5, Covewatch-Content-Size"
     )

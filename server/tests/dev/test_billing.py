@@ -1,11 +1,7 @@
 import pytest
 
 from tests.billing.api import fetch_subscription
-
-
-async def sign_in(client, **fields):
-    response = await client.post("/dev/sessions", json={"email": "test@example.com", **fields})
-    client.headers["Authorization"] = f"Bearer {response.raise_for_status().json()['token']}"
+from tests.dev.api import sign_in
 
 
 @pytest.fixture
@@ -21,7 +17,7 @@ async def manage_url(client):
 
 
 @pytest.mark.parametrize(("plan", "is_pro"), [("free", False), ("pro_monthly", True), ("pro_annual", True)])
-async def test_test_login_replaces_the_plan(client, plan, is_pro):
+async def test_dev_session_replaces_the_plan(client, plan, is_pro):
     await sign_in(client, plan="pro_monthly")
 
     await sign_in(client, plan=plan)
@@ -46,15 +42,18 @@ async def test_checkout_page_names_the_plan_and_price(client, checkout_url):
     assert "Covewatch Pro, annual: 39.99 USD" in (await client.get(checkout_url)).text
 
 
-@pytest.mark.parametrize(
-    ("action", "result", "plan"),
-    [("pay", "success", "pro_annual"), ("delay", "success", "free"), ("cancel", "canceled", "free")],
-)
-async def test_checkout_action_returns_to_the_app(client, checkout_url, action, result, plan):
+@pytest.mark.parametrize(("action", "result"), [("pay", "success"), ("delay", "success"), ("cancel", "canceled")])
+async def test_checkout_action_returns_to_the_app(client, checkout_url, action, result):
     response = await client.post(checkout_url, data={"action": action})
 
     assert (response.status_code, response.headers["Location"]) == (303, f"covewatch://billing-return?result={result}")
-    assert (await fetch_subscription(client))["plan"] == plan
+
+
+@pytest.mark.parametrize(("action", "expected_plan"), [("pay", "pro_annual"), ("delay", "free"), ("cancel", "free")])
+async def test_only_a_payment_changes_the_plan(client, checkout_url, action, expected_plan):
+    await client.post(checkout_url, data={"action": action})
+
+    assert (await fetch_subscription(client))["plan"] == expected_plan
 
 
 async def test_checkout_page_refuses_the_token_of_the_manage_page(client, manage_url):

@@ -15,8 +15,8 @@ from covewatch.marinas.models import FuelReport
 from covewatch.weather.service import find_weather
 from covewatch.zones.models import FishingZone
 from covewatch.zones.service import list_zones
-from dev.databases import create_temporary_database
 from dev.demo_data.loader import load_demo_data
+from tests.app_setup import create_test_database
 
 DEV_POSITION = func.ST_Point(-101.5867, 32.8085, WGS84_SRID)
 LAND_POSITION = func.ST_Point(-101.8, 32.95, WGS84_SRID)
@@ -27,7 +27,7 @@ HAZARD_POSITION = func.ST_Point(Hazard.lng, Hazard.lat, WGS84_SRID)
 @pytest.fixture(scope="module")
 async def session_factory():
     """Replaces the per-test database with one that is loaded once."""
-    with create_temporary_database("covewatch_demo_test") as database_url:
+    with create_test_database() as database_url:
         async with open_session_factory(database_url) as factory:
             await load_demo_data(factory)
             yield factory
@@ -68,7 +68,7 @@ async def test_second_load_changes_nothing(session, session_factory):
     ("lake_name", "expected"),
     [("Heron Reservoir", True), ("Osprey Lake", True), ("Loon Pond", True), ("Kingfisher Lake", False)],
 )
-async def test_supported_flag(session, lake_name, expected):
+async def test_kingfisher_is_the_only_unsupported_lake_with_a_chart(session, lake_name, expected):
     assert await session.scalar(select(Lake.supported).filter_by(name=lake_name)) is expected
 
 
@@ -146,7 +146,7 @@ async def test_heron_reservoir_has_fallen_from_normal_pool_to_3_2_ft_below(sessi
 
 
 @pytest.mark.parametrize(("lake_name", "is_stale"), [("Osprey Lake", True), ("Loon Pond", False)])
-async def test_gauge_staleness(session, lake_name, is_stale):
+async def test_gauge_is_stale_on_osprey_lake_but_not_on_loon_pond(session, lake_name, is_stale):
     assert ((await load_levels(session, lake_name)).latest.stale_at < datetime.now(UTC)) is is_stale
 
 

@@ -2,6 +2,7 @@ import pytest
 
 from dev.app import create_dev_app
 from dev.settings import DevSettings
+from tests.dev.api import sign_in
 from tests.fish_ids.api import post_fish_id
 from tests.weather.api import fetch_forecast, request_forecast
 
@@ -36,18 +37,25 @@ async def test_radar_outage_applies_to_the_next_request(client):
 
 
 @pytest.mark.parametrize(("failure_mode", "expected_status"), [("none", 201), ("no_fish", 422), ("unavailable", 503)])
-async def test_fake_identifier_follows_its_mode_and_counts_calls(client, failure_mode, expected_status):
-    token = (await client.post("/dev/sessions", json={"email": "angler@example.com"})).json()["token"]
-    client.headers["Authorization"] = f"Bearer {token}"
+async def test_fake_identifier_follows_its_mode(client, failure_mode, expected_status):
+    await sign_in(client)
+
     await update_provider(client, "fishId", failureMode=failure_mode)
 
     assert (await post_fish_id(client)).status_code == expected_status
+
+
+@pytest.mark.parametrize("failure_mode", ["none", "no_fish", "unavailable"])
+async def test_fake_identifier_counts_a_call_in_any_mode(client, failure_mode):
+    await sign_in(client)
+    await update_provider(client, "fishId", failureMode=failure_mode)
+
+    await post_fish_id(client)
+
     assert (await client.get("/dev/providers/fishId")).json() == {"failureMode": failure_mode, "callCount": 1}
 
 
 def test_live_providers_have_no_fake_transport(settings):
     providers = create_dev_app(DevSettings(_env_file=None, **dict(settings), dev_live_providers=True)).state.providers
 
-    assert [adapter.client.transport for adapter in (providers.weather, providers.radar, providers.levels)] == [
-        None
-    ] * 3
+    assert {adapter.client.transport for adapter in (providers.weather, providers.radar, providers.levels)} == {None}

@@ -71,10 +71,15 @@ async def test_answer_without_a_fish_has_no_candidates(identify_fish, model_serv
     assert await identify_fish() == []
 
 
-async def test_request_names_the_model_and_the_known_species(identify_fish, model_server):
+async def test_request_names_the_model(identify_fish, model_server):
     await identify_fish()
 
     assert model_server.body["model"] == "test-model"
+
+
+async def test_prompt_names_the_known_species(identify_fish, model_server):
+    await identify_fish()
+
     assert "Walleye (Sander vitreus)" in model_server.body["messages"][0]["content"][0]["text"]
 
 

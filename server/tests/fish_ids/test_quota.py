@@ -5,7 +5,8 @@ import pytest
 
 from covewatch.fish_ids.models import AttemptStatus, FishIdAttempt
 from covewatch.fish_ids.quota import RESERVATION_DURATION
-from tests.billing.api import expire_subscription, fetch_user_id
+from tests.accounts.api import fetch_user_id
+from tests.billing.api import expire_subscription
 from tests.fakes.clock import START_TIME
 from tests.fish_ids.api import fetch_quota, identify_fish, post_fish_id
 from tests.helpers import count_photo_files, count_status_codes, get_status_and_code, send_in_parallel

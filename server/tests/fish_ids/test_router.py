@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import timedelta
 from unittest.mock import AsyncMock
 from uuid import uuid4
@@ -121,10 +120,3 @@ async def test_unknown_lake_is_a_404(author_client):
 
 async def test_capabilities_report_fish_id(client):
     assert (await client.get("/v1/capabilities")).json()["fishId"] is True
-
-
-async def test_fish_id_is_off_without_an_identifier(app, providers, author_client):
-    app.state.providers = replace(providers, fish_identifier=None)
-
-    assert (await author_client.get("/v1/capabilities")).json()["fishId"] is False
-    assert get_status_and_code(await post_fish_id(author_client)) == (503, "fish_id_not_configured")

@@ -7,7 +7,7 @@ from covewatch.fish_ids.rules import get_quota_period, rank_candidates
 from covewatch.fish_ids.schemas import SpeciesCandidate
 from covewatch.species.schemas import FishSpecies
 
-CATALOGUE = [
+CATALOG = [
     FishSpecies(id=uuid4(), common_name="Largemouth bass", scientific_name="Micropterus nigricans"),
     FishSpecies(id=uuid4(), common_name="Florida bass", scientific_name="Micropterus salmoides"),
     FishSpecies(id=uuid4(), common_name="Muskellunge", scientific_name="Esox masquinongy"),
@@ -39,17 +39,17 @@ def test_quota_period_ends_with_the_utc_month(time, expected_end):
         (("Tench", "Tinca tinca"), ("Tench", "Tinca tinca")),
     ],
 )
-def test_candidate_takes_the_names_of_the_catalogue(names, expected_names):
-    assert rank_candidates([build_candidate(*names)], CATALOGUE) == [build_candidate(*expected_names)]
+def test_candidate_takes_the_names_of_the_catalog(names, expected_names):
+    assert rank_candidates([build_candidate(*names)], CATALOG) == [build_candidate(*expected_names)]
 
 
 def test_repeated_species_keeps_its_highest_confidence():
     candidates = [build_candidate("Tench", confidence=0.2), build_candidate("tench", confidence=0.7)]
 
-    assert rank_candidates(candidates, CATALOGUE) == [candidates[1]]
+    assert rank_candidates(candidates, CATALOG) == [candidates[1]]
 
 
 def test_only_the_four_most_likely_candidates_remain():
     candidates = [build_candidate(name, confidence=index / 10) for index, name in enumerate("ABCDE")]
 
-    assert [candidate.species for candidate in rank_candidates(candidates, CATALOGUE)] == ["E", "D", "C", "B"]
+    assert [candidate.species for candidate in rank_candidates(candidates, CATALOG)] == ["E", "D", "C", "B"]

@@ -22,7 +22,7 @@ HIDDEN_BY_MODERATOR = ModerationState(hidden_at=START_TIME)
         (HIDDEN_BY_MODERATOR, HIDDEN_BY_MODERATOR),
     ],
 )
-def test_flag_transitions(state, expected_state):
+def test_flag_counts_toward_an_auto_hide_unless_a_moderator_hid_the_item(state, expected_state):
     assert apply_flag(state, NOW) == expected_state
 
 
@@ -40,5 +40,5 @@ def test_flag_transitions(state, expected_state):
         (HIDDEN_BY_MODERATOR, ModerationDecision.DISMISS, HIDDEN_BY_MODERATOR),
     ],
 )
-def test_decision_transitions(state, decision, expected_state):
+def test_decision_resolves_the_flags_and_sets_the_visibility(state, decision, expected_state):
     assert apply_decision(state, decision, NOW) == expected_state

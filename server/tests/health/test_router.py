@@ -1,7 +1,7 @@
-from httpx import ASGITransport, AsyncClient
 from sqlalchemy import func, select
 
 from covewatch.app import create_app
+from tests.app_setup import create_app_client
 from tests.helpers import get_status_and_code
 
 
@@ -16,7 +16,7 @@ async def test_health_is_a_503_without_the_database(settings, providers, closed_
     app = create_app(settings.model_copy(update={"database_url": database_url}), providers)
 
     async with app.router.lifespan_context(app):
-        response = await AsyncClient(transport=ASGITransport(app), base_url="http://testserver").get("/health")
+        response = await create_app_client(app).get("/health")
 
     assert get_status_and_code(response) == (503, "service_unavailable")
 

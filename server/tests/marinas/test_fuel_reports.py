@@ -4,7 +4,7 @@ import pytest
 
 from covewatch.contributions import service as contributions
 from covewatch.marinas.models import FuelType, Marina
-from tests.billing.api import fetch_user_id
+from tests.accounts.api import fetch_user_id
 from tests.helpers import count_status_codes, get_status_and_code, send_in_parallel
 from tests.lakes.factories import create_lake
 from tests.marinas.api import fetch_fuel_reports, fetch_marinas, post_fuel_report, report_fuel_price

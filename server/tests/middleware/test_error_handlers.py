@@ -2,8 +2,8 @@ from base64 import urlsafe_b64encode
 from uuid import uuid4
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
+from tests.app_setup import create_app_client
 from tests.helpers import get_status_and_code
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -60,7 +60,6 @@ async def test_unexpected_exception_is_an_error_response(isolated_app):
     async def raise_error():
         raise RuntimeError
 
-    transport = ASGITransport(isolated_app, raise_app_exceptions=False)
-    client = AsyncClient(transport=transport, base_url="http://testserver")
+    client = create_app_client(isolated_app, raise_app_exceptions=False)
 
     assert get_status_and_code(await client.get("/failure")) == (500, "internal_error")

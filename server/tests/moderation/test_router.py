@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from covewatch.moderation.models import ModerationLogEntry
+from tests.accounts.api import fetch_user_id
 from tests.fakes.clock import START_TIME
 from tests.hazards.api import delete_hazard, fetch_hazard, post_decision, post_vote
 from tests.hazards.factories import create_hazards
@@ -117,7 +118,7 @@ async def test_restored_hazard_needs_three_new_flags_to_hide(
 
 
 async def test_decision_is_logged(moderator_client, session, auto_hidden_hazard):
-    moderator_id = (await moderator_client.get("/v1/me")).json()["id"]
+    moderator_id = await fetch_user_id(moderator_client)
 
     await post_decision(moderator_client, auto_hidden_hazard, "dismiss")
 

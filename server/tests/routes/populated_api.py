@@ -7,7 +7,6 @@ from dataclasses import dataclass
 
 import pytest
 from fastapi import FastAPI
-from httpx import ASGITransport, AsyncClient
 from psycopg import Connection
 
 from covewatch.app import create_app
@@ -17,7 +16,7 @@ from covewatch.jobs import scheduler
 from covewatch.jobs.definitions import PERIOD_END_JOB
 from covewatch.providers import create_providers
 from dev.providers.fakes import create_fake_transports
-from tests.app_setup import build_reset_statement, build_settings, list_resettable_tables
+from tests.app_setup import build_reset_statement, build_settings, create_app_client, list_resettable_tables
 from tests.billing.api import sign_body
 from tests.fakes.clock import FakeClock
 from tests.fakes.fish_identifier import FakeFishIdentifier
@@ -107,11 +106,10 @@ def create_app_with_fakes(settings):
 @asynccontextmanager
 async def open_populated_api(database_url, data_directory):
     app = create_app_with_fakes(build_settings(database_url, data_directory, sign_in_requests_per_minute=1_000_000))
-    clients_by_role = {role: AsyncClient(transport=ASGITransport(app), base_url="http://testserver") for role in ROLES}
+    clients_by_role = {role: create_app_client(app) for role in ROLES}
     with open_connection(database_url) as connection, pytest.MonkeyPatch.context() as monkeypatch:
         # A job must not write between a request and the comparison with the snapshot.
         monkeypatch.setattr(scheduler, "DUE_CHECK_INTERVAL_SECONDS", 24 * 60 * 60)
-        connection.execute("SET synchronous_commit = off")
         connection.execute(build_reset_statement().text)
         async with app.router.lifespan_context(app):
             async with app.state.session_factory() as session:

@@ -3,17 +3,17 @@
 from sqlalchemy import delete
 
 from covewatch.accounts.models import UserRole
-from covewatch.auth.sessions import create_session_token
 from covewatch.bathymetry.grid import find_tile
 from covewatch.bathymetry.importing.importer import import_survey
 from covewatch.bathymetry.importing.survey_reader import read_survey
 from covewatch.bathymetry.service import get_public_chart
 from covewatch.billing.models import Subscription
 from covewatch.imports.options import ReadOptions
-from tests.accounts.factories import create_user
+from tests.accounts.api import fetch_user_id
+from tests.accounts.factories import create_session_headers, create_user
 from tests.alerts.api import subscribe_to_alerts
 from tests.bathymetry.factories import SHORELINE, build_options, write_soundings
-from tests.billing.api import expire_subscription, fetch_user_id, send_event
+from tests.billing.api import expire_subscription, send_event
 from tests.catches.api import get_catch_path, log_catch
 from tests.curation.api import curate_lake
 from tests.fakes.clock import START_TIME
@@ -58,9 +58,7 @@ async def create_records(app, session, clients_by_role):
 async def sign_in_new_user(app, session, client, role):
     user_role = UserRole.MODERATOR if role == "moderator" else UserRole.USER
     user = await create_user(session, email=f"{role}@example.com", display_name=f"Captain {role}", role=user_role)
-    token = await create_session_token(session, secret=app.state.settings.jwt_secret, user_id=user.id, now=START_TIME)
-    await session.commit()
-    client.headers["Authorization"] = f"Bearer {token}"
+    client.headers.update(await create_session_headers(session, settings=app.state.settings, user_id=user.id))
 
 
 async def create_chart(session, lake, survey_directory):

@@ -8,6 +8,6 @@ async def test_guest_reads_the_common_lake_fish(client):
 
 
 async def test_each_scientific_name_belongs_to_one_species(client):
-    catalogue = await fetch_species(client)
+    catalog = await fetch_species(client)
 
-    assert len({species["scientificName"] for species in catalogue}) == len(catalogue)
+    assert len({species["scientificName"] for species in catalog}) == len(catalog)
