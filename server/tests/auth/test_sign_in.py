@@ -2,12 +2,12 @@ import re
 from datetime import timedelta
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 from sqlalchemy import select
 
 from covewatch.accounts.models import User
 from covewatch.auth.models import SignInCode
 from tests.accounts.factories import create_user
+from tests.app_setup import create_app_client
 from tests.helpers import count_rows, count_status_codes, get_status_and_code, send_in_parallel
 
 EMAIL = "boater@example.com"
@@ -47,6 +47,10 @@ async def test_first_sign_in_creates_an_account_without_a_display_name(client, c
 
     assert response.status_code == 201
     assert response.json()["user"].items() >= {"email": EMAIL, "displayName": None, "role": "user"}.items()
+
+
+async def test_auth_subject_is_the_verified_email(client, code):
+    assert (await post_session(client, code)).json()["user"]["authSubject"] == EMAIL
 
 
 async def test_token_authenticates_the_user(client, code):
@@ -206,7 +210,7 @@ async def test_address_limit_is_shared_by_both_sign_in_routes(client):
 
 async def test_address_limit_does_not_affect_another_address(app, client):
     await send_in_parallel(lambda: post_session(client, "000000"), count=ADDRESS_LIMIT)
-    other_client = AsyncClient(transport=ASGITransport(app, client=("192.0.2.1", 1)), base_url="http://testserver")
+    other_client = create_app_client(app, client=("192.0.2.1", 1))
 
     assert (await post_code_request(other_client)).status_code == 204
 

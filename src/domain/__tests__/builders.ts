@@ -72,6 +72,7 @@ export function buildPendingAction(
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
     acceptedSafetyAt: NOW.toISOString(),
+    authSubject: 'boater@example.com',
     createdAt: NOW.toISOString(),
     displayName: 'Test boater',
     email: 'boater@example.com',

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, computed_field
 from pydantic.json_schema import SkipJsonSchema
 from pydantic_core import PydanticCustomError
 
@@ -46,3 +46,7 @@ class User(ApiModel):
     role: UserRole
     accepted_safety_at: datetime | None
     created_at: datetime
+
+    @computed_field(description="The identity that sign-in verifies, which is the email address.")
+    def auth_subject(self) -> str:
+        return self.email
