@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt'
 import { z } from 'zod'
 
 const INITIAL_RECONNECT_DELAY_MS = 1000
@@ -5,7 +6,7 @@ const MAX_RECONNECT_DELAY_MS = 30_000
 
 const revisionEventSchema = z.object({ revision: z.number() })
 
-export type SubscribeToLakeRevisionsDependencies = { apiUrl: string; createWebSocket: (url: string) => WebSocket }
+type SubscribeToLakeRevisionsDependencies = { apiUrl: string; createWebSocket: (url: string) => WebSocket }
 
 /** The server sends the current revision on each connection, so a reconnect catches up. Returns the unsubscriber. */
 export function subscribeToLakeRevisions(
@@ -20,8 +21,12 @@ export function subscribeToLakeRevisions(
   function openSocket(): void {
     socket = createWebSocket(`${apiUrl.replace(/^http/, 'ws')}/v1/lakes/${lakeId}/events`)
     socket.onmessage = event => {
-      reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS
-      onRevision(revisionEventSchema.parse(JSON.parse(event.data)).revision)
+      // An exception in this handler would end the app, and polling covers a message that is skipped.
+      const revisionEvent = revisionEventSchema.safeParse(attempt(JSON.parse, event.data)).data
+      if (revisionEvent) {
+        reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS
+        onRevision(revisionEvent.revision)
+      }
     }
     socket.onclose = () => {
       // Jitter spreads the reconnects that follow a server restart.

@@ -11,8 +11,7 @@ export type SignOutDependencies = {
 /** Works offline. The user's pending actions stay stored and resume at their next sign-in. */
 export async function signOut({ api, clearPrivateCaches, sessionRepository }: SignOutDependencies): Promise<void> {
   const session = sessionRepository.getSession()
-  await sessionRepository.clearSession()
-  clearPrivateCaches()
+  await sessionRepository.clearSession().finally(clearPrivateCaches)
   if (!session) {
     return
   }

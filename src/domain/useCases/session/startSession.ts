@@ -1,7 +1,7 @@
 import type { Session } from '@domain/entities/User'
 import type { SessionRepository } from '@domain/repositories/SessionRepository'
 
-export type StartSessionDependencies = {
+type StartSessionDependencies = {
   clearPrivateCaches: () => void
   sessionRepository: Pick<SessionRepository, 'saveSession'>
 }

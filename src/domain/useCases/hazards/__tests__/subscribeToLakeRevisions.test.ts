@@ -24,6 +24,14 @@ describe('subscribeToLakeRevisions', () => {
     expect(onRevision).toHaveBeenCalledWith(7)
   })
 
+  it.each(['{"kind":"heartbeat"}', '{"revi'])('skips the message %s', data => {
+    const { onRevision, socket } = createSubscription()
+
+    socket.onmessage({ data })
+
+    expect(onRevision).not.toHaveBeenCalled()
+  })
+
   it('reconnects after the socket closes', () => {
     const { createWebSocket, socket } = createSubscription()
 
