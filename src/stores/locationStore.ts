@@ -2,7 +2,7 @@ import type { LocationFix } from '@domain/entities/LocationFix'
 import type { LocationPermission } from '@domain/services/LocationProvider'
 import { createStore, type StoreApi } from 'zustand'
 
-export type LocationState = {
+type LocationState = {
   fix: LocationFix | null
   /** True while the device's location services are off. */
   isUnavailable: boolean

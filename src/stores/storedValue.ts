@@ -55,15 +55,15 @@ export function writeStoredValue<Data>(
 
 function parseStoredValue<Data>(json: string, { isValid = isObject, migrate, version }: StoredFormat<Data>): Data {
   const stored: { data: Data; version: number } = JSON.parse(json)
-  if (migrate && stored.version < version) {
-    return migrate(stored.data, stored.version)
-  }
-  if (stored.version !== version) {
+  const isMigrated = migrate !== undefined && stored.version < version
+  if (stored.version !== version && !isMigrated) {
     throw new Error(`Expected format version ${version}, got ${stored.version}`)
   }
-  if (!isValid(stored.data)) {
+
+  const data = isMigrated ? migrate(stored.data, stored.version) : stored.data
+  if (!isValid(data)) {
     throw new Error(`The data does not have the shape of format version ${version}`)
   }
 
-  return stored.data
+  return data
 }

@@ -5,7 +5,7 @@ import { getSpeciesKey } from './SpeciesName'
 /** Each value is the `key` of a `FilterOption`, or null for all. */
 export type CatchFilter = { lake: string | null; species: string | null }
 
-export type FilterOption = { catchCount: number; key: string; label: string }
+type FilterOption = { catchCount: number; key: string; label: string }
 
 export const EMPTY_CATCH_FILTER: CatchFilter = { lake: null, species: null }
 

@@ -3,7 +3,7 @@ import type { FishIdReference } from './FishId'
 import type { FuelReportFields } from './FuelReport'
 import type { HazardFields, VoteKind } from './Hazard'
 
-export const MAX_ATTEMPTS = 10
+export const MAX_ATTEMPT_COUNT = 10
 
 const INITIAL_RETRY_DELAY_MS = 5000
 const MAX_RETRY_DELAY_MS = 300_000
@@ -37,7 +37,7 @@ export type CatchRequest = { recordId: string } & (
 /** A write to the record `recordId`. A create uses `recordId` as its `clientId`. */
 export type ActionRequest = HazardRequest | FuelRequest | CatchRequest
 
-export type ActionError = { kind: 'transient' | 'rateLimited' | 'rejected'; message: string }
+type ActionError = { kind: 'transient' | 'rateLimited' | 'rejected'; message: string }
 
 export type PendingAction<Request extends ActionRequest = ActionRequest> = Request & {
   attempts: number
@@ -85,7 +85,7 @@ export function isCreateAction(action: PendingAction): boolean {
 
 /** A failed action is shown as "Not uploaded" and is not retried on a timer. */
 export function isActionFailed(action: PendingAction): boolean {
-  return action.error?.kind === 'rejected' || action.attempts >= MAX_ATTEMPTS
+  return action.error?.kind === 'rejected' || action.attempts >= MAX_ATTEMPT_COUNT
 }
 
 export function getRetryDelayMs(attempts: number): number {

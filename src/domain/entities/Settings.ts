@@ -4,9 +4,9 @@ export type SpeedUnit = 'mph' | 'knots' | 'kmh'
 
 export type TemperatureUnit = 'fahrenheit' | 'celsius'
 
-export type ThemePreference = 'system' | 'light' | 'dark'
+type ThemePreference = 'system' | 'light' | 'dark'
 
-export type OnboardingStep = 'safety' | 'account' | 'location' | 'lake' | 'done'
+type OnboardingStep = 'safety' | 'account' | 'location' | 'lake' | 'done'
 
 export type Settings = {
   acceptedSafetyAt: string | null

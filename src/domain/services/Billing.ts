@@ -1,7 +1,7 @@
 import type { Offer, ProPlan, Subscription } from '@domain/entities/Subscription'
 
 /** A completed checkout makes the user Pro only once the vendor has confirmed the payment to the server. */
-export type PurchaseResult = { isCheckoutCompleted: boolean }
+type PurchaseResult = { isCheckoutCompleted: boolean }
 
 /** Every `Subscription` comes from the server: nothing on the phone grants Pro. */
 export type Billing = {

@@ -1,4 +1,4 @@
-import { removeUnusablePacks } from '@domain/useCases/offlineLakes/removeOfflineLake'
+import { removeUnusablePacks } from '@domain/useCases/offlineLakes/removeUnusablePacks'
 import { useDependencies } from '@hooks/useDependencies'
 import { useEffect } from 'react'
 

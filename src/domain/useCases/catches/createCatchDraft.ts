@@ -8,7 +8,7 @@ import { findLakeAtPosition, type FindLakeAtPositionDependencies } from '../lake
 // After this long, the boat may have left the position where the fish was identified.
 const MAX_CURRENT_FISH_ID_AGE_MS = 600_000
 
-export type CreateCatchDraftDependencies = FindLakeAtPositionDependencies & {
+type CreateCatchDraftDependencies = FindLakeAtPositionDependencies & {
   createUuid: () => string
   now: () => Date
 }

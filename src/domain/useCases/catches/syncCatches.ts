@@ -3,7 +3,7 @@ import type { Catch } from '@domain/entities/Catch'
 import type { CatchRepository } from '@domain/repositories/CatchRepository'
 import uniqBy from 'lodash/uniqBy'
 
-export type SyncCatchesDependencies = {
+type SyncCatchesDependencies = {
   catchRepository: CatchRepository
   fetchCatchPage: (cursor: string | undefined) => Promise<ApiSchemas['CatchPage']>
   fetchLogVersion: () => Promise<string>

@@ -5,7 +5,7 @@ import type { ApiClient } from '@domain/services/ApiClient'
 const FILE_NAME_PATTERN = /filename="([\w-]+\.gpx)"/
 const DEFAULT_FILE_NAME = 'hazards.gpx'
 
-export type ExportHazardsGpxDependencies = Pick<AppServices, 'shareFile'> & { api: ApiClient }
+type ExportHazardsGpxDependencies = Pick<AppServices, 'shareFile'> & { api: ApiClient }
 
 /** Opens the share sheet with the lake's hazards as waypoints, unless it has none. */
 export async function exportHazardsGpx(

@@ -1,7 +1,7 @@
 import type { Hazard } from '@domain/entities/Hazard'
 import type { HazardRepository } from '@domain/repositories/HazardRepository'
 
-export type SaveUploadResultDependencies = { hazardRepository: HazardRepository }
+type SaveUploadResultDependencies = { hazardRepository: HazardRepository }
 
 /**
  * Stores the server's response to a write, so the map is right between the upload and the next sync. `hazard` is null

@@ -2,7 +2,7 @@ import type { HazardDelta } from '@domain/entities/Hazard'
 import type { HazardRepository, LakeSyncState } from '@domain/repositories/HazardRepository'
 import difference from 'lodash/difference'
 
-export type SyncLakeHazardsDependencies = {
+type SyncLakeHazardsDependencies = {
   fetchHazardDelta: (sinceRevision: number) => Promise<HazardDelta>
   hazardRepository: HazardRepository
   now: () => Date

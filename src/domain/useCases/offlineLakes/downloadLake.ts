@@ -12,6 +12,7 @@ import { getBoundsAround } from '@domain/entities/Position'
 import { ApiError, NetworkError } from '@domain/entities/RequestError'
 import type { ErrorReporter } from '@domain/services/ErrorReporter'
 import { syncLakesInCell, type SyncLakesDependencies } from '../lakes/syncLakes'
+import { deleteUnusedPackFiles } from './deleteUnusedPackFiles'
 import {
   downloadPackFiles,
   RESERVED_SPACE_BYTES,
@@ -19,9 +20,8 @@ import {
   type DownloadPackFilesDependencies
 } from './downloadPackFiles'
 import { installPack, type InstallPackDependencies } from './installPack'
-import { deleteUnusedPackFiles } from './removeOfflineLake'
 
-export type DownloadLakeDependencies = DownloadPackFilesDependencies &
+type DownloadLakeDependencies = DownloadPackFilesDependencies &
   InstallPackDependencies &
   SyncLakesDependencies & { createUuid: () => string; errorReporter: ErrorReporter }
 

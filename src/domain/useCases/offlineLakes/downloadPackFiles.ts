@@ -14,7 +14,7 @@ import type { Connectivity } from '@domain/services/Connectivity'
 import type { PackApi } from '@domain/services/PackApi'
 import type { PackFile } from '@domain/services/PackStorage'
 import times from 'lodash/times'
-import type { PackStorageDependencies } from './removeOfflineLake'
+import type { PackStorageDependencies } from './deleteUnusedPackFiles'
 
 // A pack must leave room for the reports and photos that wait for a signal.
 export const RESERVED_SPACE_BYTES = 50_000_000

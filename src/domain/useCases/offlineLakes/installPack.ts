@@ -47,6 +47,10 @@ export async function installPack(
   }
 }
 
-function isSyncStateNewer({ revision, syncedAt, syncEpoch }: LakeSyncState, delta: HazardDelta, requestedAt: string) {
+function isSyncStateNewer(
+  { revision, syncedAt, syncEpoch }: LakeSyncState,
+  delta: HazardDelta,
+  requestedAt: string
+): boolean {
   return (syncedAt !== null && syncedAt > requestedAt) || (syncEpoch === delta.syncEpoch && revision > delta.revision)
 }

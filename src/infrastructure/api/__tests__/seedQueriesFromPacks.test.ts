@@ -74,9 +74,14 @@ it('reads the file once for all queries of a lake', () => {
   expect(readText).toHaveBeenCalledTimes(1)
 })
 
-it('reports an unreadable file and leaves the query empty', () => {
+it('leaves the query empty when the file is unreadable', () => {
+  expect(createSeededClient('{').observeQuery(CLARITY_KEY).data).toBeUndefined()
+})
+
+it('reports an unreadable file', () => {
   const { errorReporter, observeQuery } = createSeededClient('{')
 
-  expect(observeQuery(CLARITY_KEY).data).toBeUndefined()
+  observeQuery(CLARITY_KEY)
+
   expect(errorReporter.captureError).toHaveBeenCalledTimes(1)
 })

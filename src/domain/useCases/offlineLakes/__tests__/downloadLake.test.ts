@@ -2,52 +2,16 @@ import { buildHazard, buildLake, NOW } from '@domain/__tests__/builders'
 import { buildManifest, buildOfflineLake, TILE_COUNT } from '@domain/__tests__/packBuilders'
 import type { PackFailure } from '@domain/entities/OfflineLake'
 import { ApiError, NetworkError } from '@domain/entities/RequestError'
-import type { PackFile } from '@domain/services/PackStorage'
 import times from 'lodash/times'
-import { downloadLake } from '../downloadLake'
-import { cancelLakeDownload, removeOfflineLake, removeUnusablePacks } from '../removeOfflineLake'
 import { buildPackDependencies, buildPackFile } from './buildPackDependencies'
-
-type Dependencies = ReturnType<typeof buildPackDependencies>
-
-const LAKE = buildLake()
-
-async function runDownload(dependencies: Dependencies, lake = LAKE) {
-  const resultPromise = downloadLake(dependencies, lake)
-  await jest.runAllTimersAsync()
-
-  return resultPromise
-}
-
-/** The server then has another chart, so the next download fetches every file. */
-async function buildSavedPack() {
-  const dependencies = buildPackDependencies()
-  await runDownload(dependencies)
-  dependencies.packApi.fetchManifest.mockResolvedValue(buildManifest({ tileUrlTemplate: '/chart-2/{z}/{x}/{y}.png' }))
-
-  return { dependencies, savedState: getSavedState(dependencies) }
-}
-
-function getSavedState({ offlineLakeRepository, packStorage }: Dependencies) {
-  return { directories: packStorage.listDirectories(), offlineLakes: offlineLakeRepository.listOfflineLakes() }
-}
-
-/** Resolves once the tiles are saved and the data document is requested. */
-async function startStalledDownload(dependencies: Dependencies) {
-  const file = await dependencies.packApi.fetchData()
-  let resolveFile = (_file: PackFile) => {}
-  dependencies.packApi.fetchData.mockReturnValueOnce(new Promise(resolve => (resolveFile = resolve)))
-  const resultPromise = downloadLake(dependencies, LAKE)
-  await jest.runAllTimersAsync()
-
-  return {
-    finishDownload() {
-      resolveFile(file)
-
-      return resultPromise
-    }
-  }
-}
+import {
+  buildSavedPack,
+  getSavedState,
+  LAKE,
+  runDownload,
+  startStalledDownload,
+  type Dependencies
+} from './downloadScenarios'
 
 function saveOtherLakes({ offlineLakeRepository }: Dependencies, lakeCount: number) {
   times(lakeCount, index => offlineLakeRepository.saveOfflineLake(buildOfflineLake({ lakeId: `other-${index}` })))
@@ -88,10 +52,15 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 
 afterEach(() => jest.useRealTimers())
 
 describe('a download', () => {
-  it('stores the hazards with the time of the download', async () => {
+  it('stores the hazards', async () => {
     const { hazardRepository } = (await buildSavedPack()).dependencies
 
     expect(hazardRepository.listHazards(LAKE.id)).toEqual([buildHazard()])
+  })
+
+  it('stores the revision with the time of the download', async () => {
+    const { hazardRepository } = (await buildSavedPack()).dependencies
+
     expect(hazardRepository.getSyncState(LAKE.id)).toMatchObject({ revision: 5, syncedAt: NOW.toISOString() })
   })
 
@@ -170,7 +139,7 @@ describe('an update', () => {
   })
 })
 
-describe.each(FAILURE_CASES)('an update that meets %s', (_name, expectedFailure, arrangeFailure) => {
+describe.each(FAILURE_CASES)('an update that fails because of %s', (_name, expectedFailure, arrangeFailure) => {
   it('leaves the old pack and no partial files', async () => {
     const { dependencies, savedState } = await buildSavedPack()
     arrangeFailure(dependencies)
@@ -187,76 +156,6 @@ describe.each(FAILURE_CASES)('an update that meets %s', (_name, expectedFailure,
     await runDownload(dependencies)
 
     expect(dependencies.offlineLakeRepository.getState().failuresByLakeId).toEqual({ [LAKE.id]: expectedFailure })
-  })
-})
-
-describe('a canceled download', () => {
-  it('leaves the old pack and no partial files, although its last response arrives', async () => {
-    const { dependencies, savedState } = await buildSavedPack()
-    const { finishDownload } = await startStalledDownload(dependencies)
-
-    cancelLakeDownload(dependencies, LAKE.id)
-
-    await expect(finishDownload()).resolves.toBe('canceled')
-    expect(getSavedState(dependencies)).toEqual(savedState)
-  })
-
-  it('does not disturb the next download of its lake', async () => {
-    const dependencies = buildPackDependencies()
-    const canceledDownload = await startStalledDownload(dependencies)
-    cancelLakeDownload(dependencies, LAKE.id)
-    const nextDownload = await startStalledDownload(dependencies)
-
-    await canceledDownload.finishDownload()
-
-    await expect(nextDownload.finishDownload()).resolves.toBe('saved')
-    expect(dependencies.packStorage.listDirectories()).toHaveLength(2)
-  })
-})
-
-describe('removeOfflineLake', () => {
-  it('also stops the lake’s update', async () => {
-    const { dependencies } = await buildSavedPack()
-    const { finishDownload } = await startStalledDownload(dependencies)
-
-    removeOfflineLake(dependencies, LAKE.id)
-    await finishDownload()
-
-    expect(getSavedState(dependencies)).toEqual({ directories: [], offlineLakes: [] })
-  })
-})
-
-describe('removeUnusablePacks', () => {
-  it('deletes the files of an update that an app kill interrupted', async () => {
-    const { dependencies, savedState } = await buildSavedPack()
-    await startStalledDownload(dependencies)
-    const restartedDependencies = buildPackDependencies(dependencies.storage)
-
-    removeUnusablePacks(restartedDependencies)
-
-    expect(getSavedState(restartedDependencies)).toEqual(savedState)
-  })
-
-  it('removes a pack whose lake is no longer stored, which no list would show', async () => {
-    const { storage } = (await buildSavedPack()).dependencies
-    storage.remove('lakes')
-    const restartedDependencies = buildPackDependencies(storage)
-
-    removeUnusablePacks(restartedDependencies)
-
-    expect(getSavedState(restartedDependencies)).toEqual({ directories: [], offlineLakes: [] })
-  })
-
-  it('replaces a pack whose files are gone with a failure', async () => {
-    const { dependencies, savedState } = await buildSavedPack()
-    savedState.directories.forEach(dependencies.packStorage.deleteDirectory)
-
-    removeUnusablePacks(dependencies)
-
-    expect(dependencies.offlineLakeRepository.getState()).toEqual({
-      failuresByLakeId: { [LAKE.id]: 'filesMissing' },
-      offlineLakesById: {}
-    })
   })
 })
 
