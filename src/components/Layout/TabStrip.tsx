@@ -22,7 +22,7 @@ export function TabStrip({ onSelect, selectedName, tabs }: TabStripProps): React
             role="tab"
             style={styles.tab}
           >
-            <AppText color={name === selectedName ? 'primary' : 'textMuted'} isCentered variant="bodyStrong">
+            <AppText color={name === selectedName ? 'primary' : 'textMuted'} isCentered isCompact variant="bodyStrong">
               {label}
             </AppText>
             {name === selectedName && <View style={styles.indicator} />}

@@ -34,6 +34,6 @@ export function EmptyState({ action, description, icon: Icon, title }: EmptyStat
 
 const styles = StyleSheet.create({
   action: { marginTop: SPACING.md, minWidth: 180, paddingHorizontal: SPACING.xl },
-  container: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: 56 },
+  container: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
   iconTile: { borderRadius: RADIUS.sheet, marginBottom: SPACING.sm, padding: SPACING.lg }
 })

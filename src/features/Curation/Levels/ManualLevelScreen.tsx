@@ -56,7 +56,7 @@ export function ManualLevelScreen(): ReactNode {
       />
       <HintedTextField
         control={form.control}
-        hint="Leave it empty for a reading taken just now."
+        hint="Leave it empty for a reading taken just now. It replaces one entered within 30 minutes of that time."
         inputMode="decimal"
         label="When (optional)"
         name="ageHours"
