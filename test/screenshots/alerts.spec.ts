@@ -1,9 +1,19 @@
 import { HERON_RESERVOIR_POSITION, LAND_POSITION } from '../../dev/demoPositions'
 import { waitForText } from './support/actions'
 import { test } from './support/fixtures'
+import { pauseRequests } from './support/pauseRequests'
 
 test('hazard alerts', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
-  await openApp({ offlineLakeCount: 2, position: LAND_POSITION, url: '/alerts', user: await backend.createUser() })
+  const user = await backend.createUser()
+  const resumeRequests = await pauseRequests(page, /\/v1\/me\/alert-settings$/)
+  await openApp({ isOnline: false, offlineLakeCount: 2, position: LAND_POSITION, url: '/alerts', user })
+
+  await waitForText(page, 'No connection')
+  await saveScreenshot('alerts-error')
+  await updateSimulation({ isOnline: true })
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor()
+  await saveScreenshot('alerts-loading')
+  await resumeRequests()
   await waitForText(page, 'How it works')
   await saveScreenshot('alerts-off')
 

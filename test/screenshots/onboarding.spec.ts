@@ -18,6 +18,9 @@ test('sign-in steps', async ({ backend, openApp, page, saveScreenshot }) => {
   const email = createUniqueEmail()
   await openApp({ url: '/sign-in' })
 
+  await pressButton(page, 'Email me a code')
+  await waitForText(page, 'Enter your email address')
+  await saveScreenshot('sign-in-invalid-email')
   await page.getByLabel('Email', { exact: true }).fill(email)
   await saveScreenshot('sign-in-email')
   await pressButton(page, 'Email me a code')

@@ -1,0 +1,70 @@
+import { HERON_RESERVOIR_POSITION } from '../../dev/demoPositions'
+import { voteAsNewUsers } from '../support/voteAsNewUsers'
+import { pressButton, waitForText } from './support/actions'
+import { test } from './support/fixtures'
+import { pauseRequests } from './support/pauseRequests'
+
+const QUEUE_URL = /\/v1\/moderation\/queue/
+
+test('moderation of a hazard', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  const author = await backend.createUser()
+  const { id } = await author.reportHazard({
+    ...HERON_RESERVOIR_POSITION,
+    note: 'Big one just left of the boat lane. Hard to see in any chop.',
+    type: 'stump'
+  })
+  await author.uploadHazardPhoto(id)
+  await voteAsNewUsers(backend, id, 'flag', 3)
+  await openApp({ url: '/moderation', user: await backend.createUser({ role: 'moderator' }) })
+
+  await waitForText(page, 'Hidden by flags')
+  await saveScreenshot('moderation')
+  await pressButton(page, 'Hide')
+  await saveScreenshot('moderation-hide-prompt')
+  await pressButton(page, 'Hide report')
+  await waitForText(page, 'Nothing to review')
+  await saveScreenshot('moderation-decided')
+  await page.getByRole('radio', { name: 'Hidden' }).click()
+  await waitForText(page, 'Restore')
+  await saveScreenshot('moderation-hidden')
+  await updateSimulation({ isOnline: false })
+  await pressButton(page, 'Restore')
+  await waitForText(page, 'Can’t reach Covewatch')
+  await saveScreenshot('moderation-decision-failed')
+})
+
+test('moderation of a fuel price', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  const moderator = await backend.createUser({ role: 'moderator' })
+  const reports = await backend.listFuelReports('Pelican Reservoir')
+  await Promise.all(reports.map(report => moderator.flagFuelReport(report.id)))
+  const resumeRequests = await pauseRequests(page, QUEUE_URL)
+  await openApp({ url: '/moderation', user: moderator })
+
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor()
+  await saveScreenshot('moderation-loading')
+  await resumeRequests()
+  await waitForText(page, 'Pelican Harbor')
+  await saveScreenshot('moderation-fuel')
+  await updateSimulation({ isOnline: false })
+  await page.getByRole('radio', { name: 'Hidden' }).click()
+  await waitForText(page, 'No connection')
+  await saveScreenshot('moderation-offline')
+  await page.getByRole('radio', { name: 'Flagged' }).click()
+  await waitForText(page, 'Couldn’t refresh')
+  await saveScreenshot('moderation-stale')
+})
+
+test('moderation after a server error', async ({ backend, openApp, page, saveScreenshot }) => {
+  await page.route(QUEUE_URL, route => route.fulfill({ status: 503 }))
+  await openApp({ url: '/moderation', user: await backend.createUser({ role: 'moderator' }) })
+
+  await waitForText(page, 'That didn’t load')
+  await saveScreenshot('moderation-error')
+  await page.unroute(QUEUE_URL)
+  await pressButton(page, 'Retry')
+  await waitForText(page, 'Nothing to review')
+  await saveScreenshot('moderation-empty')
+  await page.getByRole('radio', { name: 'Hidden' }).click()
+  await waitForText(page, 'Nothing is hidden')
+  await saveScreenshot('moderation-hidden-empty')
+})
