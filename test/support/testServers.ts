@@ -68,6 +68,8 @@ async function spawnTestServer() {
       DATA_DIRECTORY: dataDirectory,
       DATABASE_URL: getDatabaseUrl(databaseName),
       HOST: '127.0.0.1',
+      // Idle OpenBLAS threads spin, and take cores from the test workers.
+      OPENBLAS_NUM_THREADS: '1',
       PORT: String(port),
       // Without cached bytecode, imports take most of the start-up time.
       PYTHONDONTWRITEBYTECODE: ''
