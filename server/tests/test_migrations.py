@@ -7,13 +7,13 @@ from psycopg.rows import dict_row
 
 from covewatch.database_admin import build_alembic_config, check_database_is_migrated, open_connection
 from covewatch.errors import ConfigurationError
-from dev.databases import create_temporary_database
+from tests.app_setup import create_test_database
 from tests.routes.populated_api import open_populated_api
 
 
 @pytest.fixture
 def disposable_database_url():
-    with create_temporary_database("covewatch_test") as url:
+    with create_test_database() as url:
         yield url
 
 
@@ -31,7 +31,7 @@ def read_tables(database_url):
 @pytest.fixture(scope="module")
 async def tables_around_upgrades(tmp_path_factory):
     """For each migration, newest first: the rows of a populated database before and after it."""
-    with create_temporary_database("covewatch_test") as url:
+    with create_test_database() as url:
         async with open_populated_api(url, tmp_path_factory.mktemp("data")):
             config = build_alembic_config(url)
         tables_by_revision = {}
@@ -94,3 +94,10 @@ def test_migration_gives_an_existing_depth_the_level_of_its_report(tables_around
     _, tables = tables_around_upgrades["0012"]
 
     assert {(row["depth_ft"], row["level_ft_at_depth"]) for row in tables["hazards"]} == {(1.5, 400), (None, None)}
+
+
+def test_migration_estimates_the_tile_size_of_an_existing_chart(tables_around_upgrades):
+    _, tables = tables_around_upgrades["0014"]
+
+    # The lake has 2 tiles at each of 14 zooms.
+    assert [row["pack_tiles_size_bytes"] for row in tables["depth_charts"]] == [pytest.approx(28 * 9000, rel=0.25)]

@@ -1,15 +1,17 @@
 import re
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import uuid4
 from xml.etree.ElementTree import fromstring
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from covewatch.hazards import gpx
 from covewatch.hazards.types import HazardType
 from tests.hazards.api import report_hazard
 from tests.hazards.factories import create_hazards
-from tests.helpers import get_status_and_code
+from tests.helpers import get_engine, get_status_and_code
 from tests.lakes.factories import create_lake
 
 TAG_PREFIX = "{http://www.topografix.com/GPX/1/1}"
@@ -113,6 +115,30 @@ async def test_file_name_is_ascii(client, session, name, expected):
     response = await request_gpx(client, await create_lake(session, name=name))
 
     assert response.headers["Content-Disposition"] == f'attachment; filename="{expected}"'
+
+
+async def test_lake_name_is_escaped(client, session):
+    response = await request_gpx(client, await create_lake(session, name="Lewis & <Clark>"))
+
+    assert fromstring(response.content).findtext(f"*/{TAG_PREFIX}name") == "Lewis & <Clark> hazards"
+
+
+async def test_failure_after_the_first_waypoints_is_an_error_response(client, session, lake, monkeypatch):
+    await create_hazards(session, lake=lake, count=2)
+    connection_error = OperationalError("FETCH", None, ConnectionResetError())
+    monkeypatch.setattr("covewatch.hazards.exports.BATCH_ROW_COUNT", 1)
+    monkeypatch.setattr(gpx.WaypointFormatter, "format_waypoint", Mock(side_effect=["<wpt/>", connection_error]))
+
+    assert get_status_and_code(await client.get(f"/v1/lakes/{lake.id}/hazards.gpx")) == (503, "service_unavailable")
+
+
+async def test_sending_the_file_holds_no_database_connection(app, client, lake, monkeypatch):
+    def report_connection_count(_file):
+        yield str(get_engine(app).pool.checkedout())
+
+    monkeypatch.setattr("covewatch.api.spooling.read_chunks", report_connection_count)
+
+    assert (await request_gpx(client, lake)).text == "0"
 
 
 async def test_unknown_lake_is_a_404(client):

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from shapely.geometry import shape
 
+from tests.helpers import get_status_and_code, get_status_and_field_names
 from tests.lakes.factories import build_square, create_lake
 
 
@@ -27,6 +28,7 @@ async def test_guest_reads_a_lake(client, session):
         "supported": True,
         "normalPoolFt": None,
         "bathymetryTileUrl": None,
+        "tilePackSizeMb": 0,
         "boundaryVersion": 1,
         "source": "USGS",
     }
@@ -36,7 +38,7 @@ async def test_guest_reads_a_lake(client, session):
 async def test_unknown_lake_is_not_found(client, path_suffix):
     response = await client.get(f"/v1/lakes/{uuid4()}{path_suffix}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "lake_not_found")
+    assert get_status_and_code(response) == (404, "lake_not_found")
 
 
 async def test_boundary_is_a_multipolygon_with_its_islands(client, session):
@@ -103,6 +105,16 @@ async def test_cursor_returns_the_next_page(client, session):
     last_page = (await client.get("/v1/lakes", params={**parameters, "cursor": first_page["nextCursor"]})).json()
 
     assert [lake["name"] for lake in first_page["items"] + last_page["items"]] == ["Large", "Small"]
+
+
+async def test_last_page_has_no_cursor(client, session):
+    await create_lake(session, name="Small", lat=45)
+    await create_lake(session, name="Large", shoreline=build_square(lat=46, radius_degrees=0.03))
+    parameters = {"bbox": "-91,44,-89,47", "limit": 1}
+    first_page = (await client.get("/v1/lakes", params=parameters)).json()
+
+    last_page = (await client.get("/v1/lakes", params={**parameters, "cursor": first_page["nextCursor"]})).json()
+
     assert last_page["nextCursor"] is None
 
 
@@ -126,10 +138,10 @@ async def test_cursor_returns_the_next_page(client, session):
 async def test_invalid_parameter_is_named_in_the_error(client, parameters, field_name):
     response = await client.get("/v1/lakes", params=parameters)
 
-    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [field_name])
+    assert get_status_and_field_names(response) == (422, [field_name])
 
 
 async def test_invalid_cursor_is_rejected(client):
     response = await client.get("/v1/lakes", params={"cursor": "not-a-cursor"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+    assert get_status_and_code(response) == (422, "invalid_cursor")

@@ -73,6 +73,17 @@ async def test_ranks_exact_then_prefix_then_fuzzy_matches(session):
     assert await search_names(session, "trout lake") == ranked_names
 
 
+async def test_fuzzy_match_follows_pages_of_prefix_matches(session):
+    ranked_names = ["Trout Lake", "Troutdale Lake", "Troup Lake"]
+    await create_lakes(session, ranked_names)
+
+    first_page = await list_lakes(session, query="trout", page_size=1)
+    second_page = await list_lakes(session, query="trout", page_size=1, cursor=first_page.next_cursor)
+    third_page = await list_lakes(session, query="trout", page_size=1, cursor=second_page.next_cursor)
+
+    assert [page.items[0].name for page in (first_page, second_page, third_page)] == ranked_names
+
+
 async def test_orders_equal_matches_by_distance(session):
     far_lake = await create_lake(session, name="Mud Lake", lat=47.0, supported=True)
     near_lake = await create_lake(session, name="Mud Lake", lat=45.0)

@@ -6,6 +6,8 @@ from covewatch.hazards.sync import DELTA_PAGE_SIZE
 from dev.providers.transport import FailureMode
 from tests.bathymetry.factories import write_soundings
 from tests.curation.api import curate_lake
+from tests.fakes.clock import START_TIME
+from tests.hazards.api import delete_hazard, fetch_delta
 from tests.hazards.factories import create_hazards
 from tests.helpers import get_item_ids, get_status_and_code, get_status_and_field_names
 from tests.levels.factories import create_reading
@@ -64,6 +66,18 @@ async def test_hidden_hazard_is_absent(pro_client, lake, auto_hidden_hazard):
     hazards = (await fetch_pack_data(pro_client, lake))["hazards"]
 
     assert (hazards["items"], hazards["removedIds"]) == ([], [auto_hidden_hazard["id"]])
+
+
+async def test_batch_of_only_hidden_hazards_and_a_deletion_are_removals(
+    pro_client, author_client, session, lake, hazard, monkeypatch
+):
+    monkeypatch.setattr("covewatch.hazards.exports.BATCH_ROW_COUNT", 1)
+    await create_hazards(session, lake=lake, count=1, hidden_at=START_TIME)
+    await create_hazards(session, lake=lake, count=2)
+    await delete_hazard(author_client, hazard)
+    await create_hazards(session, lake=lake, count=1, hidden_at=START_TIME)
+
+    assert (await fetch_pack_data(pro_client, lake))["hazards"] == await fetch_delta(pro_client, lake)
 
 
 async def test_hidden_fuel_report_is_absent_even_for_its_author(pro_client, moderator_client, lake, marina):

@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from covewatch.offline_packs.manifest import list_pack_tiles
+from covewatch.bathymetry.pack_tiles import list_pack_tiles
+from covewatch.bathymetry.water_tiles import load_chart_water
 from tests.hazards.factories import create_hazards
 from tests.helpers import count_status_codes, get_status_and_code, send_in_parallel
 from tests.offline_packs.api import fetch_manifest, request_pack_data, request_tiles
@@ -26,9 +27,10 @@ async def test_small_lake_has_every_zoom_up_to_16(pro_client, lake, chart):
 
 @pytest.mark.parametrize(("excess_tile_count", "expected_max_zoom"), [(0, 16), (1, 15)])
 async def test_zoom_over_the_tile_limit_is_omitted_whole(session, chart, excess_tile_count, expected_max_zoom):
-    tile_count = len(await list_pack_tiles(session, chart=chart))
+    water = await load_chart_water(session, chart=chart)
+    tile_count = len(list_pack_tiles(water))
 
-    tiles = await list_pack_tiles(session, chart=chart, max_tile_count=tile_count - excess_tile_count)
+    tiles = list_pack_tiles(water, max_tile_count=tile_count - excess_tile_count)
 
     assert tiles[-1].zoom == expected_max_zoom
 
@@ -47,6 +49,13 @@ async def test_estimate_is_near_the_downloaded_size(pro_client, session, lake, c
 
     size_bytes = sum(len(response.content) for response in responses)
     assert manifest["estimatedSizeBytes"] == pytest.approx(size_bytes, rel=0.2)
+
+
+async def test_lake_has_the_approximate_size_of_its_tiles(pro_client, lake, chart):
+    responses = await request_tiles(pro_client, await fetch_manifest(pro_client, lake))
+
+    size_mb = sum(len(response.content) for response in responses) / 1_000_000
+    assert (await pro_client.get(f"/v1/lakes/{lake.id}")).json()["tilePackSizeMb"] == pytest.approx(size_mb, rel=0.5)
 
 
 async def test_manifest_does_not_call_the_weather_provider(pro_client, lake, transports):

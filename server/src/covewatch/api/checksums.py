@@ -1,5 +1,6 @@
 """Response headers with which a phone verifies a file that it has saved."""
 
+from collections.abc import Iterable
 from hashlib import md5
 
 MD5_HEADER = "Covewatch-Content-MD5"
@@ -15,6 +16,10 @@ CHECKSUM_HEADERS_SPEC = {
 }
 
 
-def build_checksum_headers(content: bytes) -> dict[str, str]:
+def build_checksum_headers(chunks: Iterable[bytes]) -> dict[str, str]:
     """MD5 is the only digest that the phone's file system API computes."""
-    return {MD5_HEADER: md5(content, usedforsecurity=False).hexdigest(), SIZE_HEADER: str(len(content))}
+    digest, size_bytes = md5(usedforsecurity=False), 0
+    for chunk in chunks:
+        digest.update(chunk)
+        size_bytes += len(chunk)
+    return {MD5_HEADER: digest.hexdigest(), SIZE_HEADER: str(size_bytes)}

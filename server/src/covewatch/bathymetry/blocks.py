@@ -57,7 +57,7 @@ def encode_block(block: DepthBlock, *, chart_id: UUID) -> DepthChartBlock:
 
 def decode_block(row: DepthChartBlock) -> DepthBlock:
     return DepthBlock(
-        tile=Tile(row.zoom, row.x, row.y),
+        tile=row.tile,
         depths_ft=np.frombuffer(zlib.decompress(row.depths), DEPTH_DTYPE).reshape(BLOCK_SIZE, BLOCK_SIZE),
         surveyed_water=shapely.from_wkb(row.surveyed_water),
         unsurveyed_water=shapely.from_wkb(row.unsurveyed_water),

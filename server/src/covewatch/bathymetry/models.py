@@ -5,6 +5,7 @@ from geoalchemy2 import Geometry, WKBElement
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from covewatch.bathymetry.grid import Tile
 from covewatch.database import Base
 from covewatch.lakes.models import WGS84_SRID
 
@@ -27,6 +28,8 @@ class DepthChart(Base):
     surveyed_fraction: Mapped[float]
     # The zoom at which one cell of the depth model is one pixel of a tile.
     model_zoom: Mapped[int]
+    # Estimated at the import.
+    pack_tiles_size_bytes: Mapped[int]
     imported_at: Mapped[datetime]
 
     @property
@@ -46,6 +49,10 @@ class DepthChartBlock(Base):
     depths: Mapped[bytes]
     surveyed_water: Mapped[bytes]
     unsurveyed_water: Mapped[bytes]
+
+    @property
+    def tile(self) -> Tile:
+        return Tile(self.zoom, self.x, self.y)
 
 
 class DepthChartContour(Base):

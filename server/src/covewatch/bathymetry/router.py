@@ -57,7 +57,7 @@ async def get_depth_tile(
         tile=Tile(z, x, y),
     )
     response = build_tile_response(png, max_age=TILE_MAX_AGE)
-    response.headers.update(build_checksum_headers(png))
+    response.headers.update(build_checksum_headers([png]))
     return response
 
 

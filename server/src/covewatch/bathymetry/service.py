@@ -38,13 +38,12 @@ async def get_public_chart(session: AsyncSession, *, lake_id: UUID) -> DepthChar
     return await _require_chart(session, await find_public_chart(session, lake_id=lake_id), lake_id)
 
 
-async def load_public_tile_urls(session: AsyncSession, *, lakes: Sequence[Lake]) -> dict[UUID, str]:
-    """Map the id of each of `lakes` that has a public chart to its tile URL template."""
+async def load_public_charts_by_lake_id(session: AsyncSession, *, lakes: Sequence[Lake]) -> dict[UUID, DepthChart]:
     lake_ids = [lake.id for lake in lakes if lake.supported]
     if not lake_ids:
         return {}
     charts = await session.scalars(select(DepthChart).where(DepthChart.lake_id.in_(lake_ids), DepthChart.is_published))
-    return {chart.lake_id: build_tile_url_template(chart) for chart in charts}
+    return {chart.lake_id: chart for chart in charts}
 
 
 async def find_chart(session: AsyncSession, *, lake_id: UUID) -> DepthChart | None:

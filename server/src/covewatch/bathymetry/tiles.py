@@ -1,12 +1,7 @@
-"""A chart's tiles, for the tile route and for offline packs."""
-
 import asyncio
-from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from uuid import UUID
-
-from sqlalchemy import select, tuple_
 
 from covewatch.bathymetry.blocks import decode_block
 from covewatch.bathymetry.errors import DepthChartNotFoundError
@@ -33,30 +28,6 @@ async def get_tile_png(
         chart, block_row = result.one_or_none() or (None, None)
     if chart is None or chart.tile_set_id != tile_set_id:
         raise DepthChartNotFoundError
-    return await _render_in_executor(block_row, tile, cache)
-
-
-async def get_tile_pngs(
-    session_factory: SessionFactory, *, data_directory: Path, chart: DepthChart, tiles: Sequence[Tile]
-) -> dict[Tile, bytes]:
-    """Like `get_tile_png`, with one query for all `tiles`."""
-    cache = TileCache(data_directory, lake_id=chart.lake_id, tile_set_id=chart.tile_set_id)
-    cached_pngs = await asyncio.to_thread(lambda: {tile: png for tile in tiles if (png := cache.read_tile(tile))})
-    block_tiles_by_tile = {tile: tile.get_ancestor(chart.model_zoom) for tile in tiles if tile not in cached_pngs}
-    block_key = tuple_(DepthChartBlock.zoom, DepthChartBlock.x, DepthChartBlock.y)
-    statement = select(DepthChartBlock).filter_by(chart_id=chart.id).where(block_key.in_(block_tiles_by_tile.values()))
-    async with session_factory.begin() as session:
-        rows_by_block_tile = {Tile(row.zoom, row.x, row.y): row for row in await session.scalars(statement)}
-    rendered_pngs = await asyncio.gather(
-        *(
-            _render_in_executor(rows_by_block_tile.get(block_tile), tile, cache)
-            for tile, block_tile in block_tiles_by_tile.items()
-        )
-    )
-    return cached_pngs | dict(zip(block_tiles_by_tile, rendered_pngs, strict=True))
-
-
-async def _render_in_executor(block_row: DepthChartBlock | None, tile: Tile, cache: TileCache) -> bytes:
     if block_row is None:
         return EMPTY_TILE_PNG
     loop = asyncio.get_running_loop()

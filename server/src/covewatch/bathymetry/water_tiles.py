@@ -16,7 +16,7 @@ from covewatch.bathymetry.models import DepthChart, DepthChartBlock
 @dataclass(frozen=True)
 class ChartWater:
     model_zoom: int
-    # Of every zoom, without their depths.
+    # Of every zoom.
     block_rows: Sequence[DepthChartBlock]
 
     def list_tiles(self, zoom: int) -> list[Tile]:
@@ -26,11 +26,12 @@ class ChartWater:
         for row in self.block_rows:
             if row.zoom == block_zoom:
                 waters = [shapely.from_wkb(row.surveyed_water), shapely.from_wkb(row.unsurveyed_water)]
-                tiles += _find_water_descendants(Tile(row.zoom, row.x, row.y), zoom, waters, block_zoom)
+                tiles += _find_water_descendants(row.tile, zoom, waters, block_zoom)
         return sorted(tiles)
 
 
 async def load_chart_water(session: AsyncSession, *, chart: DepthChart) -> ChartWater:
+    """Load the blocks without their depths."""
     statement = select(DepthChartBlock).filter_by(chart_id=chart.id).options(defer(DepthChartBlock.depths))
     return ChartWater(chart.model_zoom, (await session.scalars(statement)).all())
 

@@ -1,47 +1,63 @@
-"""Exports all hazards of a lake at once."""
+"""Writes all hazards of a lake to a file. A server-side cursor keeps the memory and the query count constant."""
 
 import asyncio
-from collections.abc import Iterator
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
-from itertools import chain
+from typing import IO
 from uuid import UUID
 
-from pydantic_core import from_json, to_json
+from pydantic_core import to_json
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from covewatch.database import SessionFactory
-from covewatch.hazards.gpx import Waypoint, render_gpx
+from covewatch.database import POOL_SIZE, SessionFactory
+from covewatch.hazards import sync
+from covewatch.hazards.gpx import GPX_FOOTER, Waypoint, WaypointFormatter, format_gpx_header
 from covewatch.hazards.models import Hazard
-from covewatch.hazards.schemas import HazardDelta
-from covewatch.hazards.sync import iterate_hazard_pages
 from covewatch.lakes.models import Lake
 
-# An export of 20,000 hazards needs about 50 MB, so a worker builds one at a time. Hold no database connection while
-# waiting for the lock, and call no provider while holding it.
-EXPORT_LOCK = asyncio.Lock()
+# Other requests wait while a batch is encoded.
+BATCH_ROW_COUNT = 500
+# Leaves half of the worker's connections to other requests.
+EXPORT_SEMAPHORE = asyncio.Semaphore(POOL_SIZE // 2)
 
 WAYPOINT_COLUMNS = [Hazard.__table__.columns[field_name] for field_name in Waypoint._fields]
 
 
-async def export_gpx(session_factory: SessionFactory, *, lake: Lake, now: datetime) -> bytes:
+async def write_gpx(file: IO[bytes], session_factory: SessionFactory, *, lake: Lake, now: datetime) -> None:
     statement = (
         select(*WAYPOINT_COLUMNS).filter_by(lake_id=lake.id, hidden_at=None).order_by(Hazard.created_at, Hazard.id)
     )
-    async with EXPORT_LOCK:
-        async with session_factory.begin() as session:
-            rows = await session.execute(statement)
-        return await asyncio.to_thread(render_gpx, map(Waypoint._make, rows), lake_name=lake.name, now=now)
+    formatter = WaypointFormatter()
+    file.write(format_gpx_header(lake_name=lake.name, now=now).encode())
+    async with _begin_export(session_factory) as connection, connection.stream(statement) as result:
+        async for rows in result.partitions(BATCH_ROW_COUNT):
+            file.write("".join(formatter.format_waypoint(Waypoint._make(row)) for row in rows).encode())
+    file.write(GPX_FOOTER.encode())
 
 
-async def export_delta(session_factory: SessionFactory, *, lake_id: UUID) -> tuple[HazardDelta, Iterator[object]]:
-    """Return every change since revision 0 as one page without its items, and those items as JSON values.
+async def write_full_delta(file: IO[bytes], session_factory: SessionFactory, *, lake_id: UUID) -> None:
+    """Write every change since revision 0 as the JSON of one `HazardDelta`."""
+    parameters = {"lake_id": lake_id, "since_revision": 0}
+    file.write(b'{"items":[')
+    separator = b""
+    async with _begin_export(session_factory) as connection:
+        delta = await sync.read_empty_page(connection, lake_id)
+        tombstone_rows = await connection.execute(sync.TOMBSTONES_STATEMENT.limit(None), parameters)
+        removals = [sync.Removal(*row) for row in tombstone_rows]
+        async with connection.stream(sync.HAZARDS_STATEMENT.limit(None), parameters) as result:
+            async for rows in result.partitions(BATCH_ROW_COUNT):
+                hazards, hidden_removals = sync.split_hidden_hazards(rows)
+                removals += hidden_removals
+                if hazards:
+                    file.write(separator + to_json(hazards).removeprefix(b"[").removesuffix(b"]"))
+                    separator = b","
+    delta.removed_ids = [removal.hazard_id for removal in sorted(removals, key=lambda removal: removal.revision)]
+    file.write(b"]," + to_json(delta, exclude={"items"}).removeprefix(b"{"))
 
-    The items stay encoded until they are iterated, because as models they take several times the memory.
-    """
-    encoded_pages: list[bytes] = []
-    removed_ids: list[UUID] = []
-    async for page in iterate_hazard_pages(session_factory, lake_id=lake_id):
-        encoded_pages.append(to_json(page.items))
-        removed_ids += page.removed_ids
-    delta = page.model_copy(update={"items": [], "removed_ids": removed_ids})
-    return delta, chain.from_iterable(map(from_json, encoded_pages))
+
+@asynccontextmanager
+async def _begin_export(session_factory: SessionFactory) -> AsyncIterator[AsyncConnection]:
+    async with EXPORT_SEMAPHORE, sync.begin_snapshot(session_factory) as connection:
+        yield connection

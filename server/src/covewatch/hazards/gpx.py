@@ -1,11 +1,10 @@
 """Writes hazards as GPX 1.1 waypoints for chartplotters."""
 
 import re
-from collections.abc import Container, Iterable
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
-from xml.etree.ElementTree import Element, SubElement, indent, tostring
+from xml.sax.saxutils import escape
 from zlib import crc32
 
 from covewatch.hazards.models import HazardStatus
@@ -16,6 +15,7 @@ from covewatch.lakes.names import normalize_name
 GPX_MEDIA_TYPE = "application/gpx+xml"
 GPX_RESPONSE_SPEC = {"content": {GPX_MEDIA_TYPE: {"schema": {"type": "string"}}}}
 GPX_NAMESPACE = "http://www.topografix.com/GPX/1/1"
+GPX_FOOTER = "</gpx>"
 SAFETY_NOTICE = (
     "Community reports from Covewatch. Not every hazard is marked. Check official charts and keep a lookout."
 )
@@ -61,42 +61,46 @@ def build_file_name(lake_name: str) -> str:
     return "-".join([*re.findall("[a-z0-9]+", normalize_name(lake_name)), "hazards.gpx"])
 
 
-def render_gpx(hazards: Iterable[Waypoint], *, lake_name: str, now: datetime) -> bytes:
-    """`hazards` must be oldest first, so that a new hazard never takes the name of an earlier one."""
-    root = Element("gpx", version="1.1", creator="Covewatch", xmlns=GPX_NAMESPACE)
-    metadata = SubElement(root, "metadata")
-    _add_text_elements(metadata, name=f"{lake_name} hazards", desc=SAFETY_NOTICE, time=_format_time(now))
-    used_names: set[str] = set()
-    for hazard in hazards:
-        name = _find_unused_name(hazard, used_names)
-        used_names.add(name)
-        _add_waypoint(root, hazard, name)
-    indent(root)
-    document: bytes = tostring(root, encoding="UTF-8", xml_declaration=True)
-    return document
+def format_gpx_header(*, lake_name: str, now: datetime) -> str:
+    return f"""\
+<?xml version='1.0' encoding='UTF-8'?>
+<gpx version="1.1" creator="Covewatch" xmlns="{GPX_NAMESPACE}">
+  <metadata>
+    <name>{_escape_text(lake_name)} hazards</name>
+    <desc>{SAFETY_NOTICE}</desc>
+    <time>{_format_time(now)}</time>
+  </metadata>
+"""
 
 
-def _find_unused_name(hazard: Waypoint, used_names: Container[str]) -> str:
-    """Derive the name from the id, so that a hazard has the same name in the next export."""
-    code = crc32(hazard.id.bytes)
-    while (name := f"{NAME_PREFIXES_BY_TYPE[hazard.type]}-{code % NAME_CODE_COUNT:05X}") in used_names:
-        code += 1
-    return name
+class WaypointFormatter:
+    """Pass the hazards of one file oldest first, so that a new hazard never takes the name of an earlier one."""
 
+    def __init__(self) -> None:
+        self._used_names: set[str] = set()
 
-def _add_waypoint(root: Element, hazard: Waypoint, name: str) -> None:
-    description = _describe_hazard(hazard)
-    # The schema fixes this order. Some devices show `cmt` and others `desc`.
-    _add_text_elements(
-        SubElement(root, "wpt", lat=f"{hazard.lat:.7f}", lon=f"{hazard.lng:.7f}"),
-        time=_format_time(hazard.observed_at),
-        name=name,
-        cmt=description,
-        desc=description,
-        src=hazard.source or "Covewatch",
-        sym=GONE_SYMBOL if hazard.status is HazardStatus.GONE else SYMBOLS_BY_TYPE[hazard.type],
-        type=hazard.type,
-    )
+    def format_waypoint(self, hazard: Waypoint) -> str:
+        description = _escape_text(_describe_hazard(hazard))
+        # The schema fixes this order. Some devices show `cmt` and others `desc`.
+        return f"""\
+  <wpt lat="{hazard.lat:.7f}" lon="{hazard.lng:.7f}">
+    <time>{_format_time(hazard.observed_at)}</time>
+    <name>{self._reserve_name(hazard)}</name>
+    <cmt>{description}</cmt>
+    <desc>{description}</desc>
+    <src>{_escape_text(hazard.source) if hazard.source else "Covewatch"}</src>
+    <sym>{GONE_SYMBOL if hazard.status is HazardStatus.GONE else SYMBOLS_BY_TYPE[hazard.type]}</sym>
+    <type>{hazard.type}</type>
+  </wpt>
+"""
+
+    def _reserve_name(self, hazard: Waypoint) -> str:
+        """Derive the name from the id, so that a hazard has the same name in the next export."""
+        code = crc32(hazard.id.bytes)
+        while (name := f"{NAME_PREFIXES_BY_TYPE[hazard.type]}-{code % NAME_CODE_COUNT:05X}") in self._used_names:
+            code += 1
+        self._used_names.add(name)
+        return name
 
 
 def _describe_hazard(hazard: Waypoint) -> str:
@@ -115,9 +119,8 @@ def _describe_depth(depth_ft: float) -> str:
     return f"{abs(depth_ft):g} ft {'below' if depth_ft > 0 else 'above'} the surface"
 
 
-def _add_text_elements(parent: Element, **texts_by_tag: str) -> None:
-    for tag, text in texts_by_tag.items():
-        SubElement(parent, tag).text = SEPARATOR_PATTERN.sub(" ", text).strip()
+def _escape_text(text: str) -> str:
+    return escape(SEPARATOR_PATTERN.sub(" ", text).strip())
 
 
 def _format_time(time: datetime) -> str:

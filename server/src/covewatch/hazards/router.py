@@ -7,7 +7,9 @@ from fastapi import APIRouter, BackgroundTasks, Query, Response, UploadFile
 from covewatch.alerts.delivery import send_hazard_alerts
 from covewatch.api.dependencies import NowDep, ProvidersDep
 from covewatch.api.sessions import SessionDep, SessionFactoryDep
+from covewatch.api.spooling import SpoolFileDep, build_spooled_response
 from covewatch.auth.dependencies import OptionalUserDep, UserDep
+from covewatch.flags.alerts import build_auto_hide_alerts, send_alerts
 from covewatch.hazards import access, exports, gpx, photos, queries, service, sync, votes
 from covewatch.hazards.schemas import (
     Hazard,
@@ -20,7 +22,6 @@ from covewatch.hazards.schemas import (
     VoteResult,
 )
 from covewatch.lakes.dependencies import require_lake
-from covewatch.moderation.alerts import build_auto_hide_alerts, send_alerts
 from covewatch.photos.errors import PhotoNotFoundError
 from covewatch.photos.http import JPEG_RESPONSE_SPEC, PhotoStorageDep, build_photo_response
 from covewatch.photos.storage import PhotoSize
@@ -41,15 +42,15 @@ async def get_hazard_delta(
 
 @router.get("/lakes/{lake_id}/hazards.gpx", response_class=Response, responses={HTTPStatus.OK: gpx.GPX_RESPONSE_SPEC})
 async def export_hazards_gpx(
-    lake_id: UUID, session: SessionDep, session_factory: SessionFactoryDep, now: NowDep
+    lake_id: UUID, session: SessionDep, session_factory: SessionFactoryDep, file: SpoolFileDep, now: NowDep
 ) -> Response:
     """One GPX 1.1 waypoint for each hazard that is not hidden."""
     lake = await require_lake(lake_id, session)
-    # Release the connection before waiting for other exports.
+    # Release the request's connection before taking another from the same pool.
     await session.commit()
-    content = await exports.export_gpx(session_factory, lake=lake, now=now)
+    await exports.write_gpx(file, session_factory, lake=lake, now=now)
     headers = {"Content-Disposition": f'attachment; filename="{gpx.build_file_name(lake.name)}"'}
-    return Response(content, media_type=gpx.GPX_MEDIA_TYPE, headers=headers)
+    return build_spooled_response(file, media_type=gpx.GPX_MEDIA_TYPE, headers=headers)
 
 
 @router.get("/me/hazards")

@@ -32,6 +32,7 @@ class Lake(ApiModel):
     bathymetry_tile_url: Annotated[
         str | None, Field(description="The chart's `tileUrlTemplate`, if it is published and the lake is supported.")
     ]
+    tile_pack_size_mb: Annotated[float, Field(description="Estimated size of an offline pack's tiles. 0 without any.")]
     boundary_version: Annotated[int, Field(description="Changes when an import changes the shoreline.")]
     source: Annotated[str | None, Field(description="Credit for the shoreline.")]
 

@@ -25,6 +25,8 @@ class NameMatch:
     condition: ColumnElement[bool]
     # Higher is better. None if all matches are equally good.
     score: ColumnElement[float] | None = None
+    # Selects further names, which score below every match of `condition`.
+    fuzzy_condition: ColumnElement[bool] | None = None
 
 
 def build_name_match(query: str) -> NameMatch:
@@ -51,7 +53,7 @@ def build_name_match(query: str) -> NameMatch:
         return NameMatch(matches_word_prefixes, score)
     # pg_trgm operators: % compares the query with the whole name, and %> with its most similar substring.
     is_similar = or_(name.bool_op("%")(required_words), name.bool_op("%>")(required_words))
-    return NameMatch(or_(matches_word_prefixes, is_similar), score)
+    return NameMatch(matches_word_prefixes, score, fuzzy_condition=is_similar)
 
 
 def _has_distinctive_word(distinctive_query: str) -> bool:

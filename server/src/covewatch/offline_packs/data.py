@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import datetime
+from typing import IO
 
 from pydantic_core import to_json
 
@@ -12,14 +13,14 @@ from covewatch.bathymetry.service import find_public_chart, serialize_chart
 from covewatch.database import SessionFactory
 from covewatch.fishing.schemas import LakeFishing
 from covewatch.fishing.service import get_clarity, get_lake_fishing
-from covewatch.hazards.exports import EXPORT_LOCK, export_delta
+from covewatch.hazards.exports import write_full_delta
 from covewatch.lakes.models import Lake
 from covewatch.lakes.service import get_lake, get_lake_boundary
 from covewatch.levels.queries import get_lake_levels
 from covewatch.marinas.queries import list_marinas
 from covewatch.offline_packs.errors import OfflinePackChangedError
 from covewatch.offline_packs.manifest import get_chart_version
-from covewatch.offline_packs.schemas import PACK_FORMAT_VERSION, OfflinePackData
+from covewatch.offline_packs.schemas import PACK_FORMAT_VERSION, OfflinePackBase
 from covewatch.providers import Providers
 from covewatch.weather.schemas import Forecast
 from covewatch.weather.serialization import build_forecast
@@ -27,10 +28,16 @@ from covewatch.weather.service import find_weather
 from covewatch.zones.service import list_public_zones
 
 
-async def render_pack_data(
-    session_factory: SessionFactory, *, providers: Providers, lake: Lake, chart_version: int | None, now: datetime
-) -> bytes:
-    """Return JSON. Raise `OfflinePackChangedError` if `chart_version` is given and is not the current one."""
+async def write_pack_data(
+    file: IO[bytes],
+    session_factory: SessionFactory,
+    *,
+    providers: Providers,
+    lake: Lake,
+    chart_version: int | None,
+    now: datetime,
+) -> None:
+    """Write `OfflinePackData`. Raise `OfflinePackChangedError` if `chart_version` is given and not current."""
     async with session_factory() as session:
         chart = await find_public_chart(session, lake_id=lake.id)
     if chart_version not in (None, get_chart_version(chart)):
@@ -40,15 +47,12 @@ async def render_pack_data(
     (forecast, fishing), contours = await asyncio.gather(
         _load_forecast_and_fishing(session_factory, providers, lake, now), _load_contours(session_factory, chart)
     )
-    async with EXPORT_LOCK, session_factory() as session:
-        # First, so that `session` holds no connection while this takes another from the same pool.
-        hazards, hazard_items = await export_delta(session_factory, lake_id=lake.id)
-        data = OfflinePackData(
+    async with session_factory.begin() as session:
+        base = OfflinePackBase(
             format_version=PACK_FORMAT_VERSION,
             assembled_at=now,
             lake=await get_lake(session, lake_id=lake.id),
             boundary=await get_lake_boundary(session, lake_id=lake.id),
-            hazards=hazards,
             # A viewer would also get their own hidden fuel reports.
             marinas=await list_marinas(session, lake_id=lake.id, viewer=None),
             levels=await get_lake_levels(session, lake=lake, now=now),
@@ -59,10 +63,9 @@ async def render_pack_data(
             depth_chart=serialize_chart(chart) if chart else None,
             contours=contours,
         )
-        await session.commit()
-        document = data.model_dump(mode="json")
-        document["hazards"]["items"] = hazard_items
-        return await asyncio.to_thread(to_json, document)
+    file.write(to_json(base).removesuffix(b"}") + b',"hazards":')
+    await write_full_delta(file, session_factory, lake_id=lake.id)
+    file.write(b"}")
 
 
 async def _load_forecast_and_fishing(

@@ -39,14 +39,13 @@ class OfflinePackManifest(ApiModel):
     tile_set: OfflinePackTileSet | None = Field(description="`null` without a depth chart.")
 
 
-class OfflinePackData(ApiModel):
-    """The responses of a lake's routes for a Pro user. It holds nothing that is specific to one user."""
+class OfflinePackBase(ApiModel):
+    """The parts of the data document that are built in memory."""
 
     format_version: int
     assembled_at: datetime
     lake: Lake
     boundary: LakeBoundary
-    hazards: HazardDelta = Field(description="Every change since revision 0, as one page.")
     marinas: MarinaPage
     levels: LakeLevels
     clarity: LakeClarity
@@ -55,3 +54,9 @@ class OfflinePackData(ApiModel):
     zones: FishingZonePage
     depth_chart: DepthChart | None
     contours: list[DepthContour] = Field(description="Shallowest first, with at most 20,000 vertices in all.")
+
+
+class OfflinePackData(OfflinePackBase):
+    """The responses of a lake's routes for a Pro user. It holds nothing that is specific to one user."""
+
+    hazards: HazardDelta = Field(description="Every change since revision 0, as one page.")

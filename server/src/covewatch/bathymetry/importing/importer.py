@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from geoalchemy2.shape import from_shape, to_shape
 from shapely import MultiPolygon
@@ -17,6 +17,8 @@ from covewatch.bathymetry.importing.reference_level import check_reference_level
 from covewatch.bathymetry.importing.survey import Survey
 from covewatch.bathymetry.importing.survey_reader import read_survey
 from covewatch.bathymetry.models import DepthChart, DepthChartContour
+from covewatch.bathymetry.pack_tiles import estimate_pack_tiles_size_bytes
+from covewatch.bathymetry.water_tiles import ChartWater
 from covewatch.imports.errors import ImportFileError
 from covewatch.imports.locking import acquire_import_lock
 from covewatch.imports.options import ReadOptions
@@ -110,7 +112,10 @@ async def _replace_chart(
 ) -> DepthChart:
     deletion = delete(DepthChart).filter_by(lake_id=lake_id).returning(DepthChart.version, DepthChart.is_published)
     previous_version, is_published = (await session.execute(deletion)).one_or_none() or (0, True)
+    chart_id = uuid4()
+    block_rows = [encode_block(block, chart_id=chart_id) for block in model.blocks]
     chart = DepthChart(
+        id=chart_id,
         lake_id=lake_id,
         version=previous_version + 1,
         is_published=is_published,
@@ -119,11 +124,12 @@ async def _replace_chart(
         max_depth_ft=model.max_depth_ft,
         surveyed_fraction=model.surveyed_fraction,
         model_zoom=model.zoom,
+        pack_tiles_size_bytes=estimate_pack_tiles_size_bytes(ChartWater(model.zoom, block_rows)),
         imported_at=now,
     )
     session.add(chart)
     await session.flush()
-    session.add_all(encode_block(block, chart_id=chart.id) for block in model.blocks)
+    session.add_all(block_rows)
     session.add_all(
         DepthChartContour(chart_id=chart.id, depth_ft=depth_ft, geometry=from_shape(lines, WGS84_SRID, extended=True))
         for depth_ft, lines in model.contours_by_depth_ft.items()
