@@ -1,11 +1,10 @@
-import asyncio
+from functools import partial
 
 import pytest
-from typer.testing import CliRunner
 
 from covewatch.bathymetry.service import get_public_chart
-from covewatch.cli import app as cli_app
 from tests.bathymetry.factories import SHORELINE, write_soundings
+from tests.imports.cli import invoke_command
 from tests.lakes.factories import create_lake
 
 
@@ -16,8 +15,7 @@ async def lake(session):
 
 @pytest.fixture
 def run_cli(database_url, session_factory):
-    runner = CliRunner(env={"DATABASE_URL": database_url})
-    return lambda *arguments: asyncio.to_thread(runner.invoke, cli_app, [*map(str, arguments)], catch_exceptions=False)
+    return partial(invoke_command, database_url)
 
 
 @pytest.fixture

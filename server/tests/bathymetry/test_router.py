@@ -120,6 +120,11 @@ async def test_lake_has_the_tile_url_of_its_chart(client, lake, chart):
     expected_url = (await client.get(f"/v1/lakes/{lake.id}/bathymetry")).json()["tileUrlTemplate"]
 
     assert (await client.get(f"/v1/lakes/{lake.id}")).json()["bathymetryTileUrl"] == expected_url
+
+
+async def test_listed_lake_has_the_tile_url_of_its_chart(client, lake, chart):
+    expected_url = (await client.get(f"/v1/lakes/{lake.id}/bathymetry")).json()["tileUrlTemplate"]
+
     assert (await client.get("/v1/lakes")).json()["items"][0]["bathymetryTileUrl"] == expected_url
 
 

@@ -22,11 +22,6 @@ ROCK = {"type": "rock"}
 
 
 @pytest.fixture
-async def lake(session):
-    return await create_lake(session)
-
-
-@pytest.fixture
 def import_file(session_factory, lake):
     async def import_file(path, *, now=NOW, **options):
         feature_set = read_features(path, ReadOptions())

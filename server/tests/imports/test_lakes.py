@@ -124,7 +124,10 @@ async def test_skips_a_line_with_its_reason(import_features):
     assert report.skipped == [Diagnostic("feature 2", "the LineString encloses no area")]
 
 
-async def test_skips_a_second_feature_for_the_same_water(import_features):
+@pytest.mark.parametrize("batch_size", [1, 2], ids=["next batch", "same batch"])
+async def test_skips_a_second_feature_for_the_same_water(import_features, monkeypatch, batch_size):
+    monkeypatch.setattr("covewatch.imports.lakes.BATCH_SIZE", batch_size)
+
     report = await import_features((SQUARE, TROUT_LAKE), (SQUARE, {"name": "Copy"}))
 
     assert report.skipped == [Diagnostic("feature 2", "same lake as feature 1")]

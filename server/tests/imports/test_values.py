@@ -85,7 +85,17 @@ def test_parses_date_in_the_default_time_zone(text):
     assert parse_timestamp(text, default_time_zone=CHICAGO) == datetime(2025, 6, 21, tzinfo=CHICAGO)
 
 
-@pytest.mark.parametrize("text", ["2025-06-21T19:30:00Z", "2025-06-21 21:30+02:00", "6/21/2025 2:30 PM"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2025-06-21T19:30:00Z",
+        "2025-06-21 21:30+02:00",
+        "6/21/2025 2:30 PM",
+        "6/21/2025 2:30:00 pm",
+        "21.06.2025 14:30",
+        "21.06.2025 14:30:00",
+    ],
+)
 def test_parses_date_with_time(text):
     assert parse_timestamp(text, default_time_zone=CHICAGO) == datetime(2025, 6, 21, 19, 30, tzinfo=UTC)
 

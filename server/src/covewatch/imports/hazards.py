@@ -3,22 +3,25 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID, uuid5
 from zoneinfo import ZoneInfo
 
 from shapely import MultiPoint, Point
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.hazards.models import Hazard, HazardTombstone
-from covewatch.hazards.revisions import record_hazard_changes
+from covewatch.hazards.revisions import reserve_row_revisions
 from covewatch.hazards.types import HazardType
 from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.hazard_records import HazardRecord, build_hazard_record, select_hazard_fields
 from covewatch.imports.locking import acquire_import_lock
+from covewatch.imports.positions import describe_position_on_land
 from covewatch.imports.report import Diagnostic, ImportReport, Outcome, ProgressCallback, ignore_progress
 from covewatch.lakes.models import Lake
-from covewatch.lakes.placement import MAX_SHORE_DISTANCE_METERS, find_lake_ids_for_positions
+from covewatch.lakes.placement import find_lake_ids_for_positions
 from covewatch.lakes.schemas import Position
 
 # An imported hazard's id is derived from its position, rounded to about 1 m. Changing either constant would make the
@@ -42,6 +45,20 @@ class PlacedPoint:
     lake_id: UUID
 
 
+class HazardRow(NamedTuple):
+    """The columns that an import writes. ORM entities would take several times as long."""
+
+    id: UUID
+    lake_id: UUID
+    lat: float
+    lng: float
+    observed_at: datetime
+    type: HazardType = HazardType.OTHER
+    note: str | None = None
+    depth_ft: float | None = None
+    source: str | None = None
+
+
 async def import_hazards(
     session: AsyncSession,
     *,
@@ -56,25 +73,26 @@ async def import_hazards(
     )
     await acquire_import_lock(session)
     points = await _place_points(session, _extract_points(feature_set.features, report), report)
-    existing_hazards = await _lock_existing_hazards(session, points)
-    deleted_ids = await _find_tombstone_ids(session, points) - existing_hazards.keys()
+    stored_rows_by_id = await _lock_stored_rows(session, points)
+    deleted_ids = await _find_tombstone_ids(session, points) - stored_rows_by_id.keys()
     time_zones = await _load_time_zones(session, points)
 
-    changed_hazards = []
+    changed_rows = []
     for completed_count, point in enumerate(points):
         on_progress(completed_count, len(points))
         if point.hazard_id in deleted_ids:
             report.skipped.append(Diagnostic(point.feature.label, "deleted after an earlier import"))
             continue
         record = build_hazard_record(point.feature, fields, time_zone=time_zones[point.lake_id], now=now, report=report)
-        hazard = existing_hazards.get(point.hazard_id) or _build_hazard(point, now)
-        _apply_record(hazard, record, options.source)
-        if hazard.id in existing_hazards and not session.is_modified(hazard):
+        stored_row = stored_rows_by_id.get(point.hazard_id)
+        row = _apply_record(stored_row or _build_row(point, now), record, options.source)
+        if row == stored_row:
             report.counts[Outcome.UNCHANGED] += 1
         else:
-            report.counts[Outcome.UPDATED if hazard.id in existing_hazards else Outcome.CREATED] += 1
-            changed_hazards.append(hazard)
-    await record_hazard_changes(session, hazards=changed_hazards, now=now)
+            report.counts[Outcome.UPDATED if stored_row else Outcome.CREATED] += 1
+            changed_rows.append(row)
+    if changed_rows:
+        await _upsert_rows(session, changed_rows, now)
     return report
 
 
@@ -101,8 +119,7 @@ async def _place_points(
         coordinates = f"{position.lat:.{HAZARD_ID_DECIMAL_PLACES}f}, {position.lng:.{HAZARD_ID_DECIMAL_PLACES}f}"
         hazard_id = uuid5(HAZARD_ID_NAMESPACE, coordinates)
         if lake_id is None:
-            reason = f"no lake within {MAX_SHORE_DISTANCE_METERS} m of latitude, longitude {coordinates}"
-            report.skipped.append(Diagnostic(feature.label, reason))
+            report.skipped.append(Diagnostic(feature.label, describe_position_on_land(position)))
         elif duplicate := points_by_hazard_id.get(hazard_id):
             report.skipped.append(Diagnostic(feature.label, f"same position as {duplicate.feature.label}"))
         else:
@@ -115,10 +132,12 @@ def _build_id_array(ids: list[UUID]) -> ColumnElement[Sequence[UUID]]:
     return literal(ids, ARRAY(Uuid))
 
 
-async def _lock_existing_hazards(session: AsyncSession, points: list[PlacedPoint]) -> dict[UUID, Hazard]:
+async def _lock_stored_rows(session: AsyncSession, points: list[PlacedPoint]) -> dict[UUID, HazardRow]:
     hazard_ids = _build_id_array([point.hazard_id for point in points])
-    statement = select(Hazard).where(Hazard.id == any_(hazard_ids)).order_by(Hazard.id).with_for_update(key_share=True)
-    return {hazard.id: hazard for hazard in await session.scalars(statement)}
+    columns = [Hazard.__table__.columns[field_name] for field_name in HazardRow._fields]
+    statement = select(*columns).where(Hazard.id == any_(hazard_ids)).order_by(Hazard.id)
+    rows = map(HazardRow._make, await session.execute(statement.with_for_update(key_share=True)))
+    return {row.id: row for row in rows}
 
 
 async def _find_tombstone_ids(session: AsyncSession, points: list[PlacedPoint]) -> set[UUID]:
@@ -133,20 +152,26 @@ async def _load_time_zones(session: AsyncSession, points: list[PlacedPoint]) -> 
     return {lake_id: ZoneInfo(time_zone) for lake_id, time_zone in rows}
 
 
-def _build_hazard(point: PlacedPoint, now: datetime) -> Hazard:
-    return Hazard(
-        id=point.hazard_id,
-        lake_id=point.lake_id,
-        lat=point.position.lat,
-        lng=point.position.lng,
-        observed_at=now,
-        created_at=now,
+def _build_row(point: PlacedPoint, now: datetime) -> HazardRow:
+    return HazardRow(point.hazard_id, point.lake_id, point.position.lat, point.position.lng, observed_at=now)
+
+
+def _apply_record(row: HazardRow, record: HazardRecord, source: str) -> HazardRow:
+    return row._replace(
+        type=record.type,
+        note=record.note,
+        depth_ft=record.depth_ft,
+        observed_at=record.observed_at or row.observed_at,
+        source=source,
     )
 
 
-def _apply_record(hazard: Hazard, record: HazardRecord, source: str) -> None:
-    hazard.source = source
-    hazard.type = record.type
-    hazard.note = record.note
-    hazard.depth_ft = record.depth_ft
-    hazard.observed_at = record.observed_at or hazard.observed_at
+async def _upsert_rows(session: AsyncSession, rows: list[HazardRow], now: datetime) -> None:
+    revisions = await reserve_row_revisions(session, [row.lake_id for row in rows])
+    values = [
+        row._asdict() | {"revision": revision, "created_at": now, "updated_at": now}
+        for row, revision in zip(rows, revisions, strict=True)
+    ]
+    statement = insert(Hazard).execution_options(render_nulls=True)
+    updates = {name: statement.excluded[name] for name in (*HazardRow._fields, "revision", "updated_at")}
+    await session.execute(statement.on_conflict_do_update(index_elements=[Hazard.id], set_=updates), values)

@@ -12,10 +12,11 @@ from covewatch.imports.errors import ImportFileError
 from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.fields import find_fields, format_fields, require_field
 from covewatch.imports.locking import acquire_import_lock
+from covewatch.imports.positions import describe_position_on_land
 from covewatch.imports.report import Diagnostic, ImportReport, Outcome, ProgressCallback, ignore_progress
 from covewatch.lakes.geometry import WGS84_ELLIPSOID
 from covewatch.lakes.names import normalize_name
-from covewatch.lakes.placement import MAX_SHORE_DISTANCE_METERS, find_lake_ids_for_positions
+from covewatch.lakes.placement import find_lake_ids_for_positions
 from covewatch.lakes.schemas import Position
 from covewatch.marinas.models import Marina
 
@@ -50,9 +51,7 @@ async def import_marinas(
             report.skipped.append(Diagnostic(feature.label, f"{name_field} is empty"))
             continue
         if lake_id is None:
-            coordinates = f"{position.lat:.5f}, {position.lng:.5f}"
-            reason = f"no lake within {MAX_SHORE_DISTANCE_METERS} m of latitude, longitude {coordinates}"
-            report.skipped.append(Diagnostic(feature.label, reason))
+            report.skipped.append(Diagnostic(feature.label, describe_position_on_land(position)))
             continue
 
         candidates = marinas_by_key[lake_id, normalize_name(name)]

@@ -8,7 +8,6 @@ import shapely
 from numpy.typing import NDArray
 from pyproj import CRS, Transformer
 from pyproj.exceptions import CRSError, ProjError
-from shapely.geometry.base import BaseGeometry
 
 from covewatch.imports.errors import ImportFileError
 from covewatch.imports.features import Feature
@@ -46,16 +45,14 @@ def project_to_wgs84(features: list[Feature], source_crs: CRS) -> list[Feature]:
     geometries = shapely.transform(
         [feature.geometry for feature in features], lambda coordinates: convert_to_wgs84(coordinates, source_crs)
     )
+    # Check every vertex, since the bounds of a geometry ignore NaN.
+    vertices, feature_indexes = shapely.get_coordinates(geometries, return_index=True)
+    errors_by_index = dict.fromkeys(feature_indexes[~find_valid_coordinates(vertices)].tolist(), COORDINATE_RANGE_ERROR)
     return [
-        replace(feature, geometry=geometry, error=feature.error or _find_range_error(geometry))
-        for feature, geometry in zip(features, geometries, strict=True)
+        replace(feature, geometry=geometry, error=feature.error or errors_by_index.get(index))
+        for index, (feature, geometry) in enumerate(zip(features, geometries, strict=True))
     ]
 
 
 def find_valid_coordinates(coordinates: NDArray[np.floating]) -> NDArray[np.bool]:
     return np.asarray((np.abs(coordinates) <= (180, 90)).all(axis=1))
-
-
-def _find_range_error(geometry: BaseGeometry) -> str | None:
-    # Compare every vertex, since the bounds of a geometry ignore NaN.
-    return None if find_valid_coordinates(shapely.get_coordinates(geometry)).all() else COORDINATE_RANGE_ERROR

@@ -5,7 +5,6 @@ from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, tzinfo
-from itertools import product
 
 from covewatch.imports.errors import InvalidValueError
 
@@ -30,7 +29,7 @@ UNAMBIGUOUS_DATE_FORMATS = ("%Y %m %d", "%b %d %Y", "%B %d %Y", "%d %b %Y", "%d 
 MONTH_FIRST_DATE_FORMATS = ("%m %d %Y", "%m %d %y")
 DAY_FIRST_DATE_FORMATS = ("%d %m %Y", "%d %m %y")
 ALL_DATE_FORMATS = UNAMBIGUOUS_DATE_FORMATS + MONTH_FIRST_DATE_FORMATS + DAY_FIRST_DATE_FORMATS
-TIME_FORMATS = ("", " %H:%M", " %H:%M:%S", " %I:%M %p", " %I:%M:%S %p")
+TIME_PATTERN = re.compile(r" \d+:\d+(?P<seconds>:\d+)?(?P<period> [AP]M)?$", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -98,8 +97,9 @@ def parse_timestamp(
         return timestamp.replace(tzinfo=timestamp.tzinfo or default_time_zone)
 
     date_text = re.sub(r"[\s,./-]+", " ", text)
+    time_format = _detect_time_format(date_text)
     interpretations: set[datetime] = set()
-    for date_format, time_format in product(date_formats, TIME_FORMATS):
+    for date_format in date_formats:
         with suppress(ValueError):
             interpretations.add(
                 datetime.strptime(date_text, date_format + time_format).replace(tzinfo=default_time_zone)
@@ -109,3 +109,10 @@ def parse_timestamp(
     if len(interpretations) > 1:
         raise InvalidValueError(f"the order of day and month in {text!r} is ambiguous; write it as YYYY-MM-DD")
     return interpretations.pop()
+
+
+def _detect_time_format(text: str) -> str:
+    if (match := TIME_PATTERN.search(text)) is None:
+        return ""
+    seconds_format = ":%S" if match["seconds"] else ""
+    return f" %I:%M{seconds_format} %p" if match["period"] else f" %H:%M{seconds_format}"
