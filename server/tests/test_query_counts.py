@@ -6,6 +6,12 @@ from itertools import count
 import pytest
 
 from covewatch.accounts.models import UserRole
+from covewatch.bathymetry.importing.importer import import_survey
+from covewatch.bathymetry.importing.survey_reader import read_survey
+from covewatch.hazards.exports import BATCH_ROW_COUNT
+from covewatch.hazards.sync import DELTA_PAGE_SIZE
+from covewatch.imports.options import ReadOptions
+from tests.bathymetry.factories import SHORELINE, build_options, write_soundings
 from tests.billing.api import send_event
 from tests.catches.api import log_catch
 from tests.curation.api import curate_lake
@@ -18,7 +24,9 @@ from tests.lakes.factories import LAKE_LAT, create_lake
 from tests.levels.factories import create_reading
 from tests.marinas.api import post_flag, report_fuel_price
 from tests.marinas.factories import create_fuel_reports, create_marina
+from tests.offline_packs.api import fetch_manifest
 from tests.planner.api import save_plan
+from tests.weather.api import fetch_forecast
 from tests.zones.api import build_zone, get_zones_path
 
 LIST_PATHS = [
@@ -73,8 +81,7 @@ def add_rows(session, supported_lake, viewer_client, create_user_client):
         (await viewer_client.post(get_zones_path(supported_lake), json=zone)).raise_for_status()
         await log_catch(viewer_client, lakeId=str(lake.id))
         await identify_fish(viewer_client, lakeId=str(lake.id))
-        # One lake, because the list reads a cached forecast for each of up to four lakes.
-        await save_plan(viewer_client, supported_lake, date=str(START_TIME.date() + timedelta(days=index)))
+        await save_plan(viewer_client, lake, date=str(START_TIME.date() + timedelta(days=index)))
 
     return add_rows_to_every_list
 
@@ -94,6 +101,30 @@ async def test_query_count_does_not_grow_with_the_rows(app, viewer_client, suppo
     await add_rows()
 
     assert await count_queries(app, viewer_client.get(path)) == expected_count
+
+
+@pytest.mark.parametrize("route_name", ["hazards.gpx", "offline-pack/data"])
+async def test_export_has_one_query_count_for_any_number_of_batches(app, pro_client, session, lake, route_name):
+    path = f"/v1/lakes/{lake.id}/{route_name}"
+    await fetch_forecast(pro_client, lake)
+    await create_hazards(session, lake=lake, count=1)
+    expected_count = await count_queries(app, pro_client.get(path))
+
+    await create_hazards(session, lake=lake, count=max(BATCH_ROW_COUNT, DELTA_PAGE_SIZE))
+
+    assert await count_queries(app, pro_client.get(path)) == expected_count
+
+
+async def test_manifest_reads_the_blocks_of_all_zooms_with_one_query(app, pro_client, session, tmp_path):
+    lake = await create_lake(session, shoreline=SHORELINE, supported=True)
+    survey = read_survey(write_soundings(tmp_path), ReadOptions(), build_options(), SHORELINE)
+    await import_survey(session, lake=lake, survey=survey, options=build_options(), now=START_TIME)
+    await session.commit()
+
+    with record_statements(app) as statements:
+        await fetch_manifest(pro_client, lake)
+
+    assert sum("depth_chart_blocks" in statement for statement in statements) == 1
 
 
 async def test_account_deletion_has_one_query_count_for_any_number_of_lakes(app, session, create_user_client):

@@ -159,6 +159,9 @@ async def test_lapsed_user_can_delete_a_plan(pro_client, plan):
 
 async def test_moderator_cannot_read_a_plan(moderator_client, plan):
     assert get_status_and_code(await moderator_client.get(get_plan_path(plan))) == (404, "day_plan_not_found")
+
+
+async def test_moderator_cannot_list_the_plan_of_another_user(moderator_client, plan):
     assert await fetch_plans(moderator_client) == []
 
 

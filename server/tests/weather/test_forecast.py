@@ -32,12 +32,19 @@ async def test_request_asks_for_meters_per_second_and_unix_times(client, lake, t
     }
 
 
-async def test_basic_forecast_is_24_hours_from_the_current_one(client, lake, clock):
+async def test_basic_forecast_has_24_hours(client, lake, clock):
     clock.advance_time(timedelta(minutes=59))
 
     hours = (await fetch_forecast(client, lake))["hours"]
 
     assert len(hours) == 24
+
+
+async def test_basic_forecast_starts_at_the_current_hour(client, lake, clock):
+    clock.advance_time(timedelta(minutes=59))
+
+    hours = (await fetch_forecast(client, lake))["hours"]
+
     assert hours[0] == {
         "start": {"utc": "2026-06-01T12:00:00Z", "utcOffsetMinutes": -300},
         "condition": "partly_cloudy",
@@ -142,6 +149,13 @@ async def test_null_after_the_first_day_is_neither_calm_nor_dry(pro_client, lake
     day = (await fetch_forecast(pro_client, lake))["detailedDays"][2]
 
     assert (day["hours"][7]["windSpeedMps"], day["hours"][6]["precipitationMm"]) == (None, None)
+
+
+async def test_day_with_an_unknown_value_has_no_summary_of_it(pro_client, lake, forecast_body):
+    set_hourly_values(forecast_body, hours_ahead=48, wind_speed_10m=None, precipitation=None)
+
+    day = (await fetch_forecast(pro_client, lake))["detailedDays"][2]
+
     assert (day["maxWindSpeedMps"], day["totalPrecipitationMm"]) == (None, None)
 
 

@@ -2,12 +2,13 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.api.schemas import build_optional_local_time
 from covewatch.fishing import schemas
-from covewatch.fishing.models import LakeFishing
+from covewatch.fishing.models import LakeFishing, WaterClarity
 from covewatch.fishing.outlook import build_fishing_outlook
 from covewatch.lakes.models import Lake
 from covewatch.providers import Providers
@@ -42,6 +43,11 @@ async def get_guide(session: AsyncSession, *, lake: Lake) -> schemas.FishingGuid
 
 async def get_clarity(session: AsyncSession, *, lake: Lake) -> schemas.LakeClarity:
     return _serialize_clarity(await _load_fishing(session, lake.id), lake)
+
+
+async def load_clarities_by_lake_id(session: AsyncSession, *, lake_ids: list[UUID]) -> dict[UUID, WaterClarity | None]:
+    statement = select(LakeFishing.lake_id, LakeFishing.clarity).where(LakeFishing.lake_id.in_(lake_ids))
+    return {row.lake_id: row.clarity for row in await session.execute(statement)}
 
 
 async def update_guide(

@@ -1,6 +1,5 @@
 """Loads what the planner needs to know about a lake."""
 
-import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -10,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.database import SessionFactory
 from covewatch.fishing.models import WaterClarity
-from covewatch.fishing.service import get_clarity
+from covewatch.fishing.service import get_clarity, load_clarities_by_lake_id
 from covewatch.lakes.models import Lake
 from covewatch.providers import Providers
-from covewatch.weather.service import CachedWeather, find_weather
+from covewatch.weather.service import CachedWeather, find_weather, load_weather_by_lake_id
 
 
 @dataclass(frozen=True)
@@ -37,11 +36,13 @@ async def find_lake_forecast(session: AsyncSession, *, providers: Providers, lak
 async def load_forecasts_by_lake_id(
     session_factory: SessionFactory, *, providers: Providers, lakes: Sequence[Lake]
 ) -> dict[UUID, LakeForecast]:
-    """Load concurrently, so that a slow provider costs one timeout for all `lakes`."""
-
-    async def find_in_new_session(lake: Lake) -> LakeForecast | None:
-        async with session_factory() as session:
-            return await find_lake_forecast(session, providers=providers, lake=lake)
-
-    forecasts = await asyncio.gather(*map(find_in_new_session, lakes))
-    return {forecast.lake.id: forecast for forecast in forecasts if forecast}
+    if not lakes:
+        return {}
+    async with session_factory.begin() as session:
+        clarities_by_lake_id = await load_clarities_by_lake_id(session, lake_ids=[lake.id for lake in lakes])
+    weather_by_lake_id = await load_weather_by_lake_id(session_factory, providers=providers, lakes=lakes)
+    return {
+        lake.id: LakeForecast(lake, weather_by_lake_id[lake.id], clarities_by_lake_id.get(lake.id))
+        for lake in lakes
+        if lake.id in weather_by_lake_id
+    }

@@ -15,8 +15,8 @@ from covewatch.planner.models import DayPlan
 from covewatch.planner.outlook import build_day_outlook
 from covewatch.planner.serialization import serialize_plan
 from covewatch.providers import Providers
+from covewatch.weather.errors import ForecastUnavailableError
 from covewatch.weather.rules import list_detailed_dates
-from covewatch.weather.service import ForecastUnavailableError
 
 
 async def load_day_outlook(

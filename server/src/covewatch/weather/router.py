@@ -4,9 +4,10 @@ from covewatch.api.dependencies import NowDep, ProvidersDep
 from covewatch.api.sessions import SessionDep
 from covewatch.billing.dependencies import IsProDep
 from covewatch.lakes.dependencies import LakeDep
+from covewatch.weather.errors import ForecastUnavailableError
 from covewatch.weather.schemas import Forecast
 from covewatch.weather.serialization import build_forecast
-from covewatch.weather.service import ForecastUnavailableError, find_weather
+from covewatch.weather.service import find_weather
 
 router = APIRouter(prefix="/lakes/{lake_id}", tags=["weather"])
 
