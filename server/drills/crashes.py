@@ -10,7 +10,8 @@ from typing import Literal
 
 from sqlalchemy import select
 
-from benchmarks.api_server import create_lake_with_hazards, create_user_headers, post_report
+from benchmarks.api_server import create_user_headers
+from benchmarks.hazard_data import create_lake_with_hazards, post_report
 from covewatch.database import SessionFactory, open_session_factory
 from covewatch.database_admin import migrate_database
 from covewatch.hazards.models import Hazard

@@ -13,7 +13,8 @@ from uuid import uuid4
 import httpx
 from PIL import Image
 
-from benchmarks.api_server import create_lake_with_hazards, create_user_headers, post_report
+from benchmarks.api_server import create_user_headers
+from benchmarks.hazard_data import create_lake_with_hazards, post_report
 from covewatch.auth.codes import MAX_ATTEMPTS_PER_CODE, MAX_CODES_PER_HOUR
 from covewatch.contributions.service import MAX_CONTRIBUTIONS_PER_HOUR, MAX_FLAGS_PER_HOUR
 from covewatch.database import open_session_factory

@@ -7,7 +7,7 @@ import httpx
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from benchmarks.api_server import build_jpeg
+from benchmarks.hazard_data import build_jpeg
 from covewatch.catches.models import Catch
 from covewatch.contributions.models import Contribution
 from covewatch.hazards.models import Hazard, HazardTombstone, HazardVote
