@@ -99,6 +99,7 @@ export function buildLake({ centroid = ORIGIN, ...overrides }: Partial<Lake> = {
     region: 'Maine',
     source: null,
     supported: false,
+    tilePackSizeMb: 0,
     timeZone: 'America/New_York',
     ...overrides
   }
