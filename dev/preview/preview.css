@@ -46,3 +46,12 @@ div[aria-hidden='true'][style*='display: none'] {
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* On a phone, a multiline field grows with its text and an icon does not shrink. */
+textarea {
+  field-sizing: content;
+}
+
+svg {
+  flex-shrink: 0;
+}

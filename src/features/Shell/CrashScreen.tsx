@@ -5,7 +5,7 @@ import type { ErrorBoundaryProps } from 'expo-router'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import { useEffect, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { errorReporter } = useDependencies()
@@ -17,17 +17,17 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   }, [error, errorReporter])
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.canvas }]}>
+    <ScrollView contentContainerStyle={styles.content} style={{ backgroundColor: colors.canvas }}>
       <EmptyState
         action={{ label: 'Try again', onPress: retry }}
         description="Covewatch ran into a problem. Your reports are safe on this phone."
         icon={LifeBuoy}
         title="Something went wrong"
       />
-    </View>
+    </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center' }
+  content: { flexGrow: 1, justifyContent: 'center' }
 })
