@@ -133,6 +133,15 @@ async def test_hour_has_the_sky_of_its_start_and_the_precipitation_of_its_end(
     assert (await fetch_forecast(client, lake))["hours"][0]["condition"] == expected
 
 
+@pytest.mark.parametrize(("value", "expected"), [(-1, 0), (102, 100)])
+async def test_percentage_outside_its_range_is_clamped(pro_client, lake, forecast_body, value, expected):
+    set_all_hourly_values(forecast_body, cloud_cover=value, precipitation_probability=value)
+
+    hour = (await fetch_forecast(pro_client, lake))["detailedDays"][0]["hours"][0]
+
+    assert (hour["cloudCoverPercent"], hour["precipitationProbabilityPercent"]) == (expected, expected)
+
+
 async def test_day_summarizes_its_hours(pro_client, lake, forecast_body):
     set_hourly_values(forecast_body, hours_ahead=25, temperature_2m=11, precipitation=0.1, wind_speed_10m=6)
     set_hourly_values(forecast_body, hours_ahead=30, temperature_2m=27, precipitation=0.2, wind_gusts_10m=9)

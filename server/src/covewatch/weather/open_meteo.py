@@ -7,7 +7,7 @@ from itertools import pairwise
 from typing import Annotated, Literal, Self
 from zoneinfo import ZoneInfo
 
-from pydantic import BaseModel, Field, NonNegativeFloat, NonNegativeInt, PositiveFloat, model_validator
+from pydantic import AfterValidator, BaseModel, Field, NonNegativeFloat, NonNegativeInt, PositiveFloat, model_validator
 
 from covewatch.api.schemas import Attribution, Timestamp, build_local_time
 from covewatch.times import ONE_HOUR
@@ -23,7 +23,13 @@ FORECAST_DAY_COUNT = 9
 # A response that lacks one of these within the basic forecast could hide a caution, so it counts as an outage.
 REQUIRED_VARIABLE_NAMES = ("temperature_2m", "wind_speed_10m", "wind_gusts_10m", "precipitation", "weather_code")
 
-Percentage = Annotated[float, Field(ge=0, le=100)]
+
+def clamp_percentage(value: float) -> float:
+    """The provider can overshoot by a point or two, which must not cost the whole forecast."""
+    return min(max(value, 0), 100)
+
+
+Percentage = Annotated[float, AfterValidator(clamp_percentage)]
 
 
 class TimeSeries(BaseModel, allow_inf_nan=False):
