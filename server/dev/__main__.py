@@ -4,10 +4,11 @@ import asyncio
 import sys
 
 from covewatch.database import open_session_factory
-from covewatch.database_admin import create_database_if_absent, migrate_database
+from covewatch.database_admin import migrate_database
 from covewatch.errors import CovewatchError
 from covewatch.serving import run_server
 from covewatch.settings import load_settings
+from dev.databases import create_database_if_absent
 from dev.demo_data.loader import load_demo_data
 from dev.settings import DevSettings
 

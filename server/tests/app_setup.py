@@ -6,12 +6,14 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
 
 from covewatch.database import Base
-from covewatch.database_admin import get_database_name, open_connection
+from covewatch.database_admin import open_connection
 from covewatch.settings import Settings
 from covewatch.species.models import FishSpecies
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, get_database_name
 from dev.settings import DEV_BILLING_SETTINGS
 from tests.helpers import WAIT_TIMEOUT_SECONDS
+
+MAX_IDLE_CONNECTION_COUNT = 2
 
 
 @contextmanager
@@ -22,6 +24,13 @@ def create_test_database():
             # A transaction that one test leaves open must fail the next test instead of blocking it.
             connection.execute(f"ALTER DATABASE {get_database_name(url)} SET lock_timeout = '{WAIT_TIMEOUT_SECONDS}s'")
         yield url
+
+
+async def close_excess_connections(session_factory):
+    """Parallel requests fill a pool, and the full pools of all workers would exceed PostgreSQL's `max_connections`."""
+    engine = session_factory.kw["bind"]
+    if engine.pool.checkedin() > MAX_IDLE_CONNECTION_COUNT:
+        await engine.dispose()
 
 
 def list_resettable_tables():

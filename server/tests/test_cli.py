@@ -1,6 +1,7 @@
 import pytest
 
-from covewatch.database_admin import create_database_if_absent, open_connection
+from covewatch.database_admin import open_connection
+from dev.databases import create_database_if_absent
 from tests.processes import COVEWATCH_COMMAND, run_command
 
 

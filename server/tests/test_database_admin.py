@@ -3,8 +3,9 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import make_url
 
-from covewatch.database_admin import create_database_if_absent, create_extensions, open_connection
+from covewatch.database_admin import create_extensions, open_connection
 from covewatch.errors import ConfigurationError
+from dev.databases import create_database_if_absent
 
 
 @pytest.fixture

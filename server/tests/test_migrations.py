@@ -99,5 +99,5 @@ def test_migration_gives_an_existing_depth_the_level_of_its_report(tables_around
 def test_migration_estimates_the_tile_size_of_an_existing_chart(tables_around_upgrades):
     _, tables = tables_around_upgrades["0014"]
 
-    # The lake has 2 tiles at each of 14 zooms.
-    assert [row["pack_tiles_size_bytes"] for row in tables["depth_charts"]] == [pytest.approx(28 * 9000, rel=0.25)]
+    # The chart has 2 blocks at each zoom from 3 to 14. Zooms 15 and 16 count them 3 and 9 times.
+    assert [row["pack_tiles_size_bytes"] for row in tables["depth_charts"]] == [2 * (12 + 3 + 9) * 9000]

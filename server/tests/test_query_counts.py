@@ -82,6 +82,8 @@ def add_rows(session, supported_lake, viewer_client, create_user_client):
         await log_catch(viewer_client, lakeId=str(lake.id))
         await identify_fish(viewer_client, lakeId=str(lake.id))
         await save_plan(viewer_client, lake, date=str(START_TIME.date() + timedelta(days=index)))
+        # A provider call has queries of its own.
+        await fetch_forecast(viewer_client, supported_lake)
 
     return add_rows_to_every_list
 

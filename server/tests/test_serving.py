@@ -10,8 +10,8 @@ from sqlalchemy import select, text
 from websockets.asyncio.client import connect
 
 from covewatch.clock import SystemClock
-from covewatch.database_admin import create_database_if_absent
 from covewatch.lakes.models import Lake
+from dev.databases import create_database_if_absent
 from dev.providers.http_server import serve_fake_providers
 from dev.server_process import LOG_FILE_NAME, list_worker_pids, run_server_process
 from tests.hazards.api import post_report, report_hazard

@@ -1,4 +1,4 @@
-"""Creates, drops and migrates databases, and explains the usual set-up failures in one line."""
+"""Migrates a database, and explains the usual set-up failures in one line."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -8,20 +8,11 @@ from alembic import command
 from alembic.config import Config
 from alembic.script import ScriptDirectory
 from psycopg import sql
-from sqlalchemy import make_url
 
 from covewatch.database import CONNECT_TIMEOUT_SECONDS
 from covewatch.errors import ConfigurationError
 
-MAINTENANCE_DATABASE_NAME = "postgres"
 REQUIRED_EXTENSIONS = ("postgis", "pg_trgm")
-
-
-def get_database_name(database_url: str) -> str:
-    database_name = make_url(database_url).database
-    if not database_name:
-        raise ConfigurationError("DATABASE_URL must end with a database name, as in postgresql://host/covewatch")
-    return database_name
 
 
 @contextmanager
@@ -38,28 +29,6 @@ def open_connection(database_url: str, *, database_name: str | None = None) -> I
         ) from error
     with connection:
         yield connection
-
-
-def create_database_if_absent(database_url: str) -> None:
-    database_name = get_database_name(database_url)
-    with open_connection(database_url, database_name=MAINTENANCE_DATABASE_NAME) as connection:
-        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
-            return
-        statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
-        try:
-            connection.execute(statement.format(sql.Identifier(database_name)))
-        except psycopg.errors.InsufficientPrivilege as error:
-            role = connection.info.user
-            raise ConfigurationError(
-                f'Role "{role}" cannot create database "{database_name}". '
-                f'As a superuser, run: ALTER ROLE "{role}" CREATEDB'
-            ) from error
-
-
-def drop_database(database_url: str) -> None:
-    statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-    with open_connection(database_url, database_name=MAINTENANCE_DATABASE_NAME) as connection:
-        connection.execute(statement.format(sql.Identifier(get_database_name(database_url))))
 
 
 def create_extensions(database_url: str) -> None:

@@ -2,7 +2,6 @@
 
 import gc
 import logging
-import logging.config
 
 from fastapi import FastAPI
 

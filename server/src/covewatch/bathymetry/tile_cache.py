@@ -9,12 +9,14 @@ from covewatch.bathymetry.grid import Tile
 
 logger = logging.getLogger(__name__)
 
+CACHE_DIRECTORY_NAME = "bathymetry"
+
 
 class TileCache:
     """The cached tiles of one tile set."""
 
     def __init__(self, data_directory: Path, *, lake_id: UUID, tile_set_id: UUID) -> None:
-        self._tile_set_directory = data_directory / "bathymetry" / str(lake_id) / str(tile_set_id)
+        self._tile_set_directory = data_directory / CACHE_DIRECTORY_NAME / str(lake_id) / str(tile_set_id)
 
     def read_tile(self, tile: Tile) -> bytes | None:
         try:

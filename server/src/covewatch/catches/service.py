@@ -16,8 +16,8 @@ from covewatch.catches.schemas import CatchCreate, CatchUpdate
 from covewatch.catches.versions import record_catch_change, renew_log_version
 from covewatch.errors import ClientIdConflictError, InvalidFieldError
 from covewatch.fish_ids.queries import get_own_fish_id
+from covewatch.lakes.access import load_lake
 from covewatch.lakes.coordinates import check_coordinate_pair
-from covewatch.lakes.dependencies import require_lake
 from covewatch.photos.attachments import PhotoAttachment
 from covewatch.photos.storage import PhotoStorage
 
@@ -92,4 +92,4 @@ async def _validate_catch(session: AsyncSession, catch: Catch | CatchCreate, now
         raise InvalidFieldError("caughtAt", "Choose a time that isn't in the future.")
     check_coordinate_pair(lat=catch.lat, lng=catch.lng)
     if catch.lake_id is not None:
-        await require_lake(catch.lake_id, session)
+        await load_lake(session, lake_id=catch.lake_id)

@@ -20,7 +20,7 @@ from covewatch.fish_ids.quota import complete_attempt, release_quota, reserve_qu
 from covewatch.fish_ids.rules import rank_candidates
 from covewatch.fish_ids.schemas import FishIdCreate, SpeciesCandidate
 from covewatch.fishing.service import get_guide
-from covewatch.lakes.dependencies import require_lake
+from covewatch.lakes.access import load_lake
 from covewatch.photos.processing import process_photo
 from covewatch.photos.storage import PhotoSize, PhotoStorage
 from covewatch.settings import MAX_FISH_ID_TIMEOUT_SECONDS
@@ -74,7 +74,7 @@ async def create_fish_id(
 async def _list_known_species(session: AsyncSession, lake_id: UUID | None) -> list[FishSpecies]:
     if lake_id is None:
         return []
-    return (await get_guide(session, lake=await require_lake(lake_id, session))).species
+    return (await get_guide(session, lake=await load_lake(session, lake_id=lake_id))).species
 
 
 async def _identify_photo(

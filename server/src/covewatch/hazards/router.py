@@ -21,7 +21,7 @@ from covewatch.hazards.schemas import (
     VoteCreate,
     VoteResult,
 )
-from covewatch.lakes.dependencies import require_lake
+from covewatch.lakes.access import load_lake
 from covewatch.photos.errors import PhotoNotFoundError
 from covewatch.photos.http import JPEG_RESPONSE_SPEC, PhotoStorageDep, build_photo_response
 from covewatch.photos.storage import PhotoSize
@@ -45,7 +45,7 @@ async def export_hazards_gpx(
     lake_id: UUID, session: SessionDep, session_factory: SessionFactoryDep, file: SpoolFileDep, now: NowDep
 ) -> Response:
     """One GPX 1.1 waypoint for each hazard that is not hidden."""
-    lake = await require_lake(lake_id, session)
+    lake = await load_lake(session, lake_id=lake_id)
     # Release the request's connection before taking another from the same pool.
     await session.commit()
     await exports.write_gpx(file, session_factory, lake=lake, now=now)

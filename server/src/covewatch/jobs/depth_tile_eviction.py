@@ -7,6 +7,8 @@ from dataclasses import dataclass
 from math import ceil
 from pathlib import Path
 
+from covewatch.bathymetry.tile_cache import CACHE_DIRECTORY_NAME
+
 # Most tiles are smaller than the block that the file system allocates for them.
 DISK_BLOCK_SIZE_BYTES = 4096
 
@@ -40,7 +42,7 @@ def evict_depth_tiles(data_directory: Path, *, max_size_bytes: int) -> None:
 
 def _scan_cache(data_directory: Path) -> Iterator[CachedFile]:
     # Not `Path.rglob`, which keeps every path that it has yielded.
-    for directory, _, file_names in os.walk(data_directory / "bathymetry"):
+    for directory, _, file_names in os.walk(data_directory / CACHE_DIRECTORY_NAME):
         for file_name in file_names:
             path = Path(directory, file_name)
             try:

@@ -4,15 +4,12 @@ from uuid import UUID
 from fastapi import Depends
 
 from covewatch.api.sessions import SessionDep
-from covewatch.lakes.errors import LakeNotFoundError
+from covewatch.lakes.access import load_lake
 from covewatch.lakes.models import Lake
 
 
 async def require_lake(lake_id: UUID, session: SessionDep) -> Lake:
-    lake = await session.get(Lake, lake_id)
-    if lake is None:
-        raise LakeNotFoundError
-    return lake
+    return await load_lake(session, lake_id=lake_id)
 
 
 # The lake of the path parameter `lake_id`.

@@ -10,7 +10,7 @@ from covewatch.api.pagination import DEFAULT_PAGE_SIZE, decode_cursor, split_pag
 from covewatch.bathymetry.models import DepthChart
 from covewatch.bathymetry.service import build_tile_url_template, load_public_charts_by_lake_id
 from covewatch.lakes import schemas
-from covewatch.lakes.dependencies import require_lake
+from covewatch.lakes.access import load_lake
 from covewatch.lakes.errors import LakeNotFoundError
 from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary, LakeSubdivision
 from covewatch.lakes.search import NameMatch, build_name_match
@@ -65,7 +65,7 @@ async def list_lakes(
 
 
 async def get_lake(session: AsyncSession, *, lake_id: UUID) -> schemas.Lake:
-    lake = await require_lake(lake_id, session)
+    lake = await load_lake(session, lake_id=lake_id)
     charts_by_lake_id = await load_public_charts_by_lake_id(session, lakes=[lake])
     return _serialize_lake(lake, charts_by_lake_id.get(lake.id))
 

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.accounts.service import lock_user
-from covewatch.lakes.dependencies import require_lake
+from covewatch.lakes.access import load_lake
 from covewatch.lakes.models import Lake
 from covewatch.planner import schemas
 from covewatch.planner.errors import DateOutOfRangeError
@@ -37,7 +37,7 @@ async def save_plan(
     session: AsyncSession, *, providers: Providers, user_id: UUID, fields: schemas.DayPlanCreate, now: datetime
 ) -> tuple[schemas.DayPlan, bool]:
     """Return the plan and whether this call created it."""
-    lake = await require_lake(fields.lake_id, session)
+    lake = await load_lake(session, lake_id=fields.lake_id)
     outlook, forecast = await load_day_outlook(session, providers=providers, lake=lake, local_date=fields.date, now=now)
 
     await lock_user(session, user_id=user_id)
