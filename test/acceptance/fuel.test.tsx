@@ -92,9 +92,8 @@ describe('fuel reports', () => {
     expect(screen.getByLabelText('Price per gallon')).toHaveDisplayValue('4.59')
   })
 
-  it('sends a price flagged from a marina’s pin to Moderation, where it can be hidden', async () => {
-    const user = await backend.createUser({ role: 'moderator' })
-    const testContext = await createTestContext({ position: PELICAN_RESERVOIR_POSITION, user })
+  it('flags a price from a marina’s pin', async () => {
+    await createTestContext({ position: PELICAN_RESERVOIR_POSITION, user: await backend.createUser() })
     await screen.findByText('Pelican Reservoir')
     const map = await findMap('hazard-map')
     map.panTo(PELICAN_RESERVOIR_POSITION, 12)
@@ -103,10 +102,18 @@ describe('fuel reports', () => {
     await pressButton(/^Regular/)
     await pressButton('Flag Regular at $4.399/gal')
     await pressButton('Flag price')
+
     await waitFor(async () =>
       expect(await backend.listFuelReports('Pelican Reservoir')).toMatchObject([{ flagCount: 1 }])
     )
-    await testContext.restartApp('/moderation')
+  })
+
+  it('lets a moderator hide a flagged price', async () => {
+    const moderator = await backend.createUser({ role: 'moderator' })
+    const reports = await backend.listFuelReports('Pelican Reservoir')
+    await Promise.all(reports.map(report => moderator.flagFuelReport(report.id)))
+    await createTestContext({ url: '/moderation', user: moderator })
+
     await pressButton('Hide')
     await pressButton('Hide report')
     await screen.findByText('Nothing to review')

@@ -10,7 +10,8 @@ async function exportHazards(): Promise<void> {
 
 describe('GPX export', () => {
   it('passes a guest the lake’s hazards through the share sheet', async () => {
-    await (await backend.createUser()).reportHazard({ note: 'Piñon root < 2 ft & sharp' })
+    const author = await backend.createUser()
+    await author.reportHazard({ note: 'Piñon root < 2 ft & sharp' })
     const { mocks } = await createTestContext({ url: '/lake' })
 
     await exportHazards()

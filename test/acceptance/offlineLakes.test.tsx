@@ -1,5 +1,5 @@
 import { getDestination } from '@domain/entities/Position'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { LAND_POSITION, LOON_POND_POSITION, OSPREY_LAKE_POSITION } from '../../dev/demoPositions'
 import type { DeviceOptions } from '../support/seedDeviceStorage'
 import { enterText, pressButton, pressTab, waitForTextRemoval } from './support/actions'
@@ -43,12 +43,12 @@ async function restartInAirplaneMode(testContext: TestContext, dayCount: number,
   await testContext.restartApp(url, { hasQueryCache: false })
 }
 
-async function openLakeTab(name: string): Promise<void> {
-  await pressTab('Lake')
-  fireEvent.press(await screen.findByRole('tab', { name }))
+async function reportStump(): Promise<void> {
+  const author = await backend.createUser()
+  await author.reportHazard({ type: 'stump' })
 }
 
-/** Starts a download and holds back its data document. Resolves, once tiles are saved, to a function that releases it. */
+/** Starts a download and delays its data document. Resolves, once tiles are saved, to a function that releases it. */
 async function startStalledDownload(testContext: TestContext): Promise<() => void> {
   let releaseRequest = () => {}
   const releasePromise = new Promise<void>(resolve => (releaseRequest = resolve))
@@ -57,6 +57,20 @@ async function startStalledDownload(testContext: TestContext): Promise<() => voi
   await waitFor(() => expect(testContext.listPackDirectories()).not.toEqual([]))
 
   return releaseRequest
+}
+
+/** Truncates the data document as the connection drops, and resolves then. An offline app waits for no retry. */
+function truncateDataDocument({ interceptRequests, updateSimulation }: TestContext): Promise<void> {
+  return new Promise(resolve => {
+    interceptRequests(PACK_DATA_ROUTE, async sendRequest => {
+      const response = await sendRequest()
+      const body = await response.text()
+      await updateSimulation({ isOnline: false })
+      resolve()
+
+      return new Response(body.slice(0, 1000), { headers: response.headers })
+    })
+  })
 }
 
 describe('acceptance check 6: offline lake limit', () => {
@@ -81,36 +95,63 @@ describe('acceptance check 6: offline lake limit', () => {
   })
 })
 
-describe('after a restart in airplane mode', () => {
-  it('finds a lake downloaded eight days ago, with its map, depths, hazards, marinas, guide and warnings', async () => {
-    await (await backend.createUser()).reportHazard({ ...OSPREY_LAKE_POSITION, type: 'stump' })
-    const { testContext } = await launchWithPack('Osprey Lake')
+describe('in airplane mode, a lake downloaded eight days ago', () => {
+  it('opens from search on a map with its depths and its dated hazards', async () => {
+    await reportStump()
+    const { testContext } = await launchWithPack()
     await restartInAirplaneMode(testContext, 8, '/lake-search')
 
-    await selectSearchResult('Osprey Lake')
+    await selectSearchResult('Loon Pond')
+
     const map = await findMap('hazard-map')
     expect(await map.findMarker(/^Stump pin/)).toBeOnTheScreen()
-    expect(await screen.findByText(/^Hazards last updated 1 week ago/)).toBeOnTheScreen()
+    expect(await screen.findByLabelText(/showing downloaded lake\sHazards last updated 1 week ago/)).toBeOnTheScreen()
     expect(map.listTileOverlays()).toMatchObject([{ urlTemplate: expect.stringMatching(/^file:/) }])
-
-    await openLakeTab('Marinas & Fuel')
-    expect(await screen.findByRole('button', { name: /^Report fuel price/ })).toBeOnTheScreen()
-    expect(await screen.findByText('Last updated 1 week ago')).toBeOnTheScreen()
-
-    await openLakeTab('Fishing')
-    expect(await screen.findByText('Known fish')).toBeOnTheScreen()
-
-    await openLakeTab('Conditions')
-    expect(await screen.findByText('Forecast unavailable – check official sources')).toBeOnTheScreen()
-    expect(screen.getByText(/The last one, from .+, has run out/)).toBeOnTheScreen()
-
-    const position = getDestination(OSPREY_LAKE_POSITION, 90, 270)
-    await testContext.updateSimulation({ courseDegrees: 90, position, speedMps: 5 })
-    await pressTab('Map')
-    await pressButton('Underway')
-    expect(await screen.findByText('Stump ahead')).toBeOnTheScreen()
   })
 
+  it('lists its marinas with their age', async () => {
+    const { testContext } = await launchWithPack('Osprey Lake')
+    await restartInAirplaneMode(testContext, 8, '/lake?tab=marinas')
+
+    await testContext.updateSimulation({ position: OSPREY_LAKE_POSITION })
+
+    expect(await screen.findByRole('button', { name: /^Report fuel price/ })).toBeOnTheScreen()
+    expect(await screen.findByText('Last updated 1 week ago')).toBeOnTheScreen()
+  })
+
+  it('shows its fishing guide', async () => {
+    const { testContext } = await launchWithPack()
+    await restartInAirplaneMode(testContext, 8, '/lake?tab=fishing')
+
+    await testContext.updateSimulation({ position: LOON_POND_POSITION })
+
+    expect(await screen.findByText('Known fish')).toBeOnTheScreen()
+  })
+
+  it('says that its forecast has expired', async () => {
+    const { testContext } = await launchWithPack()
+    await restartInAirplaneMode(testContext, 8, '/lake')
+
+    await testContext.updateSimulation({ position: LOON_POND_POSITION })
+
+    expect(await screen.findByText('Forecast unavailable – check official sources')).toBeOnTheScreen()
+    expect(screen.getByText(/The last one, from .+, has run out/)).toBeOnTheScreen()
+  })
+
+  it('warns of its hazards during Underway', async () => {
+    await reportStump()
+    const { testContext } = await launchWithPack()
+    await restartInAirplaneMode(testContext, 8, '/')
+    const position = getDestination(LOON_POND_POSITION, 90, 270)
+    await testContext.updateSimulation({ courseDegrees: 90, position, speedMps: 5 })
+
+    await pressButton('Underway')
+
+    expect(await screen.findByText('Stump ahead')).toBeOnTheScreen()
+  })
+})
+
+describe('after a restart in airplane mode', () => {
   it('shows the remaining days of the forecast with its date', async () => {
     const { testContext } = await launchWithPack()
     await restartInAirplaneMode(testContext, 3, '/lake')
@@ -153,7 +194,8 @@ describe('after a restart in airplane mode', () => {
     await pressButton('Sign out')
     await pressButton('Yes, sign out')
     await waitForTextRemoval('Sign out')
-    await openLakeTab('Marinas & Fuel')
+    await pressTab('Lake')
+    await pressTab('Marinas & Fuel')
 
     expect(await screen.findByRole('button', { name: /^Report fuel price/ })).toBeOnTheScreen()
   })
@@ -218,14 +260,11 @@ describe('a saved lake', () => {
   it('survives an update whose document is truncated', async () => {
     const { testContext } = await launchWithPack()
     const directories = testContext.listPackDirectories()
-    testContext.interceptRequests(PACK_DATA_ROUTE, async sendRequest => {
-      const response = await sendRequest()
-
-      return new Response((await response.text()).slice(0, 1000), { headers: response.headers })
-    })
+    const truncation = truncateDataDocument(testContext)
 
     await pressButton('Options for Loon Pond')
     await pressButton('Update')
+    await truncation
 
     expect(await screen.findByText('Update stopped: a file arrived damaged.')).toBeOnTheScreen()
     expect(testContext.listPackDirectories()).toEqual(directories)
@@ -252,6 +291,18 @@ describe('a saved lake', () => {
 
     expect(await screen.findByText('No offline lakes yet')).toBeOnTheScreen()
     expect(testContext.listPackDirectories()).toEqual([])
+  })
+
+  it('stays the subject of the removal prompt when the position changes the chosen lake', async () => {
+    const { testContext } = await launchAsProUser({ position: LOON_POND_POSITION, url: '/lake' })
+    await pressButton('Download or export')
+    await pressButton(/^Download · /)
+    await pressButton('Remove')
+
+    await testContext.updateSimulation({ position: OSPREY_LAKE_POSITION })
+    await screen.findByText('Osprey Lake')
+
+    expect(screen.getByText('Remove Loon Pond?')).toBeOnTheScreen()
   })
 
   it('opens on the map', async () => {

@@ -94,6 +94,12 @@ describe('planner', () => {
     expect(await listPlans()).toMatchObject([{ notes: 'North ramp' }])
   })
 
+  it('lets a tap reach the notes sheet while the keyboard is open', async () => {
+    await openPlanner()
+
+    expect(screen.getByTestId('lake-home')).toHaveProp('keyboardShouldPersistTaps', 'handled')
+  })
+
   it('asks before discarding typed notes', async () => {
     await openPlanner()
     await startPlan('North ramp')

@@ -3,6 +3,7 @@ import { getLakeQueryKey, PRIVATE_QUERY_KEY } from '@constants/queryKeys'
 import { DARK_THEME, SPACING, TOUCH_TARGET_SIZE, type Theme } from '@constants/theme'
 import type { Lake } from '@domain/entities/Lake'
 import { LevelPanel } from '@features/Levels/LevelPanel'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useLayoutSize } from '@hooks/useLayoutSize'
 import { usePullToRefresh } from '@hooks/usePullToRefresh'
@@ -26,8 +27,9 @@ export function LakeHomeBody({ lake, tab }: LakeHomeBodyProps): ReactNode {
   const viewport = useLayoutSize()
   const levelPanel = useLayoutSize()
   const isNarrowWindow = useIsNarrowWindow()
-  const tabs = LAKE_TABS.map(({ label, name, narrowLabel }) => ({
-    label: isNarrowWindow ? (narrowLabel ?? label) : label,
+  const isLargeText = useIsLargeText()
+  const tabs = LAKE_TABS.map(({ label, name, shortLabel = label }) => ({
+    label: isNarrowWindow || isLargeText ? shortLabel : label,
     name
   }))
   const refreshProps = usePullToRefresh(() => {
@@ -48,6 +50,8 @@ export function LakeHomeBody({ lake, tab }: LakeHomeBodyProps): ReactNode {
     <View onLayout={viewport.onLayout} style={styles.viewport}>
       <View style={styles.overscrollCover} />
       <ScrollView
+        // A sheet that a tab opens is a React descendant, so without this its first tap only hides the keyboard.
+        keyboardShouldPersistTaps="handled"
         onScroll={event => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y
         }}

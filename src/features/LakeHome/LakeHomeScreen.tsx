@@ -3,6 +3,7 @@ import { ScrollBody } from '@components/Layout/ScrollBody'
 import { Divider } from '@components/Lists/Divider'
 import { EmptyState } from '@components/States/EmptyState'
 import { DARK_THEME } from '@constants/theme'
+import type { Lake } from '@domain/entities/Lake'
 import { OfflineLakesRow } from '@features/OfflineLakes/OfflineLakesRow'
 import { PackSheet } from '@features/OfflineLakes/PackSheet'
 import { useChosenLake } from '@hooks/useChosenLake'
@@ -20,8 +21,9 @@ type LakeHomeScreenProps = { tabName: string | undefined }
 
 export function LakeHomeScreen({ tabName }: LakeHomeScreenProps): ReactNode {
   const lake = useChosenLake()
-  const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const closeSheet = (): void => setIsSheetOpen(false)
+  // GPS can change the chosen lake while the sheet asks whether to remove a pack.
+  const [sheetLake, setSheetLake] = useState<Lake>()
+  const closeSheet = (): void => setSheetLake(undefined)
 
   if (!lake) {
     return (
@@ -41,15 +43,15 @@ export function LakeHomeScreen({ tabName }: LakeHomeScreenProps): ReactNode {
   return (
     <Screen background="header" hasDarkTop>
       <ThemeContext value={DARK_THEME}>
-        <LakeTitleBar lake={lake} onDownloadPress={() => setIsSheetOpen(true)} />
+        <LakeTitleBar lake={lake} onDownloadPress={() => setSheetLake(lake)} />
       </ThemeContext>
       <LakeHomeBody key={lake.id} lake={lake} tab={LAKE_TABS.find(({ name }) => name === tabName) ?? LAKE_TABS[0]} />
-      {isSheetOpen && (
-        <PackSheet lake={lake} onClose={closeSheet}>
+      {sheetLake && (
+        <PackSheet lake={sheetLake} onClose={closeSheet}>
           <Divider />
           <OfflineLakesRow onNavigate={closeSheet} />
           <Divider />
-          <GpxExportRow lakeId={lake.id} />
+          <GpxExportRow lakeId={sheetLake.id} />
         </PackSheet>
       )}
     </Screen>
