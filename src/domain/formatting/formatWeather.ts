@@ -8,6 +8,7 @@ import type {
 } from '@domain/entities/Forecast'
 import { getTimestampMs, type LocalTime } from '@domain/entities/LocalTime'
 import type { SpeedUnit, TemperatureUnit, WeatherUnits } from '@domain/entities/Settings'
+import sortBy from 'lodash/sortBy'
 import { formatClockTime, formatWeekdayTime } from './formatLocalTime'
 import { formatCompassPoint } from './formatPosition'
 
@@ -54,13 +55,17 @@ export function formatTemperature(temperatureC: number | null, unit: Temperature
   return `${Math.round(unit === 'celsius' ? temperatureC : temperatureC * 1.8 + 32)}°`
 }
 
-/** The number alone, for a place where the unit is already named. */
+/** The number alone, for a view that shows the unit separately. */
 export function formatSpeedValue(speedMps: number | null, unit: SpeedUnit): string {
   return speedMps === null ? UNKNOWN_VALUE : String(Math.round(speedMps / SPEED_UNITS[unit].metersPerSecond))
 }
 
+export function formatSpeedUnit(unit: SpeedUnit): string {
+  return SPEED_UNITS[unit].label
+}
+
 export function formatSpeed(speedMps: number | null, unit: SpeedUnit): string {
-  return speedMps === null ? UNKNOWN_VALUE : `${formatSpeedValue(speedMps, unit)} ${SPEED_UNITS[unit].label}`
+  return speedMps === null ? UNKNOWN_VALUE : `${formatSpeedValue(speedMps, unit)} ${formatSpeedUnit(unit)}`
 }
 
 export function formatPrecipitation(precipitationMm: number | null): string {
@@ -119,6 +124,11 @@ export function formatCaution({ end, kind, start }: CautionPeriod, now: Date): s
   return now.getTime() < getTimestampMs(start)
     ? `${CAUTION_NAMES[kind]} from ${formatWeekdayTime(start, now)}`
     : `${CAUTION_NAMES[kind]} until ${formatWeekdayTime(end, now)}`
+}
+
+/** One sentence for each caution, earliest first. */
+export function formatCautionSentences(cautions: CautionPeriod[], now: Date): string[] {
+  return sortBy(cautions, ({ start }) => getTimestampMs(start)).map(caution => `${formatCaution(caution, now)}.`)
 }
 
 /** The text equivalent of an hour's column. */

@@ -1,7 +1,6 @@
-import { Banner, type BannerProps } from '@components/States/Banner'
+import { Banner } from '@components/States/Banner'
 import type { CautionPeriod } from '@domain/entities/Forecast'
-import { formatCaution } from '@domain/formatting/formatWeather'
-import compact from 'lodash/compact'
+import { formatCaution, formatCautionSentences } from '@domain/formatting/formatWeather'
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning'
 import Wind from 'lucide-react-native/icons/wind'
 import type { ReactNode } from 'react'
@@ -14,15 +13,13 @@ const APPEARANCES = {
   wind: WIND_APPEARANCE
 }
 
-type CautionBannerProps = Pick<BannerProps, 'action' | 'style'> & {
+type CautionBannerProps = {
   /** Most important first. The banner is absent when there are none. */
   cautions: CautionPeriod[]
-  /** Replaces the advice. Null leaves it out. */
-  note?: string | null
   now: Date
 }
 
-export function CautionBanner({ cautions, note, now, ...bannerProps }: CautionBannerProps): ReactNode {
+export function CautionBanner({ cautions, now }: CautionBannerProps): ReactNode {
   const [caution, ...otherCautions] = cautions
 
   if (!caution) {
@@ -30,12 +27,10 @@ export function CautionBanner({ cautions, note, now, ...bannerProps }: CautionBa
   }
 
   const { advice, icon } = APPEARANCES[caution.kind]
-  const sentences = [...otherCautions.map(other => `${formatCaution(other, now)}.`), note === undefined ? advice : note]
 
   return (
     <Banner
-      {...bannerProps}
-      description={compact(sentences).join(' ') || undefined}
+      description={[...formatCautionSentences(otherCautions, now), advice].join(' ')}
       icon={icon}
       title={formatCaution(caution, now)}
       tone="warning"

@@ -3,6 +3,7 @@ import { buildCaution, buildDay, buildHour } from '@domain/__tests__/conditionBu
 import { DEFAULT_SETTINGS } from '@domain/entities/Settings'
 import {
   formatCaution,
+  formatCautionSentences,
   formatDaySummary,
   formatHourSummary,
   formatPrecipitation,
@@ -44,6 +45,15 @@ describe('formatCaution', () => {
 
   it('gives the end of a caution in progress', () => {
     expect(formatCaution(buildCaution('wind', 0, 22), NOW)).toBe('Strong wind until Wed 5 AM')
+  })
+})
+
+describe('formatCautionSentences', () => {
+  it('orders the cautions by their start', () => {
+    expect(formatCautionSentences([buildCaution('wind', 8, 10), buildCaution('gusts', 7, 9)], NOW)).toEqual([
+      'Strong gusts from 2 PM.',
+      'Strong wind from 3 PM.'
+    ])
   })
 })
 
