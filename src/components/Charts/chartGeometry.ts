@@ -1,5 +1,3 @@
-import round from 'lodash/round'
-
 /** The margin that a plot needs so that a `ChartDot` at its edge is not clipped. */
 export const PLOT_INSET = 6
 
@@ -42,7 +40,7 @@ export function buildLinePath(points: (ChartPoint | null)[]): string {
 
 export function buildAreaPath(points: (ChartPoint | null)[], baselineY: number): string {
   return splitAtGaps(points)
-    .map(segment => `M${buildCurve(segment)}V${baselineY}H${round(segment[0].x, 1)}Z`)
+    .map(segment => `M${buildCurve(segment)}V${baselineY}H${roundCoordinate(segment[0].x)}Z`)
     .join('')
 }
 
@@ -94,5 +92,10 @@ function getTangentSlope(previous: ChartPoint | undefined, point: ChartPoint, ne
 }
 
 function formatPoint(x: number, y: number): string {
-  return `${round(x, 1)},${round(y, 1)}`
+  return `${roundCoordinate(x)},${roundCoordinate(y)}`
+}
+
+/** lodash's `round` converts through strings, which is slow for the hundreds of coordinates in a path. */
+function roundCoordinate(value: number): number {
+  return Math.round(value * 10) / 10
 }
