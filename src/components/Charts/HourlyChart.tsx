@@ -74,7 +74,9 @@ export function HourlyChart({
         {rows.map(({ label: rowLabel, readouts, ...plotProps }) => (
           <View key={rowLabel}>
             <View style={styles.rowHeader}>
-              <ChartLabel variant="caption">{rowLabel}</ChartLabel>
+              <ChartLabel style={styles.rowLabel} variant="caption">
+                {rowLabel}
+              </ChartLabel>
               <ChartLabel color="text" variant="captionStrong">
                 {readouts[selectedIndex]}
               </ChartLabel>
@@ -92,9 +94,11 @@ const styles = StyleSheet.create({
   band: { borderRadius: SPACING.xs, bottom: 0, position: 'absolute', top: 0 },
   rowHeader: {
     flexDirection: 'row',
+    gap: SPACING.sm,
     justifyContent: 'space-between',
     paddingBottom: 2,
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.sm
-  }
+  },
+  rowLabel: { flexShrink: 1 }
 })

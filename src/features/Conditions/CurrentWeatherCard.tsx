@@ -22,9 +22,7 @@ export function CurrentWeatherCard({ forecast, now }: CurrentWeatherCardProps): 
         leading={
           <>
             <ConditionIcon color="primary" condition={hour.condition} isDay={hour.isDay} size={42} />
-            <AppText maxFontSizeMultiplier={1.2} variant="figureHero">
-              {formatTemperature(hour.temperatureC, temperatureUnit)}
-            </AppText>
+            <AppText variant="figureHero">{formatTemperature(hour.temperatureC, temperatureUnit)}</AppText>
           </>
         }
         style={styles.summary}

@@ -4,6 +4,7 @@ import { SPACING } from '@constants/theme'
 import type { DetailedForecastDay } from '@domain/entities/Forecast'
 import { formatHour } from '@domain/formatting/formatLocalTime'
 import { formatCondition, formatDaySummary, formatSunTime } from '@domain/formatting/formatWeather'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useWeatherUnits } from './useWeatherUnits'
@@ -22,9 +23,10 @@ type DayDetailProps = { day: DetailedForecastDay; dayName: string; isToday: bool
 
 export function DayDetail({ day, dayName, isToday }: DayDetailProps): ReactNode {
   const units = useWeatherUnits()
+  const isLargeText = useIsLargeText()
   const { hours } = day
   const [scrubbedIndex, setScrubbedIndex] = useState(isToday ? 0 : MIDDAY_INDEX)
-  // Today loses an hour every hour.
+  // Past hours are dropped from today, so `scrubbedIndex` can exceed the last index.
   const selectedIndex = Math.min(scrubbedIndex, hours.length - 1)
   const selectedHour = hours[selectedIndex]
 
@@ -34,10 +36,10 @@ export function DayDetail({ day, dayName, isToday }: DayDetailProps): ReactNode 
         {formatDaySummary(day, units)}
       </AppText>
       <View style={styles.spacedRow}>
-        <AppText maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.selectedHour} variant="bodyStrong">
+        <AppText isCompact numberOfLines={1} style={styles.selectedHour} variant="bodyStrong">
           {selectedHour && `${formatHour(selectedHour.start)} · ${formatCondition(selectedHour.condition)}`}
         </AppText>
-        <AppText aria-hidden color="textMuted" maxFontSizeMultiplier={1} variant="footnote">
+        <AppText aria-hidden color="textMuted" isCompact variant="footnote">
           Drag the chart
         </AppText>
       </View>
@@ -51,7 +53,7 @@ export function DayDetail({ day, dayName, isToday }: DayDetailProps): ReactNode 
       />
       <View style={styles.spacedRow}>
         {SUN_EVENTS.map(({ field, label }) => (
-          <View accessible key={field}>
+          <View accessible key={field} style={isLargeText && styles.halfWidth}>
             <AppText color="textMuted" variant="footnote">
               {label}
             </AppText>
@@ -65,6 +67,7 @@ export function DayDetail({ day, dayName, isToday }: DayDetailProps): ReactNode 
 
 const styles = StyleSheet.create({
   detail: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
   selectedHour: { flex: 1 },
   spacedRow: {
     alignItems: 'center',

@@ -13,8 +13,10 @@ import {
   formatSpeed,
   formatTemperature
 } from '@domain/formatting/formatWeather'
+import { useTheme } from '@hooks/useTheme'
+import Droplet from 'lucide-react-native/icons/droplet'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ConditionIcon } from './ConditionIcon'
 import { DayDetail } from './DayDetail'
 import { useWeatherUnits } from './useWeatherUnits'
@@ -41,23 +43,16 @@ export function DayRow({ day, isInitiallyExpanded, now }: DayRowProps): ReactNod
           style={styles.row}
           trailing={
             <>
-              <AppText maxFontSizeMultiplier={1.3} variant="figure">
-                {formatTemperature(day.maxTemperatureC, units.temperatureUnit)}
-                <AppText color="textMuted" maxFontSizeMultiplier={1.3} variant="figure">
-                  {`  ${formatTemperature(day.minTemperatureC, units.temperatureUnit)}`}
-                </AppText>
+              <AppText variant="figure">{formatTemperature(day.maxTemperatureC, units.temperatureUnit)}</AppText>
+              <AppText color="textMuted" variant="figure">
+                {formatTemperature(day.minTemperatureC, units.temperatureUnit)}
               </AppText>
               <ExpandIndicator isExpanded={isExpanded} />
             </>
           }
         >
           <AppText variant="bodyStrong">{dayName}</AppText>
-          <AppText color="textMuted" variant="caption">
-            <AppText color={day.hours.some(hasWindCaution) ? 'caution' : 'textMuted'} variant="caption">
-              Wind to {formatSpeed(day.maxWindSpeedMps, units.speedUnit)}
-            </AppText>
-            {day.totalPrecipitationMm !== 0 && ` · ${formatPrecipitation(day.totalPrecipitationMm)}`}
-          </AppText>
+          <WindAndPrecipitation day={day} />
         </Row>
       </Touchable>
       {isExpanded && <DayDetail day={day} dayName={dayName} isToday={isToday} />}
@@ -65,6 +60,33 @@ export function DayRow({ day, isInitiallyExpanded, now }: DayRowProps): ReactNod
   )
 }
 
+type WindAndPrecipitationProps = { day: DetailedForecastDay }
+
+function WindAndPrecipitation({ day }: WindAndPrecipitationProps): ReactNode {
+  const { colors } = useTheme()
+  const { speedUnit } = useWeatherUnits()
+
+  return (
+    <View style={styles.figures}>
+      <AppText color={day.hours.some(hasWindCaution) ? 'caution' : 'textMuted'} variant="caption">
+        {day.maxWindSpeedMps === null
+          ? 'Wind partly unknown'
+          : `Wind to ${formatSpeed(day.maxWindSpeedMps, speedUnit)}`}
+      </AppText>
+      {day.totalPrecipitationMm !== 0 && (
+        <View style={styles.precipitation}>
+          <Droplet color={colors.primary} size={14} />
+          <AppText color="primary" variant="caption">
+            {formatPrecipitation(day.totalPrecipitationMm)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
-  row: { minHeight: 58, paddingVertical: SPACING.sm }
+  figures: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  precipitation: { alignItems: 'center', flexDirection: 'row', gap: 2 },
+  row: { gap: SPACING.sm, minHeight: 58, paddingVertical: SPACING.sm }
 })

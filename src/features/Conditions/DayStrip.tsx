@@ -2,11 +2,15 @@ import { AppText } from '@components/AppText'
 import { Touchable } from '@components/Buttons/Touchable'
 import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import { formatCalendarDate } from '@domain/formatting/formatLocalTime'
-import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
+import { useLayoutSize } from '@hooks/useLayoutSize'
 import { useStyles } from '@hooks/useTheme'
 import dayjs from 'dayjs'
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+
+// The widest with which a week and the calendar button fit a 390 pt window. A narrower strip scrolls.
+const MIN_TILE_WIDTH = 44
 
 type DayStripProps = {
   dates: string[]
@@ -18,7 +22,16 @@ type DayStripProps = {
 
 export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: DayStripProps): ReactNode {
   const styles = useStyles(buildStyles)
-  const isNarrowWindow = useIsNarrowWindow()
+  const scrollViewRef = useRef<ScrollView>(null)
+  const { onLayout, width } = useLayoutSize()
+  const isMotionReduced = useReducedMotion()
+  const selectedCenterX = (dates.indexOf(selectedDate) + 0.5) * MIN_TILE_WIDTH
+  const centeredOffset = width > 0 ? Math.max(0, selectedCenterX - width / 2) : 0
+
+  // The calendar and a saved plan can select a day that is scrolled out of view.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ animated: !isMotionReduced, x: centeredOffset })
+  }, [centeredOffset, isMotionReduced])
 
   return (
     <ScrollView
@@ -26,6 +39,8 @@ export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: D
       bounces={false}
       contentContainerStyle={styles.days}
       horizontal
+      onLayout={onLayout}
+      ref={scrollViewRef}
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
     >
@@ -36,13 +51,13 @@ export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: D
           key={date}
           onPress={() => onSelect(date)}
           role="radio"
-          style={[styles.touchTarget, isNarrowWindow && styles.narrowTouchTarget]}
+          style={styles.touchTarget}
         >
           <View style={[styles.day, date === selectedDate && styles.selectedDay]}>
-            <AppText maxFontSizeMultiplier={1.3} variant={isNarrowWindow ? 'footnote' : 'caption'}>
+            <AppText isCompact variant="caption">
               {dayjs(date).format('ddd')}
             </AppText>
-            <AppText maxFontSizeMultiplier={1.3} variant="figure">
+            <AppText isCompact variant="figure">
               {dayjs(date).date()}
             </AppText>
             {plannedDates.includes(date) && <View style={styles.dot} />}
@@ -66,7 +81,6 @@ const buildStyles = ({ colors }: Theme) =>
     },
     days: { flexGrow: 1 },
     dot: { backgroundColor: colors.primary, borderRadius: 3, bottom: 2, height: 5, position: 'absolute', width: 5 },
-    narrowTouchTarget: { minWidth: 34 },
     selectedDay: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
-    touchTarget: { flexGrow: 1, minWidth: 44, paddingHorizontal: 2 }
+    touchTarget: { flexGrow: 1, paddingHorizontal: 2, width: MIN_TILE_WIDTH }
   })

@@ -1,5 +1,6 @@
+import { MAX_COMPACT_FONT_SCALE } from '@components/AppText'
 import { getFittedDomain } from '@components/Charts/chartGeometry'
-import { ChartLabel, MAX_CHART_FONT_SCALE } from '@components/Charts/ChartLabel'
+import { ChartLabel } from '@components/Charts/ChartLabel'
 import { ChartLine } from '@components/Charts/ChartMarks'
 import { getHourlyPoints } from '@components/Charts/hourlyGeometry'
 import { SPACING, TYPOGRAPHY } from '@constants/theme'
@@ -30,7 +31,7 @@ type HourlyStripProps = { hours: ForecastHour[]; now: Date }
 /** One column per hour, with the temperature as a curve through all of them. */
 export function HourlyStrip({ hours, now }: HourlyStripProps): ReactNode {
   const units = useWeatherUnits()
-  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_CHART_FONT_SCALE)
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_COMPACT_FONT_SCALE)
   const columnWidth = COLUMN_WIDTH * fontScale
   const labelHeight = TYPOGRAPHY.caption.lineHeight * fontScale
   const width = columnWidth * hours.length

@@ -35,11 +35,7 @@ export function GuideCards({ guide, now }: GuideCardsProps): ReactNode {
         <Card>
           <Row
             leading={<IconTile icon={Droplets} />}
-            trailing={
-              <AppText maxFontSizeMultiplier={1.3} variant="figure">
-                {CLARITY_NAMES[clarity]}
-              </AppText>
-            }
+            trailing={<AppText variant="figure">{CLARITY_NAMES[clarity]}</AppText>}
           >
             <AppText variant="bodyStrong">Water clarity</AppText>
             <AppText color="textMuted" variant="caption">

@@ -25,7 +25,7 @@ export function OutlookCard({ currentHour: { factors, rating, score } }: Outlook
           <AppText color="textMuted" variant="caption">
             Outlook right now
           </AppText>
-          <AppText color={color} maxFontSizeMultiplier={1.4} variant="title">
+          <AppText color={color} variant="title">
             {RATING_NAMES[rating]}
           </AppText>
         </Row>

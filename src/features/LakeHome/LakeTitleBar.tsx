@@ -13,11 +13,14 @@ import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+// About one line of the title variant.
+const MAX_LARGE_TITLE_LENGTH = 20
+
 type LakeTitleBarProps = { lake: Lake; onDownloadPress: () => void }
 
 export function LakeTitleBar({ lake, onDownloadPress }: LakeTitleBarProps): ReactNode {
   const { colors } = useTheme()
-  const titleVariant = useIsNarrowWindow() ? 'heading' : 'title'
+  const titleVariant = useIsNarrowWindow() || lake.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
 
   return (
     <View style={styles.bar}>
@@ -27,19 +30,13 @@ export function LakeTitleBar({ lake, onDownloadPress }: LakeTitleBarProps): Reac
         style={styles.button}
       >
         <View style={styles.titleRow}>
-          <AppText maxFontSizeMultiplier={1.3} numberOfLines={2} style={styles.text} variant={titleVariant}>
+          <AppText isCompact numberOfLines={2} style={styles.text} variant={titleVariant}>
             {lake.name}
           </AppText>
           <ChevronDown color={colors.textMuted} size={20} />
         </View>
         <View style={styles.regionRow}>
-          <AppText
-            color="textMuted"
-            maxFontSizeMultiplier={1.3}
-            numberOfLines={1}
-            style={styles.text}
-            variant="caption"
-          >
+          <AppText color="textMuted" isCompact numberOfLines={1} style={styles.text} variant="caption">
             {lake.region}
           </AppText>
           {lake.supported && <Badge icon={BadgeCheck} label="Supported" tone="neutral" />}
@@ -58,7 +55,8 @@ export function LakeTitleBar({ lake, onDownloadPress }: LakeTitleBarProps): Reac
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   button: { flex: 1, gap: 2, paddingVertical: SPACING.sm },
-  regionRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  // As high as its badge, so that the bar has one height for every lake.
+  regionRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, minHeight: 27 },
   text: { flexShrink: 1 },
   titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs }
 })

@@ -61,5 +61,11 @@ export function LevelHistorySheet({ levels, onClose, reading }: LevelHistoryShee
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.xs },
-  spacedRow: { alignItems: 'baseline', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' }
+  spacedRow: {
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between'
+  }
 })

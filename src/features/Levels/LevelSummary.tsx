@@ -4,6 +4,7 @@ import { Banner } from '@components/States/Banner'
 import { SPACING } from '@constants/theme'
 import { isReadingStale, listRecentLevels, type LakeLevels, type LevelReading } from '@domain/entities/LakeLevel'
 import { formatFeet, formatLevelHeadline, formatReadingSource } from '@domain/formatting/formatLevel'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useNow } from '@hooks/useNow'
 import Clock from 'lucide-react-native/icons/clock'
 import type { ReactNode } from 'react'
@@ -14,32 +15,27 @@ type LevelSummaryProps = { levels: LakeLevels; reading: LevelReading }
 
 export function LevelSummary({ levels, reading }: LevelSummaryProps): ReactNode {
   const now = useNow()
+  const isLargeText = useIsLargeText()
   const { normalPoolFt } = levels
   const { figure, suffix } = formatLevelHeadline(reading)
   const isStale = isReadingStale(reading, now)
   const headlineColor = isStale ? 'textMuted' : 'text'
   const points = listRecentLevels(levels, now)
+  const details = <ReadingDetails normalPoolFt={normalPoolFt} now={now} reading={reading} />
 
   return (
     <View style={styles.summary}>
       <View style={styles.columns}>
         <View style={styles.figures}>
           <View style={styles.headline}>
-            <AppText color={headlineColor} maxFontSizeMultiplier={1.3} variant="figureHero">
+            <AppText color={headlineColor} variant="figureHero">
               {figure}
             </AppText>
-            <AppText color={headlineColor} maxFontSizeMultiplier={1.3} variant="button">
+            <AppText color={headlineColor} isCompact variant="button">
               {suffix}
             </AppText>
           </View>
-          <AppText color="textMuted" variant="caption">
-            {normalPoolFt === null
-              ? 'No normal pool on record'
-              : `${formatFeet(reading.levelFt)} · normal pool ${formatFeet(normalPoolFt)}`}
-          </AppText>
-          <AppText color="textMuted" variant="caption">
-            {[formatReadingSource(reading, now), ...reading.qualifierLabels].join(' · ')}
-          </AppText>
+          {!isLargeText && details}
         </View>
         {points.length > 1 && (
           <View aria-hidden style={styles.chart}>
@@ -54,7 +50,25 @@ export function LevelSummary({ levels, reading }: LevelSummaryProps): ReactNode 
           </View>
         )}
       </View>
+      {isLargeText && details}
       {isStale && <Banner icon={Clock} title="This level may be out of date" tone="warning" />}
+    </View>
+  )
+}
+
+type ReadingDetailsProps = { normalPoolFt: number | null; now: Date; reading: LevelReading }
+
+function ReadingDetails({ normalPoolFt, now, reading }: ReadingDetailsProps): ReactNode {
+  return (
+    <View>
+      <AppText color="textMuted" variant="caption">
+        {normalPoolFt === null
+          ? 'No normal pool on record'
+          : `${formatFeet(reading.levelFt)} · normal pool ${formatFeet(normalPoolFt)}`}
+      </AppText>
+      <AppText color="textMuted" variant="caption">
+        {[formatReadingSource(reading, now), ...reading.qualifierLabels].join(' · ')}
+      </AppText>
     </View>
   )
 }

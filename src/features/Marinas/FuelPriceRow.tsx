@@ -2,7 +2,6 @@ import { AppText } from '@components/AppText'
 import { Touchable } from '@components/Buttons/Touchable'
 import { ExpandIndicator } from '@components/ExpandIndicator'
 import { Row } from '@components/Layout/Row'
-import { Divider } from '@components/Lists/Divider'
 import { UPLOAD_STATE_COLORS } from '@components/States/tones'
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, type ColorName, type Theme } from '@constants/theme'
 import { isFuelReportStale, type LocalFuelReport } from '@domain/entities/FuelReport'
@@ -31,15 +30,10 @@ export function FuelPriceRow({ history, marina }: FuelPriceRowProps): ReactNode 
           trailing={
             <>
               <View style={styles.price}>
-                <AppText
-                  color={getPriceColor(latestReport, now)}
-                  maxFontSizeMultiplier={1.4}
-                  style={styles.figure}
-                  variant="figure"
-                >
+                <AppText color={getPriceColor(latestReport, now)} style={styles.figure} variant="figure">
                   {formatFuelPrice(latestReport.pricePerGal)}
                 </AppText>
-                <AppText color="textMuted" maxFontSizeMultiplier={1.4} variant="caption">
+                <AppText color="textMuted" isCompact variant="caption">
                   /gal
                 </AppText>
               </View>
@@ -63,7 +57,6 @@ export function FuelPriceRow({ history, marina }: FuelPriceRowProps): ReactNode 
           ))}
         </View>
       )}
-      <Divider />
     </>
   )
 }
@@ -95,7 +88,7 @@ const buildStyles = ({ colors }: Theme) =>
       paddingLeft: SPACING.md,
       paddingVertical: SPACING.xs
     },
-    historyRow: { minHeight: TOUCH_TARGET_SIZE },
+    historyRow: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.xs },
     latestRow: { gap: SPACING.xs, paddingVertical: 10 },
     price: { alignItems: 'baseline', flexDirection: 'row', gap: 2 }
   })

@@ -4,7 +4,7 @@ import { FormTextField } from '@components/Fields/FormTextField'
 import { RadioTile } from '@components/Fields/RadioTile'
 import { IconTile } from '@components/IconTile'
 import { Row } from '@components/Layout/Row'
-import { SPACING, TYPOGRAPHY } from '@constants/theme'
+import { MAX_FONT_SCALES, SPACING, TYPOGRAPHY } from '@constants/theme'
 import { FUEL_TYPES, type FuelFormValues, type FuelSubmission } from '@domain/entities/FuelReport'
 import { listFuelHistories, type LocalMarina } from '@domain/entities/Marina'
 import { formatFuelPrice, FUEL_TYPE_NAMES } from '@domain/formatting/formatFuel'
@@ -66,6 +66,7 @@ export function FuelReportFieldset({ control, marina }: FuelReportFieldsetProps)
             $
           </AppText>
         }
+        maxFontSizeMultiplier={MAX_FONT_SCALES.figureLarge}
         name="pricePerGal"
         style={styles.priceInput}
         trailing={<AppText color="textMuted">/gal</AppText>}
@@ -81,6 +82,6 @@ const styles = StyleSheet.create({
     fontSize: TYPOGRAPHY.figureLarge.fontSize,
     minHeight: 60
   },
-  tile: { flexBasis: '40%', gap: 0 },
+  tile: { flexBasis: '40%', gap: 0, paddingHorizontal: SPACING.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm }
 })

@@ -2,7 +2,7 @@ import { Button } from '@components/Buttons/Button'
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { ScrollBody } from '@components/Layout/ScrollBody'
-import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
+import { DiscardSheet } from '@components/Sheets/DiscardSheet'
 import { fuelFormSchema, isConflictingReport, type FuelSubmission } from '@domain/entities/FuelReport'
 import type { LocalMarina } from '@domain/entities/Marina'
 import { reportFuelPrice } from '@domain/useCases/fuel/reportFuelPrice'
@@ -82,16 +82,11 @@ export function FuelReportScreen({ lakeId, marinaId, replacedReportId }: FuelRep
       ) : (
         <MissingMarina query={query} />
       )}
-      {guard.isPromptVisible && (
-        <ConfirmSheet
-          cancelLabel="Keep editing"
-          confirmLabel="Discard price"
-          message="It hasn’t been submitted, so other boaters won’t see it."
-          onCancel={guard.cancelPrompt}
-          onConfirm={guard.closeScreen}
-          title="Discard this price?"
-        />
-      )}
+      <DiscardSheet
+        guard={guard}
+        message="It hasn’t been submitted, so other boaters won’t see it."
+        recordNoun="price"
+      />
     </Screen>
   )
 }

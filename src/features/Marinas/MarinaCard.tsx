@@ -4,6 +4,7 @@ import { Touchable } from '@components/Buttons/Touchable'
 import { ChipList } from '@components/ChipList'
 import { Card } from '@components/Layout/Card'
 import { Row } from '@components/Layout/Row'
+import { Divider } from '@components/Lists/Divider'
 import { SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
 import { listFuelHistories, type LocalMarina } from '@domain/entities/Marina'
 import type { Position } from '@domain/entities/Position'
@@ -14,17 +15,17 @@ import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Fuel from 'lucide-react-native/icons/fuel'
-import type { ReactNode } from 'react'
+import { Fragment, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { FuelPriceRow } from './FuelPriceRow'
 
 type MarinaCardProps = {
-  /** Makes the heading open the marina's own screen. */
-  isLinked?: boolean
+  /** Links the heading to the marina's own screen, and adds the report button that is that screen's footer. */
+  isListItem?: boolean
   marina: LocalMarina
 }
 
-export function MarinaCard({ isLinked, marina }: MarinaCardProps): ReactNode {
+export function MarinaCard({ isListItem, marina }: MarinaCardProps): ReactNode {
   const { colors } = useTheme()
   const { id, lakeId, name, services } = marina
   const histories = listFuelHistories(marina)
@@ -34,7 +35,7 @@ export function MarinaCard({ isLinked, marina }: MarinaCardProps): ReactNode {
       trailing={
         <>
           <MarinaOffset position={marina} />
-          {isLinked && <ChevronRight color={colors.textMuted} size={18} />}
+          {isListItem && <ChevronRight color={colors.textMuted} size={18} />}
         </>
       }
     >
@@ -44,27 +45,32 @@ export function MarinaCard({ isLinked, marina }: MarinaCardProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      {isLinked ? (
+      {isListItem ? (
         <Touchable onPress={() => router.navigate(`/lakes/${lakeId}/marinas/${id}`)}>{heading}</Touchable>
       ) : (
         heading
       )}
       {services.length > 0 && <ChipList labels={services} />}
-      {histories.map(history => (
-        <FuelPriceRow history={history} key={history[0].fuelType} marina={marina} />
+      {histories.map((history, index) => (
+        <Fragment key={history[0].fuelType}>
+          <FuelPriceRow history={history} marina={marina} />
+          {(isListItem || index < histories.length - 1) && <Divider />}
+        </Fragment>
       ))}
       {histories.length === 0 && (
         <AppText color="textMuted" style={styles.emptyText} variant="caption">
           No fuel prices reported yet
         </AppText>
       )}
-      <Button
-        icon={Fuel}
-        label="Report fuel price"
-        onPress={() => router.navigate(`/lakes/${lakeId}/marinas/${id}/fuel-report`)}
-        style={styles.reportButton}
-        variant="plain"
-      />
+      {isListItem && (
+        <Button
+          icon={Fuel}
+          label="Report fuel price"
+          onPress={() => router.navigate(`/lakes/${lakeId}/marinas/${id}/fuel-report`)}
+          style={styles.reportButton}
+          variant="plain"
+        />
+      )}
     </Card>
   )
 }
@@ -80,7 +86,7 @@ function MarinaOffset({ position }: MarinaOffsetProps): ReactNode {
   }
 
   return (
-    <AppText color="textMuted" maxFontSizeMultiplier={1.4} variant="caption">
+    <AppText color="textMuted" isCompact variant="caption">
       {formatOffset(fix.position, position, distanceUnit)}
     </AppText>
   )
@@ -88,7 +94,7 @@ function MarinaOffset({ position }: MarinaOffsetProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.xs },
-  emptyText: { marginTop: SPACING.md },
-  heading: { gap: SPACING.xs, minHeight: TOUCH_TARGET_SIZE },
+  emptyText: { marginBottom: SPACING.sm, marginTop: SPACING.md },
+  heading: { gap: SPACING.xs, minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.sm },
   reportButton: { justifyContent: 'flex-start', minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 0 }
 })

@@ -1,3 +1,4 @@
+import { Button } from '@components/Buttons/Button'
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { ScrollBody } from '@components/Layout/ScrollBody'
@@ -8,6 +9,8 @@ import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoad
 import { LakeMap } from '@features/Map/LakeMap'
 import { buildMarinaMarker, buildUserMarker } from '@features/Map/markers'
 import { useLocationFix } from '@hooks/useLocationFix'
+import { router } from 'expo-router'
+import Fuel from 'lucide-react-native/icons/fuel'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { MarinaCard } from './MarinaCard'
@@ -21,6 +24,7 @@ type MarinaScreenProps = { lakeId: string; marinaId: string }
 export function MarinaScreen({ lakeId, marinaId }: MarinaScreenProps): ReactNode {
   const { marinas, query } = useMarinas(lakeId)
   const marina = marinas?.find(({ id }) => id === marinaId)
+  const openFuelReport = (): void => router.navigate(`/lakes/${lakeId}/marinas/${marinaId}/fuel-report`)
 
   return (
     <Screen>
@@ -28,7 +32,10 @@ export function MarinaScreen({ lakeId, marinaId }: MarinaScreenProps): ReactNode
       {marina ? (
         <>
           <MarinaMap marina={marina} />
-          <ScrollBody contentStyle={styles.content}>
+          <ScrollBody
+            contentStyle={styles.content}
+            footer={<Button icon={Fuel} label="Report fuel price" onPress={openFuelReport} />}
+          >
             <StaleDataBanner query={query} />
             <MarinaCard marina={marina} />
           </ScrollBody>
@@ -60,5 +67,5 @@ function MarinaMap({ marina }: MarinaMapProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.lg },
-  map: { height: '32%' }
+  map: { height: '26%' }
 })

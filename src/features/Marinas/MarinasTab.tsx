@@ -14,7 +14,7 @@ import { MarinaCard } from './MarinaCard'
 import { useMarinas } from './useMarinas'
 
 const PAGE_SIZE = 10
-// About 1 km, so that cards rarely change places under a finger.
+// About 1 km, so that the cards are rarely reordered during a touch.
 const POSITION_DECIMAL_COUNT = 2
 
 type MarinasTabProps = { lake: Lake }
@@ -38,7 +38,7 @@ export function MarinasTab({ lake }: MarinasTabProps): ReactNode {
     <>
       <StaleDataBanner query={query} />
       {sortedMarinas.slice(0, cardLimit).map(marina => (
-        <MarinaCard isLinked key={marina.id} marina={marina} />
+        <MarinaCard isListItem key={marina.id} marina={marina} />
       ))}
       {marinas.length > cardLimit && (
         <Button label="Show more marinas" onPress={() => setCardLimit(cardLimit + PAGE_SIZE)} variant="secondary" />

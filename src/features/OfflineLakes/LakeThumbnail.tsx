@@ -39,7 +39,7 @@ export function LakeThumbnail({ lakeId, size }: LakeThumbnailProps): ReactNode {
           </Defs>
           <Path
             d={path}
-            fill={colors.mapWater}
+            fill={colors.primaryTint}
             fillRule="evenodd"
             stroke={colors.mapShoreline}
             strokeLinejoin="round"

@@ -46,7 +46,7 @@ function CardAction({ lake, onOpen, state: { download, failure, offlineLake } }:
 
   return (
     <Touchable aria-label={`${label} ${lake.name}`} onPress={startDownload} style={styles.action}>
-      <AppText color="primary" maxFontSizeMultiplier={1.3} variant="bodyStrong">
+      <AppText color="primary" isCompact variant="bodyStrong">
         {label}
       </AppText>
     </Touchable>

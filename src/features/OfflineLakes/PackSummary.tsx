@@ -5,6 +5,7 @@ import { ProgressBar } from '@components/States/ProgressBar'
 import { SPACING } from '@constants/theme'
 import { isPackStale, type PackState } from '@domain/entities/OfflineLake'
 import { formatPackFailure, formatPackProgress, formatPackSummary } from '@domain/formatting/formatOfflineLake'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useNow } from '@hooks/useNow'
 import type { ReactNode } from 'react'
@@ -18,13 +19,14 @@ type PackSummaryProps = { description?: string; lakeId: string; state: PackState
 
 export function PackSummary({ description, lakeId, state, title }: PackSummaryProps): ReactNode {
   const now = useNow()
+  const isLargeText = useIsLargeText()
   const thumbnailSize = useIsNarrowWindow() ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE
   const { download, failure, offlineLake } = state
   const idleText = offlineLake ? formatPackSummary(offlineLake, now) : description
   const statusText = download ? formatPackProgress(download) : idleText
 
   return (
-    <Row leading={<LakeThumbnail lakeId={lakeId} size={thumbnailSize} />}>
+    <Row leading={!isLargeText && <LakeThumbnail lakeId={lakeId} size={thumbnailSize} />}>
       <AppText variant="bodyStrong">{title}</AppText>
       {statusText && (
         <AppText color="textMuted" variant="caption">

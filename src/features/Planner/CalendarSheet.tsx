@@ -8,9 +8,12 @@ import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import CalendarPicker from 'react-native-calendar-picker'
 
+// The picker's cells are 50 by 40 units, and `scaleFactor` is its width in those units.
+const SCALE_FACTOR = 7 * 50
 // Of the picker's width. Its default days fill little of their cells and are too small for a thumb.
-const DAY_HEIGHT_RATIO = 0.1
-const DAY_WIDTH_RATIO = 0.125
+const DAY_HEIGHT_RATIO = 0.108
+const DAY_WIDTH_RATIO = 0.136
+const MAX_FONT_SCALE = 1.2
 
 type CalendarSheetProps = {
   dates: string[]
@@ -23,7 +26,10 @@ type CalendarSheetProps = {
 export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: CalendarSheetProps): ReactNode {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
-  const width = useWindowDimensions().width - 2 * SPACING.lg
+  const { fontScale, width: windowWidth } = useWindowDimensions()
+  const width = windowWidth - 2 * SPACING.lg
+  // The cells do not grow with the text, and the picker has no `maxFontSizeMultiplier`.
+  const fontSize = TYPOGRAPHY.body.fontSize * Math.min(1, MAX_FONT_SCALE / fontScale)
   const dayStyle = {
     backgroundColor: colors.canvas,
     minHeight: width * DAY_HEIGHT_RATIO,
@@ -40,7 +46,7 @@ export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: Calend
       <CalendarPicker
         customDatesStyles={() => ({ style: dayStyle })}
         dayLabelsWrapper={styles.weekdays}
-        disabledDatesTextStyle={styles.disabledDay}
+        disabledDatesTextStyle={[styles.disabledDay, { fontSize }]}
         initialDate={dayjs(selectedDate).toDate()}
         maxDate={dayjs(dates.at(-1)).toDate()}
         minDate={dayjs(dates[0]).toDate()}
@@ -48,10 +54,11 @@ export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: Calend
         onDateChange={selectDate}
         previousTitleStyle={styles.monthButton}
         restrictMonthNavigation
+        scaleFactor={SCALE_FACTOR}
         selectedDayStyle={[dayStyle, styles.selectedDay]}
         selectedDayTextStyle={styles.selectedDayText}
         selectedStartDate={dayjs(selectedDate).toDate()}
-        textStyle={styles.text}
+        textStyle={[styles.text, { fontSize }]}
         width={width}
       />
       <AppText color="textMuted" isCentered variant="caption">
@@ -63,15 +70,10 @@ export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: Calend
 
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    disabledDay: {
-      color: colors.textMuted,
-      fontFamily: FONT_FAMILY.medium,
-      fontSize: TYPOGRAPHY.caption.fontSize,
-      opacity: 0.6
-    },
+    disabledDay: { color: colors.textMuted, fontFamily: FONT_FAMILY.medium, opacity: 0.6 },
     monthButton: { color: colors.primary },
     selectedDay: { backgroundColor: colors.primaryTint, borderColor: colors.primary, borderWidth: 2 },
     selectedDayText: { color: colors.text },
-    text: { color: colors.text, fontFamily: FONT_FAMILY.semibold, fontSize: TYPOGRAPHY.body.fontSize },
+    text: { color: colors.text, fontFamily: FONT_FAMILY.semibold },
     weekdays: { borderColor: colors.border }
   })

@@ -1,6 +1,5 @@
 import { AppText } from '@components/AppText'
 import { Card } from '@components/Layout/Card'
-import { Divider } from '@components/Lists/Divider'
 import { Badge } from '@components/States/Badge'
 import { SPACING } from '@constants/theme'
 import type { DayOutlook } from '@domain/entities/DayPlan'
@@ -8,7 +7,6 @@ import { hasTimePassed, type LocalTime } from '@domain/entities/LocalTime'
 import { formatBestWindow } from '@domain/formatting/formatDayPlan'
 import { RATING_NAMES } from '@domain/formatting/formatFishing'
 import { formatSunTime } from '@domain/formatting/formatWeather'
-import { FishingWindowList } from '@features/Fishing/FishingWindowList'
 import { RATING_TONES } from '@features/Fishing/ratingTones'
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
@@ -21,7 +19,7 @@ import { DayTimeline } from './DayTimeline'
 type DayOutlookCardProps = { now: Date; outlook: DayOutlook }
 
 export function DayOutlookCard({ now, outlook }: DayOutlookCardProps): ReactNode {
-  const { bestWindow, date, fishingWindows, sunrise, sunset } = outlook
+  const { bestWindow, sunrise, sunset } = outlook
   const { detail, headline } = formatBestWindow(bestWindow, now)
   const rating = bestWindow && !hasTimePassed(bestWindow.end, now) ? bestWindow.fishingRating : null
 
@@ -32,9 +30,7 @@ export function DayOutlookCard({ now, outlook }: DayOutlookCardProps): ReactNode
           Best window
         </AppText>
         <View style={styles.spacedRow}>
-          <AppText maxFontSizeMultiplier={1.4} variant="figureLarge">
-            {headline}
-          </AppText>
+          <AppText variant="figureLarge">{headline}</AppText>
           {rating && <Badge label={`${RATING_NAMES[rating]} fishing`} tone={RATING_TONES[rating]} />}
         </View>
         <AppText color="textMuted" variant="caption">
@@ -48,15 +44,6 @@ export function DayOutlookCard({ now, outlook }: DayOutlookCardProps): ReactNode
           <SunTime icon={Sunset} label="Sunset" time={sunset} />
         </View>
       </View>
-      {fishingWindows && (
-        <>
-          <Divider />
-          <AppText color="textMuted" role="heading" variant="caption">
-            Fishing windows
-          </AppText>
-          <FishingWindowList date={date} now={now} windows={fishingWindows} />
-        </>
-      )}
     </Card>
   )
 }

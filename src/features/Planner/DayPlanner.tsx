@@ -1,4 +1,6 @@
+import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
+import { Card } from '@components/Layout/Card'
 import { SafetyNote } from '@components/SafetyNote'
 import { CardSkeleton } from '@components/States/CardSkeleton'
 import { ErrorState } from '@components/States/ErrorState'
@@ -7,6 +9,7 @@ import { CautionBanner } from '@features/Conditions/CautionBanner'
 import { ForecastAgeBanner } from '@features/Conditions/ForecastAgeBanner'
 import { ForecastFooter } from '@features/Conditions/ForecastFooter'
 import { ForecastUnavailable } from '@features/Conditions/ForecastUnavailable'
+import { FishingWindowList } from '@features/Fishing/FishingWindowList'
 import { useNow } from '@hooks/useNow'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
@@ -67,6 +70,14 @@ export function DayPlanner({ lakeId, onOpenPlan }: DayPlannerProps): ReactNode {
           label={plan ? 'Open saved plan' : 'Save plan with notes'}
           onPress={() => onOpenPlan(outlook.date)}
         />
+      )}
+      {outlook?.fishingWindows && (
+        <Card>
+          <AppText role="heading" variant="button">
+            Fishing windows
+          </AppText>
+          <FishingWindowList date={outlook.date} now={now} windows={outlook.fishingWindows} />
+        </Card>
       )}
       <SavedPlans now={now} onOpen={reopenPlan} query={plansQuery} />
       {outlook && <ForecastFooter forecast={outlook} />}

@@ -43,9 +43,7 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
         <AppText color="textMuted" variant="caption">
           Best window, saved {formatAge(plan.savedAt, now)}
         </AppText>
-        <AppText maxFontSizeMultiplier={1.4} variant="figureLarge">
-          {formatPlanWindow(getSavedWindow(plan))}
-        </AppText>
+        <AppText variant="figureLarge">{formatPlanWindow(getSavedWindow(plan))}</AppText>
         {!isPlanPast(plan, now) && (
           <AppText color={isForecastCurrent ? 'textMuted' : 'caution'} variant="caption">
             {comparison

@@ -17,6 +17,7 @@ import {
 } from '@domain/entities/DayPlan'
 import { formatPlanWindow } from '@domain/formatting/formatDayPlan'
 import { formatCalendarDate } from '@domain/formatting/formatLocalTime'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
@@ -75,6 +76,7 @@ export function SavedPlans({ now, onOpen, query }: SavedPlansProps): ReactNode {
 type PlanBadgesProps = { now: Date; plan: DayPlan }
 
 function PlanBadges({ now, plan }: PlanBadgesProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const comparison = getRemainingComparison(plan, now)
 
   if (!comparison) {
@@ -82,7 +84,7 @@ function PlanBadges({ now, plan }: PlanBadgesProps): ReactNode {
   }
 
   return (
-    <View style={styles.badges}>
+    <View style={isLargeText ? styles.badgeRow : styles.badgeColumn}>
       {comparison.cautions.length > 0 && <Badge label="Caution" tone="warning" />}
       {comparison.change !== 'unchanged' && (
         <Badge label="Changed" tone={hasWindowLostHours(comparison) ? 'warning' : 'info'} />
@@ -92,6 +94,7 @@ function PlanBadges({ now, plan }: PlanBadgesProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badges: { alignItems: 'flex-end', gap: SPACING.xs },
+  badgeColumn: { alignItems: 'flex-end', gap: SPACING.xs },
+  badgeRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   card: { paddingBottom: SPACING.xs }
 })
