@@ -72,7 +72,6 @@ export function buildPendingAction(
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
     acceptedSafetyAt: NOW.toISOString(),
-    authSubject: 'boater@example.com',
     createdAt: NOW.toISOString(),
     displayName: 'Test boater',
     email: 'boater@example.com',
@@ -99,7 +98,6 @@ export function buildLake({ centroid = ORIGIN, ...overrides }: Partial<Lake> = {
     region: 'Maine',
     source: null,
     supported: false,
-    tilePackSizeMb: 0,
     timeZone: 'America/New_York',
     ...overrides
   }

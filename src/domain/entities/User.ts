@@ -2,9 +2,10 @@ import type { ApiSchemas } from '@/types/api'
 import { countCodePoints } from '@utils/countCodePoints'
 import { z } from 'zod'
 
-export type User = ApiSchemas['User']
+/** Without `authSubject`, which the stored user can lack. */
+export type User = Omit<ApiSchemas['User'], 'authSubject'>
 
-export type Session = ApiSchemas['Session']
+export type Session = Omit<ApiSchemas['Session'], 'user'> & { user: User }
 
 const MIN_DISPLAY_NAME_LENGTH = 2
 const MAX_DISPLAY_NAME_LENGTH = 30
