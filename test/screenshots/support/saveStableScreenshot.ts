@@ -8,9 +8,7 @@ const HIDE_DEV_MENU_STYLE = '[data-testid="dev-menu-handle"] { visibility: hidde
 export async function saveStableScreenshot(page: Page, outputPath: string): Promise<void> {
   let previousImage: Buffer | undefined
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
-    await page.waitForFunction(
-      () => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete)
-    )
+    await page.waitForFunction(areAssetsLoaded)
     const image = await page.screenshot({ animations: 'disabled', path: outputPath, style: HIDE_DEV_MENU_STYLE })
     if (previousImage?.equals(image)) {
       return
@@ -18,4 +16,12 @@ export async function saveStableScreenshot(page: Page, outputPath: string): Prom
     previousImage = image
     await page.waitForTimeout(CAPTURE_INTERVAL_MS)
   }
+}
+
+/** Runs in the page. A lazy image below the window may never load. */
+function areAssetsLoaded(): boolean {
+  return (
+    document.fonts.status === 'loaded' &&
+    [...document.images].every(image => image.complete || image.getBoundingClientRect().top > window.innerHeight)
+  )
 }
