@@ -1,13 +1,14 @@
 import type { KeyValueStorage } from '@domain/services/KeyValueStorage'
 import isEqual from 'lodash/isEqual'
 import { createWriteThroughStore, type PersistedStore } from './createPersistedStore'
+import { backUpInput, type UserInputKey } from './inputBackups'
 import { readStoredValue, writeStoredValue, type ReadErrorHandler, type StoredFormat } from './storedValue'
 
-type UserInputFormat<State> = StoredFormat<State> & { omitInvalidEntries: (state: State) => State }
+type UserInputFormat<State> = StoredFormat<State> & { key: UserInputKey; omitInvalidEntries: (state: State) => State }
 
 /**
  * A persisted store for input that the server does not have. If any part of the stored value is unreadable, the whole
- * value is copied to the key `unreadable.<key>.<index>`, and the store opens with the readable entries.
+ * value is backed up, and the store opens with the readable entries.
  */
 export function createUserInputStore<State extends object>(
   storage: KeyValueStorage,
@@ -24,7 +25,7 @@ export function createUserInputStore<State extends object>(
 
   function writeState(state: State): void {
     if (isBackupDue) {
-      storage.set(findUnusedBackupKey(storage, format.key), storage.getString(format.key) ?? '')
+      backUpInput(storage, format.key)
       isBackupDue = false
     }
     writeStoredValue(storage, format, state)
@@ -45,13 +46,4 @@ export function createUserInputStore<State extends object>(
   }
 
   return createWriteThroughStore(validState, writeState)
-}
-
-function findUnusedBackupKey(storage: KeyValueStorage, key: string): string {
-  for (let index = 0; ; index++) {
-    const backupKey = `unreadable.${key}.${index}`
-    if (storage.getString(backupKey) === undefined) {
-      return backupKey
-    }
-  }
 }

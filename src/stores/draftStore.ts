@@ -7,6 +7,7 @@ import omit from 'lodash/omit'
 import pickBy from 'lodash/pickBy'
 import type { ReadableStore } from './createPersistedStore'
 import { createUserInputStore } from './createUserInputStore'
+import type { UserInputKey } from './inputBackups'
 import type { ReadErrorHandler, StoredFormat } from './storedValue'
 import { isValidCatchDraft, isValidHazardDraft } from './userInputSchemas'
 
@@ -28,7 +29,10 @@ export function createHazardDraftStore(
 /** Drafts are stored because the system can end the app while the camera or the mail app is in front. */
 function createDraftStore<Draft extends { id: string }>(
   storage: KeyValueStorage,
-  { isValidDraft, ...format }: StoredFormat<DraftState<Draft>> & { isValidDraft: (draft: unknown) => boolean },
+  {
+    isValidDraft,
+    ...format
+  }: StoredFormat<DraftState<Draft>> & { isValidDraft: (draft: unknown) => boolean; key: UserInputKey },
   onReadError: ReadErrorHandler
 ): DraftStore<Draft> {
   const store = createUserInputStore<DraftState<Draft>>(

@@ -52,5 +52,6 @@ export type AppDependencies = AppServices &
     packApi: PackApi
     packReader: PackReader
     queryClient: QueryClient
+    removeInputBackups: () => void
     sendAction: QueueDependencies['sendAction']
   }

@@ -7,6 +7,7 @@ import { createTanStackQueryClient } from '@infrastructure/api/createTanStackQue
 import { seedQueriesFromPacks } from '@infrastructure/api/seedQueriesFromPacks'
 import { sendAction } from '@infrastructure/api/sendAction'
 import { createPackReader } from '@infrastructure/files/createPackReader'
+import { removeInputBackups } from '@stores/inputBackups'
 import { createStores } from './createStores'
 
 /** Builds the stores and clients on the services that the entry point chose. */
@@ -33,6 +34,7 @@ export function createAppDependencies(services: AppServices): AppDependencies {
     packApi: createPackApi({ ...services, sessionRepository }),
     packReader,
     queryClient,
+    removeInputBackups: () => removeInputBackups(services.storage),
     sendAction: action => sendAction({ ...stores, api, photoStorage, queryClient }, action)
   }
 }

@@ -9,6 +9,8 @@ type DeleteAccountDependencies = QueueWriteDependencies &
   SignOutDependencies & {
     catchDraftRepository: DraftRepository<CatchDraft>
     hazardDraftRepository: DraftRepository<HazardDraft>
+    /** Removes the copies of unreadable queues and drafts. Their owner is unknown, and they can hold positions. */
+    removeInputBackups: () => void
   }
 
 /** Nothing is removed from the phone until the server has deleted the account. */
@@ -17,5 +19,6 @@ export async function deleteAccount(dependencies: DeleteAccountDependencies, use
   removeActions(dependencies, userId, () => true)
   removeDrafts(dependencies, userId, dependencies.catchDraftRepository, draft => draft.userId === userId)
   removeDrafts(dependencies, userId, dependencies.hazardDraftRepository, draft => draft.userId === userId)
+  dependencies.removeInputBackups()
   await dependencies.sessionRepository.clearSession().finally(dependencies.clearPrivateCaches)
 }

@@ -20,6 +20,12 @@ describe('values stored in format version 1', () => {
     expect(stores.catchDraftRepository.listDrafts()).toEqual([CATCH_DRAFT])
   })
 
+  it('hold the plan drafts', () => {
+    expect(stores.planDraftStore.getState().drafts).toEqual([
+      { date: '2027-06-02', lakeId: 'lake-1', lakeName: 'Square Lake', notes: 'Launch at dawn' }
+    ])
+  })
+
   it('hold the hazards of a lake', () => {
     expect(stores.hazardRepository.listHazards('lake-1')).toEqual([buildHazard(), buildHazard({ id: 'f1' })])
   })

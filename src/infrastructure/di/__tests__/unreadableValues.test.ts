@@ -1,6 +1,7 @@
 import { buildHazard, buildPendingAction, NOW, USER_ID } from '@domain/__tests__/builders'
 import { buildPackData } from '@domain/__tests__/packBuilders'
 import { syncLakeHazards } from '@domain/useCases/hazards/syncLakeHazards'
+import { removeInputBackups } from '@stores/inputBackups'
 import { ACTIONS, HAZARD_DRAFT } from './expectedStoredData'
 import { createFixtureStorage, openStores, restoreQueryCache } from './fixtureStores'
 import storedValues from './storedValues.v1.json'
@@ -125,6 +126,14 @@ describe('an unreadable queue', () => {
     openStores(storage).pendingActionRepository.saveActions(USER_ID, [buildPendingAction()])
 
     expect(storage.getString('unreadable.pendingActions.0')).toBe(TRUNCATED_JSON)
+  })
+
+  it('has no backup left after removeInputBackups', () => {
+    const { storage } = startApp({ pendingActions: TRUNCATED_JSON, 'unreadable.pendingActions.0': LATER_VERSION_JSON })
+
+    removeInputBackups(storage)
+
+    expect([0, 1].map(index => storage.getString(`unreadable.pendingActions.${index}`))).toEqual([undefined, undefined])
   })
 
   it('is announced to the user', () => {

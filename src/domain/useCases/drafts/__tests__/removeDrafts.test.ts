@@ -59,7 +59,7 @@ describe('a hazard draft', () => {
     const dependencies = buildDependencies()
     const api: ApiClient = { ...createClient(), DELETE: jest.fn() }
 
-    await deleteAccount({ ...dependencies, api, clearPrivateCaches: jest.fn() }, USER_ID)
+    await deleteAccount({ ...dependencies, api, clearPrivateCaches: jest.fn(), removeInputBackups: jest.fn() }, USER_ID)
 
     expect(dependencies.hazardDraftRepository.listDrafts()).toEqual([OTHER_USER_DRAFT])
   })
