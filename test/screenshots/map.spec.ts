@@ -6,9 +6,11 @@ import { pauseRequests } from './support/pauseRequests'
 
 const LAKE_SEARCH_URL = /\/v1\/lakes($|\?(lat|query)=)/
 
-test('map sheets', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
+test('map and its sheets', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
   await openApp()
   await waitForHazards(page)
+  await waitForText(page, 'Thunderstorms possible')
+  await saveScreenshot('map')
 
   await pressButton(page, /Thunderstorms possible/)
   await saveScreenshot('map-notices')
@@ -36,9 +38,9 @@ test('map of an empty lake, then of a cluster', async ({ backend, openApp, page,
   await author.reportHazard({ type: 'rock' })
   await author.reportHazard({ type: 'stump' })
   const cluster = page.getByLabel('Group of 2 hazards')
-  await cluster.dispatchEvent('click')
-  await cluster.dispatchEvent('click')
-  await cluster.dispatchEvent('click')
+  await cluster.click()
+  await cluster.click()
+  await cluster.click()
   await waitForText(page, '2 hazards at this spot')
   await saveScreenshot('map-cluster')
 })

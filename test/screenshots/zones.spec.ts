@@ -1,6 +1,8 @@
 import { pressButton, waitForHazards, waitForText } from './support/actions'
 import { test } from './support/fixtures'
 
+const ZONE_CENTER_HEIGHT_RATIO = 0.38
+
 test('zones on the map', async ({ backend, openApp, page, saveScreenshot }) => {
   const user = await backend.createUser({ plan: 'pro_annual' })
   await openApp({ url: '/lake?tab=fishing', user })
@@ -9,7 +11,8 @@ test('zones on the map', async ({ backend, openApp, page, saveScreenshot }) => {
   await pressButton(page, 'Show on map')
   await waitForHazards(page)
   await saveScreenshot('zones-map')
-  await page.locator('.leaflet-shadow-pane path').nth(3).click({ force: true })
+  const { height, width } = await page.getByTestId('hazard-map').evaluate(element => element.getBoundingClientRect())
+  await page.mouse.click(width / 2, height * ZONE_CENTER_HEIGHT_RATIO)
   await waitForText(page, /^Charted/)
   await saveScreenshot('zones-sheet')
   await pressButton(page, 'Close sheet')

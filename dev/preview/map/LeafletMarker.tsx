@@ -2,7 +2,7 @@ import type { MapMarker, MapViewProps, MarkerImage } from '@/types/map'
 import { Asset } from 'expo-asset'
 import { DivIcon, DomEvent, Marker, type Map as LeafletMap } from 'leaflet'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
-import { toPosition } from './camera'
+import { convertToPosition } from './camera'
 
 type LeafletMarkerProps = {
   /** The map's rotation, which the marker undoes to stay upright. */
@@ -19,7 +19,7 @@ const Z_INDEX_STEP = 10_000
 export function LeafletMarker({ headingDegrees, map, marker, onDragEnd, onPress }: LeafletMarkerProps): ReactNode {
   const { accessibilityLabel, id, image, isDraggable = false, position, zIndex } = marker
   const [layer] = useState(() => new Marker(position, { autoPanOnFocus: false, icon: createIcon(image) }))
-  const handleDragEnd = useEffectEvent(() => onDragEnd?.(toPosition(layer.getLatLng()), id))
+  const handleDragEnd = useEffectEvent(() => onDragEnd?.(convertToPosition(layer.getLatLng()), id))
   const handlePress = useEffectEvent(() => onPress?.(id))
 
   useEffect(() => {

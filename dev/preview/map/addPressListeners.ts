@@ -1,6 +1,6 @@
 import type { Position } from '@domain/entities/Position'
 import type { Map as LeafletMap } from 'leaflet'
-import { toPosition } from './camera'
+import { convertToPosition } from './camera'
 
 type PressListeners = {
   onLongPress: (position: Position) => void
@@ -20,15 +20,15 @@ export function addPressListeners(map: LeafletMap, { onLongPress, onPress }: Pre
     if (event.originalEvent.button === PRIMARY_MOUSE_BUTTON) {
       longPressTimeoutId = window.setTimeout(() => {
         isLongPress = true
-        onLongPress(toPosition(event.latlng))
+        onLongPress(convertToPosition(event.latlng))
       }, LONG_PRESS_DURATION_MS)
     }
   })
   map.on('dragstart mouseout mouseup unload', () => window.clearTimeout(longPressTimeoutId))
-  map.on('contextmenu', event => onLongPress(toPosition(event.latlng)))
+  map.on('contextmenu', event => onLongPress(convertToPosition(event.latlng)))
   map.on('click', event => {
     if (!isLongPress) {
-      onPress(toPosition(event.latlng))
+      onPress(convertToPosition(event.latlng))
     }
   })
 }

@@ -6,7 +6,7 @@ import type { CSSProperties } from 'react'
 
 const ROTATION_MARGIN_PIXELS = 400
 
-export function toPosition({ lat, lng }: LatLng): Position {
+export function convertToPosition({ lat, lng }: LatLng): Position {
   return { lat, lng }
 }
 

@@ -53,7 +53,7 @@ export function HelpSheet({ onClose }: HelpSheetProps): ReactNode {
     <ModalSheet onClose={onClose} title="Get help">
       {isLocationOff && <Banner action={enableAction} icon={LocateOff} title="Location is off" tone="warning" />}
       {!isLocationOff && !fix && (
-        <Banner description="Don’t wait for it to call." icon={Locate} title="Finding your position…" tone="info" />
+        <Banner description="You can call without it." icon={Locate} title="Finding your position…" tone="info" />
       )}
       {fix && <PositionReadout fix={fix} lake={lake} />}
       {failureMessage && <Banner icon={CircleAlert} title={failureMessage} tone="danger" />}

@@ -15,7 +15,7 @@ export function LayersSheet({ onClose }: LayersSheetProps): ReactNode {
   return (
     <ModalSheet onClose={onClose} title="Map layers">
       <AppText color="textMuted" variant="caption">
-        Not for navigation.{lake?.source && ` Shoreline: ${lake.source}.`}
+        Not for navigation. Check official charts.{lake?.source && ` Shoreline: ${lake.source}.`}
       </AppText>
       <BaseMapPicker />
       {lake?.supported && (

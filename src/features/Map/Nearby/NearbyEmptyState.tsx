@@ -1,11 +1,14 @@
 import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
+import { IconButton } from '@components/Buttons/IconButton'
 import { IconTile } from '@components/IconTile'
 import { Row } from '@components/Layout/Row'
 import { ListSkeleton } from '@components/States/ListSkeleton'
 import { SPACING } from '@constants/theme'
 import { NEARBY_RADIUS_METERS } from '@domain/entities/HazardIndex'
 import { getBoundsAround, type Position } from '@domain/entities/Position'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
+import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
 import Binoculars from 'lucide-react-native/icons/binoculars'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
@@ -21,9 +24,13 @@ const MESSAGES = {
   notLoaded: { icon: CloudOff, text: 'Hazards here aren’t saved on your phone. They’ll load when you have a signal.' }
 }
 
+const SEARCH_ACTION = { icon: Search, label: 'Find a lake', onPress: () => router.navigate('/lake-search') }
+
 type NearbyEmptyStateProps = { origin: Position | undefined }
 
 export function NearbyEmptyState({ origin }: NearbyEmptyStateProps): ReactNode {
+  const { colors } = useTheme()
+  const isNarrow = useIsNarrowWindow()
   const { isComplete, isOffline } = useCoverage(origin ? getBoundsAround(origin, NEARBY_RADIUS_METERS) : null)
 
   if (origin && !isComplete && !isOffline) {
@@ -36,12 +43,25 @@ export function NearbyEmptyState({ origin }: NearbyEmptyStateProps): ReactNode {
 
   const { icon, text } = origin ? MESSAGES[isComplete ? 'noHazards' : 'notLoaded'] : MESSAGES.noOrigin
 
+  // On a small phone the half-open sheet has no room for a button below the text.
+  if (isNarrow) {
+    const searchButton = (
+      <IconButton {...SEARCH_ACTION} color="primary" style={{ backgroundColor: colors.primaryTint }} />
+    )
+
+    return (
+      <Row style={styles.container} trailing={searchButton}>
+        <AppText color="textMuted">{text}</AppText>
+      </Row>
+    )
+  }
+
   return (
     <View style={styles.container}>
       <Row leading={<IconTile icon={icon} />}>
         <AppText color="textMuted">{text}</AppText>
       </Row>
-      <Button icon={Search} label="Find a lake" onPress={() => router.navigate('/lake-search')} variant="secondary" />
+      <Button {...SEARCH_ACTION} variant="secondary" />
     </View>
   )
 }

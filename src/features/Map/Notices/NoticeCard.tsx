@@ -12,33 +12,34 @@ import type { MapNotice } from './MapNotice'
 
 type NoticeCardProps = {
   accessibilityLabel: string
+  /** Takes the place of the chevron. */
+  actionLabel?: string
   notices: MapNotice[]
   onPress: () => void
   tone: Tone
-  trailingText: string | undefined
 }
 
 /** One button over the map, with a line for each notice. */
-export function NoticeCard({ accessibilityLabel, notices, onPress, tone, trailingText }: NoticeCardProps): ReactNode {
+export function NoticeCard({ accessibilityLabel, actionLabel, notices, onPress, tone }: NoticeCardProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONE_COLORS[tone]
-  // On a narrow phone the chevron would wrap the longest titles.
-  const hasChevron = !useIsNarrowWindow()
+  const isNarrow = useIsNarrowWindow()
 
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.touchTarget}>
-      <View style={[styles.row, styles.card, { backgroundColor: colors[background] }]}>
+      <View style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: colors[background] }]}>
         <View style={styles.lines}>
           {notices.map(notice => (
             <NoticeLine color={foreground} key={notice.title} notice={notice} />
           ))}
         </View>
-        {trailingText && (
+        {actionLabel && (
           <AppText color={foreground} isCompact variant="captionStrong">
-            {trailingText}
+            {actionLabel}
           </AppText>
         )}
-        {hasChevron && <ChevronRight color={colors[foreground]} size={16} style={styles.chevron} />}
+        {/* On a narrow phone the chevron would wrap the longest titles. */}
+        {!actionLabel && !isNarrow && <ChevronRight color={colors[foreground]} size={18} />}
       </View>
     </Touchable>
   )
@@ -46,37 +47,49 @@ export function NoticeCard({ accessibilityLabel, notices, onPress, tone, trailin
 
 type NoticeLineProps = { color: ColorName; notice: MapNotice }
 
-function NoticeLine({ color, notice: { icon: Icon, shortAge, title } }: NoticeLineProps): ReactNode {
+function NoticeLine({ color, notice: { icon: Icon, suffix, title } }: NoticeLineProps): ReactNode {
   const { colors } = useTheme()
   useAnnouncement(title)
 
   return (
-    <View style={styles.row}>
-      <Icon color={colors[color]} size={18} />
-      <AppText color={color} isCompact style={styles.title} variant="captionStrong">
-        {title}
-      </AppText>
-      {shortAge && (
-        <AppText color={color} isCompact style={styles.age} variant="footnote">
-          {shortAge} old
+    <View style={styles.line}>
+      <Icon color={colors[color]} size={16} />
+      <View style={styles.text}>
+        <AppText color={color} isCompact variant="captionStrong">
+          {title}
         </AppText>
-      )}
+        {suffix ? (
+          <AppText color={color} isCompact variant="footnote">
+            {suffix}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  age: { flexShrink: 0 },
   card: {
+    alignItems: 'center',
     borderRadius: RADIUS.control,
     boxShadow: FLOATING_SHADOW,
+    flexDirection: 'row',
+    gap: SPACING.xs,
     minHeight: TOUCH_TARGET_SIZE - SPACING.sm,
-    padding: SPACING.sm
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm
   },
-  chevron: { marginLeft: -SPACING.xs },
-  lines: { flexShrink: 1, gap: SPACING.xs },
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  title: { flexShrink: 1 },
+  line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  lines: { flex: 1, gap: SPACING.xs },
+  narrowCard: { paddingHorizontal: 6 },
+  text: {
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between'
+  },
   // The space above the card is padding, so that it counts towards the touch target.
-  touchTarget: { alignSelf: 'flex-start', maxWidth: '100%', paddingTop: SPACING.sm }
+  touchTarget: { paddingTop: SPACING.sm }
 })

@@ -1,7 +1,6 @@
 import { ModalSheet } from '@components/Sheets/ModalSheet'
 import { Banner } from '@components/States/Banner'
 import compact from 'lodash/compact'
-import partition from 'lodash/partition'
 import { useState, type ReactNode } from 'react'
 import type { MapNotice } from './MapNotice'
 import { NoticeCard } from './NoticeCard'
@@ -11,7 +10,6 @@ type NoticeSummaryProps = { notices: MapNotice[] }
 /** A card of the notices' titles, which opens a sheet with the rest. */
 export function NoticeSummary({ notices }: NoticeSummaryProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const [secondaryNotices, primaryNotices] = partition(notices, notice => notice.isSecondary)
 
   if (notices.length === 0) {
     // Otherwise the next notice would open the sheet by itself.
@@ -26,10 +24,9 @@ export function NoticeSummary({ notices }: NoticeSummaryProps): ReactNode {
     <>
       <NoticeCard
         accessibilityLabel={compact(notices.flatMap(({ description, title }) => [title, description])).join('\n')}
-        notices={primaryNotices}
+        notices={notices.filter(notice => !notice.isSecondary)}
         onPress={() => setIsSheetOpen(true)}
         tone={notices.some(notice => notice.tone === 'warning') ? 'warning' : 'info'}
-        trailingText={secondaryNotices.length > 0 ? `+${secondaryNotices.length}` : undefined}
       />
       {isSheetOpen && <NoticeSheet notices={notices} onClose={() => setIsSheetOpen(false)} />}
     </>

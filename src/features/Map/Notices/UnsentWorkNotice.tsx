@@ -20,10 +20,10 @@ export function UnsentWorkNotice(): ReactNode {
     notice && (
       <NoticeCard
         accessibilityLabel={`${notice.title}. ${notice.actionLabel}`}
+        actionLabel={notice.actionLabel}
         notices={[notice]}
         onPress={() => router.navigate(notice.href)}
         tone={notice.tone}
-        trailingText={notice.actionLabel}
       />
     )
   )

@@ -8,6 +8,8 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import type { Coverage } from '../hooks/useCoverage'
 import type { MapNotice } from './MapNotice'
 
+const MISSING_PINS_TEXT = 'Reported hazards may be missing from the map.'
+
 /** Says so whenever the hazards in an area may be out of date or missing. */
 export function buildCoverageNotices(coverage: Coverage, now: Date): MapNotice[] {
   const { hasUnloadedLakes, isComplete, isOffline, syncedAt } = coverage
@@ -18,16 +20,18 @@ export function buildCoverageNotices(coverage: Coverage, now: Date): MapNotice[]
 
     return isComplete && !hasUnloadedLakes
       ? [offlineNotice]
-      : [offlineNotice, { icon: MapPinOff, title, tone: 'warning' }]
+      : [offlineNotice, { description: MISSING_PINS_TEXT, icon: MapPinOff, title, tone: 'warning' }]
   }
   if (syncedAt && isSyncOutdated(syncedAt, now)) {
     return [{ ...formatSyncAge(syncedAt, now), icon: RefreshCw, title: 'Updating hazards…', tone: 'info' }]
   }
   if (!isComplete) {
-    return [{ icon: RefreshCw, title: 'Loading hazards for this area…', tone: 'info' }]
+    return [{ description: MISSING_PINS_TEXT, icon: RefreshCw, title: 'Loading hazards for this area…', tone: 'info' }]
   }
 
-  return hasUnloadedLakes ? [{ icon: ZoomIn, title: 'Zoom in to see every lake’s hazards', tone: 'info' }] : []
+  return hasUnloadedLakes
+    ? [{ description: MISSING_PINS_TEXT, icon: ZoomIn, title: 'Zoom in to see every lake’s hazards', tone: 'info' }]
+    : []
 }
 
 function buildOfflineNotice({ offlineLakes, syncedAt }: Coverage, now: Date): MapNotice {
@@ -42,6 +46,9 @@ function buildOfflineNotice({ offlineLakes, syncedAt }: Coverage, now: Date): Ma
   }
 }
 
-function formatSyncAge(syncedAt: string, now: Date): Pick<MapNotice, 'description' | 'shortAge'> {
-  return { description: `Hazards last updated ${formatAge(syncedAt, now)}`, shortAge: formatShortAge(syncedAt, now) }
+function formatSyncAge(syncedAt: string, now: Date): Pick<MapNotice, 'description' | 'suffix'> {
+  return {
+    description: `Hazards last updated ${formatAge(syncedAt, now)}`,
+    suffix: `${formatShortAge(syncedAt, now)} old`
+  }
 }

@@ -7,6 +7,7 @@ import { formatAge, formatShortAge } from '@utils/formatAge'
 import { router } from 'expo-router'
 import compact from 'lodash/compact'
 import sortBy from 'lodash/sortBy'
+import uniq from 'lodash/uniq'
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Wind from 'lucide-react-native/icons/wind'
@@ -26,18 +27,23 @@ export function buildWeatherNotices(forecast: Forecast | null, isOutage: boolean
   return title ? [{ action: VIEW_ACTION, icon: CloudOff, title, tone: 'info' }] : []
 }
 
-/** In time order. The first caution and the most severe one are never secondary. */
+/** In time order. The first caution and the most severe one get a line, and the latter names the kinds of the rest. */
 function buildCautionNotices(forecast: Forecast, now: Date): MapNotice[] {
-  const cautions = findCurrentCautions(forecast.cautions, now)
-  const [mostSevereCaution] = cautions
+  const cautionsBySeverity = findCurrentCautions(forecast.cautions, now)
+  const [mostSevereCaution] = cautionsBySeverity
+  const cautions = sortBy(cautionsBySeverity, ({ start }) => getTimestampMs(start))
+  const secondaryCautions = cautions.slice(1).filter(caution => caution !== mostSevereCaution)
   const ageText = formatOutdatedAge(forecast, now)
+  const suffix = compact([
+    uniq(secondaryCautions.map(({ kind }) => `+\u00A0${kind}`)).join(' '),
+    ageText && `${formatShortAge(forecast.fetchedAt.utc, now)} old`
+  ]).join(' · ')
 
-  return sortBy(cautions, ({ start }) => getTimestampMs(start)).map((caution, index) => ({
-    action: caution === mostSevereCaution ? VIEW_ACTION : undefined,
+  return cautions.map(caution => ({
+    ...(caution === mostSevereCaution && { action: VIEW_ACTION, suffix }),
     description: compact([formatRemainingTimeRange(caution, now), ageText, 'Check official warnings.']).join('. '),
     icon: caution.kind === 'thunder' ? CloudLightning : Wind,
-    isSecondary: index > 0 && caution !== mostSevereCaution,
-    shortAge: ageText && formatShortAge(forecast.fetchedAt.utc, now),
+    isSecondary: secondaryCautions.includes(caution),
     title: formatCaution(caution, now),
     tone: 'warning'
   }))

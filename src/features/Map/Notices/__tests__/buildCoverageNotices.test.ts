@@ -44,7 +44,7 @@ describe('offline', () => {
 
   it('names a downloaded lake, with the age of its hazards', () => {
     expect(buildCoverageNotices(buildPackCoverage(3), NOW)).toMatchObject([
-      { shortAge: '3 d', title: 'Offline – showing downloaded lake', tone: 'info' }
+      { suffix: '3 d old', title: 'Offline – showing downloaded lake', tone: 'info' }
     ])
   })
 

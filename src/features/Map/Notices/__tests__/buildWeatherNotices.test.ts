@@ -21,13 +21,17 @@ describe('cautions', () => {
     expect(buildWeatherNotices(forecast, false, NOW).map(notice => notice.isSecondary)).toEqual([false, false, true])
   })
 
+  it('names the kind of a secondary caution after the most severe one', () => {
+    expect(buildWeatherNotices(forecast, false, NOW).at(1)?.suffix).toMatch(/^\+\swind$/)
+  })
+
   it.each([
-    [0, undefined],
-    [3, '3 h']
-  ])('gives a forecast that is %d hours old the age %s', (ageHours, expectedAge) => {
+    [0, ''],
+    [3, '3 h old']
+  ])('gives a forecast that is %d hours old the suffix "%s"', (ageHours, expectedSuffix) => {
     const agedForecast = buildForecast({ cautions: [THUNDER_CAUTION], fetchedAt: buildLocalTime(-ageHours) })
 
-    expect(buildWeatherNotices(agedForecast, false, NOW)).toMatchObject([{ shortAge: expectedAge }])
+    expect(buildWeatherNotices(agedForecast, false, NOW)).toMatchObject([{ suffix: expectedSuffix }])
   })
 })
 
