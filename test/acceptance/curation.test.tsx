@@ -162,7 +162,7 @@ describe('lake curation', () => {
   it('saves the water clarity', async () => {
     const { getCuration } = await openCuration()
 
-    await pressButton(/^(Water c|C)larity/)
+    await pressButton(/^Water clarity/)
     await pressRadio(/^Muddy/)
     await submitForm('Save clarity')
 

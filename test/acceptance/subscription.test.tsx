@@ -23,21 +23,34 @@ async function openSubscription(subscription: DevSubscription, url = '/subscript
 }
 
 describe('subscription life cycle', () => {
-  it('grants Pro on checkout, keeps it while past due, and removes it on expiry', async () => {
-    const { testContext, user } = await openPaywall()
+  it('grants Pro on checkout', async () => {
+    await openPaywall()
 
     await pressRadio(/Monthly/)
     await pressButton('Continue with Monthly')
     await pressButton('Active')
+
     expect(await screen.findByText('Pro Monthly')).toBeOnTheScreen()
+  })
+
+  it('keeps Pro while a payment is past due', async () => {
+    const { testContext, user } = await openSubscription({ plan: 'pro_monthly', status: 'active' })
+    await screen.findByText('Pro Monthly')
 
     await user.setSubscription({ plan: 'pro_monthly', status: 'past_due' })
     await testContext.restartApp('/subscription')
+
     expect(await screen.findByText(/^Pro continues until/)).toBeOnTheScreen()
+  })
+
+  it('removes an expired Pro on the return to the foreground', async () => {
+    const { testContext, user } = await openSubscription({ plan: 'pro_monthly', status: 'past_due' })
+    await screen.findByText('Pro Monthly')
 
     await user.setSubscription({ status: 'expired' })
     await testContext.setAppState('background')
     await testContext.setAppState('active')
+
     expect(await screen.findByText('Your Pro subscription has ended')).toBeOnTheScreen()
   })
 })
