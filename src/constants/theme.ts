@@ -132,4 +132,5 @@ export const TOUCH_TARGET_SIZE = 48
 
 export const REPORT_BUTTON_SIZE = 64
 
-export const FLOATING_SHADOW = '0 2px 8px rgba(13, 27, 42, 0.22)'
+/** The light outline separates a dark control from dark water, and is invisible in the light theme. */
+export const FLOATING_SHADOW = '0 0 0 1px rgba(255, 255, 255, 0.2), 0 2px 8px rgba(13, 27, 42, 0.22)'

@@ -5,6 +5,8 @@ import { test } from './support/fixtures'
 test('onboarding steps', async ({ openApp, page, saveScreenshot }) => {
   await openApp({ isOnboarded: false, locationPromptResult: 'denied' })
 
+  await waitForText(page, 'Check official sources')
+  await saveScreenshot('onboarding-safety')
   await pressButton(page, 'I understand')
   await saveScreenshot('onboarding-account')
   await pressButton(page, 'Continue as a guest')

@@ -1,4 +1,5 @@
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, type Theme } from '@constants/theme'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useStyles } from '@hooks/useTheme'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -16,6 +17,8 @@ type SegmentedControlProps<Value> = {
 
 export function SegmentedControl<Value>({ label, onChange, options, value }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles(buildStyles)
+  // Enlarged labels take the width that they need and wrap onto rows, so that no word is split.
+  const hasEqualWidths = !useIsLargeText()
 
   return (
     <View aria-label={label} role="radiogroup" style={styles.track}>
@@ -28,7 +31,7 @@ export function SegmentedControl<Value>({ label, onChange, options, value }: Seg
             key={option.label}
             onPress={() => onChange(option.value)}
             role="radio"
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selectedSegment]}
           >
             <AppText color={isSelected ? 'primary' : 'textMuted'} isCentered variant="captionStrong">
               {option.label}
@@ -42,10 +45,12 @@ export function SegmentedControl<Value>({ label, onChange, options, value }: Seg
 
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    equalWidth: { flexBasis: 0 },
     segment: {
       borderRadius: RADIUS.control - 1,
-      flex: 1,
+      flexGrow: 1,
       justifyContent: 'center',
+      maxWidth: '100%',
       minHeight: TOUCH_TARGET_SIZE,
       paddingHorizontal: SPACING.xs,
       paddingVertical: SPACING.sm
@@ -56,6 +61,7 @@ const buildStyles = ({ colors }: Theme) =>
       borderColor: colors.controlBorder,
       borderRadius: RADIUS.control,
       borderWidth: 1,
-      flexDirection: 'row'
+      flexDirection: 'row',
+      flexWrap: 'wrap'
     }
   })

@@ -78,7 +78,7 @@ const buildStyles = ({ colors }: Theme) =>
       paddingHorizontal: 0
     },
     invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
-    multilineInput: { minHeight: 74, paddingTop: SPACING.md, textAlignVertical: 'top' },
+    multilineInput: { minHeight: 74, paddingVertical: SPACING.md, textAlignVertical: 'top' },
     singleLineBox: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-    singleLineInput: { flex: 1, minHeight: TOUCH_TARGET_SIZE, minWidth: 0 }
+    singleLineInput: { flex: 1, minHeight: TOUCH_TARGET_SIZE, minWidth: 0, paddingVertical: SPACING.sm }
   })

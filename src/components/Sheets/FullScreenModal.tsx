@@ -1,9 +1,9 @@
 import { useTheme } from '@hooks/useTheme'
-import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Modal, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ScreenHeader } from '../Layout/ScreenHeader'
+import { ScreenModal } from './ScreenModal'
 
 type FullScreenModalProps = { children: ReactNode; onClose: () => void; title: string; trailing?: ReactNode }
 
@@ -11,17 +11,9 @@ type FullScreenModalProps = { children: ReactNode; onClose: () => void; title: s
 export function FullScreenModal({ children, onClose, title, trailing }: FullScreenModalProps): ReactNode {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const isFocused = useIsFocused()
 
   return (
-    <Modal
-      animationType="fade"
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      statusBarTranslucent
-      transparent
-      visible={isFocused}
-    >
+    <ScreenModal onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[styles.content, { backgroundColor: colors.surface, paddingTop: insets.top }]}
@@ -29,7 +21,7 @@ export function FullScreenModal({ children, onClose, title, trailing }: FullScre
         <ScreenHeader onBack={onClose} title={title} trailing={trailing} />
         {children}
       </View>
-    </Modal>
+    </ScreenModal>
   )
 }
 

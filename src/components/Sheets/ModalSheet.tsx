@@ -1,15 +1,15 @@
 import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import { useStyles } from '@hooks/useTheme'
-import { useIsFocused } from 'expo-router'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native'
+import { Pressable, ScrollView, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '../AppText'
 import { IconButton } from '../Buttons/IconButton'
 import { Row } from '../Layout/Row'
+import { ScreenModal } from './ScreenModal'
 
 type ModalSheetProps = {
   children: ReactNode
@@ -17,21 +17,13 @@ type ModalSheetProps = {
   title: string
 }
 
-/** Open while it is mounted and its screen is focused: a native modal would cover a screen that opens above its own. */
+/** Open while it is mounted and its screen is focused. */
 export function ModalSheet({ children, onClose, title }: ModalSheetProps): ReactNode {
   const styles = useStyles(buildStyles)
   const insets = useSafeAreaInsets()
-  const isFocused = useIsFocused()
 
   return (
-    <Modal
-      animationType="fade"
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      statusBarTranslucent
-      transparent
-      visible={isFocused}
-    >
+    <ScreenModal onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, { minHeight: insets.top + SPACING.lg }]} />
         {/* On Android a modal is its own window, outside the app's gesture root. */}
@@ -50,7 +42,7 @@ export function ModalSheet({ children, onClose, title }: ModalSheetProps): React
           </ScrollView>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   )
 }
 

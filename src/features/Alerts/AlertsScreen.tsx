@@ -129,6 +129,6 @@ function AlertControls({ settings }: AlertControlsProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  fact: { alignItems: 'flex-start', paddingVertical: SPACING.md },
+  fact: { paddingVertical: SPACING.md },
   toggle: { padding: SPACING.lg }
 })

@@ -4,16 +4,18 @@ import { ButtonRow } from '@components/Buttons/ButtonRow'
 import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
 import { ErrorBanner } from '@components/States/ErrorBanner'
 import { HAZARD_SYNC_QUERY_KEY, MODERATION_QUERY_KEY } from '@constants/queryKeys'
+import { SPACING } from '@constants/theme'
 import { useToast } from '@hooks/useToast'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 type Decision = ApiSchemas['ModerationDecision']
 
-const SUCCESS_MESSAGES: Record<Decision, string> = {
-  dismiss: 'Flags dismissed',
-  hide: 'Report hidden',
-  restore: 'Report restored'
+const DECISION_TEXTS: Record<Decision, { label: string; successMessage: string }> = {
+  dismiss: { label: 'Dismiss', successMessage: 'Flags dismissed' },
+  hide: { label: 'Hide', successMessage: 'Report hidden' },
+  restore: { label: 'Restore', successMessage: 'Report restored' }
 }
 
 type DecisionButtonsProps = {
@@ -29,14 +31,23 @@ export function DecisionButtons({ isAutoHidden, isInQueue, sendDecision }: Decis
   const { error, isPending, mutate, variables } = useMutation({
     mutationFn: sendDecision,
     onSuccess: async (_response, decision) => {
-      showSuccess(SUCCESS_MESSAGES[decision])
+      showSuccess(DECISION_TEXTS[decision].successMessage)
       void queryClient.invalidateQueries({ queryKey: HAZARD_SYNC_QUERY_KEY })
       await queryClient.invalidateQueries({ queryKey: MODERATION_QUERY_KEY })
     }
   })
 
-  function getButtonState(decision: Decision): { isDisabled: boolean; isLoading: boolean } {
-    return { isDisabled: isPending && variables !== decision, isLoading: isPending && variables === decision }
+  function renderButton(decision: Decision, onPress = () => mutate(decision)): ReactNode {
+    return (
+      <Button
+        isDisabled={isPending && variables !== decision}
+        isLoading={isPending && variables === decision}
+        label={DECISION_TEXTS[decision].label}
+        onPress={onPress}
+        style={styles.button}
+        variant="secondary"
+      />
+    )
   }
 
   function hideItem(): void {
@@ -48,30 +59,9 @@ export function DecisionButtons({ isAutoHidden, isInQueue, sendDecision }: Decis
     <>
       <ErrorBanner error={error} />
       <ButtonRow>
-        {isInQueue && (
-          <Button
-            {...getButtonState('hide')}
-            label="Hide"
-            onPress={() => setIsHidePromptOpen(true)}
-            variant="secondary"
-          />
-        )}
-        {(!isInQueue || isAutoHidden) && (
-          <Button
-            {...getButtonState('restore')}
-            label="Restore"
-            onPress={() => mutate('restore')}
-            variant="secondary"
-          />
-        )}
-        {isInQueue && (
-          <Button
-            {...getButtonState('dismiss')}
-            label="Dismiss"
-            onPress={() => mutate('dismiss')}
-            variant="secondary"
-          />
-        )}
+        {isInQueue && renderButton('hide', () => setIsHidePromptOpen(true))}
+        {(!isInQueue || isAutoHidden) && renderButton('restore')}
+        {isInQueue && renderButton('dismiss')}
       </ButtonRow>
       {isHidePromptOpen && (
         <ConfirmSheet
@@ -85,3 +75,8 @@ export function DecisionButtons({ isAutoHidden, isInQueue, sendDecision }: Decis
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // Three buttons share a card's width on a 320 pt phone.
+  button: { paddingHorizontal: SPACING.xs }
+})

@@ -46,6 +46,7 @@ export function ModerationCard({
         </AppText>
       </Row>
       {item.isAutoHidden && <Banner icon={EyeOff} title="Hidden by flags until you decide" tone="warning" />}
+      {!item.isAutoHidden && !isInQueue && <Banner icon={EyeOff} title="Hidden by a moderator" tone="neutral" />}
       {children}
       {/* The list recycles its cards, so the key resets a failed decision's error. */}
       <DecisionButtons

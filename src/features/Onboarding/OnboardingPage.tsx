@@ -9,18 +9,19 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
-const MIN_WINDOW_HEIGHT_FOR_LOGO = 660
+const MIN_FULL_LAYOUT_HEIGHT = 660
 
 export type OnboardingPoint = { icon: LucideIcon; markdown: string }
 
 type OnboardingPageProps = { description: string; footer: ReactNode; points: OnboardingPoint[]; title: string }
 
 export function OnboardingPage({ description, footer, points, title }: OnboardingPageProps): ReactNode {
-  const { height } = useWindowDimensions()
+  const { fontScale, height } = useWindowDimensions()
+  const isShortWindow = height / fontScale < MIN_FULL_LAYOUT_HEIGHT
 
   return (
-    <ScrollBody contentStyle={styles.content} footer={footer}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_LOGO && <Logo size={72} />}
+    <ScrollBody contentStyle={isShortWindow ? styles.compactContent : styles.content} footer={footer}>
+      {!isShortWindow && <Logo size={72} />}
       <IntroText description={description} title={title} />
       {points.map(({ icon, markdown }) => (
         <Row key={markdown} leading={<IconTile icon={icon} />} style={styles.point}>
@@ -32,6 +33,7 @@ export function OnboardingPage({ description, footer, points, title }: Onboardin
 }
 
 const styles = StyleSheet.create({
+  compactContent: { gap: SPACING.sm, paddingTop: SPACING.md },
   content: { paddingTop: SPACING.xl },
   point: { alignItems: 'flex-start', gap: SPACING.lg }
 })

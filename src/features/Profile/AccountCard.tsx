@@ -4,12 +4,14 @@ import { IconButton } from '@components/Buttons/IconButton'
 import { IconTile } from '@components/IconTile'
 import { Card } from '@components/Layout/Card'
 import { Row } from '@components/Layout/Row'
+import { SPACING } from '@constants/theme'
 import type { User } from '@domain/entities/User'
 import { router } from 'expo-router'
 import Pencil from 'lucide-react-native/icons/pencil'
 import ShipWheel from 'lucide-react-native/icons/ship-wheel'
 import UserRound from 'lucide-react-native/icons/user-round'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { DisplayNameSheet } from './DisplayNameSheet'
 
 type AccountCardProps = { user: User }
@@ -22,7 +24,13 @@ export function AccountCard({ user }: AccountCardProps): ReactNode {
       <Row
         leading={<IconTile icon={ShipWheel} />}
         trailing={
-          <IconButton color="primary" icon={Pencil} label="Edit display name" onPress={() => setIsEditing(true)} />
+          <IconButton
+            color="primary"
+            icon={Pencil}
+            label="Edit display name"
+            onPress={() => setIsEditing(true)}
+            style={styles.editButton}
+          />
         }
       >
         <AppText variant="heading">{user.displayName ?? 'Add your name'}</AppText>
@@ -48,3 +56,7 @@ export function GuestCard(): ReactNode {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  editButton: { marginHorizontal: -SPACING.md }
+})

@@ -53,18 +53,15 @@ export function MarinaEditorScreen({ marinaId }: MarinaEditorScreenProps): React
 
   const params = marina && { path: { ...path, marina_id: marina.id } }
   const position = positionField.value
-  const draftMarina = {
-    fuelReports: [],
-    id: 'draft',
-    lakeId: curation.lakeId,
-    name: 'New marina',
-    services: [],
-    ...marina
-  }
   const mapProps = position
     ? {
         bounds: getBoundsAround(position, MAP_RADIUS_METERS),
-        markers: [{ ...buildMarinaMarker({ ...draftMarina, ...position }), isDraggable: isPlacing }]
+        markers: [
+          {
+            ...buildMarinaMarker({ ...position, id: 'draft', name: marina?.name ?? 'New marina' }),
+            isDraggable: isPlacing
+          }
+        ]
       }
     : { markers: [] }
 
