@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test'
 import dayjs from 'dayjs'
+import { randomUUID } from 'node:crypto'
 import { HERON_RESERVOIR_POSITION } from '../../dev/demoPositions'
 import type { TestBackend } from '../support/createTestBackend'
 import { pressButton, waitForHazards, waitForText } from './support/actions'
@@ -79,6 +80,9 @@ test('catch form', async ({ backend, openApp, page, saveScreenshot, updateSimula
   await saveScreenshot('catch-form-invalid')
   await page.getByLabel('Species').fill('Largemouth bass')
   await page.getByLabel('Length in inches').fill('21.5')
+  await pressButton(page, 'Close')
+  await saveScreenshot('catch-discard')
+  await pressButton(page, 'Keep editing')
   await pressButton(page, 'Add photo')
   await chooseFishPhoto(page)
   await pressButton(page, /^Time/)
@@ -90,6 +94,9 @@ test('catch form', async ({ backend, openApp, page, saveScreenshot, updateSimula
   await page.reload()
   await waitForText(page, 'Couldn’t refresh')
   await saveScreenshot('catches-pending')
+  await pressButton(page, /Pending upload/)
+  await waitForText(page, 'Saved on your phone until it’s sent')
+  await saveScreenshot('catch-detail-pending')
 })
 
 test('catch log while loading, failed and full', async ({
@@ -100,7 +107,8 @@ test('catch log while loading, failed and full', async ({
   updateSimulation
 }) => {
   const user = await backend.createUser()
-  await user.logCatches(25)
+  await user.logCatches(24)
+  await user.logCatch({ speciesName: 'Hybrid striped bass (white bass and striped bass cross)' })
   const interceptedRoute = new Promise<Route>(resolve => void page.route('**/v1/catches?*', resolve, { times: 1 }))
   await openApp({ url: '/catches', user })
 
@@ -117,6 +125,30 @@ test('catch log while loading, failed and full', async ({
   await pressButton(page, 'Bests')
   await waitForText(page, 'No personal bests yet')
   await saveScreenshot('catches-bests-empty')
+  await pressButton(page, 'Back')
+  await pressButton(page, /^Hybrid striped bass/)
+  await saveScreenshot('catch-detail-no-photo')
+  await pressButton(page, 'Back')
+  await pressButton(page, 'Log catch')
+  await waitForText(page, 'Add photo')
+  await saveScreenshot('catch-form-full')
+})
+
+test('catch log of a Pro user', async ({ backend, openApp, page, saveScreenshot }) => {
+  const user = await backend.createUser({ plan: 'pro_monthly' })
+  await user.logCatch({ lakeId: (await backend.getLake('Loon Pond')).id, speciesName: 'Walleye' })
+  await user.logCatch({ speciesName: 'Bluegill' })
+  await openApp({ url: `/catches/${randomUUID()}`, user })
+
+  await waitForText(page, 'This catch isn’t in your log')
+  await saveScreenshot('catch-missing')
+  await pressButton(page, 'Open your log')
+  await pressButton(page, 'All species')
+  await page.getByRole('radio', { name: /Bluegill/ }).click()
+  await pressButton(page, 'All lakes')
+  await page.getByRole('radio', { name: /Loon Pond/ }).click()
+  await waitForText(page, 'No catches match')
+  await saveScreenshot('catches-no-match')
 })
 
 test('catch log of a guest', async ({ openApp, page, saveScreenshot }) => {

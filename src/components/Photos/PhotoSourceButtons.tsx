@@ -11,8 +11,8 @@ import { Banner } from '../States/Banner'
 import { ErrorBanner } from '../States/ErrorBanner'
 
 const DENIED_TEXTS: Record<PhotoSource, { description: string; title: string }> = {
-  camera: { description: 'Allow Covewatch to use the camera to take a photo.', title: 'Camera access is off' },
-  gallery: { description: 'Allow Covewatch to see your photos to choose one.', title: 'Photo access is off' }
+  camera: { description: 'Turn it on to take a photo.', title: 'Camera access is off' },
+  gallery: { description: 'Turn it on to choose one.', title: 'Photo access is off' }
 }
 
 type PhotoSourceButtonsProps = { onPick: (photo: LocalPhoto) => void }

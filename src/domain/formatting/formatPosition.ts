@@ -13,6 +13,11 @@ export function formatPosition({ lat, lng }: Position, separator = ', '): string
   return `${formatAngle(lat)} ${lat < 0 ? 'S' : 'N'}${separator}${formatAngle(lng)} ${lng < 0 ? 'W' : 'E'}`
 }
 
+/** For screens: the text wraps only between the latitude and the longitude. */
+export function formatPositionLabel(position: Position): string {
+  return formatPosition(position).replaceAll(/([°']) /g, '$1\u00A0')
+}
+
 /** "32.80853, -95.58673". */
 export function formatDecimalPosition({ lat, lng }: Position): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`

@@ -10,7 +10,7 @@ import { RADIUS, SPACING, type Theme } from '@constants/theme'
 import { getCatchPhoto, getCatchPosition } from '@domain/entities/Catch'
 import { getPersonalBestIds } from '@domain/entities/PersonalBest'
 import { formatCatchTime, formatLength, formatWeight } from '@domain/formatting/formatCatch'
-import { formatPosition } from '@domain/formatting/formatPosition'
+import { formatPositionLabel } from '@domain/formatting/formatPosition'
 import { deleteCatch } from '@domain/useCases/catches/deleteCatch'
 import { UploadStateBanner } from '@features/Uploads/UploadStateBanner'
 import { useDependencies } from '@hooks/useDependencies'
@@ -91,7 +91,7 @@ export function CatchDetailScreen({ catchId }: CatchDetailScreenProps): ReactNod
           {lakeName && <FactRow icon={Waves} text={lakeName} />}
           {position && (
             <>
-              <FactRow icon={MapPin} text={formatPosition(position)} />
+              <FactRow icon={MapPin} text={formatPositionLabel(position)} />
               <CatchMapPreview lakeId={lakeId ?? undefined} position={position} />
             </>
           )}

@@ -15,12 +15,7 @@ export function AvailabilityBanner(): ReactNode {
 
   if (!isOnline) {
     return (
-      <Banner
-        description="You can still log the catch without one."
-        icon={CloudOff}
-        title="Fish ID needs a signal"
-        tone="info"
-      />
+      <Banner description="You can still log the catch." icon={CloudOff} title="Fish ID needs a signal" tone="info" />
     )
   }
 

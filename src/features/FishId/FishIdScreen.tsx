@@ -4,6 +4,7 @@ import { ScrollBody } from '@components/Layout/ScrollBody'
 import { Badge } from '@components/States/Badge'
 import { EmptyState } from '@components/States/EmptyState'
 import { useCapabilities } from '@hooks/useCapabilities'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { router } from 'expo-router'
 import ScanSearch from 'lucide-react-native/icons/scan-search'
@@ -17,7 +18,9 @@ import { SubmitStep } from './SubmitStep'
 export function FishIdScreen(): ReactNode {
   const isConfigured = useCapabilities().data?.fishId !== false
   const quota = useFishIdQuota()
-  const periodSuffix = useIsNarrowWindow() ? '' : ' this month'
+  const isNarrow = useIsNarrowWindow()
+  const isLargeText = useIsLargeText()
+  const periodSuffix = isNarrow || isLargeText ? '' : ' this month'
 
   return (
     <Screen>

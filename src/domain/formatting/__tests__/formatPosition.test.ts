@@ -1,5 +1,5 @@
 import { offsetPosition, ORIGIN } from '../../__tests__/builders'
-import { formatOffset, formatPosition } from '../formatPosition'
+import { formatOffset, formatPosition, formatPositionLabel } from '../formatPosition'
 
 describe('formatPosition', () => {
   it.each([
@@ -8,6 +8,12 @@ describe('formatPosition', () => {
     [{ lat: 44.9999999, lng: -68 }, "45° 00.000' N, 68° 00.000' W"]
   ])('formats %j as %s', (position, expectedText) => {
     expect(formatPosition(position)).toBe(expectedText)
+  })
+})
+
+describe('formatPositionLabel', () => {
+  it('has a breaking space only between the coordinates', () => {
+    expect(formatPositionLabel({ lat: 33.05, lng: -101.3 })).toBe("33°\u00A003.000'\u00A0N, 101°\u00A018.000'\u00A0W")
   })
 })
 

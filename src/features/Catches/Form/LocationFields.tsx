@@ -6,7 +6,7 @@ import { FullScreenModal } from '@components/Sheets/FullScreenModal'
 import { isPositionNearLake } from '@domain/entities/CatchDraft'
 import type { Lake } from '@domain/entities/Lake'
 import type { Position } from '@domain/entities/Position'
-import { formatPosition } from '@domain/formatting/formatPosition'
+import { formatPositionLabel } from '@domain/formatting/formatPosition'
 import { findLakeAtPosition } from '@domain/useCases/lakes/findLakeAtPosition'
 import { LakeSearch } from '@features/Lakes/LakeSearch'
 import { useDependencies } from '@hooks/useDependencies'
@@ -55,7 +55,7 @@ export function LocationFields({ control }: LocationFieldsProps): ReactNode {
       />
       <Divider />
       <ListRow
-        description={position ? formatPosition(position) : 'Not set'}
+        description={position ? formatPositionLabel(position) : 'Not set'}
         icon={MapPin}
         label="Position"
         onPress={() => setActivePicker('position')}

@@ -19,6 +19,7 @@ export function CatchGridRow({ columnCount, now, personalBestIds, row }: CatchGr
         {row.catches.map((loggedCatch, columnIndex) => (
           // An index key lets the list recycle the tiles.
           <CatchTile
+            isFullWidth={columnCount === 1}
             isPersonalBest={personalBestIds.has(loggedCatch.id)}
             key={columnIndex}
             loggedCatch={loggedCatch}

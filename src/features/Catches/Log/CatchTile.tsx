@@ -12,15 +12,15 @@ import { StyleSheet, View } from 'react-native'
 import { CatchThumbnail } from '../CatchThumbnail'
 import { PersonalBestBadge } from '../PersonalBestBadge'
 
-type CatchTileProps = { isPersonalBest: boolean; loggedCatch: LocalCatch; now: Date }
+type CatchTileProps = { isFullWidth: boolean; isPersonalBest: boolean; loggedCatch: LocalCatch; now: Date }
 
-export function CatchTile({ isPersonalBest, loggedCatch, now }: CatchTileProps): ReactNode {
+export function CatchTile({ isFullWidth, isPersonalBest, loggedCatch, now }: CatchTileProps): ReactNode {
   const styles = useStyles(buildStyles)
   const { id, speciesName, uploadState } = loggedCatch
 
   return (
     <Touchable onPress={() => router.navigate(`/catches/${id}`)} style={styles.tile}>
-      <CatchThumbnail iconSize={60} loggedCatch={loggedCatch} style={styles.photo} />
+      <CatchThumbnail iconSize={60} loggedCatch={loggedCatch} style={[styles.photo, isFullWidth && styles.widePhoto]} />
       <View style={styles.caption}>
         <AppText numberOfLines={2} variant="bodyStrong">
           {speciesName}
@@ -48,5 +48,6 @@ const buildStyles = ({ colors }: Theme) =>
     badge: { borderRadius: 6, boxShadow: FLOATING_SHADOW, left: SPACING.sm, position: 'absolute', top: SPACING.sm },
     caption: { padding: 10 },
     photo: { aspectRatio: 1.15, borderRadius: 0 },
-    tile: { backgroundColor: colors.surface, borderRadius: RADIUS.card, flex: 1, overflow: 'hidden' }
+    tile: { backgroundColor: colors.surface, borderRadius: RADIUS.card, flex: 1, overflow: 'hidden' },
+    widePhoto: { aspectRatio: 2 }
   })

@@ -10,6 +10,8 @@ import { getEnclosingBounds } from '@domain/entities/Position'
 import { CoverageBanner } from '@features/Map/CoverageBanner'
 import { buildUserMarker } from '@features/Map/markers'
 import { useGoBack } from '@hooks/useGoBack'
+import { useIsLargeText } from '@hooks/useIsLargeText'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useLocationFix } from '@hooks/useLocationFix'
 import { useUser } from '@hooks/useSession'
 import { useStyles } from '@hooks/useTheme'
@@ -36,6 +38,8 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
   const insets = useSafeAreaInsets()
   const goBack = useGoBack()
   const user = useUser()
+  const isNarrow = useIsNarrowWindow()
+  const isLargeText = useIsLargeText()
   const { fix, isStale } = useLocationFix()
   const { detailQuery, hazard, isStored } = useHazard(hazardId)
   if (!hazard) {
@@ -43,12 +47,19 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
   }
 
   const isAuthor = hazard.authorId === user?.id
+  const canVote = !isAuthor && hazard.status !== 'hidden'
   const photo = getHazardPhoto(hazard)
   const userVotes = [...(detailQuery.data?.myVotes ?? []), ...(hazard.pendingVotes ?? [])]
+  const actions = isAuthor ? (
+    <AuthorActions hazardId={hazard.id} userId={user.id} />
+  ) : (
+    canVote && <VoteActions hazard={hazard} userVotes={userVotes} />
+  )
 
+  // A small phone has the actions in the footer, because their position in the content is outside its window.
   return (
     <Screen background="surface" isFullBleed>
-      <View style={styles.map}>
+      <View style={isNarrow || isLargeText ? styles.shortMap : styles.map}>
         <HazardLocationMap
           hazard={hazard}
           lakeId={detailQuery.data?.lakeId}
@@ -64,7 +75,7 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
         style={[styles.backButton, { top: insets.top + SPACING.sm }]}
       />
       <View style={styles.sheet}>
-        <ScrollBody>
+        <ScrollBody footer={isNarrow && actions} footerBackground="surface">
           <HazardHeading hazard={hazard} fix={fix} />
           {hazard.note && <AppText style={styles.note}>{hazard.note}</AppText>}
           <HazardStatusBanner hazard={hazard} />
@@ -75,14 +86,11 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
             <StaleDataBanner query={detailQuery} />
           )}
           <HazardCounts hazard={hazard} />
-          {isAuthor && <AuthorActions hazardId={hazard.id} userId={user.id} />}
-          {!isAuthor && hazard.status !== 'hidden' && <VoteActions hazard={hazard} userVotes={userVotes} />}
+          {!isNarrow && actions}
           {photo && <ExpandablePhoto label="Photo of the hazard" photo={photo} style={styles.photo} />}
           <View>
             <HazardFacts authorName={isAuthor ? 'you' : detailQuery.data?.authorName} hazard={hazard} />
-            {!isAuthor && hazard.status !== 'hidden' && (
-              <FlagRow hazardId={hazard.id} isFlagged={userVotes.includes('flag')} />
-            )}
+            {canVote && <FlagRow hazardId={hazard.id} isFlagged={userVotes.includes('flag')} />}
           </View>
         </ScrollBody>
       </View>
@@ -104,5 +112,6 @@ const buildStyles = ({ colors }: Theme) =>
       flex: 1,
       marginTop: -RADIUS.sheet,
       paddingTop: SPACING.md
-    }
+    },
+    shortMap: { height: '27%' }
   })

@@ -3,7 +3,7 @@ import { FactRow } from '@components/Lists/FactRow'
 import { SPACING } from '@constants/theme'
 import type { LocalHazard } from '@domain/entities/Hazard'
 import { formatDepth, formatHazardShareText } from '@domain/formatting/formatHazard'
-import { formatPosition } from '@domain/formatting/formatPosition'
+import { formatPosition, formatPositionLabel } from '@domain/formatting/formatPosition'
 import { useDependencies } from '@hooks/useDependencies'
 import { useToast } from '@hooks/useToast'
 import { setStringAsync as copyText } from 'expo-clipboard'
@@ -21,20 +21,19 @@ type HazardFactsProps = { authorName: string | null | undefined; hazard: LocalHa
 export function HazardFacts({ authorName, hazard }: HazardFactsProps): ReactNode {
   const { shareText } = useDependencies()
   const { showError, showSuccess } = useToast()
-  const coordinates = formatPosition(hazard)
 
   return (
     <>
       <FactRow
         icon={MapPin}
-        text={coordinates}
+        text={formatPositionLabel(hazard)}
         trailing={
           <View style={styles.buttons}>
             <IconButton
               color="primary"
               icon={Copy}
               label="Copy coordinates"
-              onPress={() => copyText(coordinates).then(() => showSuccess('Coordinates copied'), showError)}
+              onPress={() => copyText(formatPosition(hazard)).then(() => showSuccess('Coordinates copied'), showError)}
             />
             <IconButton
               color="primary"

@@ -43,5 +43,5 @@ export function TypeField({ control }: TypeFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 }
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs }
 })
