@@ -4,7 +4,7 @@ import { Touchable } from '@components/Buttons/Touchable'
 import { FLOATING_SHADOW, RADIUS, REPORT_BUTTON_SIZE, SPACING, type Theme } from '@constants/theme'
 import { isFixPrecise } from '@domain/entities/LocationFix'
 import { formatFixAccuracy } from '@domain/formatting/formatFix'
-import { formatSpeed } from '@domain/formatting/formatWeather'
+import { formatSpeed, formatSpeedUnit, formatSpeedValue } from '@domain/formatting/formatWeather'
 import { formatCourse } from '@domain/underway/formatUnderway'
 import type { Track } from '@domain/underway/Track'
 import { HelpButton } from '@features/Help/HelpButton'
@@ -72,18 +72,17 @@ function Readouts({ track }: Pick<InstrumentPanelProps, 'track'>): ReactNode {
   const speedUnit = useSetting('speedUnit')
   const isNarrow = useIsNarrowWindow()
   const speedMps = track?.fix.speedMps ?? null
-  const speedText = formatSpeed(speedMps, speedUnit)
-  const [speedValue, speedUnitLabel] = speedText.split(' ')
+  const speedText = speedMps === null ? 'unknown' : formatSpeed(speedMps, speedUnit)
   const courseText = track?.course && formatCourse(track.course.degrees)
 
   return (
     <>
-      <View accessible aria-label={`Speed ${speedMps === null ? 'unknown' : speedText}`} style={styles.speed}>
+      <View accessible aria-label={`Speed ${speedText}`} style={styles.speed}>
         <AppText allowFontScaling={false} variant={isNarrow ? 'figureHero' : 'figureDisplay'}>
-          {speedValue}
+          {formatSpeedValue(speedMps, speedUnit)}
         </AppText>
         <AppText allowFontScaling={false} variant={isNarrow ? 'captionStrong' : 'bodyStrong'}>
-          {speedUnitLabel}
+          {formatSpeedUnit(speedUnit)}
         </AppText>
       </View>
       <View style={styles.course}>

@@ -18,7 +18,7 @@ import { StyleSheet, View } from 'react-native'
 
 export const STATUS_MESSAGES: Record<UnderwayStatus, { description: string; icon: LucideIcon; title: string }> = {
   acquiringSignal: {
-    description: 'Warnings start when GPS has found you.',
+    description: 'Warnings start with a GPS fix.',
     icon: Locate,
     title: 'Finding your position…'
   },

@@ -4,14 +4,12 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useDiscardGuard } from '@hooks/useDiscardGuard'
 import { useHazardDrafts } from '@hooks/useHazardDrafts'
 import { useUser } from '@hooks/useSession'
-import { useKeepAwake } from 'expo-keep-awake'
 import { useState, type ReactNode } from 'react'
+import { useScreenWakeLock } from './hooks/useScreenWakeLock'
 import { useTrip } from './hooks/useTrip'
 import { useVoice } from './hooks/useVoice'
 import { TripReviewScreen } from './Review/TripReviewScreen'
 import { TripDisplay } from './TripDisplay'
-
-const KEEP_AWAKE_TAG = 'underway'
 
 export function UnderwayScreen(): ReactNode {
   const [reviewedPasses, setReviewedPasses] = useState<ClosePass[]>()
@@ -28,8 +26,7 @@ function ActiveTrip({ onReview }: ActiveTripProps): ReactNode {
   const guard = useDiscardGuard(true)
   const voice = useVoice()
   const trip = useTrip(voice.speakMessage)
-  // Deactivation rejects on Android once the activity is destroyed.
-  useKeepAwake(KEEP_AWAKE_TAG, { suppressDeactivateWarnings: true })
+  useScreenWakeLock()
 
   function endTrip(): void {
     const passes = listPassesToReview(trip.lastTrack?.passes ?? {}, hazardIndexStore.getState(), user?.id)
