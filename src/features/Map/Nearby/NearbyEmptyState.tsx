@@ -7,6 +7,7 @@ import { ListSkeleton } from '@components/States/ListSkeleton'
 import { SPACING } from '@constants/theme'
 import { NEARBY_RADIUS_METERS } from '@domain/entities/HazardIndex'
 import { getBoundsAround, type Position } from '@domain/entities/Position'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useTheme } from '@hooks/useTheme'
 import { router } from 'expo-router'
@@ -30,6 +31,7 @@ type NearbyEmptyStateProps = { origin: Position | undefined }
 
 export function NearbyEmptyState({ origin }: NearbyEmptyStateProps): ReactNode {
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   const isNarrow = useIsNarrowWindow()
   const { isComplete, isOffline } = useCoverage(origin ? getBoundsAround(origin, NEARBY_RADIUS_METERS) : null)
 
@@ -43,8 +45,8 @@ export function NearbyEmptyState({ origin }: NearbyEmptyStateProps): ReactNode {
 
   const { icon, text } = origin ? MESSAGES[isComplete ? 'noHazards' : 'notLoaded'] : MESSAGES.noOrigin
 
-  // On a small phone the half-open sheet has no room for a button below the text.
-  if (isNarrow) {
+  // The half-open sheet would cut off a button below the text.
+  if (isNarrow || isLargeText) {
     const searchButton = (
       <IconButton {...SEARCH_ACTION} color="primary" style={{ backgroundColor: colors.primaryTint }} />
     )
