@@ -1,7 +1,7 @@
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../AppText'
 import { Row } from '../Layout/Row'
 import { Divider } from './Divider'
@@ -15,17 +15,20 @@ export function FactRow({ caption, icon: Icon, text, trailing }: FactRowProps): 
     <>
       <Divider />
       <Row leading={<Icon color={colors.textMuted} size={22} />} style={styles.row} trailing={trailing}>
-        <AppText>{text}</AppText>
-        {caption && (
-          <AppText color="textMuted" variant="caption">
-            {caption}
-          </AppText>
-        )}
+        <View style={styles.text}>
+          <AppText>{text}</AppText>
+          {caption && (
+            <AppText color="textMuted" variant="caption">
+              {caption}
+            </AppText>
+          )}
+        </View>
       </Row>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52 }
+  row: { minHeight: 52 },
+  text: { paddingVertical: SPACING.sm }
 })

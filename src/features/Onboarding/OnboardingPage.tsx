@@ -33,7 +33,7 @@ export function OnboardingPage({ description, footer, points, title }: Onboardin
 }
 
 const styles = StyleSheet.create({
-  compactContent: { gap: SPACING.sm, paddingTop: SPACING.md },
+  compactContent: { gap: SPACING.md, paddingTop: SPACING.md },
   content: { paddingTop: SPACING.xl },
   point: { alignItems: 'flex-start', gap: SPACING.lg }
 })

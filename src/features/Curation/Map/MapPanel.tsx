@@ -23,6 +23,6 @@ export function MapPanel({ children, footer, map }: MapPanelProps): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  map: { flex: 1, minHeight: '36%', overflow: 'hidden' },
+  map: { flex: 1, minHeight: '32%', overflow: 'hidden' },
   scrollView: { flexGrow: 0 }
 })

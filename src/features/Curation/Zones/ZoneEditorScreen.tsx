@@ -15,7 +15,7 @@ import { MapPreviewField } from '../Map/MapPreviewField'
 import { useCuratedLake } from '../useCuratedLake'
 import { OutlineStep } from './OutlineStep'
 
-const ZONE_MARGIN_RATIO = 0.15
+const ZONE_MARGIN_RATIO = 0.3
 
 type ZoneEditorScreenProps = {
   /** Undefined for a new zone. */
@@ -48,7 +48,7 @@ export function ZoneEditorScreen({ zoneId }: ZoneEditorScreenProps): ReactNode {
 
   const params = zone && { path: { ...path, zone_id: zone.id } }
   const vertices = outline.field.value
-  const bounds = vertices.length > 0 ? expandBounds(getEnclosingBounds(vertices), ZONE_MARGIN_RATIO) : undefined
+  const bounds = vertices.length > 0 ? getEnclosingBounds(vertices) : undefined
 
   return (
     <CurationForm
@@ -82,7 +82,7 @@ export function ZoneEditorScreen({ zoneId }: ZoneEditorScreenProps): ReactNode {
       title={zone ? 'Edit zone' : 'New zone'}
     >
       <MapPreviewField
-        bounds={bounds}
+        bounds={bounds && expandBounds(bounds, ZONE_MARGIN_RATIO)}
         error={outline.fieldState.error?.message}
         label="Outline"
         markers={[]}
