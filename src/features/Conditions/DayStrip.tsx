@@ -1,6 +1,6 @@
 import { AppText } from '@components/AppText'
 import { Touchable } from '@components/Buttons/Touchable'
-import { RADIUS, SPACING, type Theme } from '@constants/theme'
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, type Theme } from '@constants/theme'
 import { formatCalendarDate } from '@domain/formatting/formatLocalTime'
 import { useLayoutSize } from '@hooks/useLayoutSize'
 import { useStyles } from '@hooks/useTheme'
@@ -9,7 +9,7 @@ import { useEffect, useRef, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
-// The widest with which a week and the calendar button fit a 390 pt window. A narrower strip scrolls.
+// The widest with which a week and the calendar button fit a 390 pt window.
 const MIN_TILE_WIDTH = 44
 
 type DayStripProps = {
@@ -25,7 +25,8 @@ export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: D
   const scrollViewRef = useRef<ScrollView>(null)
   const { onLayout, width } = useLayoutSize()
   const isMotionReduced = useReducedMotion()
-  const selectedCenterX = (dates.indexOf(selectedDate) + 0.5) * MIN_TILE_WIDTH
+  const tileWidth = getTileWidth(width, dates.length)
+  const selectedCenterX = (dates.indexOf(selectedDate) + 0.5) * tileWidth
   const centeredOffset = width > 0 ? Math.max(0, selectedCenterX - width / 2) : 0
 
   // The calendar and a saved plan can select a day that is scrolled out of view.
@@ -51,7 +52,7 @@ export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: D
           key={date}
           onPress={() => onSelect(date)}
           role="radio"
-          style={styles.touchTarget}
+          style={[styles.touchTarget, { width: tileWidth }]}
         >
           <View style={[styles.day, date === selectedDate && styles.selectedDay]}>
             <AppText isCompact variant="caption">
@@ -68,6 +69,17 @@ export function DayStrip({ dates, onSelect, plannedDates = [], selectedDate }: D
   )
 }
 
+/** A strip that cannot fit `tileCount` tiles ends in half a tile, which shows that it scrolls. */
+function getTileWidth(stripWidth: number, tileCount: number): number {
+  if (stripWidth === 0 || stripWidth >= tileCount * MIN_TILE_WIDTH) {
+    return MIN_TILE_WIDTH
+  }
+
+  const wholeTileCount = Math.floor(stripWidth / TOUCH_TARGET_SIZE - 0.5)
+
+  return stripWidth / (wholeTileCount + 0.5)
+}
+
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     day: {
@@ -82,5 +94,5 @@ const buildStyles = ({ colors }: Theme) =>
     days: { flexGrow: 1 },
     dot: { backgroundColor: colors.primary, borderRadius: 3, bottom: 2, height: 5, position: 'absolute', width: 5 },
     selectedDay: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
-    touchTarget: { flexGrow: 1, paddingHorizontal: 2, width: MIN_TILE_WIDTH }
+    touchTarget: { flexGrow: 1, paddingHorizontal: 2 }
   })

@@ -43,10 +43,10 @@ export function FuelReportFieldset({ control, marina }: FuelReportFieldsetProps)
                 onSelect={() => field.onChange(fuelType)}
                 style={styles.tile}
               >
-                <AppText isCentered variant="bodyStrong">
+                <AppText isCentered isCompact variant="bodyStrong">
                   {FUEL_TYPE_NAMES[fuelType]}
                 </AppText>
-                <AppText color="textMuted" isCentered variant="caption">
+                <AppText color="textMuted" isCentered isCompact variant="caption">
                   {report
                     ? `${formatFuelPrice(report.pricePerGal)} · ${formatShortAge(report.reportedAt, now)} ago`
                     : 'No price yet'}
