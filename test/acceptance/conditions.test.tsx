@@ -39,7 +39,7 @@ describe('acceptance check 11: weather outage', () => {
 describe('conditions', () => {
   it('opens from the weather caution on the map', async () => {
     await createTestContext({ position: HERON_RESERVOIR_POSITION })
-    await screen.findByText(/^Thunderstorms possible from/)
+    await pressButton(/^Thunderstorms possible from/)
 
     await pressButton('View')
 

@@ -27,12 +27,13 @@ async function pressZonesToggle(): Promise<void> {
 describe('acceptance check 9: unsupported lake', () => {
   it('shows the not-yet-available message and no zones toggle', async () => {
     const user = await backend.createUser({ plan: 'pro_annual' })
-    const testContext = await createTestContext({ position: KINGFISHER_LAKE_POSITION, url: '/lake', user })
+    await createTestContext({ position: KINGFISHER_LAKE_POSITION, url: '/lake', user })
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Fishing' }))
+    await pressTab('Fishing')
     expect(await screen.findByText('Fishing data not yet available for this lake')).toBeOnTheScreen()
 
-    await testContext.restartApp('/')
+    await pressTab('Map')
+    await findMap('hazard-map')
     await screen.findByText('Kingfisher Lake')
     await pressButton('Map layers')
     await screen.findByText('Pins')

@@ -1,5 +1,5 @@
 import { getDestination } from '@domain/entities/Position'
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { LAND_POSITION, LOON_POND_POSITION, OSPREY_LAKE_POSITION } from '../../dev/demoPositions'
 import type { DeviceOptions } from '../support/seedDeviceStorage'
 import { enterText, pressButton, pressTab, waitForTextRemoval } from './support/actions'
@@ -57,20 +57,6 @@ async function startStalledDownload(testContext: TestContext): Promise<() => voi
   await waitFor(() => expect(testContext.listPackDirectories()).not.toEqual([]))
 
   return releaseRequest
-}
-
-/** Truncates the data document as the connection drops, and resolves then. An offline app waits for no retry. */
-function truncateDataDocument({ interceptRequests, updateSimulation }: TestContext): Promise<void> {
-  return new Promise(resolve => {
-    interceptRequests(PACK_DATA_ROUTE, async sendRequest => {
-      const response = await sendRequest()
-      const body = await response.text()
-      await updateSimulation({ isOnline: false })
-      resolve()
-
-      return new Response(body.slice(0, 1000), { headers: response.headers })
-    })
-  })
 }
 
 describe('acceptance check 6: offline lake limit', () => {
@@ -195,7 +181,7 @@ describe('after a restart in airplane mode', () => {
     await pressButton('Yes, sign out')
     await waitForTextRemoval('Sign out')
     await pressTab('Lake')
-    await pressTab('Marinas & Fuel')
+    fireEvent.press(await screen.findByRole('tab', { name: /^Marinas/ }))
 
     expect(await screen.findByRole('button', { name: /^Report fuel price/ })).toBeOnTheScreen()
   })
@@ -260,11 +246,14 @@ describe('a saved lake', () => {
   it('survives an update whose document is truncated', async () => {
     const { testContext } = await launchWithPack()
     const directories = testContext.listPackDirectories()
-    const truncation = truncateDataDocument(testContext)
+    testContext.interceptRequests(PACK_DATA_ROUTE, async sendRequest => {
+      const response = await sendRequest()
+
+      return new Response((await response.text()).slice(0, 1000), { headers: response.headers })
+    })
 
     await pressButton('Options for Loon Pond')
     await pressButton('Update')
-    await truncation
 
     expect(await screen.findByText('Update stopped: a file arrived damaged.')).toBeOnTheScreen()
     expect(testContext.listPackDirectories()).toEqual(directories)

@@ -94,7 +94,7 @@ describe('planner', () => {
     expect(await listPlans()).toMatchObject([{ notes: 'North ramp' }])
   })
 
-  it('lets a tap reach the notes sheet while the keyboard is open', async () => {
+  it('has a scroll view that does not capture taps while the keyboard is open', async () => {
     await openPlanner()
 
     expect(screen.getByTestId('lake-home')).toHaveProp('keyboardShouldPersistTaps', 'handled')
