@@ -2,9 +2,13 @@ import { expect, type Page } from '@playwright/test'
 import dayjs from 'dayjs'
 import { LOON_POND_POSITION } from '../../dev/demoPositions'
 import { pressButton, waitForText } from './support/actions'
+import { expireToast } from './support/expireToast'
 import { test } from './support/fixtures'
+import { pauseRequests } from './support/pauseRequests'
 
 const PACK_DATA_URL = /offline-pack\/data/
+// Refreshes the displayed ages, and outlasts a toast.
+const CLOCK_REFRESH_INTERVAL_MS = 30_000
 
 async function openDownloadSheet(page: Page, lakeName: string): Promise<void> {
   await pressButton(page, 'Download a lake')
@@ -30,7 +34,7 @@ test('offline lakes', async ({ backend, openApp, page, saveScreenshot, updateSim
   await downloadLake(page, 'Loon Pond')
   await page.clock.setSystemTime(new Date())
   await downloadLake(page, 'Kingfisher Lake')
-  await page.reload()
+  await page.clock.fastForward(CLOCK_REFRESH_INTERVAL_MS)
   await pressButton(page, 'Options for Kingfisher Lake')
   await saveScreenshot('offline-lake-options')
   await pressButton(page, 'Remove')
@@ -41,8 +45,8 @@ test('offline lakes', async ({ backend, openApp, page, saveScreenshot, updateSim
   await pressButton(page, 'Update')
   await waitForText(page, 'Update stopped')
   await updateSimulation({ isOnline: true })
-  await page.reload()
-  await page.route(PACK_DATA_URL, () => {})
+  await page.clock.fastForward(CLOCK_REFRESH_INTERVAL_MS)
+  await pauseRequests(page, PACK_DATA_URL)
   await openDownloadSheet(page, 'Osprey Lake')
   await saveScreenshot('offline-lake-download')
   await pressButton(page, /^Download · /)
@@ -57,10 +61,18 @@ test('offline lakes', async ({ backend, openApp, page, saveScreenshot, updateSim
 
 test('offline lake from Lake Home', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
   const user = await backend.createUser({ plan: 'pro_annual' })
+  await page.clock.install()
   await openApp({ offlineLakeCount: 9, position: LOON_POND_POSITION, url: '/lake', user })
+  await waitForText(page, 'Sunrise')
+  await updateSimulation({ isOnline: false })
   await pressButton(page, 'Download or export')
+  await waitForText(page, 'Can’t reach Covewatch')
+  await saveScreenshot('offline-lake-home-error')
+  await updateSimulation({ isOnline: true })
   await pressButton(page, /^Download · /)
   await waitForText(page, 'Saved on this phone')
+  await waitForText(page, 'Loon Pond is ready offline')
+  await expireToast(page)
   await pressButton(page, /^Export hazards/)
   await waitForText(page, 'Nothing to export')
   await saveScreenshot('offline-lake-home')
