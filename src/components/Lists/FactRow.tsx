@@ -1,3 +1,4 @@
+import { SPACING } from '@constants/theme'
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
