@@ -32,9 +32,27 @@ async def list_contours(
 
     If the largest tolerance does not fit the budget, the deepest lines are omitted, since they matter least to a boat.
     """
+    rows = await _load_usable_rows(session, chart, vertex_budget)
+    return await asyncio.to_thread(_simplify_contours, rows, chart.model_zoom, vertex_budget)
+
+
+async def _load_usable_rows(session: AsyncSession, chart: DepthChart, vertex_budget: int) -> list[DepthChartContour]:
+    """Stop after the depth that exceeds `vertex_budget` at any tolerance. A large lake's other rows take tens of MB."""
     statement = select(DepthChartContour).filter_by(chart_id=chart.id).order_by(DepthChartContour.depth_ft)
-    rows = (await session.scalars(statement)).all()
-    return await asyncio.to_thread(_simplify_contours, rows, chart.model_zoom, vertex_budget) if rows else []
+    rows = []
+    result = await session.stream_scalars(statement.execution_options(yield_per=1))
+    try:
+        async for row in result:
+            rows.append(row)
+            lines, is_complete = await asyncio.to_thread(
+                _simplify_lines, _iterate_lines([row], chart.model_zoom), max(TOLERANCES_CELLS), vertex_budget
+            )
+            if not is_complete:
+                break
+            vertex_budget -= shapely.count_coordinates([line.geometry for line in lines])
+    finally:
+        await result.close()
+    return rows
 
 
 def _simplify_contours(rows: Sequence[DepthChartContour], model_zoom: int, vertex_budget: int) -> list[DepthContour]:

@@ -12,6 +12,9 @@ from sqlalchemy.orm import defer
 from covewatch.bathymetry.grid import Tile
 from covewatch.bathymetry.models import DepthChart, DepthChartBlock
 
+# The driver holds a batch as hex text, at twice its size.
+BATCH_ROW_COUNT = 20
+
 
 @dataclass(frozen=True)
 class ChartWater:
@@ -33,7 +36,8 @@ class ChartWater:
 async def load_chart_water(session: AsyncSession, *, chart: DepthChart) -> ChartWater:
     """Load the blocks without their depths."""
     statement = select(DepthChartBlock).filter_by(chart_id=chart.id).options(defer(DepthChartBlock.depths))
-    return ChartWater(chart.model_zoom, (await session.scalars(statement)).all())
+    result = await session.stream_scalars(statement.execution_options(yield_per=BATCH_ROW_COUNT))
+    return ChartWater(chart.model_zoom, [row async for row in result])
 
 
 def _find_water_descendants(tile: Tile, zoom: int, waters: Sequence[BaseGeometry], water_zoom: int) -> Iterator[Tile]:

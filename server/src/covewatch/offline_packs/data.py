@@ -1,6 +1,5 @@
 """Assembles a pack's data document with the functions that serve the lake's own routes."""
 
-import asyncio
 from datetime import datetime
 from typing import IO
 
@@ -8,21 +7,19 @@ from pydantic_core import to_json
 
 from covewatch.bathymetry.contours import list_contours
 from covewatch.bathymetry.models import DepthChart
-from covewatch.bathymetry.schemas import DepthContour
 from covewatch.bathymetry.service import find_public_chart, serialize_chart
 from covewatch.database import SessionFactory
-from covewatch.fishing.schemas import LakeFishing
 from covewatch.fishing.service import get_clarity, get_lake_fishing
 from covewatch.hazards.exports import write_full_delta
 from covewatch.lakes.models import Lake
 from covewatch.lakes.service import get_lake, get_lake_boundary
 from covewatch.levels.queries import get_lake_levels
 from covewatch.marinas.queries import list_marinas
+from covewatch.offline_packs.concurrency import GEOMETRY_LOCK
 from covewatch.offline_packs.errors import OfflinePackChangedError
 from covewatch.offline_packs.manifest import get_chart_version
 from covewatch.offline_packs.schemas import PACK_FORMAT_VERSION, OfflinePackBase
 from covewatch.providers import Providers
-from covewatch.weather.schemas import Forecast
 from covewatch.weather.serialization import build_forecast
 from covewatch.weather.service import find_weather
 from covewatch.zones.service import list_public_zones
@@ -43,11 +40,25 @@ async def write_pack_data(
     if chart_version not in (None, get_chart_version(chart)):
         raise OfflinePackChangedError
 
-    # In sequence, a provider timeout and a large chart could together exceed the app's 15 s request timeout.
-    (forecast, fishing), contours = await asyncio.gather(
-        _load_forecast_and_fishing(session_factory, providers, lake, now), _load_contours(session_factory, chart)
-    )
-    async with session_factory.begin() as session:
+    await _write_base(file, session_factory, providers, lake, chart, now)
+    file.write(b',"hazards":')
+    await write_full_delta(file, session_factory, lake_id=lake.id)
+    file.write(b"}")
+
+
+async def _write_base(
+    file: IO[bytes],
+    session_factory: SessionFactory,
+    providers: Providers,
+    lake: Lake,
+    chart: DepthChart | None,
+    now: datetime,
+) -> None:
+    """Write `OfflinePackBase` without its closing brace."""
+    async with session_factory() as session:
+        weather = await find_weather(session, providers=providers, lake=lake)
+        fishing = await get_lake_fishing(session, providers=providers, lake=lake, is_pro=True, now=now)
+    async with GEOMETRY_LOCK, session_factory.begin() as session:
         base = OfflinePackBase(
             format_version=PACK_FORMAT_VERSION,
             assembled_at=now,
@@ -57,26 +68,10 @@ async def write_pack_data(
             marinas=await list_marinas(session, lake_id=lake.id, viewer=None),
             levels=await get_lake_levels(session, lake=lake, now=now),
             clarity=await get_clarity(session, lake=lake),
-            forecast=forecast,
+            forecast=build_forecast(weather, lake=lake, is_pro=True, now=now) if weather else None,
             fishing=fishing,
             zones=await list_public_zones(session, lake=lake),
             depth_chart=serialize_chart(chart) if chart else None,
-            contours=contours,
+            contours=await list_contours(session, chart=chart) if chart else [],
         )
-    file.write(to_json(base).removesuffix(b"}") + b',"hazards":')
-    await write_full_delta(file, session_factory, lake_id=lake.id)
-    file.write(b"}")
-
-
-async def _load_forecast_and_fishing(
-    session_factory: SessionFactory, providers: Providers, lake: Lake, now: datetime
-) -> tuple[Forecast | None, LakeFishing]:
-    async with session_factory() as session:
-        weather = await find_weather(session, providers=providers, lake=lake)
-        fishing = await get_lake_fishing(session, providers=providers, lake=lake, is_pro=True, now=now)
-    return build_forecast(weather, lake=lake, is_pro=True, now=now) if weather else None, fishing
-
-
-async def _load_contours(session_factory: SessionFactory, chart: DepthChart | None) -> list[DepthContour]:
-    async with session_factory() as session:
-        return await list_contours(session, chart=chart) if chart else []
+    file.write(to_json(base).removesuffix(b"}"))

@@ -13,6 +13,7 @@ from covewatch.bathymetry.service import build_tile_url_template, find_public_ch
 from covewatch.bathymetry.water_tiles import load_chart_water
 from covewatch.hazards.models import Hazard
 from covewatch.lakes.models import LakeBoundary
+from covewatch.offline_packs.concurrency import GEOMETRY_LOCK
 from covewatch.offline_packs.schemas import (
     PACK_FORMAT_VERSION,
     OfflinePackManifest,
@@ -27,6 +28,7 @@ VERTEX_SIZE_BYTES = 23
 
 
 async def build_manifest(session: AsyncSession, *, lake_id: UUID) -> OfflinePackManifest:
+    """Commits `session`."""
     chart = await find_public_chart(session, lake_id=lake_id)
     data_size_bytes = await _estimate_data_size_bytes(session, lake_id, chart)
     return OfflinePackManifest(
@@ -45,7 +47,9 @@ def get_chart_version(chart: DepthChart | None) -> int:
 
 async def _load_tile_set(session: AsyncSession, chart: DepthChart) -> OfflinePackTileSet | None:
     """Return None if an import has just replaced `chart`. The request for the data document then reports the change."""
-    tiles = await asyncio.to_thread(list_pack_tiles, await load_chart_water(session, chart=chart))
+    await session.commit()
+    async with GEOMETRY_LOCK:
+        tiles = await asyncio.to_thread(list_pack_tiles, await load_chart_water(session, chart=chart))
     if not tiles:
         return None
     return OfflinePackTileSet(
