@@ -43,9 +43,14 @@ def _build_lake_id_expression(lat: ColumnElement[float], lng: ColumnElement[floa
     lat_margin = MAX_SHORE_DISTANCE_METERS / MIN_METERS_PER_DEGREE
     search_box = func.ST_Expand(point, lat_margin / func.cos(func.radians(lat), type_=Double), lat_margin)
     distance_meters = func.ST_Distance(func.geography(LakeSubdivision.geometry), func.geography(point))
-    nearest_lake_id = (
-        select(LakeSubdivision.lake_id)
-        .where(LakeSubdivision.geometry.bool_op("&&")(search_box), distance_meters <= MAX_SHORE_DISTANCE_METERS)
-        .order_by(distance_meters, LakeSubdivision.lake_id)
+    # A subquery, so that the costly distance is computed once for both the order and the limit.
+    nearest = (
+        select(LakeSubdivision.lake_id, distance_meters.label("distance_meters"))
+        .where(LakeSubdivision.geometry.bool_op("&&")(search_box))
+        .order_by("distance_meters", LakeSubdivision.lake_id)
+        .limit(1)
+        .correlate_except(LakeSubdivision)
+        .subquery()
     )
-    return func.coalesce(containing_lake_id.limit(1).scalar_subquery(), nearest_lake_id.limit(1).scalar_subquery())
+    nearest_lake_id = select(nearest.c.lake_id).where(nearest.c.distance_meters <= MAX_SHORE_DISTANCE_METERS)
+    return func.coalesce(containing_lake_id.limit(1).scalar_subquery(), nearest_lake_id.scalar_subquery())
