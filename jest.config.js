@@ -8,15 +8,12 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   '@turf',
   'cheap-ruler',
   'expo',
-  'geokdbush',
   'github-slugger',
-  'kdbush',
   'lucide-react-native',
   'marked',
   'react-native',
   'robust-predicates',
-  'standard-navigation',
-  'tinyqueue'
+  'standard-navigation'
 ]
 
 function createProject(platform, testMatch) {
