@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test'
+import { availableParallelism } from 'node:os'
 import { findChromium } from './support/findChromium'
 import type { ProjectOptions } from './support/fixtures'
 
@@ -8,6 +9,9 @@ const LARGE_PHONE_VIEWPORT = { height: 932, width: 430 }
 
 const CHROMIUM_ARGS = ['--disable-gpu', '--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1']
 const DOUBLE_FONT_SIZE_ARG = '--blink-settings=defaultFontSize=32'
+
+// Each worker has its own server and database. The limit keeps them within PostgreSQL's default of 100 connections.
+const MAX_WORKER_COUNT = 4
 
 const executablePath = findChromium()
 
@@ -45,6 +49,5 @@ export default defineConfig<ProjectOptions>({
     screenshot: 'only-on-failure',
     timezoneId: 'America/Chicago'
   },
-  // Each worker has its own server and database.
-  workers: 2
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT)
 })
