@@ -1,10 +1,10 @@
 import type { AppServices } from '@/types/services'
 
 /** `sendRequest` passes the request on to the server. */
-export type RequestInterceptor = (sendRequest: () => Promise<Response>, request: Request) => Promise<Response>
+type RequestInterceptor = (sendRequest: () => Promise<Response>, request: Request) => Promise<Response>
 
 /** Matches a request's method and path, as in `POST /v1/hazards`. A string must match exactly. */
-export type RoutePattern = string | RegExp
+type RoutePattern = string | RegExp
 
 export function createInterceptableFetch() {
   const interceptors = new Map<RoutePattern, RequestInterceptor>()

@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native'
 import { setTimeout } from 'node:timers/promises'
 import { format } from 'node:util'
+import { Dimensions } from 'react-native'
 import { resetDatabase } from '../../support/testDatabase'
 import { resetAppState } from './appState'
 import { backend, testServer } from './backend'
@@ -11,10 +12,13 @@ declare global {
 }
 
 const MAX_QUERY_PERSISTER_DELAY_MS = 2000
+const PHONE_METRICS = { fontScale: 1, height: 844, scale: 3, width: 390 }
 
 const consoleErrors: string[] = []
 
 configure({ asyncUtilTimeout: 15_000 })
+// The preset's window has a font scale of 2, which selects the layouts for large text.
+Dimensions.set({ screen: PHONE_METRICS, window: PHONE_METRICS })
 
 beforeEach(async () => {
   // Real responses, sockets and timers update the app at any moment, so React must not require act() around them.

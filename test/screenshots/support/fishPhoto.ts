@@ -9,7 +9,7 @@ const FISH_STYLES = {
   crappie: { back: '#6A7566', background: '#7A5638', belly: '#F3F4EA', heightScale: 1.25 }
 }
 
-export type FishStyleName = keyof typeof FISH_STYLES
+type FishStyleName = keyof typeof FISH_STYLES
 
 /** Draws an 800 × 600 JPEG of a fish. */
 export function drawFishPhoto(styleName: FishStyleName = 'bass'): Promise<Buffer> {
