@@ -134,7 +134,7 @@ test('catch log while loading, failed and full', async ({
   await saveScreenshot('catch-form-full')
 })
 
-test('catch log of a Pro user', async ({ backend, openApp, page, saveScreenshot }) => {
+test('catch log of a Pro user who lapses', async ({ backend, openApp, page, saveScreenshot }) => {
   const user = await backend.createUser({ plan: 'pro_monthly' })
   await user.logCatch({ lakeId: (await backend.getLake('Loon Pond')).id, speciesName: 'Walleye' })
   await user.logCatch({ speciesName: 'Bluegill' })
@@ -149,6 +149,11 @@ test('catch log of a Pro user', async ({ backend, openApp, page, saveScreenshot 
   await page.getByRole('radio', { name: /Loon Pond/ }).click()
   await waitForText(page, 'No catches match')
   await saveScreenshot('catches-no-match')
+  await user.logCatches(25)
+  await user.setSubscription({ status: 'expired' })
+  await page.reload()
+  await waitForText(page, '27 / 25')
+  await saveScreenshot('catches-lapsed')
 })
 
 test('catch log of a guest', async ({ openApp, page, saveScreenshot }) => {

@@ -23,6 +23,9 @@ test('fish ID', async ({ backend, openApp, page, saveScreenshot }) => {
   await pressButton(page, 'Identify another fish')
   await waitForText(page, 'Your quota resets on the 1st')
   await saveScreenshot('fish-id-quota')
+  await pressButton(page, /Largemouth bass/)
+  await page.getByRole('img', { name: 'Identified photo' }).waitFor()
+  await saveScreenshot('fish-id-recent')
 })
 
 test('fish ID without a result', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {

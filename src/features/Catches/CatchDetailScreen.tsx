@@ -19,6 +19,7 @@ import { useUser } from '@hooks/useSession'
 import { useStyles } from '@hooks/useTheme'
 import compact from 'lodash/compact'
 import MapPin from 'lucide-react-native/icons/map-pin'
+import Ruler from 'lucide-react-native/icons/ruler'
 import Waves from 'lucide-react-native/icons/waves-horizontal'
 import { useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -88,6 +89,7 @@ export function CatchDetailScreen({ catchId }: CatchDetailScreenProps): ReactNod
         )}
         {note && <AppText>{note}</AppText>}
         <View>
+          {figures.length === 0 && <FactRow icon={Ruler} text="Not measured" />}
           {lakeName && <FactRow icon={Waves} text={lakeName} />}
           {position && (
             <>

@@ -108,10 +108,10 @@ const buildStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
-      boxShadow: FLOATING_SHADOW,
+      boxShadow: `0 0 0 1px ${colors.border}, ${FLOATING_SHADOW}`,
       flex: 1,
       marginTop: -RADIUS.sheet,
       paddingTop: SPACING.md
     },
-    shortMap: { height: '27%' }
+    shortMap: { height: '30%' }
   })

@@ -71,7 +71,7 @@ export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.lg },
+  content: { gap: SPACING.md, paddingTop: SPACING.md },
   note: { flex: 1 },
   noteRow: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.sm },
   safetyNote: { marginTop: 'auto' }
