@@ -1,6 +1,6 @@
 import { MAX_FONT_SCALES, TYPOGRAPHY, type ColorName, type TextVariant } from '@constants/theme'
 import { useTheme } from '@hooks/useTheme'
-import type { ReactNode } from 'react'
+import { Children, type ReactNode } from 'react'
 import { StyleSheet, Text, type TextProps } from 'react-native'
 
 export const MAX_COMPACT_FONT_SCALE = 1.3
@@ -14,6 +14,7 @@ type AppTextProps = TextProps & {
 }
 
 export function AppText({
+  children,
   color = 'text',
   isCentered,
   isCompact,
@@ -29,8 +30,19 @@ export function AppText({
       maxFontSizeMultiplier={isCompact ? Math.min(maxFontScale, MAX_COMPACT_FONT_SCALE) : maxFontScale}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...textProps}
-    />
+    >
+      {preventTimeWrapping(children)}
+    </Text>
   )
+}
+
+/** Puts a no-break space before "AM" and "PM". The formatters keep an ordinary one, because users share their text. */
+function preventTimeWrapping(node: ReactNode): ReactNode {
+  if (typeof node === 'string') {
+    return node.replaceAll(/(\d) ([AP]M)\b/g, '$1\u00A0$2')
+  }
+
+  return Array.isArray(node) ? Children.map(node, preventTimeWrapping) : node
 }
 
 const styles = StyleSheet.create({
