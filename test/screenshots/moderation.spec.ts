@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { HERON_RESERVOIR_POSITION } from '../../dev/demoPositions'
 import { voteAsNewUsers } from '../support/voteAsNewUsers'
 import { pressButton, waitForText } from './support/actions'
@@ -6,7 +7,7 @@ import { pauseRequests } from './support/pauseRequests'
 
 const QUEUE_URL = /\/v1\/moderation\/queue/
 
-test('moderation of a hazard', async ({ backend, openApp, page, saveScreenshot }) => {
+test('moderation of a hazard', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
   const author = await backend.createUser()
   const { id } = await author.reportHazard({
     ...HERON_RESERVOIR_POSITION,
@@ -19,11 +20,13 @@ test('moderation of a hazard', async ({ backend, openApp, page, saveScreenshot }
 
   await waitForText(page, 'Hidden by flags')
   await saveScreenshot('moderation')
-  await page.route(/\/decisions$/, route => route.abort(), { times: 1 })
+  await updateSimulation({ isOnline: false })
   await pressButton(page, 'Dismiss')
   await waitForText(page, 'Can’t reach Covewatch')
+  await expect(page.getByText('Depth chart unavailable'), 'no notice covers the pin').toBeHidden()
   await page.getByRole('button', { name: 'Dismiss' }).scrollIntoViewIfNeeded()
   await saveScreenshot('moderation-decision-failed')
+  await updateSimulation({ isOnline: true })
   await pressButton(page, 'Hide')
   await saveScreenshot('moderation-hide-prompt')
   await pressButton(page, 'Hide report')

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react'
 
 const HAZARD_ZOOM = 15.5
 
-type HazardLocationMapProps = Pick<LakeMapProps, 'isInteractive' | 'padding'> & {
+type HazardLocationMapProps = Pick<LakeMapProps, 'hasDepthNotice' | 'isInteractive' | 'padding'> & {
   hazard: LocalHazard
   lakeId: string | undefined
   otherMarkers?: MapMarker[]

@@ -36,7 +36,7 @@ export function HazardModerationCard({ isInQueue, item }: HazardModerationCardPr
     >
       <View style={styles.media}>
         <View style={styles.map}>
-          <HazardLocationMap hazard={hazard} isInteractive={false} lakeId={hazard.lakeId} />
+          <HazardLocationMap hasDepthNotice={false} hazard={hazard} isInteractive={false} lakeId={hazard.lakeId} />
         </View>
         {photo && (
           <ExpandablePhoto
