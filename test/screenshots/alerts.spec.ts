@@ -1,12 +1,21 @@
 import { HERON_RESERVOIR_POSITION, LAND_POSITION } from '../../dev/demoPositions'
-import { waitForText } from './support/actions'
+import { pressButton, waitForText } from './support/actions'
 import { test } from './support/fixtures'
 import { pauseRequests } from './support/pauseRequests'
+
+const DEVICE_TOKENS_URL = /\/v1\/me\/device-tokens$/
 
 test('hazard alerts', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
   const user = await backend.createUser()
   const resumeRequests = await pauseRequests(page, /\/v1\/me\/alert-settings$/)
-  await openApp({ isOnline: false, offlineLakeCount: 2, position: LAND_POSITION, url: '/alerts', user })
+  await openApp({
+    isOnline: false,
+    locationPermission: 'undetermined',
+    offlineLakeCount: 2,
+    position: LAND_POSITION,
+    url: '/alerts',
+    user
+  })
 
   await waitForText(page, 'No connection')
   await saveScreenshot('alerts-error')
@@ -17,7 +26,15 @@ test('hazard alerts', async ({ backend, openApp, page, saveScreenshot, updateSim
   await waitForText(page, 'How it works')
   await saveScreenshot('alerts-off')
 
+  await page.route(DEVICE_TOKENS_URL, route => route.abort())
   await page.getByRole('switch', { name: /^Alert me/ }).click()
+  await waitForText(page, 'Alerts may not reach this phone')
+  await saveScreenshot('alerts-registration-failed')
+  await page.unroute(DEVICE_TOKENS_URL)
+  await pressButton(page, 'Retry')
+  await waitForText(page, 'Location is off for Covewatch')
+  await saveScreenshot('alerts-location-off')
+  await pressButton(page, 'Allow')
   await waitForText(page, 'Waiting for you')
   await saveScreenshot('alerts-no-position')
   await updateSimulation({ position: HERON_RESERVOIR_POSITION })

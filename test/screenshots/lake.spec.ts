@@ -1,6 +1,7 @@
+import type { Forecast } from '@domain/entities/Forecast'
 import type { LakeLevels } from '@domain/entities/LakeLevel'
 import { expect, type Route } from '@playwright/test'
-import { KINGFISHER_LAKE_POSITION, OSPREY_LAKE_POSITION } from '../../dev/demoPositions'
+import { KINGFISHER_LAKE_POSITION, LOON_POND_POSITION, OSPREY_LAKE_POSITION } from '../../dev/demoPositions'
 import { dragScrubber, pressButton, scrollLakeHome, waitForText } from './support/actions'
 import { test } from './support/fixtures'
 import { openLakeTab, scrollLakeHomeTo } from './support/lakeHome'
@@ -12,6 +13,12 @@ async function lengthenNames(route: Route): Promise<void> {
     .replaceAll('Heron Reservoir', 'Lake O’ the Cherokees and Upper Neosho Reservoir')
     .replaceAll('Cedar Point Marina', 'Cedar Point Yacht Harbor, Boatyard and Fuel Dock')
   await route.fulfill({ body, response })
+}
+
+/** Sets `fields` in the server's response. */
+async function overrideFields(route: Route, fields: Partial<Forecast | LakeLevels>): Promise<void> {
+  const response = await route.fetch()
+  await route.fulfill({ json: { ...(await response.json()), ...fields }, response })
 }
 
 test('free conditions', async ({ openApp, page, saveScreenshot }) => {
@@ -29,8 +36,13 @@ test('free conditions', async ({ openApp, page, saveScreenshot }) => {
 })
 
 test('Pro conditions', async ({ backend, openApp, page, saveScreenshot }) => {
+  await page.route('**/forecast', route => overrideFields(route, { detailedDays: null }))
   await openApp({ url: '/lake', user: await backend.createUser({ plan: 'pro_annual' }) })
 
+  await scrollLakeHomeTo(page, page.getByText('The 7-day forecast didn’t load'))
+  await saveScreenshot('lake-week-error')
+  await page.unroute('**/forecast')
+  await pressButton(page, 'Retry')
   await pressButton(page, /^Today\./)
   await scrollLakeHomeTo(page, page.getByText(/^\d-day forecast$/))
   await saveScreenshot('lake-week')
@@ -62,6 +74,10 @@ test('conditions during a weather outage', async ({ backend, openApp, page, save
   await openLakeTab(page, 'Marinas')
   await waitForText(page, 'No marinas listed')
   await saveScreenshot('marinas-empty')
+  await page.route('**/levels', route => overrideFields(route, { latest: null, series: [] }))
+  await updateSimulation({ position: LOON_POND_POSITION })
+  await waitForText(page, 'The gauge has no reading yet')
+  await saveScreenshot('lake-no-reading')
 })
 
 test('no chosen lake, then a lake while loading and offline', async ({

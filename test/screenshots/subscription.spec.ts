@@ -34,14 +34,18 @@ test('paywall without prices', async ({ openApp, page, saveScreenshot, updateSim
   await saveScreenshot('paywall-not-configured')
 })
 
-test('subscription', async ({ backend, openApp, page, saveScreenshot }) => {
+test('subscription', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
   const user = await backend.createUser({ plan: 'pro_annual' })
   await openApp({ url: '/subscription', user })
 
   await waitForText(page, 'Renews on')
   await saveScreenshot('subscription')
-  await user.setSubscription({ status: 'past_due' })
+  await updateSimulation({ isOnline: false })
   await page.reload()
+  await waitForText(page, 'Couldn’t refresh')
+  await saveScreenshot('subscription-stale')
+  await user.setSubscription({ status: 'past_due' })
+  await updateSimulation({ isOnline: true })
   await waitForText(page, 'Your payment is past due')
   await saveScreenshot('subscription-past-due')
   await page.goto('/delete-account')
