@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from covewatch.bathymetry.contours import list_contours
 from covewatch.hazards.sync import DELTA_PAGE_SIZE
 from dev.providers.transport import FailureMode
 from tests.bathymetry.factories import write_soundings
@@ -135,6 +136,32 @@ async def test_chart_import_after_the_manifest_is_a_409(pro_client, lake, import
     response = await request_pack_data(pro_client, lake, chartVersion=manifest["chartVersion"])
 
     assert get_status_and_code(response) == (409, "offline_pack_changed")
+
+
+async def test_chart_import_during_the_provider_call_is_a_409(
+    pro_client, lake, chart, import_chart, tmp_path, monkeypatch
+):
+    async def replace_chart(_session, **_options):
+        await import_chart(write_soundings(tmp_path))
+
+    monkeypatch.setattr("covewatch.offline_packs.data.find_weather", replace_chart)
+
+    response = await request_pack_data(pro_client, lake, chartVersion=chart.version)
+
+    assert get_status_and_code(response) == (409, "offline_pack_changed")
+
+
+async def test_chart_import_after_the_version_check_keeps_the_contours(
+    pro_client, lake, chart, import_chart, tmp_path, monkeypatch
+):
+    async def list_contours_after_import(session, *, chart):
+        await import_chart(write_soundings(tmp_path))
+        return await list_contours(session, chart=chart)
+
+    expected_contours = (await fetch_pack_data(pro_client, lake))["contours"]
+    monkeypatch.setattr("covewatch.offline_packs.data.list_contours", list_contours_after_import)
+
+    assert (await fetch_pack_data(pro_client, lake, chartVersion=chart.version))["contours"] == expected_contours
 
 
 async def test_invalid_chart_version_names_its_field(pro_client, lake):

@@ -6,7 +6,6 @@ from typing import IO
 from pydantic_core import to_json
 
 from covewatch.bathymetry.contours import list_contours
-from covewatch.bathymetry.models import DepthChart
 from covewatch.bathymetry.service import find_public_chart, serialize_chart
 from covewatch.database import SessionFactory
 from covewatch.fishing.service import get_clarity, get_lake_fishing
@@ -35,12 +34,7 @@ async def write_pack_data(
     now: datetime,
 ) -> None:
     """Write `OfflinePackData`. Raise `OfflinePackChangedError` if `chart_version` is given and not current."""
-    async with session_factory() as session:
-        chart = await find_public_chart(session, lake_id=lake.id)
-    if chart_version not in (None, get_chart_version(chart)):
-        raise OfflinePackChangedError
-
-    await _write_base(file, session_factory, providers, lake, chart, now)
+    await _write_base(file, session_factory, providers, lake, chart_version, now)
     file.write(b',"hazards":')
     await write_full_delta(file, session_factory, lake_id=lake.id)
     file.write(b"}")
@@ -51,7 +45,7 @@ async def _write_base(
     session_factory: SessionFactory,
     providers: Providers,
     lake: Lake,
-    chart: DepthChart | None,
+    chart_version: int | None,
     now: datetime,
 ) -> None:
     """Write `OfflinePackBase` without its closing brace."""
@@ -59,6 +53,11 @@ async def _write_base(
         weather = await find_weather(session, providers=providers, lake=lake)
         fishing = await get_lake_fishing(session, providers=providers, lake=lake, is_pro=True, now=now)
     async with GEOMETRY_LOCK, session_factory.begin() as session:
+        # One snapshot, so that an import cannot delete the chart's contours after its version is checked.
+        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        chart = await find_public_chart(session, lake_id=lake.id)
+        if chart_version not in (None, get_chart_version(chart)):
+            raise OfflinePackChangedError
         base = OfflinePackBase(
             format_version=PACK_FORMAT_VERSION,
             assembled_at=now,
