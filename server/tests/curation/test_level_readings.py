@@ -4,10 +4,7 @@ import pytest
 
 from covewatch.levels.models import LakeLevelReading
 from tests.hazards.api import fetch_hazard
-from tests.helpers import (
-    count_rows,
-    get_status_and_field_names,
-)
+from tests.helpers import count_rows, get_status_and_field_names
 from tests.lakes.factories import create_lake
 from tests.levels.api import fetch_series_levels_ft
 from tests.levels.factories import create_reading

@@ -76,7 +76,7 @@ async def test_deletion_reaches_a_subscriber(websocket, author_client, hazard):
 
 
 async def test_rolled_back_change_sends_no_event(websocket, author_client, session, lake):
-    await reserve_revisions(session, lake_id=lake.id, count=50)
+    await reserve_revisions(session, lake_ids=[lake.id] * 50)
     await session.rollback()
 
     await report_hazard(author_client)

@@ -19,7 +19,7 @@ async def create_hazards(session, *, lake, count, **columns):
         "created_at": START_TIME,
         "updated_at": START_TIME,
     }
-    revisions = await reserve_revisions(session, lake_id=lake.id, count=count)
+    revisions = await reserve_revisions(session, lake_ids=[lake.id] * count)
     rows = [{"id": uuid4(), "revision": revision, **defaults, **columns} for revision in revisions]
     await session.execute(insert(Hazard), rows)
     await session.commit()

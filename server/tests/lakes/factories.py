@@ -3,7 +3,7 @@ from shapely import MultiPolygon, Polygon, box
 
 from covewatch.lakes.geometry import WGS84_ELLIPSOID, extract_polygons
 from covewatch.lakes.models import Lake
-from covewatch.lakes.shorelines import add_lake
+from covewatch.lakes.shorelines import store_shorelines
 
 LAKE_LAT = 45.0
 LAKE_LNG = -90.0
@@ -29,6 +29,6 @@ async def create_lake(session, *, lat=LAKE_LAT, lng=LAKE_LNG, shoreline=None, **
     """Commit a lake. Without `shoreline`, its water extends 0.01 degrees in each direction from `lat`, `lng`."""
     lake = Lake(**{"name": "Test Lake", "region": "Wisconsin", "time_zone": "America/Chicago", **columns})
     polygons = extract_polygons(shoreline or build_square(lat=lat, lng=lng))
-    await add_lake(session, lake=lake, shoreline=MultiPolygon(polygons))
+    await store_shorelines(session, shorelines_by_lake={lake: MultiPolygon(polygons)})
     await session.commit()
     return lake

@@ -18,13 +18,8 @@ from covewatch.hazards.models import Hazard, HazardTombstone
 from covewatch.lakes.models import Lake
 
 
-async def reserve_revisions(session: AsyncSession, *, lake_id: UUID, count: int) -> list[int]:
-    """Return `count` new revisions of a lake, one for each changed row."""
-    return await reserve_row_revisions(session, [lake_id] * count)
-
-
 async def reserve_revision(session: AsyncSession, *, lake_id: UUID) -> int:
-    (revision,) = await reserve_revisions(session, lake_id=lake_id, count=1)
+    (revision,) = await reserve_revisions(session, lake_ids=[lake_id])
     return revision
 
 
@@ -36,7 +31,7 @@ async def update_hazards(
     rows = (await session.execute(statement.with_for_update(key_share=True, of=Hazard))).all()
     if not rows:
         return
-    revisions = await reserve_row_revisions(session, [row.lake_id for row in rows])
+    revisions = await reserve_revisions(session, lake_ids=[row.lake_id for row in rows])
     changes = _build_table([row.id for row in rows], revisions, column_name="revision")
     await session.execute(
         update(Hazard)
@@ -50,7 +45,7 @@ async def record_hazard_changes(session: AsyncSession, *, hazards: Sequence[Haza
     """Write new or changed `hazards`, each with a new revision of its lake."""
     # Without autoflush, a hazard's changes and its revision are written in one UPDATE.
     with session.no_autoflush:
-        revisions = await reserve_row_revisions(session, [hazard.lake_id for hazard in hazards])
+        revisions = await reserve_revisions(session, lake_ids=[hazard.lake_id for hazard in hazards])
     for hazard, revision in zip(hazards, revisions, strict=True):
         hazard.revision = revision
         hazard.updated_at = now
@@ -64,7 +59,7 @@ async def record_hazard_change(session: AsyncSession, *, hazard: Hazard, now: da
 
 async def record_hazard_move(session: AsyncSession, *, hazard: Hazard, new_lake_id: UUID, now: datetime) -> None:
     old_lake_id = hazard.lake_id
-    old_lake_revision, new_lake_revision = await reserve_row_revisions(session, [old_lake_id, new_lake_id])
+    old_lake_revision, new_lake_revision = await reserve_revisions(session, lake_ids=[old_lake_id, new_lake_id])
     await session.execute(delete(HazardTombstone).filter_by(hazard_id=hazard.id, lake_id=new_lake_id))
     session.add(HazardTombstone(hazard_id=hazard.id, lake_id=old_lake_id, revision=old_lake_revision))
     hazard.lake_id = new_lake_id
@@ -78,7 +73,7 @@ async def record_hazard_deletion(session: AsyncSession, *, hazard: Hazard) -> No
     session.add(HazardTombstone(hazard_id=hazard.id, lake_id=hazard.lake_id, revision=revision))
 
 
-async def reserve_row_revisions(session: AsyncSession, lake_ids: Sequence[UUID]) -> list[int]:
+async def reserve_revisions(session: AsyncSession, *, lake_ids: Sequence[UUID]) -> list[int]:
     """Return a new revision for each item of `lake_ids`, and notify the lakes' subscribers on commit."""
     counts_by_lake_id = Counter(lake_ids)
     counts = _build_table(list(counts_by_lake_id), list(counts_by_lake_id.values()), column_name="row_count")

@@ -13,7 +13,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from covewatch.hazards.models import Hazard, HazardTombstone
-from covewatch.hazards.revisions import reserve_row_revisions
+from covewatch.hazards.revisions import reserve_revisions
 from covewatch.hazards.types import HazardType
 from covewatch.imports.features import Feature, FeatureSet
 from covewatch.imports.hazard_records import HazardRecord, build_hazard_record, select_hazard_fields
@@ -167,7 +167,7 @@ def _apply_record(row: HazardRow, record: HazardRecord, source: str) -> HazardRo
 
 
 async def _upsert_rows(session: AsyncSession, rows: list[HazardRow], now: datetime) -> None:
-    revisions = await reserve_row_revisions(session, [row.lake_id for row in rows])
+    revisions = await reserve_revisions(session, lake_ids=[row.lake_id for row in rows])
     values = [
         row._asdict() | {"revision": revision, "created_at": now, "updated_at": now}
         for row, revision in zip(rows, revisions, strict=True)

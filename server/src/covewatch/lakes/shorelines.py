@@ -14,10 +14,6 @@ from covewatch.lakes.models import WGS84_SRID, Lake, LakeBoundary, LakeSubdivisi
 MAX_SUBDIVISION_VERTEX_COUNT = 64
 
 
-async def add_lake(session: AsyncSession, *, lake: Lake, shoreline: MultiPolygon) -> None:
-    await store_shorelines(session, shorelines_by_lake={lake: shoreline})
-
-
 async def store_shorelines(session: AsyncSession, *, shorelines_by_lake: Mapping[Lake, MultiPolygon]) -> None:
     """Insert each new lake, and replace the shoreline of each stored one. A shoreline must be valid and in WGS 84."""
     if not shorelines_by_lake:
