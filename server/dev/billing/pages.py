@@ -1,4 +1,4 @@
-"""Fake checkout and manage pages. They follow the contract in `docs/billing.md`."""
+"""Fake checkout and manage pages. They follow the contract in `docs/providers.md`."""
 
 from collections.abc import Mapping
 from http import HTTPStatus

@@ -1,4 +1,4 @@
-"""Signs events as `docs/billing.md` specifies, without the server's own signing code."""
+"""Signs events as `docs/providers.md` specifies, without the server's own signing code."""
 
 import hmac
 import json

@@ -1,4 +1,4 @@
-"""Authenticates billing events. `docs/billing.md` specifies the scheme."""
+"""Authenticates billing events. `docs/providers.md` specifies the scheme."""
 
 import hmac
 import re
