@@ -1,4 +1,5 @@
 import type { PendingAction } from '@domain/entities/PendingAction'
+import { createCatchDraftStore, createHazardDraftStore } from '@stores/draftStore'
 import { createPendingActionStore } from '@stores/pendingActionStore'
 import { createSessionStore } from '@stores/sessionStore'
 import uniqueId from 'lodash/uniqueId'
@@ -22,9 +23,11 @@ export function buildQueueDependencies({ actions = new Array<PendingAction>(), i
   sessionRepository.saveSession({ token: 'token-1', user: buildUser() })
 
   return {
+    catchDraftRepository: createCatchDraftStore(storage, jest.fn()),
     connectivity: createFakeConnectivity(isOnline),
     createUuid: () => uniqueId('action-'),
     errorReporter: { captureError: jest.fn() },
+    hazardDraftRepository: createHazardDraftStore(storage, jest.fn()),
     listActions: () => pendingActionRepository.listActions(USER_ID),
     now: () => NOW,
     pendingActionRepository,

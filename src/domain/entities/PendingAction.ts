@@ -66,21 +66,9 @@ export function isFuelAction(action: PendingAction): action is PendingAction<Fue
   return action.kind === 'createFuelReport' || action.kind === 'flagFuelReport'
 }
 
-/** Returns the request that deletes the record which `action` creates, or null when it creates no deletable record. */
-export function getUndoRequest({ kind, recordId }: PendingAction): ActionRequest | null {
-  switch (kind) {
-    case 'createCatch':
-      return { kind: 'deleteCatch', payload: null, recordId }
-    case 'createHazard':
-      return { kind: 'deleteHazard', payload: null, recordId }
-    default:
-      return null
-  }
-}
-
 /** False for a fuel report, which has no later actions to hold back or cancel. */
 export function isCreateAction(action: PendingAction): boolean {
-  return getUndoRequest(action) !== null
+  return action.kind === 'createCatch' || action.kind === 'createHazard'
 }
 
 /** A failed action is shown as "Not uploaded" and is not retried on a timer. */

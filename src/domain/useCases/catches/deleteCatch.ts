@@ -4,7 +4,7 @@ import { removeDrafts } from '../drafts/removeDrafts'
 import type { QueueWriteDependencies } from '../queue/enqueueActions'
 import { enqueueDeletion } from '../queue/enqueueDeletion'
 
-type DeleteCatchDependencies = QueueWriteDependencies & { catchDraftRepository: DraftRepository<CatchDraft> }
+export type DeleteCatchDependencies = QueueWriteDependencies & { catchDraftRepository: DraftRepository<CatchDraft> }
 
 export function deleteCatch(dependencies: DeleteCatchDependencies, userId: string, catchId: string): void {
   enqueueDeletion(dependencies, userId, { kind: 'deleteCatch', payload: null, recordId: catchId })

@@ -4,7 +4,7 @@ import { removeDrafts } from '../drafts/removeDrafts'
 import type { QueueWriteDependencies } from '../queue/enqueueActions'
 import { enqueueDeletion } from '../queue/enqueueDeletion'
 
-type DeleteHazardDependencies = QueueWriteDependencies & { hazardDraftRepository: DraftRepository<HazardDraft> }
+export type DeleteHazardDependencies = QueueWriteDependencies & { hazardDraftRepository: DraftRepository<HazardDraft> }
 
 export function deleteHazard(dependencies: DeleteHazardDependencies, userId: string, hazardId: string): void {
   enqueueDeletion(dependencies, userId, { kind: 'deleteHazard', payload: null, recordId: hazardId })
