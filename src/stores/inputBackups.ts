@@ -15,6 +15,11 @@ export function removeInputBackups(storage: KeyValueStorage): void {
   }
 }
 
+/** The stored text of every user's queue and drafts, and of their backups. */
+export function listInputTexts(storage: KeyValueStorage): string[] {
+  return USER_INPUT_KEYS.flatMap(key => [key, ...listBackupKeys(storage, key)]).map(key => storage.getString(key) ?? '')
+}
+
 function listBackupKeys(storage: KeyValueStorage, key: UserInputKey): string[] {
   const backupKeys: string[] = []
   while (storage.getString(getBackupKey(key, backupKeys.length)) !== undefined) {

@@ -49,6 +49,7 @@ export type AppDependencies = AppServices &
     api: ApiClient
     billing: Billing
     clearPrivateCaches: () => void
+    deleteUnusedPhotos: () => void
     packApi: PackApi
     packReader: PackReader
     queryClient: QueryClient

@@ -24,7 +24,7 @@ describe('acceptance check 4: free fish ID limit', () => {
     await user.spendFishIds(3)
     const callCount = await backend.countIdentifierCalls()
     await openFishId({ user })
-    await screen.findByText(/^0 of 3 left/)
+    await screen.findByText('0 of 3 left this month')
 
     await submitPhoto()
 
@@ -79,6 +79,17 @@ describe('Fish ID', () => {
     expect(await screen.findByLabelText('Photo to identify')).toBeOnTheScreen()
   })
 
+  it('deletes an unsubmitted photo after the app is killed', async () => {
+    const { testContext } = await openFishId()
+    await pressButton('Take a photo')
+    await screen.findByLabelText('Photo to identify')
+
+    await testContext.restartApp('/fish-id')
+    await screen.findByText('What did you catch?')
+
+    expect(testContext.listStoredValues()).not.toContain(TEST_PHOTO_URI)
+  })
+
   it('reopens a recent ID', async () => {
     const user = await backend.createUser()
     await user.identifyFish()
@@ -98,7 +109,7 @@ describe('Fish ID', () => {
     await backend.setIdentifier('none')
     await pressButton('Try again')
 
-    expect(await screen.findByText(/^2 of 3 left/)).toBeOnTheScreen()
+    expect(await screen.findByText('2 of 3 left this month')).toBeOnTheScreen()
   })
 
   it('does not call the identifier again for a retry after a lost response', async () => {

@@ -9,6 +9,7 @@ import { sendAction } from '@infrastructure/api/sendAction'
 import { createPackReader } from '@infrastructure/files/createPackReader'
 import { removeInputBackups } from '@stores/inputBackups'
 import { createStores } from './createStores'
+import { deleteUnusedPhotos } from './deleteUnusedPhotos'
 
 /** Builds the stores and clients on the services that the entry point chose. */
 export function createAppDependencies(services: AppServices): AppDependencies {
@@ -19,6 +20,7 @@ export function createAppDependencies(services: AppServices): AppDependencies {
   const packReader = createPackReader(services.packStorage, errorReporter)
   const queryClient = createTanStackQueryClient(connectivity, errorReporter)
   seedQueriesFromPacks({ offlineLakeRepository, packReader, queryClient })
+  deleteUnusedPhotos(services)
 
   return {
     ...services,
@@ -31,6 +33,7 @@ export function createAppDependencies(services: AppServices): AppDependencies {
       catchRepository.clearCatches()
       services.clearFileCaches().catch(errorReporter.captureError)
     },
+    deleteUnusedPhotos: () => deleteUnusedPhotos(services),
     packApi: createPackApi({ ...services, sessionRepository }),
     packReader,
     queryClient,

@@ -14,6 +14,12 @@ export function createFileSystemPhotoStorage(createUuid: () => string): PhotoSto
 
     getPhotoUri: photoPath => getFile(photoPath).uri,
 
+    listPhotoPaths: () => {
+      const directory = new Directory(Paths.document, PHOTO_DIRECTORY)
+
+      return directory.exists ? directory.list().map(({ name }) => `${PHOTO_DIRECTORY}/${name}`) : []
+    },
+
     // expo/fetch builds the multipart part from the File's `name`, `type` and `bytes()`.
     readPhoto: async photoPath => {
       const file = getFile(photoPath)

@@ -8,6 +8,7 @@ import type { SignOutDependencies } from './signOut'
 type DeleteAccountDependencies = QueueWriteDependencies &
   SignOutDependencies & {
     catchDraftRepository: DraftRepository<CatchDraft>
+    deleteUnusedPhotos: () => void
     hazardDraftRepository: DraftRepository<HazardDraft>
     /** Removes the copies of unreadable queues and drafts. Their owner is unknown, and they can hold positions. */
     removeInputBackups: () => void
@@ -20,5 +21,6 @@ export async function deleteAccount(dependencies: DeleteAccountDependencies, use
   removeDrafts(dependencies, userId, dependencies.catchDraftRepository, draft => draft.userId === userId)
   removeDrafts(dependencies, userId, dependencies.hazardDraftRepository, draft => draft.userId === userId)
   dependencies.removeInputBackups()
+  dependencies.deleteUnusedPhotos()
   await dependencies.sessionRepository.clearSession().finally(dependencies.clearPrivateCaches)
 }

@@ -75,6 +75,7 @@ export function createQueueSimulation() {
       photoStorage: {
         deletePhoto: path => photoPaths.delete(path),
         getPhotoUri: jest.fn(),
+        listPhotoPaths: () => [...photoPaths],
         readPhoto: async path => (photoPaths.has(path) ? new Blob([path]) : null),
         savePhoto: jest.fn()
       },

@@ -11,6 +11,16 @@ function createTemporaryFile(content: string): File {
   return file
 }
 
+it('lists no photo before the first is saved', () => {
+  expect(photoStorage.listPhotoPaths()).toEqual([])
+})
+
+it('lists a photo under the path that savePhoto returned', async () => {
+  const photoPath = await photoStorage.savePhoto(createTemporaryFile('jpeg').uri)
+
+  expect(photoStorage.listPhotoPaths()).toContain(photoPath)
+})
+
 it('returns a path relative to the documents directory', async () => {
   await expect(photoStorage.savePhoto(createTemporaryFile('jpeg').uri)).resolves.toMatch(/^photos\/\d+\.jpg$/)
 })
