@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { LAND_POSITION, LOON_POND_POSITION } from '../../dev/demoPositions'
 import {
   attachPhoto,
+  enterText,
   getNearbyList,
   pressButton,
   signIn,
@@ -50,6 +51,24 @@ describe('acceptance check 7: offline report', () => {
 
     expect(testContext.countRequests('POST /v1/hazards')).toBe(1)
     expect(await user.listOwnHazards()).toMatchObject([ROCK_WITH_PHOTO])
+  })
+})
+
+describe('an edit of a pending report', () => {
+  it('shows the photo that was uploaded before the edit is restored', async () => {
+    const { testContext } = await reportWithPhotoOffline()
+    await (await findMap('hazard-map')).pressMarker(/^Rock pin/)
+    await pressButton('Edit')
+    await enterText('Note', 'Sandbar')
+    await testContext.restartApp()
+    await testContext.updateSimulation({ isOnline: true })
+    await screen.findByLabelText('Rock pin, Active')
+
+    await pressButton('Finish')
+
+    expect(await screen.findByLabelText('Attached photo')).toHaveProp('source', [
+      expect.objectContaining({ uri: expect.stringMatching(/^http/) })
+    ])
   })
 })
 

@@ -2,8 +2,7 @@ import { getCatchPhoto, type LocalCatch } from '@domain/entities/Catch'
 import { getCatchChanges, type CatchDraft, type CatchSubmission } from '@domain/entities/CatchDraft'
 import type { FishIdReference } from '@domain/entities/FishId'
 import type { CatchRequest } from '@domain/entities/PendingAction'
-import type { Photo } from '@domain/entities/Photo'
-import isEqual from 'lodash/isEqual'
+import { resolveFormPhoto, type Photo } from '@domain/entities/Photo'
 import type { QueueWriteDependencies } from '../queue/enqueueActions'
 import { enqueueCreation, enqueueEdit, listRecordActions } from '../queue/enqueueSubmission'
 
@@ -43,8 +42,7 @@ function editCatch(
   const createAction = actions.find(action => action.kind === 'createCatch')
   const pendingChanges = actions.find(action => action.kind === 'updateCatch')?.payload.changes
   const changes = { ...pendingChanges, ...(savedValues ? getCatchChanges(savedValues, fields) : fields) }
-  // A pending photo can finish uploading while the form is open, which deletes its local file.
-  const photo = isEqual(submittedPhoto, savedValues?.photo) ? currentPhoto : submittedPhoto
+  const photo = resolveFormPhoto(submittedPhoto, { currentPhoto, savedPhoto: savedValues?.photo })
 
   enqueueEdit(dependencies, userId, {
     createRequest: createAction && buildCreateRequest(recordId, { fields, photo }, createAction.payload.fishId),

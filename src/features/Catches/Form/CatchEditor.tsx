@@ -29,7 +29,7 @@ const MEASUREMENT_FIELDS = [
 type CatchEditorProps = { draft: CatchDraft }
 
 export function CatchEditor({ draft }: CatchEditorProps): ReactNode {
-  const { closeForm, control, guard, otherCatchCount, submitForm } = useCatchForm(draft)
+  const { closeForm, control, displayedPhoto, guard, otherCatchCount, submitForm } = useCatchForm(draft)
   const note = useWatch({ control, name: 'note' })
   const isNew = draft.savedValues === null
 
@@ -45,7 +45,7 @@ export function CatchEditor({ draft }: CatchEditorProps): ReactNode {
         footerBackground="surface"
       >
         {isNew && <CatchLimitBanner catchCount={otherCatchCount} />}
-        <CatchPhotoField control={control} />
+        <CatchPhotoField control={control} displayedPhoto={displayedPhoto} />
         <SpeciesField control={control} />
         <View style={styles.measurements}>
           {MEASUREMENT_FIELDS.map(({ accessibilityLabel, label, name, unit }) => (

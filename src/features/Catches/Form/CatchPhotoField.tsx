@@ -3,6 +3,7 @@ import { PhotoField } from '@components/Photos/PhotoField'
 import { PhotoImage } from '@components/Photos/PhotoImage'
 import { Badge } from '@components/States/Badge'
 import { RADIUS, SPACING } from '@constants/theme'
+import type { Photo } from '@domain/entities/Photo'
 import { useTheme } from '@hooks/useTheme'
 import Camera from 'lucide-react-native/icons/camera'
 import type { ReactNode } from 'react'
@@ -11,18 +12,18 @@ import { StyleSheet, View } from 'react-native'
 import { WaterBackground } from '../WaterBackground'
 import type { CatchFormControl } from './useCatchForm'
 
-type CatchPhotoFieldProps = { control: CatchFormControl }
+type CatchPhotoFieldProps = { control: CatchFormControl; displayedPhoto: Photo | null }
 
-export function CatchPhotoField({ control }: CatchPhotoFieldProps): ReactNode {
+export function CatchPhotoField({ control, displayedPhoto }: CatchPhotoFieldProps): ReactNode {
   const { colors } = useTheme()
   const { field: photoField } = useController({ control, name: 'photo' })
   const { field: isPickingField } = useController({ control, name: 'isPickingPhoto' })
 
   return (
     <PhotoField isPickingField={isPickingField} photoField={photoField}>
-      {photoField.value ? (
+      {displayedPhoto ? (
         <>
-          <PhotoImage label="Attached photo" photo={photoField.value} style={styles.photo} />
+          <PhotoImage label="Attached photo" photo={displayedPhoto} style={styles.photo} />
           <View style={styles.badge}>
             <Badge icon={Camera} label="Change" tone="info" />
           </View>

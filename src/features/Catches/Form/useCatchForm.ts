@@ -1,4 +1,4 @@
-import { isCatchLimitReached } from '@domain/entities/Catch'
+import { getCatchPhoto, isCatchLimitReached } from '@domain/entities/Catch'
 import {
   buildCatchFormSchema,
   hasUnsavedInput,
@@ -6,6 +6,7 @@ import {
   type CatchFormValues,
   type CatchSubmission
 } from '@domain/entities/CatchDraft'
+import { resolveFormPhoto, type Photo } from '@domain/entities/Photo'
 import { saveCatch } from '@domain/useCases/catches/saveCatch'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useDependencies } from '@hooks/useDependencies'
@@ -23,6 +24,7 @@ export type CatchFormControl = Control<CatchFormValues, unknown, CatchSubmission
 type CatchForm = {
   closeForm: () => void
   control: CatchFormControl
+  displayedPhoto: Photo | null
   guard: DiscardGuard
   /** The size of the log without this catch. */
   otherCatchCount: number
@@ -51,6 +53,11 @@ export function useCatchForm(draft: CatchDraft): CatchForm {
     subscribe
   })
   const otherCatchCount = catches.filter(({ id }) => id !== draft.id).length
+  const currentCatch = catches.find(({ id }) => id === draft.id)
+  const formPhoto = useWatch({ control, name: 'photo' })
+  const displayedPhoto = currentCatch
+    ? resolveFormPhoto(formPhoto, { currentPhoto: getCatchPhoto(currentCatch), savedPhoto: draft.savedValues?.photo })
+    : formPhoto
 
   function closeForm(): void {
     storedDraft.removeDraft()
@@ -71,5 +78,12 @@ export function useCatchForm(draft: CatchDraft): CatchForm {
     }
   }
 
-  return { closeForm, control, guard, otherCatchCount, submitForm: () => handleSubmit(saveSubmission)() }
+  return {
+    closeForm,
+    control,
+    displayedPhoto,
+    guard,
+    otherCatchCount,
+    submitForm: () => handleSubmit(saveSubmission)()
+  }
 }

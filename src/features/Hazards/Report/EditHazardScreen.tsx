@@ -1,6 +1,7 @@
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { DiscardSheet } from '@components/Sheets/DiscardSheet'
+import { getHazardPhoto, type LocalHazard } from '@domain/entities/Hazard'
 import {
   createHazardEditDraft,
   hasUnsavedChanges,
@@ -8,6 +9,7 @@ import {
   type HazardFormValues,
   type HazardSubmission
 } from '@domain/entities/HazardDraft'
+import { resolveFormPhoto } from '@domain/entities/Photo'
 import { editHazard } from '@domain/useCases/hazards/editHazard'
 import { NotFoundScreen } from '@features/Shell/NotFoundScreen'
 import { useDependencies } from '@hooks/useDependencies'
@@ -39,12 +41,16 @@ export function EditHazardScreen({ hazardId }: EditHazardScreenProps): ReactNode
     return <MissingHazardScreen detailQuery={detailQuery} />
   }
 
-  return user && draft.userId === user.id ? <HazardEditor draft={draft} userId={user.id} /> : <NotFoundScreen />
+  return user && draft.userId === user.id ? (
+    <HazardEditor draft={draft} hazard={hazard} userId={user.id} />
+  ) : (
+    <NotFoundScreen />
+  )
 }
 
-type HazardEditorProps = { draft: HazardDraft; userId: string }
+type HazardEditorProps = { draft: HazardDraft; hazard: LocalHazard | undefined; userId: string }
 
-function HazardEditor({ draft, userId }: HazardEditorProps): ReactNode {
+function HazardEditor({ draft, hazard, userId }: HazardEditorProps): ReactNode {
   const dependencies = useDependencies()
   const { saveWithToast } = useToast()
   const form = useHazardForm(draft.values)
@@ -57,6 +63,10 @@ function HazardEditor({ draft, userId }: HazardEditorProps): ReactNode {
     shouldStore: hasUnsavedChanges,
     subscribe: form.subscribe
   })
+  const formPhoto = useWatch({ control: form.control, name: 'photo' })
+  const displayedPhoto = hazard
+    ? resolveFormPhoto(formPhoto, { currentPhoto: getHazardPhoto(hazard), savedPhoto: draft.savedValues?.photo })
+    : formPhoto
 
   function closeForm(): void {
     storedDraft.removeDraft()
@@ -72,7 +82,13 @@ function HazardEditor({ draft, userId }: HazardEditorProps): ReactNode {
   return (
     <Screen background="surface">
       <ScreenHeader isModal title="Edit report" />
-      <HazardForm form={form} hazardId={draft.id} onSubmit={saveChanges} submitLabel="Save changes" />
+      <HazardForm
+        displayedPhoto={displayedPhoto}
+        form={form}
+        hazardId={draft.id}
+        onSubmit={saveChanges}
+        submitLabel="Save changes"
+      />
       <DiscardSheet guard={guard} message="Your report will stay as it was." onDiscard={closeForm} />
     </Screen>
   )

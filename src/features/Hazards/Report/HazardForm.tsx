@@ -3,6 +3,7 @@ import { ScrollBody } from '@components/Layout/ScrollBody'
 import { SafetyNote } from '@components/SafetyNote'
 import { SPACING } from '@constants/theme'
 import type { HazardSubmission } from '@domain/entities/HazardDraft'
+import type { Photo } from '@domain/entities/Photo'
 import { findLakeAtPosition } from '@domain/useCases/lakes/findLakeAtPosition'
 import { useDependencies } from '@hooks/useDependencies'
 import type { ReactNode } from 'react'
@@ -17,6 +18,7 @@ import { TypeField } from './TypeField'
 import type { HazardFormHandle } from './useHazardForm'
 
 type HazardFormProps = {
+  displayedPhoto: Photo | null
   form: HazardFormHandle
   hazardId: string
   /** The position was marked underway. */
@@ -25,7 +27,14 @@ type HazardFormProps = {
   submitLabel: string
 }
 
-export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: HazardFormProps): ReactNode {
+export function HazardForm({
+  displayedPhoto,
+  form,
+  hazardId,
+  isMarked,
+  onSubmit,
+  submitLabel
+}: HazardFormProps): ReactNode {
   const dependencies = useDependencies()
   const { control } = form
   const positionSource = useWatch({ control, name: 'positionSource' })
@@ -59,7 +68,7 @@ export function HazardForm({ form, hazardId, isMarked, onSubmit, submitLabel }: 
           <View style={styles.note}>
             <NoteField control={control} />
           </View>
-          <HazardPhotoField control={control} />
+          <HazardPhotoField control={control} displayedPhoto={displayedPhoto} />
         </View>
         <DepthField control={control} />
         <View style={styles.safetyNote}>

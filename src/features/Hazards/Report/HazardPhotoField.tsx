@@ -2,6 +2,7 @@ import { AppText } from '@components/AppText'
 import { PhotoField } from '@components/Photos/PhotoField'
 import { PhotoImage } from '@components/Photos/PhotoImage'
 import { RADIUS, SPACING, type Theme } from '@constants/theme'
+import type { Photo } from '@domain/entities/Photo'
 import { useStyles, useTheme } from '@hooks/useTheme'
 import Camera from 'lucide-react-native/icons/camera'
 import type { ReactNode } from 'react'
@@ -9,9 +10,9 @@ import { useController } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import type { HazardFormControl } from './useHazardForm'
 
-type HazardPhotoFieldProps = { control: HazardFormControl }
+type HazardPhotoFieldProps = { control: HazardFormControl; displayedPhoto: Photo | null }
 
-export function HazardPhotoField({ control }: HazardPhotoFieldProps): ReactNode {
+export function HazardPhotoField({ control, displayedPhoto }: HazardPhotoFieldProps): ReactNode {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
   const { field: photoField } = useController({ control, name: 'photo' })
@@ -19,8 +20,8 @@ export function HazardPhotoField({ control }: HazardPhotoFieldProps): ReactNode 
 
   return (
     <PhotoField isPickingField={isPickingField} photoField={photoField}>
-      {photoField.value ? (
-        <PhotoImage label="Attached photo" photo={photoField.value} style={styles.tile} />
+      {displayedPhoto ? (
+        <PhotoImage label="Attached photo" photo={displayedPhoto} style={styles.tile} />
       ) : (
         <View style={[styles.tile, styles.emptyTile]}>
           <Camera color={colors.primary} size={26} />

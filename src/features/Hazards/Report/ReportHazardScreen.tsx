@@ -40,6 +40,7 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
   const { saveWithToast } = useToast()
   const form = useHazardForm(draft.values)
   const hasInput = useWatch({ compute: hasUserInput, control: form.control })
+  const photo = useWatch({ control: form.control, name: 'photo' })
   const guard = useDiscardGuard(hasInput && !draft.isMarked)
   const [duplicate, setDuplicate] = useState<{ hazard: LocalHazard; submission: HazardSubmission }>()
   const { hazardDraftRepository } = dependencies
@@ -50,10 +51,10 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
     () =>
       navigation.addListener('beforeRemove', () => {
         if (!draft.isMarked && !hasInput) {
-          hazardDraftRepository.removeDraft(draft.id)
+          storedDraft.removeDraft()
         }
       }),
-    [draft, hasInput, hazardDraftRepository, navigation]
+    [draft, hasInput, navigation, storedDraft]
   )
 
   function closeDraft(nextHref?: Href): void {
@@ -84,6 +85,7 @@ function DraftEditor({ draft }: DraftEditorProps): ReactNode {
     <Screen background="surface">
       <ScreenHeader isModal title="Report a hazard" />
       <HazardForm
+        displayedPhoto={photo}
         form={form}
         hazardId={draft.id}
         isMarked={draft.isMarked}
