@@ -1,14 +1,14 @@
 import { DARK_THEME, SPACING } from '@constants/theme'
 import type { Photo } from '@domain/entities/Photo'
 import { ThemeContext } from '@hooks/useTheme'
-import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import X from 'lucide-react-native/icons/x'
 import { useState, type ReactNode } from 'react'
-import { Modal, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '../Buttons/IconButton'
 import { Touchable } from '../Buttons/Touchable'
+import { ScreenModal } from '../Sheets/ScreenModal'
 import { PhotoImage } from './PhotoImage'
 
 type ExpandablePhotoProps = {
@@ -22,7 +22,6 @@ type ExpandablePhotoProps = {
 
 export function ExpandablePhoto({ fallback, label, photo, style, thumbnail }: ExpandablePhotoProps): ReactNode {
   const insets = useSafeAreaInsets()
-  const isFocused = useIsFocused()
   const [isExpanded, setIsExpanded] = useState(false)
 
   return (
@@ -31,13 +30,7 @@ export function ExpandablePhoto({ fallback, label, photo, style, thumbnail }: Ex
         <PhotoImage fallback={fallback} label={label} photo={thumbnail ?? photo} style={style} />
       </Touchable>
       {isExpanded && (
-        <Modal
-          animationType="fade"
-          navigationBarTranslucent
-          onRequestClose={() => setIsExpanded(false)}
-          statusBarTranslucent
-          visible={isFocused}
-        >
+        <ScreenModal onClose={() => setIsExpanded(false)}>
           <ThemeContext value={DARK_THEME}>
             <StatusBar style="light" />
             <PhotoImage
@@ -55,7 +48,7 @@ export function ExpandablePhoto({ fallback, label, photo, style, thumbnail }: Ex
               style={[styles.closeButton, { top: insets.top + SPACING.sm }]}
             />
           </ThemeContext>
-        </Modal>
+        </ScreenModal>
       )}
     </>
   )

@@ -4,10 +4,13 @@ import { useDependencies } from '@hooks/useDependencies'
 import { useIsOnline } from '@hooks/useIsOnline'
 import { useStyles, useTheme } from '@hooks/useTheme'
 import { Image } from 'expo-image'
+import isEqual from 'lodash/isEqual'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { useStore } from 'zustand'
+
+type LoadAttempt = { isOnline: boolean; token: string | null; uri: string }
 
 type PhotoImageProps = {
   contentFit?: 'cover' | 'contain'
@@ -24,17 +27,18 @@ export function PhotoImage({ contentFit = 'cover', fallback, label, photo, style
   const styles = useStyles(buildStyles)
   const token = useStore(sessionRepository, state => state.token)
   const isOnline = useIsOnline()
-  const [failedAttempt, setFailedAttempt] = useState<{ isOnline: boolean; uri: string }>()
+  const [failedAttempt, setFailedAttempt] = useState<LoadAttempt>()
 
   const uri = photo.kind === 'local' ? photoStorage.getPhotoUri(photo.path) : apiUrl + photo.url
   const isPrivate = photo.kind === 'uploaded' && photo.isPrivate
+  const attempt = { isOnline, token, uri }
 
-  // A change of connectivity loads the image again.
-  if (failedAttempt?.uri === uri && failedAttempt.isOnline === isOnline) {
+  // A change of connectivity or a sign-in loads the image again.
+  if (isEqual(attempt, failedAttempt)) {
     return fallback ? (
       <PhotoImage contentFit={contentFit} label={label} photo={fallback} style={style} />
     ) : (
-      <View accessible aria-label="Photo unavailable" role="img" style={[styles.frame, style]}>
+      <View accessible aria-label="Photo unavailable" role="img" style={[styles.frame, styles.unavailable, style]}>
         <ImageOff color={colors.textMuted} size={24} />
       </View>
     )
@@ -47,7 +51,7 @@ export function PhotoImage({ contentFit = 'cover', fallback, label, photo, style
         accessible
         cachePolicy="memory-disk"
         contentFit={contentFit}
-        onError={() => setFailedAttempt({ isOnline, uri })}
+        onError={() => setFailedAttempt(attempt)}
         recyclingKey={uri}
         source={{ headers: isPrivate && token ? { Authorization: `Bearer ${token}` } : undefined, uri }}
         style={StyleSheet.absoluteFill}
@@ -64,5 +68,6 @@ const buildStyles = ({ colors }: Theme) =>
       borderRadius: RADIUS.control,
       justifyContent: 'center',
       overflow: 'hidden'
-    }
+    },
+    unavailable: { backgroundColor: colors.border }
   })
