@@ -32,8 +32,9 @@ async function createAngler(backend: TestBackend) {
   return user
 }
 
-test('catch log', async ({ backend, openApp, page, saveScreenshot }) => {
-  await openApp({ url: '/catches', user: await createAngler(backend) })
+test('catch log', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  const user = await createAngler(backend)
+  await openApp({ url: '/catches', user })
 
   await page.getByRole('img', { name: 'Photo' }).nth(1).waitFor()
   await saveScreenshot('catches')
@@ -55,6 +56,17 @@ test('catch log', async ({ backend, openApp, page, saveScreenshot }) => {
   await pressButton(page, 'Edit')
   await waitForText(page, 'Edit catch')
   await saveScreenshot('catch-edit')
+  await pressButton(page, 'Close')
+  await pressButton(page, 'Back')
+  await waitForText(page, 'Personal bests')
+  await pressButton(page, 'Back')
+  await updateSimulation({ isOnline: false })
+  await user.api.DELETE('/v1/auth/sessions/current')
+  await updateSimulation({ isOnline: true })
+  await waitForText(page, 'Your session has ended')
+  await pressButton(page, 'Close')
+  await waitForText(page, 'You’ve been signed out')
+  await saveScreenshot('catches-expired')
 })
 
 test('catch form', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {

@@ -1,10 +1,27 @@
+import type { FishId } from '@domain/entities/FishId'
+import type { Route } from '@playwright/test'
 import { pressButton, waitForText } from './support/actions'
 import { chooseFishPhoto, drawFishPhoto } from './support/fishPhoto'
 import { test } from './support/fixtures'
 
+/** Halves the confidences of the oldest fish ID in a list response. */
+async function lowerOldestConfidence(route: Route): Promise<void> {
+  const response = await route.fetch()
+  const { items, ...fishIdPage }: { items: FishId[] } = await response.json()
+  const oldestItems = items.slice(-1).map(fishId => ({
+    ...fishId,
+    alternatives: fishId.alternatives.map(candidate => ({ ...candidate, confidence: candidate.confidence / 2 })),
+    confidence: fishId.confidence / 2
+  }))
+  await route.fulfill({ json: { ...fishIdPage, items: [...items.slice(0, -1), ...oldestItems] }, response })
+}
+
 test('fish ID', async ({ backend, openApp, page, saveScreenshot }) => {
   const user = await backend.createUser()
   await user.spendFishIds(2, await drawFishPhoto())
+  await page.route('**/v1/fish-ids', route =>
+    route.request().method() === 'GET' ? lowerOldestConfidence(route) : route.fallback()
+  )
   await openApp({ url: '/fish-id', user })
 
   await page.getByRole('img', { name: 'Photo' }).first().waitFor()
@@ -26,6 +43,13 @@ test('fish ID', async ({ backend, openApp, page, saveScreenshot }) => {
   await pressButton(page, /Largemouth bass/)
   await page.getByRole('img', { name: 'Identified photo' }).waitFor()
   await saveScreenshot('fish-id-recent')
+  await pressButton(page, 'Back')
+  await page
+    .getByRole('button', { name: /Largemouth bass/ })
+    .last()
+    .click()
+  await waitForText(page, 'Best guess, not a sure match')
+  await saveScreenshot('fish-id-low-confidence')
 })
 
 test('fish ID without a result', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {

@@ -1,10 +1,12 @@
 import type { Route } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
+import { HERON_RESERVOIR_POSITION } from '../../dev/demoPositions'
 import type { TestBackend } from '../support/createTestBackend'
 import { voteAsNewUsers } from '../support/voteAsNewUsers'
 import { pressButton, waitForText } from './support/actions'
 import { expireToast } from './support/expireToast'
 import { test } from './support/fixtures'
+import { markHazardImported } from './support/markHazardImported'
 
 async function reportStump(backend: TestBackend, ageHours = 200) {
   const author = await backend.createUser()
@@ -71,7 +73,17 @@ test('hazard detail under review', async ({ backend, openApp, page, saveScreensh
   await saveScreenshot('hazard-under-review')
 })
 
-test('hazard detail while loading, failed and removed', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
+test('hazard detail while loading, failed, removed and imported', async ({
+  backend,
+  openApp,
+  page,
+  saveScreenshot,
+  testServer,
+  updateSimulation
+}) => {
+  const author = await backend.createUser()
+  const { id } = await author.reportHazard({ ...HERON_RESERVOIR_POSITION, note: 'Submerged bridge pier.' })
+  await markHazardImported(testServer.databaseName, id, 'State lake survey')
   const interceptedRoute = new Promise<Route>(resolve => void page.route('**/v1/hazards/*', resolve, { times: 1 }))
   await openApp({ url: `/hazards/${randomUUID()}` })
 
@@ -84,4 +96,9 @@ test('hazard detail while loading, failed and removed', async ({ openApp, page, 
   await updateSimulation({ isOnline: true })
   await waitForText(page, 'no longer on the map')
   await saveScreenshot('hazard-missing')
+  await pressButton(page, 'Open the map')
+  await pressButton(page, /From State lake survey/)
+  await waitForText(page, 'Source: State lake survey')
+  await page.getByText('Source: State lake survey').scrollIntoViewIfNeeded()
+  await saveScreenshot('hazard-imported')
 })

@@ -89,7 +89,8 @@ test('report made offline', async ({ backend, openApp, page, saveScreenshot, upd
 
 test('report that the server refused', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
   await page.clock.install()
-  await openApp({ isOnline: false, position: LAND_POSITION, user: await backend.createUser() })
+  const user = await backend.createUser()
+  await openApp({ isOnline: false, position: LAND_POSITION, user })
   await waitForText(page, 'aren’t saved on your phone')
 
   await startReport(page, 'Stump')
@@ -108,4 +109,11 @@ test('report that the server refused', async ({ backend, openApp, page, saveScre
   await pressButton(page, /^Stump Not uploaded/)
   await waitForText(page, 'Your changes couldn’t be sent')
   await saveScreenshot('hazard-not-uploaded')
+  await user.api.DELETE('/v1/auth/sessions/current')
+  await pressButton(page, 'Uploads')
+  await pressButton(page, 'Retry')
+  await waitForText(page, 'Your session has ended')
+  await pressButton(page, 'Close')
+  await waitForText(page, 'You’ve been signed out')
+  await saveScreenshot('uploads-expired')
 })
