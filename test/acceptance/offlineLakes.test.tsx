@@ -70,7 +70,9 @@ describe('acceptance check 6: offline lake limit', () => {
     expect(await screen.findByText('Remove a lake first')).toBeOnTheScreen()
     expect(screen.getByText('10 / 10')).toBeOnTheScreen()
   })
+})
 
+describe('the limit of 10 lakes', () => {
   it('applies on Lake Home too', async () => {
     await launchAsProUser({ offlineLakeCount: 10, position: LOON_POND_POSITION, url: '/lake' })
 
@@ -181,7 +183,7 @@ describe('after a restart in airplane mode', () => {
     await pressButton('Yes, sign out')
     await waitForTextRemoval('Sign out')
     await pressTab('Lake')
-    fireEvent.press(await screen.findByRole('tab', { name: /^Marinas/ }))
+    fireEvent.press(await screen.findByRole('tab', { name: 'Marinas & Fuel' }))
 
     expect(await screen.findByRole('button', { name: /^Report fuel price/ })).toBeOnTheScreen()
   })
