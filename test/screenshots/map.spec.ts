@@ -47,7 +47,7 @@ test('map of an empty lake, then of a cluster', async ({ backend, openApp, page,
 
 test('map while loading, during a weather outage', async ({ backend, openApp, page, saveScreenshot }) => {
   await backend.setProvider('weather', { failureMode: 'unavailable' })
-  await page.route('**/v1/lakes/*/hazards*', () => {})
+  await pauseRequests(page, '**/v1/lakes/*/hazards*')
   await openApp()
 
   await waitForText(page, 'Loading hazards')
@@ -70,8 +70,11 @@ test('map without location', async ({ openApp, page, saveScreenshot }) => {
   await waitForText(page, 'Your position isn’t known yet')
   await saveScreenshot('map-no-lake')
 
+  await pressButton(page, /Hazards near you/)
+  await expect(page.getByRole('button', { expanded: true })).toBeVisible()
   await pressButton(page, 'Search lakes')
   await pressButton(page, /Heron Reservoir/)
+  await expect(page.getByRole('button', { expanded: false, name: /Lake hazards/ })).toBeVisible()
   await waitForHazards(page)
   await waitForText(page, 'Thunderstorms possible')
   await saveScreenshot('map-no-location')

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
 import { SPACING } from '@constants/theme'
 import type { HazardDraft } from '@domain/entities/HazardDraft'
 import { formatMarkTime } from '@domain/underway/formatUnderway'
-import { releasePhoto } from '@domain/useCases/queue/releasePhoto'
+import { removeDrafts } from '@domain/useCases/drafts/removeDrafts'
 import { useDependencies } from '@hooks/useDependencies'
 import { useNow } from '@hooks/useNow'
 import { useUser } from '@hooks/useSession'
@@ -28,8 +28,7 @@ export function MarkRow({ draft }: MarkRowProps): ReactNode {
 
   function removeDraft(): void {
     setIsPromptOpen(false)
-    dependencies.hazardDraftRepository.removeDraft(draft.id)
-    releasePhoto(dependencies, user?.id, draft.values.photo)
+    removeDrafts(dependencies, user?.id, dependencies.hazardDraftRepository, ({ id }) => id === draft.id)
   }
 
   return (
