@@ -26,17 +26,17 @@ describe('acceptance check 11: weather outage', () => {
     expect(screen.getByText(/^2 hours ago/)).toBeOnTheScreen()
     expect(screen.getByLabelText(/^Now: /)).toBeOnTheScreen()
   })
+})
 
-  it('refers to official sources when nothing is cached', async () => {
+describe('conditions', () => {
+  it('refers to official sources during an outage with nothing cached', async () => {
     await backend.setProvider('weather', { failureMode: 'unavailable' })
 
     await createTestContext({ url: '/lake' })
 
     expect(await screen.findByText('Forecast unavailable – check official sources')).toBeOnTheScreen()
   })
-})
 
-describe('conditions', () => {
   it('opens from the weather caution on the map', async () => {
     await createTestContext({ position: HERON_RESERVOIR_POSITION })
     await pressButton(/^Thunderstorms possible from/)

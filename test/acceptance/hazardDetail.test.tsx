@@ -23,17 +23,6 @@ async function openDetailFromPin() {
 }
 
 describe('acceptance check 2: hazard hidden by flags', () => {
-  it('leaves the map of the user who casts the third flag', async () => {
-    await voteAsNewUsers(backend, (await createReport()).hazardId, 'flag', 2)
-    await openDetailFromPin()
-
-    await pressButton('Flag')
-    await pressButton('Flag report')
-    await pressButton('Open the map')
-
-    expect((await findMap('hazard-map')).queryMarker(/^Rock pin/)).not.toBeOnTheScreen()
-  })
-
   it('disappears from the map and appears in the Moderation queue when three different users flag it', async () => {
     const { hazardId } = await createReport()
     await createTestContext({ user: await backend.createUser({ role: 'moderator' }) })
@@ -65,6 +54,17 @@ describe('acceptance check 3: hazard marked gone', () => {
 })
 
 describe('hazard detail', () => {
+  it('removes the hazard from the map of the user who casts the third flag', async () => {
+    await voteAsNewUsers(backend, (await createReport()).hazardId, 'flag', 2)
+    await openDetailFromPin()
+
+    await pressButton('Flag')
+    await pressButton('Flag report')
+    await pressButton('Open the map')
+
+    expect((await findMap('hazard-map')).queryMarker(/^Rock pin/)).not.toBeOnTheScreen()
+  })
+
   it('revives a gone hazard on a confirm', async () => {
     const { author, hazardId } = await createReport()
     await voteAsNewUsers(backend, hazardId, 'gone', 3)

@@ -50,7 +50,9 @@ describe('acceptance check 1: new hazard', () => {
     expect(getNearbyList().getByText('Rock')).toBeOnTheScreen()
     expect(getNearbyList().getByText('0 m')).toBeOnTheScreen()
   })
+})
 
+describe('submission of a report', () => {
   it('stores the report on the server', async () => {
     const { user } = await openMapAsNewUser()
 
