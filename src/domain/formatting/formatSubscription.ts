@@ -12,7 +12,7 @@ export function formatOfferPrice({ currency, priceCents }: Offer): string {
 }
 
 /** Names the subscription's next date: its renewal, its end, or the end of its grace period. */
-export function formatSubscriptionTerm(subscription: Subscription, proStatus: ProStatus): string {
+export function formatSubscriptionTerm(subscription: Subscription, proStatus: ProStatus, now: Date): string {
   const { cancelAtPeriodEnd, currentPeriodEnd, isPro, proUntil, status } = subscription
   if (proStatus !== 'pro') {
     return isPro ? 'Connect to check your renewal' : 'Your Pro subscription has ended'
@@ -20,7 +20,7 @@ export function formatSubscriptionTerm(subscription: Subscription, proStatus: Pr
   if (!currentPeriodEnd) {
     return 'Active'
   }
-  if (status === 'past_due') {
+  if (status === 'past_due' || dayjs(currentPeriodEnd).isBefore(now)) {
     return `Pro continues until ${dayjs(proUntil).format('MMM D [at] h:mm A')}`
   }
 

@@ -11,6 +11,7 @@ import { ErrorBanner } from '@components/States/ErrorBanner'
 import { StaleDataBanner } from '@components/States/StaleDataBanner'
 import { formatSubscriptionTerm, PLAN_NAMES } from '@domain/formatting/formatSubscription'
 import { useDependencies } from '@hooks/useDependencies'
+import { useNow } from '@hooks/useNow'
 import { useProAccess } from '@hooks/useProAccess'
 import { useMutation } from '@tanstack/react-query'
 import CreditCard from 'lucide-react-native/icons/credit-card'
@@ -25,6 +26,7 @@ export function SubscriptionScreen(): ReactNode {
   const { billing, subscriptionStore } = useDependencies()
   const { subscription } = useStore(subscriptionStore)
   const { isPro, openPaywall, proStatus } = useProAccess()
+  const now = useNow()
   const refreshQuery = useSubscriptionRefresh()
   const management = useMutation({ mutationFn: billing.openManagePage, onSuccess: subscriptionStore.saveSubscription })
   const hasSubscribed = subscription !== null && proStatus !== 'free'
@@ -54,7 +56,9 @@ export function SubscriptionScreen(): ReactNode {
             <AppText variant="heading">
               {isPro && subscription ? `Pro ${PLAN_NAMES[subscription.plan]}` : 'Free plan'}
             </AppText>
-            {hasSubscribed && <AppText color="textMuted">{formatSubscriptionTerm(subscription, proStatus)}</AppText>}
+            {hasSubscribed && (
+              <AppText color="textMuted">{formatSubscriptionTerm(subscription, proStatus, now)}</AppText>
+            )}
           </Row>
           {subscription?.status === 'past_due' && (
             <Banner
