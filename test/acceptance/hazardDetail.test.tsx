@@ -60,7 +60,7 @@ describe('hazard detail', () => {
 
     await pressButton('Flag')
     await pressButton('Flag report')
-    await pressButton('Open the map')
+    await pressButton('Go back')
 
     expect((await findMap('hazard-map')).queryMarker(/^Rock pin/)).not.toBeOnTheScreen()
   })

@@ -96,7 +96,7 @@ test('hazard detail while loading, failed, removed and imported', async ({
   await updateSimulation({ isOnline: true })
   await waitForText(page, 'no longer on the map')
   await saveScreenshot('hazard-missing')
-  await pressButton(page, 'Open the map')
+  await pressButton(page, 'Go back')
   await pressButton(page, /From State lake survey/)
   await waitForText(page, 'Source: State lake survey')
   await page.getByText('Source: State lake survey').scrollIntoViewIfNeeded()

@@ -6,7 +6,7 @@ import { SkeletonBlock } from '@components/States/CardSkeleton'
 import { EmptyState } from '@components/States/EmptyState'
 import { ErrorState } from '@components/States/ErrorState'
 import { SPACING } from '@constants/theme'
-import { router } from 'expo-router'
+import { useGoBack } from '@hooks/useGoBack'
 import MapPinOff from 'lucide-react-native/icons/map-pin-off'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -15,6 +15,8 @@ import type { HazardDetailQuery } from './useHazard'
 type MissingHazardScreenProps = { detailQuery: HazardDetailQuery }
 
 export function MissingHazardScreen({ detailQuery }: MissingHazardScreenProps): ReactNode {
+  const goBack = useGoBack()
+
   return (
     <Screen background="surface">
       <ScreenHeader title="Hazard" />
@@ -23,7 +25,7 @@ export function MissingHazardScreen({ detailQuery }: MissingHazardScreenProps): 
         {detailQuery.isError && <ErrorState error={detailQuery.error} onRetry={detailQuery.refetch} />}
         {detailQuery.isSuccess && (
           <EmptyState
-            action={{ label: 'Open the map', onPress: () => router.dismissTo('/') }}
+            action={{ label: 'Go back', onPress: goBack }}
             description="It was deleted, or is hidden for review. The hazard itself may still be there."
             icon={MapPinOff}
             title="This report is no longer on the map"
