@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os'
 import { findChromium } from './support/findChromium'
 import type { ProjectOptions } from './support/fixtures'
 
-const PHONE_VIEWPORT = { height: 844, width: 390 }
+export const PHONE_VIEWPORT = { height: 844, width: 390 }
 const SMALL_PHONE_VIEWPORT = { height: 568, width: 320 }
 const LARGE_PHONE_VIEWPORT = { height: 932, width: 430 }
 
@@ -35,8 +35,7 @@ export default defineConfig<ProjectOptions>({
         launchOptions: { args: [...CHROMIUM_ARGS, DOUBLE_FONT_SIZE_ARG], executablePath },
         viewport: LARGE_PHONE_VIEWPORT
       }
-    },
-    { name: 'no-images', use: { deviceScaleFactor: 1, shouldSaveImages: false, viewport: PHONE_VIEWPORT } }
+    }
   ],
   reporter: 'list',
   timeout: 60_000,
