@@ -21,6 +21,7 @@ type MapActionsProps = {
   isRadarOn: boolean
   /** Lays the buttons out in one row instead of two columns. */
   isRow: boolean
+  marginHorizontal: number
   /** The buttons ride on the sheet up to this height; above it the sheet covers them. */
   maxOffset: number
   onReport: () => void
@@ -32,6 +33,7 @@ type MapActionsProps = {
 export function MapActions({
   isRadarOn,
   isRow,
+  marginHorizontal,
   maxOffset,
   onReport,
   onToggleRadar,
@@ -46,12 +48,12 @@ export function MapActions({
   }))
 
   return (
-    <Animated.View style={[styles.container, offsetStyle]}>
-      <View style={[styles.group, styles.leftGroup, isNarrow && styles.narrowRow]}>
+    <Animated.View style={[styles.container, { marginHorizontal }, offsetStyle]}>
+      <View style={[styles.group, styles.leftGroup, isNarrow && styles.row]}>
         <HelpButton size={TOUCH_TARGET_SIZE} style={styles.helpButton} />
         <UnderwayButton />
       </View>
-      <View style={[styles.group, isRow && (isNarrow ? styles.narrowRow : styles.row)]}>
+      <View style={[styles.group, isRow && styles.row]}>
         <IconButton
           color={isRadarOn ? 'onPrimary' : 'text'}
           icon={Radar}
@@ -77,15 +79,14 @@ const buildStyles = ({ colors }: Theme) =>
       bottom: SPACING.lg,
       flexDirection: 'row',
       justifyContent: 'space-between',
-      left: SPACING.lg,
+      left: 0,
       pointerEvents: 'box-none',
       position: 'absolute',
-      right: SPACING.lg
+      right: 0
     },
     group: { alignItems: 'flex-end', gap: SPACING.md, pointerEvents: 'box-none' },
     helpButton: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
     leftGroup: { alignItems: 'flex-start', marginBottom: BOTTOM_CLEARANCE },
-    narrowRow: { flexDirection: 'row', gap: SPACING.xs, marginBottom: BOTTOM_CLEARANCE },
     reportButton: {
       alignItems: 'center',
       backgroundColor: colors.report,

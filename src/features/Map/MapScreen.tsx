@@ -5,6 +5,7 @@ import { DepthPanel } from '@features/DepthChart/DepthPanel'
 import { useDepthPoint } from '@features/DepthChart/useDepthPoint'
 import { RadarPanel } from '@features/Radar/RadarPanel'
 import { useRadar } from '@features/Radar/useRadar'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useLayoutSize } from '@hooks/useLayoutSize'
 import { useBottomTabBarHeight } from 'expo-router/js-tabs'
 import Layers from 'lucide-react-native/icons/layers'
@@ -28,6 +29,8 @@ const MIN_COLUMN_MAP_HEIGHT = 420
 export function MapScreen(): ReactNode {
   const windowSize = useWindowDimensions()
   const topOffset = useSafeAreaInsets().top + SPACING.sm
+  // A narrow phone needs the width for the gaps in its row of five buttons.
+  const marginHorizontal = useIsNarrowWindow() ? SPACING.sm : SPACING.lg
   const screenHeight = windowSize.height - useBottomTabBarHeight()
   const topBarBottom = topOffset + TOUCH_TARGET_SIZE + SPACING.sm
   const { radar, toggleRadar } = useRadar()
@@ -58,7 +61,7 @@ export function MapScreen(): ReactNode {
         radar={radar}
         size={{ height: screenHeight - padding.top - padding.bottom, width: windowSize.width }}
       />
-      <View style={[styles.topOverlay, { top: topOffset }]}>
+      <View style={[styles.topOverlay, { marginHorizontal, top: topOffset }]}>
         <View style={styles.topBar}>
           <LakeBar />
           <IconButton icon={Layers} isFloating label="Map layers" onPress={() => setIsLayersSheetOpen(true)} />
@@ -71,6 +74,7 @@ export function MapScreen(): ReactNode {
       <MapActions
         isRadarOn={radar.status !== 'off'}
         isRow={hasActionRow}
+        marginHorizontal={marginHorizontal}
         maxOffset={sheetHeights.half}
         onReport={reportHere}
         onToggleRadar={toggleRadar}
@@ -96,5 +100,5 @@ export function MapScreen(): ReactNode {
 const styles = StyleSheet.create({
   notices: { pointerEvents: 'box-none' },
   topBar: { flexDirection: 'row', gap: SPACING.sm },
-  topOverlay: { left: SPACING.lg, pointerEvents: 'box-none', position: 'absolute', right: SPACING.lg }
+  topOverlay: { left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0 }
 })

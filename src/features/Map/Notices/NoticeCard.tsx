@@ -27,7 +27,7 @@ export function NoticeCard({ accessibilityLabel, actionLabel, notices, onPress, 
 
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.touchTarget}>
-      <View style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: colors[background] }]}>
+      <View style={[styles.card, { backgroundColor: colors[background] }]}>
         <View style={styles.lines}>
           {notices.map(notice => (
             <NoticeLine color={foreground} key={notice.title} notice={notice} />
@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
   },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   lines: { flex: 1, gap: SPACING.xs },
-  narrowCard: { paddingHorizontal: 6 },
   text: {
     alignItems: 'baseline',
     columnGap: SPACING.xs,
