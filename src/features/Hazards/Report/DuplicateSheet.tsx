@@ -1,13 +1,16 @@
 import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
+import { Card } from '@components/Layout/Card'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
+import { SPACING, type Theme } from '@constants/theme'
 import type { LocalHazard } from '@domain/entities/Hazard'
 import type { Position } from '@domain/entities/Position'
-import { DistanceLabel } from '@features/Map/Nearby/DistanceLabel'
 import { useNow } from '@hooks/useNow'
+import { useStyles } from '@hooks/useTheme'
 import Check from 'lucide-react-native/icons/check'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { HazardRow } from '../HazardRow'
 
 type DuplicateSheetProps = {
@@ -32,6 +35,7 @@ export function DuplicateSheet({
   onReport,
   position
 }: DuplicateSheetProps): ReactNode {
+  const styles = useStyles(buildStyles)
   const now = useNow()
 
   return (
@@ -41,8 +45,14 @@ export function DuplicateSheet({
           ? 'You’ve already reported one right here. You can edit that report instead.'
           : 'One is already on the map right here. Confirming it tells other boaters that it’s still there.'}
       </AppText>
-      <HazardRow hazard={hazard} now={now} onOpen={onClose} trailing={<DistanceLabel from={position} to={hazard} />} />
-      {hazard.note && <AppText numberOfLines={3}>{hazard.note}</AppText>}
+      <Card style={styles.card}>
+        <HazardRow hazard={hazard} now={now} onOpen={onClose} origin={position} />
+        {hazard.note && (
+          <AppText numberOfLines={3} style={styles.note}>
+            {hazard.note}
+          </AppText>
+        )}
+      </Card>
       {isOwn ? (
         <Button icon={Pencil} label="Edit my report" onPress={onEdit} />
       ) : (
@@ -57,3 +67,9 @@ export function DuplicateSheet({
     </ModalSheet>
   )
 }
+
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: { backgroundColor: colors.canvas, gap: 0, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+    note: { marginBottom: SPACING.sm }
+  })

@@ -10,7 +10,6 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { useNearbyOrigin } from '../hooks/useNearbyOrigin'
-import { DistanceLabel } from './DistanceLabel'
 import { NearbyEmptyState } from './NearbyEmptyState'
 import { NearbyHeader } from './NearbyHeader'
 
@@ -37,9 +36,7 @@ export function NearbyList({ isExpanded, onToggle }: NearbyListProps): ReactNode
         keyExtractor={hazard => hazard.id}
         ListEmptyComponent={<NearbyEmptyState origin={origin?.position} />}
         onEndReached={() => setRowLimit(hazards.length + PAGE_SIZE)}
-        renderItem={({ item }) => (
-          <HazardRow hazard={item} now={now} trailing={origin && <DistanceLabel from={origin.position} to={item} />} />
-        )}
+        renderItem={({ item }) => <HazardRow hazard={item} now={now} origin={origin?.position} />}
         testID="nearby-list"
         windowSize={3}
       />
