@@ -16,7 +16,7 @@ export function HazardCounts({ hazard }: HazardCountsProps): ReactNode {
         { label: 'said gone', value: hazard.goneCount },
         hazard.lastConfirmedAt
           ? { label: 'since last confirm', value: formatShortAge(hazard.lastConfirmedAt, now) }
-          : { label: 'on the map', value: formatShortAge(hazard.observedAt, now) }
+          : { label: hazard.source ? 'since added' : 'since reported', value: formatShortAge(hazard.observedAt, now) }
       ]}
     />
   )

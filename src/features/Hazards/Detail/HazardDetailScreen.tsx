@@ -10,7 +10,6 @@ import { getEnclosingBounds } from '@domain/entities/Position'
 import { CoverageBanner } from '@features/Map/CoverageBanner'
 import { buildUserMarker } from '@features/Map/markers'
 import { useGoBack } from '@hooks/useGoBack'
-import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useLocationFix } from '@hooks/useLocationFix'
 import { useUser } from '@hooks/useSession'
@@ -39,7 +38,6 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
   const goBack = useGoBack()
   const user = useUser()
   const isNarrow = useIsNarrowWindow()
-  const isLargeText = useIsLargeText()
   const { fix, isStale } = useLocationFix()
   const { detailQuery, hazard, isStored } = useHazard(hazardId)
   if (!hazard) {
@@ -59,7 +57,7 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
   // A small phone has the actions in the footer, because their position in the content is outside its window.
   return (
     <Screen background="surface" isFullBleed>
-      <View style={isNarrow || isLargeText ? styles.shortMap : styles.map}>
+      <View style={styles.map}>
         <HazardLocationMap
           hazard={hazard}
           lakeId={detailQuery.data?.lakeId}
@@ -101,7 +99,7 @@ export function HazardDetailScreen({ hazardId }: HazardDetailScreenProps): React
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     backButton: { left: SPACING.lg, position: 'absolute' },
-    map: { height: '36%' },
+    map: { height: '30%' },
     note: { fontSize: 17, lineHeight: 24 },
     photo: { height: 180 },
     sheet: {
@@ -112,6 +110,5 @@ const buildStyles = ({ colors }: Theme) =>
       flex: 1,
       marginTop: -RADIUS.sheet,
       paddingTop: SPACING.md
-    },
-    shortMap: { height: '30%' }
+    }
   })

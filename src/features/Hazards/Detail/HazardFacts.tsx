@@ -15,12 +15,14 @@ import Share from 'lucide-react-native/icons/share'
 import UserRound from 'lucide-react-native/icons/user-round'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useLevelChange } from './useLevelChange'
 
 type HazardFactsProps = { authorName: string | null | undefined; hazard: LocalHazard }
 
 export function HazardFacts({ authorName, hazard }: HazardFactsProps): ReactNode {
   const { shareText } = useDependencies()
   const { showError, showSuccess } = useToast()
+  const isDepthInLevelBanner = typeof useLevelChange(hazard)?.estimatedDepthFt === 'number'
 
   return (
     <>
@@ -44,7 +46,7 @@ export function HazardFacts({ authorName, hazard }: HazardFactsProps): ReactNode
           </View>
         }
       />
-      {hazard.depthFt !== null && (
+      {hazard.depthFt !== null && !isDepthInLevelBanner && (
         <FactRow icon={ArrowDownToLine} text={`It was ${formatDepth(hazard.depthFt)} when reported`} />
       )}
       {hazard.source && <FactRow icon={Landmark} text={`Source: ${hazard.source}`} />}
