@@ -12,16 +12,20 @@ const TOAST_APPEARANCES = {
   success: { background: 'text', Icon: CircleCheck }
 } as const
 
-type ToastCardProps = { toast: Toast }
+type ToastCardProps = {
+  /** Limits the font scale, for a toast that covers a map. */
+  isCompact?: boolean
+  toast: Toast
+}
 
-export function ToastCard({ toast }: ToastCardProps): ReactNode {
+export function ToastCard({ isCompact, toast }: ToastCardProps): ReactNode {
   const { colors } = useTheme()
   const { background, Icon } = TOAST_APPEARANCES[toast.tone]
 
   return (
     <View style={[styles.toast, { backgroundColor: colors[background], borderColor: colors.surface }]}>
       <Icon color={colors.surface} size={22} />
-      <AppText color="surface" style={styles.message} variant="bodyStrong">
+      <AppText color="surface" isCompact={isCompact} style={styles.message} variant="bodyStrong">
         {toast.message}
       </AppText>
     </View>

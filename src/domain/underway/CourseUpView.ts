@@ -7,7 +7,8 @@ import type { Track } from './Track'
 export const MAX_UNDERWAY_ZOOM = 17
 
 const MIN_UNDERWAY_ZOOM = 13
-const ASTERN_POINTS = 88
+// Keeps the boat above a two-line banner at the largest font scale.
+const ASTERN_POINTS = 96
 const ZONE_FILL_RATIO = 0.85
 
 /** `boatY` is measured in points from the top of the map area, on its vertical center line. */

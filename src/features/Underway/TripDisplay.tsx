@@ -48,7 +48,7 @@ export function TripDisplay({ trip, voice }: TripDisplayProps): ReactNode {
         {warning ? <WarningCard warning={warning} /> : <StatusCard status={status} />}
         <TripNotices coveredStatus={warning ? status : undefined} syncedAt={syncedAt} voice={voice} />
         <View style={styles.spacer} />
-        {toast && <ToastCard toast={toast} />}
+        {toast && <ToastCard isCompact toast={toast} />}
         {hint && !undoableDraft && !toast && <Banner {...hint} isCompact style={styles.banner} />}
         {undoableDraft && (
           <MarkBanner draft={undoableDraft} key={undoableDraft.id} onUndo={() => removeMark(undoableDraft)} />
