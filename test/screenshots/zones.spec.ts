@@ -18,6 +18,17 @@ test('zones on the map', async ({ backend, openApp, page, saveScreenshot }) => {
   await pressButton(page, 'Close sheet')
   await pressButton(page, 'Map layers')
   await saveScreenshot('zones-layers')
+
+  await page.route('**/v1/lakes/*/zones', route => route.abort())
+  await pressButton(page, 'Close sheet')
+  await pressButton(page, /Search lakes$/)
+  await pressButton(page, /^Lake Avocet/)
+  await waitForText(page, 'Fishing zones unavailable')
+  await saveScreenshot('zones-unavailable')
+  await pressButton(page, 'Map layers')
+  await waitForText(page, 'Unavailable right now')
+  await saveScreenshot('zones-layers-unavailable')
+
   await user.setSubscription({ status: 'expired' })
   await page.reload()
   await pressButton(page, 'Map layers')

@@ -6,7 +6,7 @@ import { useSetting } from '@hooks/useSetting'
 import Fish from 'lucide-react-native/icons/fish'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactNode } from 'react'
-import { useZones } from './useZones'
+import { useZones, type LakeZones } from './useZones'
 
 type ZonesToggleProps = { lake: Lake; onOpenPaywall: () => void }
 
@@ -15,7 +15,7 @@ export function ZonesToggle({ lake, onOpenPaywall }: ZonesToggleProps): ReactNod
   const { settingsStore } = useDependencies()
   const { openPaywall, proStatus } = useProAccess()
   const areZonesShown = useSetting('areZonesShown')
-  const { zones } = useZones(lake)
+  const lakeZones = useZones(lake)
 
   function offerRenewal(): void {
     settingsStore.setState({ areZonesShown: true })
@@ -40,7 +40,7 @@ export function ZonesToggle({ lake, onOpenPaywall }: ZonesToggleProps): ReactNod
 
   return (
     <LayerToggle
-      description={zones?.length === 0 ? 'None marked on this lake yet' : 'Tap a green area for its fish'}
+      description={getZonesDescription(lakeZones)}
       icon={Fish}
       isOn={areZonesShown}
       label="Fishing zones"
@@ -48,4 +48,12 @@ export function ZonesToggle({ lake, onOpenPaywall }: ZonesToggleProps): ReactNod
       tone="success"
     />
   )
+}
+
+function getZonesDescription({ isUnavailable, zones }: LakeZones): string {
+  if (isUnavailable) {
+    return 'Unavailable right now'
+  }
+
+  return zones?.length === 0 ? 'None marked on this lake yet' : 'Tap a green area for its fish'
 }
