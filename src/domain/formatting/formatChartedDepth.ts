@@ -36,7 +36,7 @@ export function formatChartSource({ referenceLevelFt, source }: DepthChart): str
   const levelText =
     referenceLevelFt === null ? 'an unknown lake level' : `a lake level of ${formatFeet(referenceLevelFt)}`
 
-  return `Depths in feet at ${levelText}. Source: ${source}.`
+  return `Depths in feet at ${levelText}.\nSource: ${source}.`
 }
 
 function formatDepthRange({ maxDepthFt, minDepthFt }: DepthRange): string {

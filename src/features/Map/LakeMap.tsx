@@ -66,5 +66,5 @@ export function LakeMap({
 const styles = StyleSheet.create({
   legend: { alignSelf: 'center', marginBottom: SPACING.sm, position: 'absolute' },
   // On the right, because the bottom left corner holds Google's logo.
-  notice: { margin: SPACING.sm, position: 'absolute', right: 0 }
+  notice: { marginBottom: SPACING.sm, position: 'absolute', right: SPACING.lg }
 })

@@ -1,4 +1,5 @@
 import { AppText } from '@components/AppText'
+import { Divider } from '@components/Lists/Divider'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
 import { DepthChartSection } from '@features/DepthChart/DepthChartSection'
 import { ZonesToggle } from '@features/Zones/ZonesToggle'
@@ -20,10 +21,12 @@ export function LayersSheet({ onClose }: LayersSheetProps): ReactNode {
       <BaseMapPicker />
       {lake?.supported && (
         <>
+          <Divider />
           <DepthChartSection lake={lake} />
           <ZonesToggle lake={lake} onOpenPaywall={onClose} />
         </>
       )}
+      <Divider />
       <AppText color="textMuted" role="heading" variant="captionStrong">
         Pins
       </AppText>

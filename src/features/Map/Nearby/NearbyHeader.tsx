@@ -40,7 +40,7 @@ export function NearbyHeader({ hazardCount, isExpanded, onPress, origin }: Nearb
         </AppText>
       )}
       {fixWarning && (
-        <AppText color="danger" isCompact variant="captionStrong">
+        <AppText color="caution" isCompact variant="captionStrong">
           {fixWarning}
         </AppText>
       )}
