@@ -1,5 +1,5 @@
 /** `endIndex` is exclusive. */
-type IndexRun = { endIndex: number; startIndex: number }
+export type IndexRun = { endIndex: number; startIndex: number }
 
 /** Returns each run of consecutive `items` that `isMatch` selects. */
 export function findIndexRuns<Item>(items: Item[], isMatch: (item: Item) => boolean): IndexRun[] {

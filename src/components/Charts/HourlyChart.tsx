@@ -1,15 +1,17 @@
-import { SPACING, type ColorName } from '@constants/theme'
+import { SPACING, type Theme } from '@constants/theme'
 import type { LocalTime } from '@domain/entities/LocalTime'
 import { formatHour } from '@domain/formatting/formatLocalTime'
 import { useLayoutSize } from '@hooks/useLayoutSize'
-import { useTheme } from '@hooks/useTheme'
-import type { ReactNode } from 'react'
+import { useStyles } from '@hooks/useTheme'
+import type { IndexRun } from '@utils/findIndexRuns'
+import { Fragment, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Scrubber } from '../Fields/Scrubber'
 import type { Domain } from './chartGeometry'
 import { ChartLabel } from './ChartLabel'
 import { HourAxis } from './HourAxis'
-import { HourlyPlot, type HourlySeries } from './HourlyPlot'
+import { getRunBounds } from './hourlyGeometry'
+import { HourlyPlot, type HourlyChartBand, type HourlySeries } from './HourlyPlot'
 
 export type HourlyChartRow = {
   domain: Domain
@@ -20,11 +22,10 @@ export type HourlyChartRow = {
   series: HourlySeries[]
 }
 
-/** Shades the hours from `startIndex` up to, but not including, `endIndex` in every row. Only its top has a border. */
-export type HourlyChartBand = { borderColor?: ColorName; color: ColorName; endIndex: number; startIndex: number }
-
 type HourlyChartProps = {
-  bands?: HourlyChartBand[]
+  bands: HourlyChartBand[]
+  /** These hours get one green box around all rows. */
+  highlightedRun?: IndexRun
   /** Consecutive hours. A day on which the clocks change has 23 or 25. */
   hourStarts: LocalTime[]
   label: string
@@ -35,16 +36,18 @@ type HourlyChartProps = {
 
 /** Rows of plots over one time axis, with one cursor that scrubs them all. */
 export function HourlyChart({
-  bands = [],
+  bands,
+  highlightedRun,
   hourStarts,
   label,
   onSelect,
   rows,
   selectedIndex
 }: HourlyChartProps): ReactNode {
-  const { colors } = useTheme()
+  const styles = useStyles(buildStyles)
   const { onLayout, width } = useLayoutSize()
   const hourCount = hourStarts.length
+  const highlightBounds = highlightedRun && getRunBounds(highlightedRun, hourCount, width)
   const selectedStart = hourStarts[selectedIndex]
   const rowTexts = rows.map(row => `${row.label} ${row.readouts[selectedIndex]}`)
 
@@ -57,48 +60,51 @@ export function HourlyChart({
       valueText={[selectedStart && formatHour(selectedStart), ...rowTexts].join('. ')}
     >
       <View onLayout={onLayout}>
-        {bands.map(({ borderColor, color, endIndex, startIndex }) => (
-          <View
-            key={`${color}:${startIndex}`}
-            style={[
-              styles.band,
-              borderColor && { borderColor: colors[borderColor], borderTopWidth: 3 },
-              {
-                backgroundColor: colors[color],
-                left: (startIndex * width) / hourCount,
-                width: ((endIndex - startIndex) * width) / hourCount
-              }
-            ]}
-          />
-        ))}
         {rows.map(({ label: rowLabel, readouts, ...plotProps }) => (
-          <View key={rowLabel}>
+          <Fragment key={rowLabel}>
             <View style={styles.rowHeader}>
-              <ChartLabel style={styles.rowLabel} variant="caption">
+              <ChartLabel style={[styles.rowText, styles.rowLabel]} variant="caption">
                 {rowLabel}
               </ChartLabel>
-              <ChartLabel color="text" variant="captionStrong">
+              <ChartLabel color="text" style={styles.rowText} variant="captionStrong">
                 {readouts[selectedIndex]}
               </ChartLabel>
             </View>
-            <HourlyPlot {...plotProps} hourCount={hourCount} selectedIndex={selectedIndex} width={width} />
-          </View>
+            <HourlyPlot
+              {...plotProps}
+              bands={bands}
+              hourCount={hourCount}
+              selectedIndex={selectedIndex}
+              width={width}
+            />
+          </Fragment>
         ))}
+        {highlightBounds && (
+          <>
+            <View style={[styles.highlight, styles.highlightOutline, highlightBounds]} />
+            <View style={[styles.highlight, styles.highlightTint, highlightBounds]} />
+          </>
+        )}
       </View>
       <HourAxis hourStarts={hourStarts} selectedIndex={selectedIndex} width={width} />
     </Scrubber>
   )
 }
 
-const styles = StyleSheet.create({
-  band: { borderRadius: SPACING.xs, bottom: 0, position: 'absolute', top: 0 },
-  rowHeader: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    justifyContent: 'space-between',
-    paddingBottom: 2,
-    paddingHorizontal: SPACING.xs,
-    paddingTop: SPACING.sm
-  },
-  rowLabel: { flexShrink: 1 }
-})
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    highlight: { borderRadius: SPACING.xs, bottom: -2, pointerEvents: 'none', position: 'absolute', top: 0 },
+    highlightOutline: { borderColor: colors.fishingExcellent, borderWidth: 1, zIndex: 1 },
+    highlightTint: { backgroundColor: colors.bestWindow, zIndex: 3 },
+    rowHeader: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      paddingBottom: 2,
+      paddingHorizontal: 2,
+      paddingTop: SPACING.sm,
+      zIndex: 2
+    },
+    rowLabel: { flexShrink: 1 },
+    // By `zIndex`, this background masks the outline where it would cross the text, but not the tint.
+    rowText: { backgroundColor: colors.surface, paddingHorizontal: 3 }
+  })

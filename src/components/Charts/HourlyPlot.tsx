@@ -1,8 +1,10 @@
 import type { ColorName } from '@constants/theme'
+import { useTheme } from '@hooks/useTheme'
+import type { IndexRun } from '@utils/findIndexRuns'
 import type { ReactNode } from 'react'
-import { Svg } from 'react-native-svg'
+import { Rect, Svg } from 'react-native-svg'
 import { ChartBar, ChartDot, ChartLine, ChartRule } from './ChartMarks'
-import { getHourCenterX, getHourlyPoints, type PlotFrame } from './hourlyGeometry'
+import { getHourCenterX, getHourlyPoints, getRunBounds, type PlotFrame } from './hourlyGeometry'
 
 const BAR_WIDTH_RATIO = 0.78
 const MAX_BAR_WIDTH = 28
@@ -16,14 +18,38 @@ export type HourlySeries = {
   values: (number | null)[]
 }
 
-type HourlyPlotProps = PlotFrame & { hourCount: number; selectedIndex: number; series: HourlySeries[] }
+/** Shades its hours behind the series. */
+export type HourlyChartBand = IndexRun & { color: ColorName }
 
-export function HourlyPlot({ domain, height, hourCount, selectedIndex, series, width }: HourlyPlotProps): ReactNode {
+type HourlyPlotProps = PlotFrame & {
+  bands: HourlyChartBand[]
+  hourCount: number
+  selectedIndex: number
+  series: HourlySeries[]
+}
+
+export function HourlyPlot({
+  bands,
+  domain,
+  height,
+  hourCount,
+  selectedIndex,
+  series,
+  width
+}: HourlyPlotProps): ReactNode {
+  const { colors } = useTheme()
   const frame = { domain, height, width }
   const cursorX = getHourCenterX(selectedIndex, hourCount, width)
 
   return (
     <Svg height={height} width={width}>
+      {bands.map(band => {
+        const bounds = getRunBounds(band, hourCount, width)
+
+        return (
+          <Rect fill={colors[band.color]} height={height} key={band.startIndex} width={bounds.width} x={bounds.left} />
+        )
+      })}
       <ChartRule color="border" from={{ x: 0, y: height - 0.5 }} to={{ x: width, y: height - 0.5 }} />
       <ChartRule color="textMuted" from={{ x: cursorX, y: 0 }} to={{ x: cursorX, y: height }} />
       {series.map((item, index) =>

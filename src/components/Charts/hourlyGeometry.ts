@@ -1,4 +1,5 @@
 import { getLocalHour, type LocalTime } from '@domain/entities/LocalTime'
+import type { IndexRun } from '@utils/findIndexRuns'
 import clamp from 'lodash/clamp'
 import { createScale, PLOT_INSET, type ChartPoint, type Domain } from './chartGeometry'
 
@@ -11,10 +12,16 @@ const AXIS_STEPS_HOURS = [1, 2, 3, 6, 12]
 
 export type PlotFrame = { domain: Domain; height: number; width: number }
 
+type HorizontalBounds = { left: number; width: number }
+
 type AxisLabel = { isSelected: boolean; left: number; start: LocalTime }
 
 export function getHourCenterX(index: number, hourCount: number, width: number): number {
   return ((index + 0.5) * width) / hourCount
+}
+
+export function getRunBounds({ endIndex, startIndex }: IndexRun, hourCount: number, width: number): HorizontalBounds {
+  return { left: (startIndex * width) / hourCount, width: ((endIndex - startIndex) * width) / hourCount }
 }
 
 export function getHourlyPoints(

@@ -1,5 +1,6 @@
 import { getFittedDomain, getZeroBasedDomain } from '@components/Charts/chartGeometry'
-import type { HourlyChartBand, HourlyChartRow } from '@components/Charts/HourlyChart'
+import type { HourlyChartRow } from '@components/Charts/HourlyChart'
+import type { HourlyChartBand } from '@components/Charts/HourlyPlot'
 import type { DetailedForecastHour, ForecastHour } from '@domain/entities/Forecast'
 import type { SpeedUnit, TemperatureUnit, WeatherUnits } from '@domain/entities/Settings'
 import {

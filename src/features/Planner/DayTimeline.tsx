@@ -9,12 +9,13 @@ type DayTimelineProps = { outlook: DayOutlook }
 
 export function DayTimeline({ outlook }: DayTimelineProps): ReactNode {
   const { date, hours } = outlook
-  const { bands, initialIndex, rows } = buildDayTimeline(outlook, useSetting('speedUnit'))
+  const { bands, bestRun, initialIndex, rows } = buildDayTimeline(outlook, useSetting('speedUnit'))
   const [scrubbedIndex, setScrubbedIndex] = useState(initialIndex)
 
   return (
     <HourlyChart
       bands={bands}
+      highlightedRun={bestRun}
       hourStarts={hours.map(hour => hour.start)}
       label={`Timeline for ${formatCalendarDate(date)}`}
       onSelect={setScrubbedIndex}

@@ -1,7 +1,7 @@
 import { buildLocalTime } from '@domain/__tests__/conditionBuilders'
 import { formatHour } from '@domain/formatting/formatLocalTime'
 import range from 'lodash/range'
-import { getHourlyPoints, listAxisLabels } from '../hourlyGeometry'
+import { getHourlyPoints, getRunBounds, listAxisLabels } from '../hourlyGeometry'
 
 const FRAME = { domain: { max: 10, min: 0 }, height: 40, width: 100 }
 const FULL_DAY_HOUR_STARTS = range(17, 41).map(buildLocalTime)
@@ -9,6 +9,12 @@ const FULL_DAY_HOUR_STARTS = range(17, 41).map(buildLocalTime)
 describe('getHourlyPoints', () => {
   it('tells an unknown value from zero', () => {
     expect(getHourlyPoints([0, null], FRAME)).toEqual([{ x: 25, y: 40 }, null])
+  })
+})
+
+describe('getRunBounds', () => {
+  it('ends before the hour at endIndex', () => {
+    expect(getRunBounds({ endIndex: 9, startIndex: 6 }, 24, 240)).toEqual({ left: 60, width: 30 })
   })
 })
 
