@@ -58,6 +58,8 @@ test('planning a day', async ({ backend, openApp, page, saveScreenshot, updateSi
   await saveScreenshot('planner')
   await pressButton(page, 'Open calendar')
   await saveScreenshot('planner-calendar')
+  const calendarDay = page.getByRole('dialog').locator('[tabindex="0"]', { hasText: /^\d\d?$/ })
+  expect((await calendarDay.first().boundingBox())?.height).toBeGreaterThanOrEqual(48)
   await pressButton(page, 'Close sheet')
 
   await pressButton(page, 'Save plan with notes')

@@ -1,8 +1,8 @@
 import { AppText } from '@components/AppText'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
-import { FONT_FAMILY, SPACING, TYPOGRAPHY, type Theme } from '@constants/theme'
+import { FONT_FAMILY, RADIUS, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY, type Theme } from '@constants/theme'
 import { CALENDAR_DATE_FORMAT } from '@domain/entities/LocalTime'
-import { useStyles, useTheme } from '@hooks/useTheme'
+import { useStyles } from '@hooks/useTheme'
 import dayjs from 'dayjs'
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
@@ -10,9 +10,7 @@ import CalendarPicker from 'react-native-calendar-picker'
 
 // The picker's cells are 50 by 40 units, and `scaleFactor` is its width in those units.
 const SCALE_FACTOR = 7 * 50
-// Of the picker's width. Its default days fill little of their cells and are too small for a thumb.
-const DAY_HEIGHT_RATIO = 0.108
-const DAY_WIDTH_RATIO = 0.136
+const DAY_GAP = 3
 const MAX_FONT_SCALE = 1.2
 
 type CalendarSheetProps = {
@@ -24,17 +22,12 @@ type CalendarSheetProps = {
 
 /** The picker works in the phone's time zone, so each lake-local date is passed as the phone's midnight of that date. */
 export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: CalendarSheetProps): ReactNode {
-  const { colors } = useTheme()
   const styles = useStyles(buildStyles)
   const { fontScale, width: windowWidth } = useWindowDimensions()
   const width = windowWidth - 2 * SPACING.lg
   // The cells do not grow with the text, and the picker has no `maxFontSizeMultiplier`.
   const fontSize = TYPOGRAPHY.body.fontSize * Math.min(1, MAX_FONT_SCALE / fontScale)
-  const dayStyle = {
-    backgroundColor: colors.canvas,
-    minHeight: width * DAY_HEIGHT_RATIO,
-    minWidth: width * DAY_WIDTH_RATIO
-  }
+  const dayStyle = StyleSheet.flatten([styles.day, { minWidth: width / 7 - DAY_GAP }])
 
   function selectDate(date: Date): void {
     onSelect(dayjs(date).format(CALENDAR_DATE_FORMAT))
@@ -44,7 +37,11 @@ export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: Calend
   return (
     <ModalSheet onClose={onClose} title="Choose a day">
       <CalendarPicker
-        customDatesStyles={() => ({ style: dayStyle })}
+        customDatesStyles={date => ({
+          allowDisabled: true,
+          containerStyle: styles.cell,
+          style: dates.includes(dayjs(date).format(CALENDAR_DATE_FORMAT)) ? dayStyle : undefined
+        })}
         dayLabelsWrapper={styles.weekdays}
         disabledDatesTextStyle={[styles.disabledDay, { fontSize }]}
         initialDate={dayjs(selectedDate).toDate()}
@@ -70,6 +67,16 @@ export function CalendarSheet({ dates, onClose, onSelect, selectedDate }: Calend
 
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    cell: { height: TOUCH_TARGET_SIZE + DAY_GAP },
+    // The picker overrides `height`, `width` and `borderRadius`, but not the minimums or the radius of a corner.
+    day: {
+      backgroundColor: colors.canvas,
+      borderBottomLeftRadius: RADIUS.control,
+      borderBottomRightRadius: RADIUS.control,
+      borderTopLeftRadius: RADIUS.control,
+      borderTopRightRadius: RADIUS.control,
+      minHeight: TOUCH_TARGET_SIZE
+    },
     disabledDay: { color: colors.textMuted, fontFamily: FONT_FAMILY.medium, opacity: 0.6 },
     monthButton: { color: colors.primary },
     selectedDay: { backgroundColor: colors.primaryTint, borderColor: colors.primary, borderWidth: 2 },
