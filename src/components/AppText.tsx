@@ -5,6 +5,13 @@ import { StyleSheet, Text, type TextProps } from 'react-native'
 
 export const MAX_COMPACT_FONT_SCALE = 1.3
 
+const NON_BREAKING_PATTERNS = [
+  /\b(?:(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) )?[\d:]+ [AP]M\b/,
+  /\b(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d/,
+  /\d (?=(?:minute|hour|day|week|month|year)s? ago)/
+]
+const NON_BREAKING_PATTERN = new RegExp(NON_BREAKING_PATTERNS.map(pattern => pattern.source).join('|'), 'g')
+
 type AppTextProps = TextProps & {
   color?: ColorName
   isCentered?: boolean
@@ -36,10 +43,13 @@ export function AppText({
   )
 }
 
-/** Puts a no-break space before "AM" and "PM". The formatters keep an ordinary one, because users share their text. */
+/**
+ * Puts no-break spaces in "Mon 4 PM", "Jan 12" and the "1 week" of an age. The formatters keep ordinary spaces, because
+ * users share their text.
+ */
 function preventTimeWrapping(node: ReactNode): ReactNode {
   if (typeof node === 'string') {
-    return node.replaceAll(/(\d) ([AP]M)\b/g, '$1\u00A0$2')
+    return node.replaceAll(NON_BREAKING_PATTERN, match => match.replaceAll(' ', '\u00A0'))
   }
 
   return Array.isArray(node) ? Children.map(node, preventTimeWrapping) : node

@@ -10,6 +10,16 @@ it('joins each time to its AM or PM with a no-break space', () => {
   expect(screen.root).toHaveTextContent('9:30\u00A0AM – 3\u00A0PM', EXACT_WHITESPACE)
 })
 
+it.each([
+  ['from Mon 4 PM', 'from Mon\u00A04\u00A0PM'],
+  ['Tuesday, Jan 12', 'Tuesday, Jan\u00A012'],
+  ['Updated 1 week ago', 'Updated 1\u00A0week ago']
+])('joins the number in "%s" to its weekday, month or unit', (text, expectedText) => {
+  render(<AppText>{text}</AppText>)
+
+  expect(screen.root).toHaveTextContent(expectedText, EXACT_WHITESPACE)
+})
+
 it('joins a time that is one of several children', () => {
   const timeText = '1:45 PM'
 
