@@ -278,7 +278,7 @@ describe('a saved lake', () => {
 
     await pressButton('Options for Loon Pond')
     await pressButton('Remove')
-    await pressButton('Yes, remove')
+    await pressButton('Remove lake')
 
     expect(await screen.findByText('No offline lakes yet')).toBeOnTheScreen()
     expect(testContext.listPackDirectories()).toEqual([])
@@ -300,7 +300,7 @@ describe('a saved lake', () => {
     await launchWithPack()
 
     await pressButton('Options for Loon Pond')
-    await pressButton('Show on the map')
+    await pressButton('Show on map')
 
     expect((await findMap('hazard-map')).getCamera().center.lat).toBeCloseTo(LOON_POND_POSITION.lat, 1)
   })

@@ -187,7 +187,8 @@ describe('planner', () => {
     await saveAndReopenPlan('North ramp')
 
     await pressButton('Delete plan')
-    await pressButton('Delete')
+    await screen.findByText('Delete this plan?')
+    await pressButton('Delete plan')
     await screen.findByText('Plan deleted')
 
     expect(await listPlans()).toEqual([])

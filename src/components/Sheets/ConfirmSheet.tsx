@@ -1,9 +1,21 @@
+import { SPACING } from '@constants/theme'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { AppText } from '../AppText'
 import { Button, type ButtonVariant } from '../Buttons/Button'
 import { ModalSheet } from './ModalSheet'
 
-type ConfirmSheetProps = {
+type ConfirmSheetProps = ConfirmPromptProps & { title: string }
+
+export function ConfirmSheet({ title, ...promptProps }: ConfirmSheetProps): ReactNode {
+  return (
+    <ModalSheet onClose={promptProps.onCancel} title={title}>
+      <ConfirmPrompt {...promptProps} />
+    </ModalSheet>
+  )
+}
+
+type ConfirmPromptProps = {
   cancelLabel?: string
   /** Shown above `message`. */
   children?: ReactNode
@@ -13,10 +25,10 @@ type ConfirmSheetProps = {
   message: string
   onCancel: () => void
   onConfirm: () => void
-  title: string
 }
 
-export function ConfirmSheet({
+/** The content of a `ConfirmSheet`, for a step of a sheet that is already open. */
+export function ConfirmPrompt({
   cancelLabel = 'Cancel',
   children,
   confirmLabel,
@@ -24,15 +36,20 @@ export function ConfirmSheet({
   isLoading,
   message,
   onCancel,
-  onConfirm,
-  title
-}: ConfirmSheetProps): ReactNode {
+  onConfirm
+}: ConfirmPromptProps): ReactNode {
   return (
-    <ModalSheet onClose={onCancel} title={title}>
+    <>
       {children}
-      <AppText color="textMuted">{message}</AppText>
+      <AppText color="textMuted" style={styles.message}>
+        {message}
+      </AppText>
       <Button isLoading={isLoading} label={confirmLabel} onPress={onConfirm} variant={confirmVariant} />
       <Button label={cancelLabel} onPress={onCancel} variant="secondary" />
-    </ModalSheet>
+    </>
   )
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.sm }
+})

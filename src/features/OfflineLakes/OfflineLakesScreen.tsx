@@ -70,7 +70,7 @@ export function OfflineLakesScreen(): ReactNode {
       {openedLake && (
         <PackSheet lake={openedLake} onClose={closeSheet} onDownloadStart={closeSheet}>
           <Divider />
-          <ListRow icon={MapIcon} label="Show on the map" onPress={() => showOnMap(openedLake)} />
+          <ListRow icon={MapIcon} label="Show on map" onPress={() => showOnMap(openedLake)} />
         </PackSheet>
       )}
     </Screen>

@@ -1,6 +1,6 @@
-import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
 import { ButtonRow } from '@components/Buttons/ButtonRow'
+import { ConfirmPrompt } from '@components/Sheets/ConfirmSheet'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
 import type { Lake } from '@domain/entities/Lake'
 import { useProAccess } from '@hooks/useProAccess'
@@ -40,9 +40,13 @@ export function PackSheet({ children, lake, onClose, onDownloadStart }: PackShee
   if (isConfirmingRemoval) {
     return (
       <ModalSheet onClose={onClose} title={`Remove ${lake.name}?`}>
-        <AppText color="textMuted">You’ll need a signal and Covewatch Pro to download it again.</AppText>
-        <Button label="Yes, remove" onPress={removeAndClose} variant="danger" />
-        <Button label="Keep it" onPress={() => setIsConfirmingRemoval(false)} variant="secondary" />
+        <ConfirmPrompt
+          cancelLabel="Keep it"
+          confirmLabel="Remove lake"
+          message="You’ll need a signal and Covewatch Pro to download it again."
+          onCancel={() => setIsConfirmingRemoval(false)}
+          onConfirm={removeAndClose}
+        />
       </ModalSheet>
     )
   }

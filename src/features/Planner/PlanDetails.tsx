@@ -53,9 +53,7 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
         )}
       </View>
       <WindowChangeBanner now={now} plan={plan} />
-      <AppText color={plan.notes ? 'text' : 'textMuted'} selectable>
-        {plan.notes ?? 'No notes.'}
-      </AppText>
+      {plan.notes && <AppText selectable>{plan.notes}</AppText>}
       <ErrorBanner error={updateMutation.error ?? shareMutation.error} />
       {comparison && comparison.change !== 'unchanged' && (
         <Button
@@ -65,7 +63,12 @@ export function PlanDetails({ onDelete, onEditNotes, onUpdated, plan }: PlanDeta
         />
       )}
       <ButtonRow>
-        <Button icon={Pencil} label="Edit notes" onPress={onEditNotes} variant="secondary" />
+        <Button
+          icon={Pencil}
+          label={plan.notes ? 'Edit notes' : 'Add notes'}
+          onPress={onEditNotes}
+          variant="secondary"
+        />
         <Button icon={Share} label="Share" onPress={shareMutation.mutate} variant="secondary" />
       </ButtonRow>
       <ListRow icon={Trash} isDestructive label="Delete plan" onPress={onDelete} />

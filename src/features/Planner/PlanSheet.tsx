@@ -1,5 +1,6 @@
 import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
+import { ConfirmPrompt } from '@components/Sheets/ConfirmSheet'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
 import { ErrorBanner } from '@components/States/ErrorBanner'
 import type { PlanFormValues } from '@domain/entities/DayPlan'
@@ -96,24 +97,25 @@ export function PlanSheet({ date, lakeId, lakeName, onClose }: PlanSheetProps): 
         </>
       )}
       {step === 'confirmDiscard' && (
-        <>
-          <AppText color="textMuted">What you typed hasn’t been saved.</AppText>
-          <Button label="Discard" onPress={closeSheet} variant="danger" />
-          <Button label="Keep editing" onPress={() => setStep('notes')} variant="secondary" />
-        </>
+        <ConfirmPrompt
+          cancelLabel="Keep editing"
+          confirmLabel="Discard notes"
+          message="What you typed hasn’t been saved."
+          onCancel={() => setStep('notes')}
+          onConfirm={closeSheet}
+        />
       )}
       {step === 'confirmDelete' && plan && (
-        <>
-          <AppText color="textMuted">Your plan for {formatCalendarDate(date)} and its notes will be removed.</AppText>
+        <ConfirmPrompt
+          cancelLabel="Keep plan"
+          confirmLabel="Delete plan"
+          isLoading={deleteMutation.isPending}
+          message={`Your plan for ${formatCalendarDate(date)} and its notes will be removed.`}
+          onCancel={() => setStep('details')}
+          onConfirm={() => deleteMutation.mutate(plan.id)}
+        >
           <ErrorBanner error={deleteMutation.error} />
-          <Button
-            isLoading={deleteMutation.isPending}
-            label="Delete"
-            onPress={() => deleteMutation.mutate(plan.id)}
-            variant="danger"
-          />
-          <Button label="Keep plan" onPress={() => setStep('details')} variant="secondary" />
-        </>
+        </ConfirmPrompt>
       )}
     </ModalSheet>
   )
