@@ -2,7 +2,7 @@ import { AppText } from '@components/AppText'
 import { Button } from '@components/Buttons/Button'
 import { Card } from '@components/Layout/Card'
 import { SafetyNote } from '@components/SafetyNote'
-import { CardSkeleton } from '@components/States/CardSkeleton'
+import { CardSkeleton, SkeletonBlock } from '@components/States/CardSkeleton'
 import { ErrorState } from '@components/States/ErrorState'
 import { hasErrorStatus } from '@domain/entities/RequestError'
 import { CautionBanner } from '@features/Conditions/CautionBanner'
@@ -38,6 +38,7 @@ export function DayPlanner({ lakeId, onOpenPlan }: DayPlannerProps): ReactNode {
 
   return (
     <>
+      {!date && query.isFetching && <SkeletonBlock height={57} width="100%" />}
       {date && (
         <DateSelector
           dates={dates}
