@@ -24,6 +24,8 @@ export function UploadCard({ action, now, onDiscard }: UploadCardProps): ReactNo
   const { editHref, icon, note, title } = useActionDescription(action)
   const uploadState = getUploadState(action)
   const isFailed = uploadState === 'failed'
+  // The server is likely to reject the same payload again.
+  const isEditPrimary = action.error?.kind === 'rejected' && editHref !== undefined
 
   return (
     <Card style={styles.card}>
@@ -43,8 +45,20 @@ export function UploadCard({ action, now, onDiscard }: UploadCardProps): ReactNo
         </AppText>
       )}
       <ButtonRow>
-        {action.error && <Button label="Retry" onPress={() => retryAction(dependencies, action)} />}
-        {editHref && <Button label="Edit" onPress={() => router.navigate(editHref)} variant="secondary" />}
+        {action.error && (
+          <Button
+            label="Retry"
+            onPress={() => retryAction(dependencies, action)}
+            variant={isEditPrimary ? 'secondary' : 'primary'}
+          />
+        )}
+        {editHref && (
+          <Button
+            label="Edit"
+            onPress={() => router.navigate(editHref)}
+            variant={isEditPrimary ? 'primary' : 'secondary'}
+          />
+        )}
         <Button label="Discard" onPress={onDiscard} variant="secondary" />
       </ButtonRow>
     </Card>

@@ -1,5 +1,6 @@
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { ScrollBody } from '@components/Layout/ScrollBody'
 import { ConfirmSheet } from '@components/Sheets/ConfirmSheet'
 import { Banner } from '@components/States/Banner'
 import { EmptyState } from '@components/States/EmptyState'
@@ -18,6 +19,7 @@ import { router } from 'expo-router'
 import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { UploadCard } from './UploadCard'
 
@@ -33,23 +35,26 @@ export function UploadsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Uploads" />
-      <FlashList
-        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg, paddingHorizontal: SPACING.lg }}
-        data={actions}
-        keyExtractor={action => action.id}
-        ListEmptyComponent={
+      {actions.length > 0 ? (
+        <FlashList
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg, paddingHorizontal: SPACING.lg }}
+          data={actions}
+          keyExtractor={action => action.id}
+          ListHeaderComponent={<PauseReasonBanner />}
+          renderItem={({ item }) => (
+            <UploadCard action={item} now={now} onDiscard={() => setDiscardCandidateId(item.id)} />
+          )}
+        />
+      ) : (
+        <ScrollBody contentStyle={styles.centered}>
           <EmptyState
             action={{ label: 'Open the map', onPress: () => router.dismissTo('/') }}
             description="Anything you post without a signal waits here until it can be sent."
             icon={CloudCheck}
             title="Everything is uploaded"
           />
-        }
-        ListHeaderComponent={actions.length > 0 ? <PauseReasonBanner /> : null}
-        renderItem={({ item }) => (
-          <UploadCard action={item} now={now} onDiscard={() => setDiscardCandidateId(item.id)} />
-        )}
-      />
+        </ScrollBody>
+      )}
       {discardCandidate && (
         <ConfirmSheet
           cancelLabel="Keep it"
@@ -72,18 +77,27 @@ function PauseReasonBanner(): ReactNode {
   const isOnline = useIsOnline()
   const isSessionExpired = useIsSessionExpired()
 
-  if (isSessionExpired) {
-    return <SessionExpiredBanner />
+  if (isOnline && !isSessionExpired) {
+    return null
   }
 
   return (
-    !isOnline && (
-      <Banner
-        description="These are saved on your phone and will upload when you’re back online with Covewatch open."
-        icon={CloudOff}
-        title="Waiting for a signal"
-        tone="info"
-      />
-    )
+    <View style={styles.banner}>
+      {isSessionExpired ? (
+        <SessionExpiredBanner />
+      ) : (
+        <Banner
+          description="These are saved on your phone and will upload when you’re back online with Covewatch open."
+          icon={CloudOff}
+          title="Waiting for a signal"
+          tone="info"
+        />
+      )}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  banner: { marginTop: SPACING.sm },
+  centered: { justifyContent: 'center' }
+})
