@@ -85,6 +85,7 @@ export const DARK_THEME: Theme = {
 export const FONT_FAMILY = {
   bold: 'Barlow_700Bold',
   figure: 'BarlowSemiCondensed_600SemiBold',
+  italic: 'Barlow_500Medium_Italic',
   medium: 'Barlow_500Medium',
   semibold: 'Barlow_600SemiBold'
 }

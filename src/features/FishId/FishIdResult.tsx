@@ -4,7 +4,7 @@ import { RadioRow } from '@components/Fields/RadioRow'
 import { Card } from '@components/Layout/Card'
 import { ScrollBody } from '@components/Layout/ScrollBody'
 import { ExpandablePhoto } from '@components/Photos/ExpandablePhoto'
-import { RADIUS, SPACING } from '@constants/theme'
+import { FONT_FAMILY, RADIUS, SPACING } from '@constants/theme'
 import { getFishIdPhoto, isMatchReliable, type FishId } from '@domain/entities/FishId'
 import type { Photo } from '@domain/entities/Photo'
 import { formatConfidence } from '@domain/formatting/formatFishId'
@@ -16,6 +16,8 @@ import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+export const PHOTO_ASPECT_RATIO = 1.6
+
 type FishIdResultProps = { fishId: FishId; onRestart?: () => void; photo: Photo }
 
 export function FishIdResult({ fishId, onRestart, photo }: FishIdResultProps): ReactNode {
@@ -24,7 +26,8 @@ export function FishIdResult({ fishId, onRestart, photo }: FishIdResultProps): R
   const isNarrow = useIsNarrowWindow()
   const [speciesName, setSpeciesName] = useState(fishId.species)
   const isReliable = isMatchReliable(fishId)
-  useAnnouncement(`Best match: ${fishId.species}, ${formatConfidence(fishId.confidence)}`)
+  const matchLabel = isReliable ? 'Best match' : 'Best guess, not a sure match'
+  useAnnouncement(`${matchLabel}: ${fishId.species}, ${formatConfidence(fishId.confidence)}`)
 
   function saveAsCatch(): void {
     openCatchDraft(context => createDraftFromFishId(dependencies, context, fishId, speciesName))
@@ -50,10 +53,10 @@ export function FishIdResult({ fishId, onRestart, photo }: FishIdResultProps): R
             }
           >
             <AppText color="textMuted" variant="caption">
-              {isReliable ? 'Best match' : 'Best guess, not a sure match'}
+              {matchLabel}
             </AppText>
             <AppText variant={isNarrow ? 'heading' : 'title'}>{fishId.species}</AppText>
-            <AppText color="textMuted" variant="caption">
+            <AppText color="textMuted" style={styles.scientificName} variant="caption">
               {fishId.scientificName}
             </AppText>
           </RadioRow>
@@ -86,6 +89,7 @@ export function FishIdResult({ fishId, onRestart, photo }: FishIdResultProps): R
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.md },
-  photo: { aspectRatio: 1.6, borderRadius: RADIUS.card },
+  photo: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: RADIUS.card },
+  scientificName: { fontFamily: FONT_FAMILY.italic },
   stack: { gap: SPACING.sm }
 })

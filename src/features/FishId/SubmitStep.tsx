@@ -22,6 +22,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { AvailabilityBanner } from './AvailabilityBanner'
+import { PHOTO_ASPECT_RATIO } from './FishIdResult'
 import { useFishIdQuota } from './hooks/useFishIds'
 import type { Identification } from './hooks/useIdentification'
 
@@ -113,5 +114,5 @@ function getSubmitLabel({ error, isPending }: Identification): string {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  photo: { borderRadius: RADIUS.card, flexGrow: 1, maxHeight: 280, minHeight: 160 }
+  photo: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: RADIUS.card }
 })
