@@ -73,5 +73,5 @@ const buildStyles = ({ colors }: Theme) =>
     },
     row: { flexGrow: 0, marginHorizontal: -SPACING.lg },
     rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-    touchTarget: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE }
+    touchTarget: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.xs }
   })

@@ -41,6 +41,13 @@ export function formatCatchDayAndLake({ caughtAt, lakeName }: CatchFields, now: 
   return compact([formatCatchDay(caughtAt, now), lakeName]).join(' · ')
 }
 
+/** Has no "Yesterday" and no year, to fit on one line of a tile. The grid's month headings give the year. */
+export function formatCatchTileCaption({ caughtAt, lakeName }: CatchFields, now: Date): string {
+  const time = dayjs(caughtAt)
+
+  return compact([time.isSame(now, 'day') ? 'Today' : time.format('MMM D'), lakeName]).join(' · ')
+}
+
 export function formatCatchCount(catchCount: number): string {
   return `${catchCount.toLocaleString('en-US')} ${catchCount === 1 ? 'catch' : 'catches'}`
 }

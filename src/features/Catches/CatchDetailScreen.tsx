@@ -57,7 +57,7 @@ export function CatchDetailScreen({ catchId }: CatchDetailScreenProps): ReactNod
       <ScrollBody
         footer={
           <EditDeleteButtons
-            deleteWarning="It will be removed from your log, with its photo."
+            deleteWarning={`It will be removed from your log${photo ? ', with its photo' : ''}.`}
             editHref={`/catches/${catchId}/edit`}
             onDelete={() => deleteCatch(dependencies, user.id, catchId)}
             recordNoun="catch"

@@ -15,7 +15,7 @@ export function CatchLimitBanner({ catchCount }: CatchLimitBannerProps): ReactNo
         action={{ label: 'Get Pro', onPress: () => openPaywall('catches') }}
         description={
           catchCount > FREE_CATCH_LIMIT
-            ? `You keep them all. New ones need Pro, or a log under ${FREE_CATCH_LIMIT}.`
+            ? `You keep every catch. New ones need Pro, or a log under ${FREE_CATCH_LIMIT}.`
             : `The free plan holds ${FREE_CATCH_LIMIT} catches.`
         }
         icon={Lock}

@@ -1,5 +1,5 @@
 import { buildCatch } from '../../__tests__/catchBuilders'
-import { formatCatchCounter, formatCatchDay, formatCatchSize } from '../formatCatch'
+import { formatCatchCounter, formatCatchDay, formatCatchSize, formatCatchTileCaption } from '../formatCatch'
 
 it.each([
   [21.5, 5.8, '21.5 in · 5.8 lb'],
@@ -17,6 +17,14 @@ it.each([
   ['2026-06-01T12:00', 'Jun 1, 2026']
 ])('formats the local time %s as %p', (timestamp, expected) => {
   expect(formatCatchDay(timestamp, new Date('2027-06-01T00:30'))).toBe(expected)
+})
+
+it.each([
+  ['2027-06-01T00:00', null, 'Today'],
+  ['2027-05-31T23:59', 'Loon Pond', 'May 31 · Loon Pond'],
+  ['2026-06-01T12:00', 'Loon Pond', 'Jun 1 · Loon Pond']
+])('captions the tile of a catch at %s on %p as %p', (caughtAt, lakeName, expected) => {
+  expect(formatCatchTileCaption(buildCatch({ caughtAt, lakeName }), new Date('2027-06-01T00:30'))).toBe(expected)
 })
 
 it.each([

@@ -3,6 +3,7 @@ import { Touchable } from '@components/Buttons/Touchable'
 import { Divider } from '@components/Lists/Divider'
 import { ListRow } from '@components/Lists/ListRow'
 import { FullScreenModal } from '@components/Sheets/FullScreenModal'
+import { SPACING } from '@constants/theme'
 import { isPositionNearLake } from '@domain/entities/CatchDraft'
 import type { Lake } from '@domain/entities/Lake'
 import type { Position } from '@domain/entities/Position'
@@ -14,6 +15,7 @@ import MapPin from 'lucide-react-native/icons/map-pin'
 import Waves from 'lucide-react-native/icons/waves-horizontal'
 import { useState, type ReactNode } from 'react'
 import { useController } from 'react-hook-form'
+import { StyleSheet } from 'react-native'
 import { CatchMapPreview } from '../CatchMap'
 import { PositionPicker } from './PositionPicker'
 import type { CatchFormControl } from './useCatchForm'
@@ -69,7 +71,11 @@ export function LocationFields({ control }: LocationFieldsProps): ReactNode {
         <FullScreenModal
           onClose={() => setActivePicker(null)}
           title="Which lake?"
-          trailing={lake && <Button label="No lake" onPress={() => selectLake(null)} variant="plain" />}
+          trailing={
+            lake && (
+              <Button label="No lake" onPress={() => selectLake(null)} style={styles.headerButton} variant="plain" />
+            )
+          }
         >
           <LakeSearch onSelect={selectLake} />
         </FullScreenModal>
@@ -78,7 +84,11 @@ export function LocationFields({ control }: LocationFieldsProps): ReactNode {
         <FullScreenModal
           onClose={() => setActivePicker(null)}
           title="Where was it?"
-          trailing={position && <Button label="Remove" onPress={() => selectPosition(null)} variant="plain" />}
+          trailing={
+            position && (
+              <Button label="Remove" onPress={() => selectPosition(null)} style={styles.headerButton} variant="plain" />
+            )
+          }
         >
           <PositionPicker initialPosition={position} lakeId={lake?.id} onSelect={selectPosition} />
         </FullScreenModal>
@@ -86,3 +96,7 @@ export function LocationFields({ control }: LocationFieldsProps): ReactNode {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  headerButton: { marginRight: -SPACING.md }
+})

@@ -84,6 +84,6 @@ export function CatchLog(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  content: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
   header: { gap: SPACING.sm, marginBottom: SPACING.xs }
 })

@@ -3,7 +3,7 @@ import { Touchable } from '@components/Buttons/Touchable'
 import { Badge } from '@components/States/Badge'
 import { FLOATING_SHADOW, RADIUS, SPACING, type Theme } from '@constants/theme'
 import type { LocalCatch } from '@domain/entities/Catch'
-import { formatCatchDayAndLake, formatCatchSize } from '@domain/formatting/formatCatch'
+import { formatCatchSize, formatCatchTileCaption } from '@domain/formatting/formatCatch'
 import { UPLOAD_STATE_LABELS } from '@domain/formatting/formatHazard'
 import { useStyles } from '@hooks/useTheme'
 import { router } from 'expo-router'
@@ -16,7 +16,8 @@ type CatchTileProps = { isFullWidth: boolean; isPersonalBest: boolean; loggedCat
 
 export function CatchTile({ isFullWidth, isPersonalBest, loggedCatch, now }: CatchTileProps): ReactNode {
   const styles = useStyles(buildStyles)
-  const { id, speciesName, uploadState } = loggedCatch
+  const { id, lengthIn, speciesName, uploadState, weightLb } = loggedCatch
+  const isMeasured = lengthIn !== null || weightLb !== null
 
   return (
     <Touchable onPress={() => router.navigate(`/catches/${id}`)} style={styles.tile}>
@@ -25,9 +26,11 @@ export function CatchTile({ isFullWidth, isPersonalBest, loggedCatch, now }: Cat
         <AppText numberOfLines={2} variant="bodyStrong">
           {speciesName}
         </AppText>
-        <AppText variant="captionStrong">{formatCatchSize(loggedCatch)}</AppText>
+        <AppText color={isMeasured ? 'text' : 'textMuted'} variant={isMeasured ? 'captionStrong' : 'caption'}>
+          {formatCatchSize(loggedCatch)}
+        </AppText>
         <AppText color="textMuted" numberOfLines={2} variant="caption">
-          {formatCatchDayAndLake(loggedCatch, now)}
+          {formatCatchTileCaption(loggedCatch, now)}
         </AppText>
       </View>
       {(uploadState || isPersonalBest) && (

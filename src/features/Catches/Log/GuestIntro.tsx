@@ -48,5 +48,5 @@ export function GuestIntro(): ReactNode {
 
 const styles = StyleSheet.create({
   artwork: { aspectRatio: 1.9 },
-  content: { gap: SPACING.lg, padding: SPACING.lg }
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm }
 })

@@ -9,7 +9,6 @@ import { FREE_CATCH_LIMIT, type LocalCatch } from '@domain/entities/Catch'
 import { formatCatchCounter } from '@domain/formatting/formatCatch'
 import { formatCatchCsv } from '@domain/formatting/formatCatchCsv'
 import { useDependencies } from '@hooks/useDependencies'
-import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useProAccess } from '@hooks/useProAccess'
 import { useToast } from '@hooks/useToast'
 import dayjs from 'dayjs'
@@ -27,7 +26,6 @@ export function LogHeader({ catches, isDownloaded }: LogHeaderProps): ReactNode 
   const { now, shareFile } = useDependencies()
   const { isPro } = useProAccess()
   const { showError } = useToast()
-  const isNarrow = useIsNarrowWindow()
 
   function exportLog(): void {
     shareFile({
@@ -69,9 +67,10 @@ export function LogHeader({ catches, isDownloaded }: LogHeaderProps): ReactNode 
       <ButtonRow>
         <Button icon={Plus} label="Log catch" onPress={() => router.navigate('/catches/new')} />
         <Button
-          icon={isNarrow ? undefined : ScanSearch}
+          icon={ScanSearch}
           label="Identify fish"
           onPress={() => router.navigate('/fish-id')}
+          style={styles.identifyButton}
           variant="secondary"
         />
       </ButtonRow>
@@ -82,5 +81,7 @@ export function LogHeader({ catches, isDownloaded }: LogHeaderProps): ReactNode 
 const styles = StyleSheet.create({
   exportButton: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
   header: { gap: SPACING.md },
+  // With the default padding, the label wraps in a 320 pt window.
+  identifyButton: { paddingHorizontal: SPACING.xs },
   titleRow: { minHeight: TOUCH_TARGET_SIZE }
 })
