@@ -26,16 +26,19 @@ export function ScrollBody({
   const footerSize = useLayoutSize()
   const viewportSize = useLayoutSize()
   const [contentHeight, setContentHeight] = useState(0)
+  const [isScrolled, setIsScrolled] = useState(false)
   const isOverflowing = contentHeight - viewportSize.height > SPACING.md
 
   return (
     <>
+      {isScrolled && <View style={[styles.topDivider, { backgroundColor: colors.border }]} />}
       <KeyboardAwareScrollView
         bottomOffset={footerSize.height + SPACING.xxl}
         contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.md : bottomPadding }, contentStyle]}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onLayout={viewportSize.onLayout}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.sm)}
         style={styles.scrollView}
       >
         {children}
@@ -64,5 +67,7 @@ export function ScrollBody({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   footer: { borderTopWidth: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  scrollView: { flex: 1 }
+  scrollView: { flex: 1 },
+  // Overlaps the content, so that its appearance moves nothing.
+  topDivider: { height: 1, marginBottom: -1, zIndex: 1 }
 })
