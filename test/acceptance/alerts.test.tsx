@@ -94,7 +94,7 @@ describe('hazard alerts', () => {
     const { testContext, user } = await openAlerts({ push: { promptResult: 'denied' } })
 
     await pressAlertToggle()
-    await pressButton('Settings')
+    await pressButton('Open Settings')
 
     expect(testContext.mocks.openAppSettings).toHaveBeenCalled()
     expect(await user.getAlertSettings()).toMatchObject({ isEnabled: false })

@@ -32,7 +32,7 @@ test('hazard alerts', async ({ backend, openApp, page, saveScreenshot, updateSim
   await saveScreenshot('alerts-registration-failed')
   await page.unroute(DEVICE_TOKENS_URL)
   await pressButton(page, 'Retry')
-  await waitForText(page, 'Location is off for Covewatch')
+  await waitForText(page, 'Location is off')
   await saveScreenshot('alerts-location-off')
   await pressButton(page, 'Allow')
   await waitForText(page, 'Waiting for you')

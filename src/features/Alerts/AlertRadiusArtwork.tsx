@@ -1,5 +1,5 @@
 import { HazardIcon } from '@components/HazardIcon'
-import { LIGHT_THEME } from '@constants/theme'
+import { LIGHT_THEME, RADIUS } from '@constants/theme'
 import type { HazardType } from '@domain/entities/Hazard'
 import { useTheme } from '@hooks/useTheme'
 import type { ReactNode } from 'react'
@@ -50,6 +50,6 @@ export function AlertRadiusArtwork(): ReactNode {
 
 const styles = StyleSheet.create({
   canvas: { height: HEIGHT, width: WIDTH },
-  frame: { alignItems: 'center', overflow: 'hidden' },
+  frame: { alignItems: 'center', borderRadius: RADIUS.control, overflow: 'hidden' },
   pin: { position: 'absolute' }
 })

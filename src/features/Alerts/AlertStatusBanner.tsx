@@ -27,15 +27,15 @@ export function AlertStatusBanner({ onRequestPermission, settings }: AlertStatus
   const registration = useDeviceRegistration()
   const locationPermission = useStore(locationStore, state => state.permission)
   const requestLocation = useRequestLocation()
-  const settingsAction = { label: 'Settings', onPress: () => openAppSettings().catch(showError) }
+  const settingsAction = { label: 'Open Settings', onPress: () => openAppSettings().catch(showError) }
 
   if (permission === 'denied' || (settings.isEnabled && permission === 'undetermined')) {
     return (
       <Banner
         action={permission === 'denied' ? settingsAction : { label: 'Allow', onPress: onRequestPermission }}
-        description="Allow them to get alerts on this phone."
+        description="Turn them on to get alerts."
         icon={BellOff}
-        title="Notifications are off for Covewatch"
+        title="Notifications are off"
         tone={settings.isEnabled ? 'warning' : 'info'}
       />
     )
@@ -46,7 +46,7 @@ export function AlertStatusBanner({ onRequestPermission, settings }: AlertStatus
         description="Alerts can’t arrive, or be turned on or off."
         icon={CloudOff}
         title="No signal"
-        tone="info"
+        tone={settings.isEnabled ? 'warning' : 'info'}
       />
     )
   }
@@ -70,9 +70,9 @@ export function AlertStatusBanner({ onRequestPermission, settings }: AlertStatus
     return (
       <Banner
         action={locationPermission === 'denied' ? settingsAction : allowAction}
-        description="Alerts can’t follow you to a lake without it."
+        description="Turn it on to get alerts."
         icon={LocateOff}
-        title="Location is off for Covewatch"
+        title="Location is off"
         tone="warning"
       />
     )

@@ -25,7 +25,7 @@ import Binoculars from 'lucide-react-native/icons/binoculars'
 import Clock from 'lucide-react-native/icons/clock'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AlertRadiusArtwork } from './AlertRadiusArtwork'
 import { AlertStatusBanner } from './AlertStatusBanner'
 import { useAlertOptIn, useAlertSettings } from './useAlertSettings'
@@ -100,17 +100,15 @@ function AlertControls({ settings }: AlertControlsProps): ReactNode {
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card>
         <AlertRadiusArtwork />
-        <View style={styles.toggle}>
-          <LayerToggle
-            description={`Within ${radiusText} of your last position on a lake`}
-            icon={BellRing}
-            isOn={optIn.isPending ? optIn.variables : settings.isEnabled}
-            label="Alert me to new hazards"
-            onToggle={() => setEnabled(!settings.isEnabled)}
-          />
-        </View>
+        <LayerToggle
+          description={`Within ${radiusText} of your last position on a lake`}
+          icon={BellRing}
+          isOn={optIn.isPending ? optIn.variables : settings.isEnabled}
+          label="Alert me to new hazards"
+          onToggle={() => setEnabled(!settings.isEnabled)}
+        />
       </Card>
       <AlertStatusBanner onRequestPermission={() => setEnabled(true)} settings={settings} />
       <ListSection title="How it works">
@@ -128,7 +126,5 @@ function AlertControls({ settings }: AlertControlsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
-  fact: { paddingVertical: SPACING.md },
-  toggle: { padding: SPACING.lg }
+  fact: { paddingVertical: SPACING.md }
 })
