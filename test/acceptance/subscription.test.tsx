@@ -118,7 +118,7 @@ describe('paywall', () => {
 
     await pressButton(/^Covewatch Pro/)
 
-    expect(await screen.findByText('Pro isn’t on sale right now')).toBeOnTheScreen()
+    expect(await screen.findByText('Pro isn’t available yet')).toBeOnTheScreen()
   })
 })
 

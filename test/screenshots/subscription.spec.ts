@@ -30,7 +30,7 @@ test('paywall without prices', async ({ openApp, page, saveScreenshot, updateSim
   await page.getByRole('progressbar', { name: 'Loading prices' }).waitFor()
   await saveScreenshot('paywall-loading')
   await resumeCapabilityRequests()
-  await waitForText(page, 'Pro isn’t on sale right now')
+  await waitForText(page, 'Pro isn’t available yet')
   await saveScreenshot('paywall-not-configured')
 })
 

@@ -10,7 +10,7 @@ import { OnboardingPage, type OnboardingPoint } from './OnboardingPage'
 const POINTS: OnboardingPoint[] = [
   { icon: MapPinPlus, markdown: '### Report what you find\nStumps, rocks and shallows, even without a signal.' },
   { icon: BadgeCheck, markdown: '### Keep the map true\nConfirm a hazard, or say that it’s gone.' },
-  { icon: Fish, markdown: '### Log your catches\nA private log, with fish ID.' }
+  { icon: Fish, markdown: '### Log your catches\nA private log, with Fish ID.' }
 ]
 
 export function AccountStep(): ReactNode {

@@ -26,7 +26,7 @@ export function LocationStep(): ReactNode {
 
   return (
     <OnboardingPage
-      description="Covewatch uses your location to put you on the map."
+      description="Your location puts you on the map."
       footer={
         <>
           <Button label="Use my location" onPress={() => enableLocation().catch(showError)} />

@@ -31,7 +31,7 @@ const HEADLINES: Record<ProFeature, string> = {
   fishId: 'Identify 50 fish a month',
   forecast: 'See the whole week’s weather',
   offlineLakes: 'Take your lakes out of range',
-  planner: 'Find the best hours to be on the water',
+  planner: 'Find the best hours to be on\u00A0the\u00A0water',
   zones: 'See where the fish hold'
 }
 
@@ -83,13 +83,13 @@ export function Paywall({ feature, isInline }: PaywallProps): ReactNode {
         </AppText>
       </Row>
       <AppText role="heading" variant="title">
-        {feature ? HEADLINES[feature] : 'Get more from every day on the water'}
+        {feature ? HEADLINES[feature] : 'Get more from every day on\u00A0the\u00A0water'}
       </AppText>
       {!isConfigured && (
         <Banner
           description="Everything in the Free column still works."
           icon={Info}
-          title="Pro isn’t on sale right now"
+          title="Pro isn’t available yet"
           tone="info"
         />
       )}
