@@ -5,6 +5,7 @@ import { test } from './support/fixtures'
 import { pauseRequests } from './support/pauseRequests'
 
 const LAKE_SEARCH_URL = /\/v1\/lakes($|\?(lat|query)=)/
+const LONG_LAKE_NAME = 'Franklin D. Roosevelt Memorial Reservoir, North Arm'
 
 test('map and its sheets', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
   await openApp()
@@ -83,7 +84,10 @@ test('map without location', async ({ openApp, page, saveScreenshot }) => {
   await saveScreenshot('map-location-help')
 })
 
-test('lake search', async ({ openApp, page, saveScreenshot, updateSimulation }) => {
+test('lake search', async ({ backend, openApp, page, saveScreenshot, updateSimulation }) => {
+  const moderator = await backend.createUser({ role: 'moderator' })
+  const path = { lake_id: (await backend.getLake('Lake Avocet')).id }
+  await moderator.api.PATCH('/v1/moderation/lakes/{lake_id}', { body: { name: LONG_LAKE_NAME }, params: { path } })
   const resumeRequests = await pauseRequests(page, LAKE_SEARCH_URL)
   await openApp({ url: '/lake-search' })
   await page.getByLabel('Lake name').fill('Zzyzx')
@@ -99,4 +103,9 @@ test('lake search', async ({ openApp, page, saveScreenshot, updateSimulation }) 
   await updateSimulation({ isOnline: false })
   await waitForText(page, 'showing lakes saved on this phone')
   await saveScreenshot('lake-search-offline')
+  await updateSimulation({ isOnline: true })
+  await pressButton(page, /^Franklin D\. Roosevelt/)
+  await waitForText(page, `From the middle of ${LONG_LAKE_NAME}`)
+  await waitForHazards(page)
+  await saveScreenshot('map-long-lake-name')
 })

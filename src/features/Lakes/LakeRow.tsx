@@ -6,6 +6,7 @@ import { SPACING } from '@constants/theme'
 import type { Lake } from '@domain/entities/Lake'
 import { getDistanceMeters } from '@domain/entities/Position'
 import { formatDistance } from '@domain/formatting/formatDistance'
+import { useIsLargeText } from '@hooks/useIsLargeText'
 import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useRoundedPosition } from '@hooks/useRoundedPosition'
 import { useSetting } from '@hooks/useSetting'
@@ -21,12 +22,13 @@ type LakeRowProps = { lake: Lake; onPress: () => void }
 export function LakeRow({ lake, onPress }: LakeRowProps): ReactNode {
   const position = useRoundedPosition(POSITION_DECIMAL_COUNT)
   const distanceUnit = useSetting('distanceUnit')
+  const isLargeText = useIsLargeText()
   const isNarrow = useIsNarrowWindow()
 
   return (
     <Touchable onPress={onPress}>
       <Row
-        leading={!isNarrow && <IconTile icon={Waves} />}
+        leading={!isNarrow && !isLargeText && <IconTile icon={Waves} />}
         style={styles.row}
         trailing={
           position && (
@@ -38,7 +40,9 @@ export function LakeRow({ lake, onPress }: LakeRowProps): ReactNode {
       >
         <AppText variant="bodyStrong">{lake.name}</AppText>
         <AppText color="textMuted" variant="caption">
-          {lake.region} · {formatCount(Math.ceil(lake.areaAcres), 'acre')}
+          {lake.region}
+          {isLargeText ? '\n' : ' · '}
+          {formatCount(Math.ceil(lake.areaAcres), 'acre')}
         </AppText>
       </Row>
     </Touchable>
