@@ -1,12 +1,12 @@
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { ScrollBody } from '@components/Layout/ScrollBody'
-import { CardSkeleton } from '@components/States/CardSkeleton'
 import { ErrorState } from '@components/States/ErrorState'
 import { useLakeBoundaryLoader } from '@features/Lakes/hooks/useLakeBoundaryLoader'
 import { STACK_OPTIONS, useModalOptions } from '@features/Shell/stackOptions'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
+import { OverviewSkeleton } from './Overview/OverviewSkeleton'
 import { CuratedLakeContext, useCuratedLakeQuery } from './useCuratedLake'
 
 const FORM_ROUTE_NAMES = ['clarity', 'details', 'fish', 'gauge', 'level', 'marina', 'tips', 'zone']
@@ -24,11 +24,7 @@ export function CurationLayout({ lakeId }: CurationLayoutProps): ReactNode {
       <Screen>
         <ScreenHeader title="Curate lake" />
         <ScrollBody>
-          {query.isError ? (
-            <ErrorState error={query.error} onRetry={query.refetch} />
-          ) : (
-            <CardSkeleton bodyHeights={[180, 60, 60]} />
-          )}
+          {query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <OverviewSkeleton />}
         </ScrollBody>
       </Screen>
     )

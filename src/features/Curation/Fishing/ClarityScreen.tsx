@@ -11,9 +11,9 @@ import { RadioList, type RadioOption } from '../Form/RadioList'
 import { useCuratedLake } from '../useCuratedLake'
 
 const CLARITY_OPTIONS: RadioOption<LakeCuration['clarity']>[] = [
-  { description: 'A lure shows deeper than 4 ft', label: CLARITY_NAMES.clear, value: 'clear' },
-  { description: 'A lure fades between 1 and 4 ft', label: CLARITY_NAMES.stained, value: 'stained' },
-  { description: 'A lure disappears within 1 ft', label: CLARITY_NAMES.muddy, value: 'muddy' },
+  { description: 'A lure shows deeper than 4\u00A0ft', label: CLARITY_NAMES.clear, value: 'clear' },
+  { description: 'A lure fades between 1 and 4\u00A0ft', label: CLARITY_NAMES.stained, value: 'stained' },
+  { description: 'A lure disappears within 1\u00A0ft', label: CLARITY_NAMES.muddy, value: 'muddy' },
   { description: 'Boaters see no clarity reading', label: 'Not known', value: null }
 ]
 

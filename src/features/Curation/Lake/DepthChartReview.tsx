@@ -69,7 +69,7 @@ export function DepthChartReview({ chart }: DepthChartReviewProps): ReactNode {
       map={<CurationMap markers={[]} testID="depth-chart-map" />}
     >
       {chart.isPublished && !curation.supported && (
-        <Banner icon={EyeOff} title="Boaters will see it once the lake is supported" tone="info" />
+        <Banner icon={EyeOff} title="Hidden until the lake is supported" tone="info" />
       )}
       <DepthLegend chart={chart} />
       <FigureRow
@@ -77,13 +77,13 @@ export function DepthChartReview({ chart }: DepthChartReviewProps): ReactNode {
           { label: 'deepest', value: formatFeet(chart.maxDepthFt) },
           { label: 'surveyed', value: `${Math.floor(chart.surveyedFraction * 100)}%` },
           {
-            label: 'at lake level',
+            label: 'reference level',
             value: chart.referenceLevelFt === null ? 'Not set' : formatFeet(chart.referenceLevelFt)
           }
         ]}
       />
       <AppText color="textMuted" variant="caption">
-        {chart.source} · version {chart.version}, imported {formatAge(chart.importedAt, now)}
+        {chart.source} · v{chart.version} · imported {formatAge(chart.importedAt, now)}
       </AppText>
     </MapPanel>
   )

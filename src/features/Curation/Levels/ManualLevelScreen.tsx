@@ -46,7 +46,7 @@ export function ManualLevelScreen(): ReactNode {
         label="Lake level"
         name="levelFt"
       />
-      <DatumWarning advice="Check it: depth estimates depend on it." levelFt={levelSchema.safeParse(levelText).data} />
+      <DatumWarning advice="Check it: depth estimates use it." levelFt={levelSchema.safeParse(levelText).data} />
       <HintedTextField
         autoCapitalize="words"
         control={form.control}
@@ -56,7 +56,7 @@ export function ManualLevelScreen(): ReactNode {
       />
       <HintedTextField
         control={form.control}
-        hint="Leave it empty for a reading taken just now. It replaces one entered within 30 minutes of that time."
+        hint="Leave it empty if measured just now. Saving replaces any manual reading within 30 minutes of that time."
         inputMode="decimal"
         label="When (optional)"
         name="ageHours"

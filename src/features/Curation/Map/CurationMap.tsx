@@ -7,7 +7,8 @@ import type { ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useCuratedLake } from '../useCuratedLake'
 
-const BOUNDS_MARGIN_RATIO = 0.06
+// Keeps a zone's draggable vertices out of the back gesture's area at the screen's edges.
+const BOUNDS_MARGIN_RATIO = 0.125
 const PANEL_MAP_HEIGHT_RATIO = 0.5
 
 export type CurationMapProps = Omit<LakeMapProps, 'initialCamera' | 'tileOverlays'> & {

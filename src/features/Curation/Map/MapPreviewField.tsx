@@ -1,6 +1,6 @@
 import { IconButton } from '@components/Buttons/IconButton'
-import { RADIUS, SPACING } from '@constants/theme'
-import { useTheme } from '@hooks/useTheme'
+import { RADIUS, SPACING, type Theme } from '@constants/theme'
+import { useStyles } from '@hooks/useTheme'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -16,11 +16,11 @@ type MapPreviewFieldProps = Pick<CurationMapProps, 'bounds' | 'markers' | 'polyg
 }
 
 export function MapPreviewField({ error, label, onEdit, ...mapProps }: MapPreviewFieldProps): ReactNode {
-  const { colors } = useTheme()
+  const styles = useStyles(buildStyles)
 
   return (
     <FieldGroup error={error} label={label}>
-      <View style={[styles.frame, { borderColor: error ? colors.danger : colors.controlBorder }]}>
+      <View style={[styles.frame, error !== undefined && styles.invalidFrame]}>
         <CurationMap height={MAP_HEIGHT} isInteractive={false} testID="preview-map" {...mapProps} />
         <IconButton
           icon={Pencil}
@@ -34,7 +34,15 @@ export function MapPreviewField({ error, label, onEdit, ...mapProps }: MapPrevie
   )
 }
 
-const styles = StyleSheet.create({
-  editButton: { position: 'absolute', right: SPACING.sm, top: SPACING.sm },
-  frame: { borderRadius: RADIUS.control, borderWidth: 1, height: MAP_HEIGHT, overflow: 'hidden' }
-})
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    editButton: { position: 'absolute', right: SPACING.sm, top: SPACING.sm },
+    frame: {
+      borderColor: colors.controlBorder,
+      borderRadius: RADIUS.control,
+      borderWidth: 1,
+      height: MAP_HEIGHT,
+      overflow: 'hidden'
+    },
+    invalidFrame: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` }
+  })

@@ -79,7 +79,7 @@ export function MarinaEditorScreen({ marinaId }: MarinaEditorScreenProps): React
     >
       <AppText color="textMuted">
         {position
-          ? 'Tap the map, or hold and drag the pin, to adjust it.'
+          ? 'To adjust, tap the map or hold and drag the pin.'
           : 'Zoom in and tap the shore where the marina is.'}
       </AppText>
       <FieldError message={fieldState.error?.message} />

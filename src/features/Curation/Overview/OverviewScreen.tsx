@@ -33,5 +33,5 @@ export function OverviewScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm }
 })

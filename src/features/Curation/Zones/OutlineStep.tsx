@@ -107,7 +107,7 @@ function getStatusText(vertexCount: number, selectedIndex: number | null, errorM
 
   return (
     errorMessage ??
-    `${formatCount(vertexCount, 'corner')}. Tap the map to add one. Hold one to drag it, or tap it to delete it.`
+    `${formatCount(vertexCount, 'corner')}. Tap the map to add one. Hold one to drag it, or select it to delete it.`
   )
 }
 

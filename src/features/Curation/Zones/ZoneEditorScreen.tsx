@@ -15,7 +15,7 @@ import { MapPreviewField } from '../Map/MapPreviewField'
 import { useCuratedLake } from '../useCuratedLake'
 import { OutlineStep } from './OutlineStep'
 
-const ZONE_MARGIN_RATIO = 0.3
+const ZONE_MARGIN_RATIO = 0.2
 
 type ZoneEditorScreenProps = {
   /** Undefined for a new zone. */
