@@ -2,7 +2,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 
-type FigureRowProps = { figures: { label: string; value: string | number }[] }
+export type Figure = { label: string; value: string | number }
+
+type FigureRowProps = { figures: Figure[] }
 
 export function FigureRow({ figures }: FigureRowProps): ReactNode {
   return (

@@ -74,6 +74,7 @@ test('moderation with an empty queue', async ({ backend, openApp, page, saveScre
   await saveScreenshot('moderation-empty')
   await page.getByRole('radio', { name: 'Hidden' }).click()
   await waitForText(page, 'Hidden by a moderator')
+  await expect(page.getByLabel('0 flagged'), 'resolved flags are not shown as zero flags').toBeHidden()
   await saveScreenshot('moderation-hidden')
   await pressButton(page, 'Restore')
   await waitForText(page, 'Nothing is hidden')

@@ -1,6 +1,5 @@
 import type { ApiSchemas } from '@/types/api'
 import { AppText } from '@components/AppText'
-import { FigureRow } from '@components/FigureRow'
 import { IconTile } from '@components/IconTile'
 import { formatFuelPrice, FUEL_TYPE_NAMES } from '@domain/formatting/formatFuel'
 import { useDependencies } from '@hooks/useDependencies'
@@ -17,6 +16,8 @@ export function FuelModerationCard({ isInQueue, item }: FuelModerationCardProps)
 
   return (
     <ModerationCard
+      figures={[{ label: 'per gallon', value: formatFuelPrice(pricePerGal) }]}
+      flagCount={flagCount}
       icon={<IconTile icon={Fuel} />}
       isInQueue={isInQueue}
       item={item}
@@ -30,12 +31,6 @@ export function FuelModerationCard({ isInQueue, item }: FuelModerationCardProps)
       <AppText>
         {FUEL_TYPE_NAMES[fuelType]} at {item.marinaName}
       </AppText>
-      <FigureRow
-        figures={[
-          { label: 'flagged', value: flagCount },
-          { label: 'per gallon', value: formatFuelPrice(pricePerGal) }
-        ]}
-      />
     </ModerationCard>
   )
 }

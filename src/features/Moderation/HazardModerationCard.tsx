@@ -1,6 +1,5 @@
 import type { ApiSchemas } from '@/types/api'
 import { AppText } from '@components/AppText'
-import { FigureRow } from '@components/FigureRow'
 import { HazardIcon } from '@components/HazardIcon'
 import { ExpandablePhoto } from '@components/Photos/ExpandablePhoto'
 import { RADIUS, SPACING } from '@constants/theme'
@@ -24,6 +23,11 @@ export function HazardModerationCard({ isInQueue, item }: HazardModerationCardPr
 
   return (
     <ModerationCard
+      figures={[
+        { label: 'confirmed', value: hazard.confirmCount },
+        { label: 'said gone', value: hazard.goneCount }
+      ]}
+      flagCount={hazard.flagCount}
       icon={<HazardIcon size={42} type={hazard.type} />}
       isInQueue={isInQueue}
       item={{ ...item, authorName: item.authorName ?? hazard.source }}
@@ -48,13 +52,6 @@ export function HazardModerationCard({ isInQueue, item }: HazardModerationCardPr
         )}
       </View>
       <AppText color={hazard.note ? 'text' : 'textMuted'}>{hazard.note ?? 'No note'}</AppText>
-      <FigureRow
-        figures={[
-          { label: 'flagged', value: hazard.flagCount },
-          { label: 'confirmed', value: hazard.confirmCount },
-          { label: 'said gone', value: hazard.goneCount }
-        ]}
-      />
     </ModerationCard>
   )
 }

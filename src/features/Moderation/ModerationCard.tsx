@@ -1,7 +1,9 @@
 import type { ApiSchemas } from '@/types/api'
 import { AppText } from '@components/AppText'
+import { FigureRow, type Figure } from '@components/FigureRow'
 import { Card } from '@components/Layout/Card'
 import { Row } from '@components/Layout/Row'
+import { Divider } from '@components/Lists/Divider'
 import { Banner } from '@components/States/Banner'
 import { SPACING } from '@constants/theme'
 import { useNow } from '@hooks/useNow'
@@ -14,6 +16,9 @@ import { DecisionButtons } from './DecisionButtons'
 type ModerationCardProps = {
   /** What the moderator needs to judge the record. */
   children: ReactNode
+  figures: Figure[]
+  /** Counts unresolved flags only, so it is 0 for a record that a moderator hid. */
+  flagCount: number
   icon: ReactNode
   isInQueue: boolean
   item: { authorName: string | null; isAutoHidden: boolean; lakeName: string }
@@ -25,6 +30,8 @@ type ModerationCardProps = {
 
 export function ModerationCard({
   children,
+  figures,
+  flagCount,
   icon,
   isInQueue,
   item,
@@ -48,6 +55,8 @@ export function ModerationCard({
       {item.isAutoHidden && <Banner icon={EyeOff} title="Hidden by flags until you decide" tone="warning" />}
       {!item.isAutoHidden && !isInQueue && <Banner icon={EyeOff} title="Hidden by a moderator" tone="neutral" />}
       {children}
+      <FigureRow figures={flagCount > 0 ? [{ label: 'flagged', value: flagCount }, ...figures] : figures} />
+      <Divider />
       {/* The list recycles its cards, so the key resets a failed decision's error. */}
       <DecisionButtons
         isAutoHidden={item.isAutoHidden}

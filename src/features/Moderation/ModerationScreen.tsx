@@ -1,3 +1,4 @@
+import { AppText } from '@components/AppText'
 import { SegmentedControl, type SegmentOption } from '@components/Fields/SegmentedControl'
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
@@ -44,6 +45,7 @@ export function ModerationScreen(): ReactNode {
     meta: MEMORY_ONLY_QUERY_META,
     queryKey: [...MODERATION_QUERY_KEY, listName]
   })
+  const items = query.data ?? []
 
   return (
     <Screen>
@@ -57,9 +59,14 @@ export function ModerationScreen(): ReactNode {
               <ListRow icon={Waves} label="Curate a lake" onPress={() => router.navigate('/moderation/lakes')} />
             </ListSection>
             <SegmentedControl label="List" onChange={setListName} options={LIST_OPTIONS} value={listName} />
+            {listName === 'queue' && items.length > 0 && (
+              <AppText color="textMuted" variant="caption">
+                Hide keeps a report from boaters. Restore and Dismiss clear its flags and show it.
+              </AppText>
+            )}
           </View>
         }
-        items={query.data ?? []}
+        items={items}
         query={query}
         renderItem={item =>
           item.kind === 'hazard' ? (
