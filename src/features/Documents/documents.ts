@@ -47,31 +47,43 @@ Covewatch collects what it needs to run the map. It has no advertising and doesn
 We keep your email address to send sign-in codes, and the display name that you choose. Your email is never shown to other boaters.
 
 ## Your location
-Your GPS position is used on your phone while the app is open. To load nearby lakes, the app sends only your general area. While the radar or the depth chart is on, it asks our server for images of the area that you view. An exact position is sent only when you put it in a report or a catch, or tap the water for its depth.
+Your GPS position is used on your phone while the app is open. To load nearby lakes, the app sends only your general area. While the radar or the depth chart is on, it asks our server for images of the area that you view.
+
+An exact position is sent only when you put it in a report or a catch, or tap the water for its depth.
 
 ## Hazard alerts
-Alerts are off until you turn them on. While they’re on and the app is open on a lake or its shore, it sends us your position, rounded to about 100 m. We keep only the latest one, show it to nobody, and erase it after 7 days or when you turn alerts off. We also keep your phone’s notification token until you sign out. Alerts reach you through Apple’s or Google’s notification service, and name the lake but no position.
+Alerts are off until you turn them on. While they’re on and the app is open on a lake or its shore, it sends us your position, rounded to about 100\u00A0m. We keep only the latest one, show it to nobody, and erase it after 7 days or when you turn alerts off.
+
+We also keep your phone’s notification token until you sign out. Alerts reach you through Apple’s or Google’s notification service, and name the lake but no position.
 
 ## What others see
-Hazard reports are public, with their position, time, note, photo and your display name. We remove the location and camera details from every photo. Other boaters see how many votes a report has, but not who voted. Fuel prices are public with their marina and time, and moderators also see your display name.
+Hazard reports are public, with their position, time, note, photo and your display name. We remove the location and camera details from every photo.
+
+Other boaters see how many votes a report has, but not who voted. Fuel prices are public with their marina and time, and moderators also see your display name.
 
 ## Your catches and fish IDs
-Your catches, with their photos, positions and notes, are kept in your account and shown only to you. Moderators can’t see them. A photo that you send to Fish ID is checked by an AI model that we run, without your name or position, and is kept with its result for you alone. Signing out removes your uploaded catches from the phone.
+Your catches, with their photos, positions and notes, are kept in your account and shown only to you. Moderators can’t see them.
+
+A photo that you send to Fish ID is checked by an AI model that we run, without your name or position, and is kept with its result for you alone. Signing out removes your uploaded catches from the phone.
 
 ## Other services
-Google Maps draws the base map, so Google receives the area that you view. Forecasts, radar and lake levels come through our server, so Open-Meteo, RainViewer and the USGS receive nothing about you. Crash reports go to Sentry, without your location, email or photos. Payments are made on our payment provider’s pages, and we never see your card.
+Google Maps draws the base map, so Google receives the area that you view. Forecasts, radar and lake levels come through our server, so Open-Meteo, RainViewer and the USGS receive nothing about you.
+
+Crash reports go to Sentry, without your location, email or photos. Payments are made on our payment provider’s pages, and we never see your card.
 
 ## Deleting your data
 Deleting your account in Profile removes your email, name, catches, fish IDs, their photos, your day plans and your alert position. Your hazard reports, votes and fuel prices stay, with no link to you.
 `
 
 const CREDITS = `
+Covewatch is built on the work of these people and services.
+
 ## Hazards
 Reported and kept up to date by Covewatch boaters. An imported hazard names its source on its own page.
 
 ## Weather
 
-[Weather data by Open-Meteo.com](https://open-meteo.com/), under the [CC BY 4.0](https://creativecommons.org/licenses/by/4.0/) license. Covewatch converts the units, and works out the daily summaries, twilight times and cautions. A caution is not an official warning.
+[Weather data by Open-Meteo.com](https://open-meteo.com/), under the [CC\u00A0BY\u00A04.0](https://creativecommons.org/licenses/by/4.0/) license. Covewatch converts the units, and works out the daily summaries, twilight times and cautions. A caution is not an official warning.
 
 ## Radar
 

@@ -55,8 +55,8 @@ export function DeleteAccountScreen(): ReactNode {
             </AppText>
           </Row>
           <AppText color="textMuted">
-            Your email, your name, your catches, your fish IDs, their photos and your day plans. To keep your log,
-            export it from Catches first.
+            Your email, name and day plans, and your catches and fish IDs with their photos. To keep your log, export it
+            from Catches first.
           </AppText>
         </Card>
         <Card>
@@ -66,8 +66,7 @@ export function DeleteAccountScreen(): ReactNode {
             </AppText>
           </Row>
           <AppText color="textMuted">
-            Your hazard reports, their photos, your votes and your fuel prices, with no link to you. Other boaters rely
-            on them.
+            Your hazard reports, hazard photos, votes and fuel prices, with no link to you. Other boaters rely on them.
           </AppText>
         </Card>
       </ScrollBody>
