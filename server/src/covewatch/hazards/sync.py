@@ -103,6 +103,8 @@ async def _read_page(connection: AsyncConnection, lake_id: UUID, since_revision:
     if since_revision >= empty_page.revision:
         return empty_page
 
+    if empty_page.revision - since_revision > DELTA_PAGE_SIZE:
+        await connection.execute(INDEX_ORDER_STATEMENT)
     changes, next_cursor = split_page(
         await _list_changes(connection, lake_id=lake_id, since_revision=since_revision),
         page_size=DELTA_PAGE_SIZE,
@@ -121,7 +123,6 @@ async def _list_changes(
     connection: AsyncConnection, *, lake_id: UUID, since_revision: int
 ) -> list[schemas.Hazard | Removal]:
     parameters = {"lake_id": lake_id, "since_revision": since_revision}
-    await connection.execute(INDEX_ORDER_STATEMENT)
     hazards, removals = split_hidden_hazards((await connection.execute(HAZARDS_STATEMENT, parameters)).all())
     removals += [Removal(*row) for row in await connection.execute(TOMBSTONES_STATEMENT, parameters)]
     return sorted([*hazards, *removals], key=lambda change: change.revision)
