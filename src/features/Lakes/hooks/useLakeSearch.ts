@@ -1,11 +1,13 @@
 import { MEMORY_ONLY_QUERY_META } from '@constants/queryKeys'
 import { filterLakesByName, type Lake } from '@domain/entities/Lake'
+import { getDistanceMeters } from '@domain/entities/Position'
 import { getResponseData } from '@domain/services/ApiClient'
 import { useDebouncedValue } from '@hooks/useDebouncedValue'
 import { useDependencies } from '@hooks/useDependencies'
 import { useIsOnline } from '@hooks/useIsOnline'
 import { useRoundedPosition } from '@hooks/useRoundedPosition'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import sortBy from 'lodash/sortBy'
 import { useStore } from 'zustand'
 
 const DEBOUNCE_DELAY_MS = 200
@@ -37,12 +39,13 @@ export function useLakeSearch(searchText: string): LakeSearchResult {
     queryKey: ['lakeSearch', query]
   })
   const isLocalOnly = !isOnline || error !== null
+  const lakes = data && !isLocalOnly ? data.items : filterLakesByName(Object.values(lakesById), searchText)
 
   return {
     error,
     isLoading: isPending,
     isLocalOnly,
-    lakes: data && !isLocalOnly ? data.items : filterLakesByName(Object.values(lakesById), searchText),
+    lakes: position && !debouncedText ? sortBy(lakes, lake => getDistanceMeters(position, lake.centroid)) : lakes,
     retrySearch: refetch
   }
 }
