@@ -40,9 +40,11 @@ test('subscription', async ({ backend, openApp, page, saveScreenshot, updateSimu
 
   await waitForText(page, 'Renews on')
   await saveScreenshot('subscription')
+  await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('subscription'))
   await updateSimulation({ isOnline: false })
   await page.reload()
   await waitForText(page, 'Couldn’t refresh')
+  await waitForText(page, 'Last updated just now')
   await saveScreenshot('subscription-stale')
   await user.setSubscription({ status: 'past_due' })
   await updateSimulation({ isOnline: true })

@@ -1,4 +1,4 @@
-import { MEMORY_ONLY_QUERY_META, SUBSCRIPTION_QUERY_KEY } from '@constants/queryKeys'
+import { SUBSCRIPTION_QUERY_KEY } from '@constants/queryKeys'
 import { useDependencies } from '@hooks/useDependencies'
 import { useHasSession, useUser } from '@hooks/useSession'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
@@ -16,7 +16,6 @@ export function useSubscriptionRefresh(): UseQueryResult<null> {
 
   return useQuery({
     enabled: hasSession,
-    meta: MEMORY_ONLY_QUERY_META,
     queryFn: async ({ signal }) => {
       const subscription = await billing.getStatus()
       // A sign-out removes the query, which aborts `signal`.
