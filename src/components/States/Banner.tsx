@@ -1,6 +1,7 @@
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@constants/theme'
 import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useIsLargeText } from '@hooks/useIsLargeText'
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow'
 import { useTheme } from '@hooks/useTheme'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
@@ -9,6 +10,9 @@ import { AppText } from '../AppText'
 import { Touchable } from '../Buttons/Touchable'
 import { Row } from '../Layout/Row'
 import { TONE_COLORS, type Tone } from './tones'
+
+// In a narrow window, a longer action leaves the text too little room beside it.
+const MAX_INLINE_LABEL_LENGTH = 8
 
 export type BannerProps = {
   action?: { label: string; onPress: () => void }
@@ -24,7 +28,8 @@ export type BannerProps = {
 export function Banner({ action, description, icon: Icon, isCompact, style, title, tone }: BannerProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONE_COLORS[tone]
-  const isStacked = useIsLargeText() && !isCompact
+  const isActionTooWide = useIsNarrowWindow() && (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH
+  const isStacked = (useIsLargeText() || isActionTooWide) && !isCompact
   useAnnouncement(title)
 
   const actionButton = action && (
