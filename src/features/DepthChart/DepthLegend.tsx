@@ -34,6 +34,7 @@ export function DepthLegend({ chart: { bands, color, unsurveyedColor } }: DepthL
           {bands.map(({ maxDepthFt, minDepthFt }) => (
             <ChartLabel key={minDepthFt} maxFontSizeMultiplier={1} style={styles.band}>
               {maxDepthFt === null ? `${minDepthFt}+` : minDepthFt}
+              {minDepthFt === 0 && ' ft'}
             </ChartLabel>
           ))}
         </View>
