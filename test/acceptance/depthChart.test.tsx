@@ -36,6 +36,18 @@ describe('depth chart', () => {
     expect(await screen.findByText(/^Charted \d+–\d+ ft · lake 3\.2 ft lower$/)).toBeOnTheScreen()
   })
 
+  it('answers a press while the boundary is missing', async () => {
+    const testContext = await createTestContext({ isOnline: false, position: HERON_RESERVOIR_POSITION })
+    testContext.interceptRequests(/\/boundary/, () => Promise.reject(new TypeError('Network request failed')))
+    await testContext.updateSimulation({ isOnline: true })
+    const map = await findMap('hazard-map')
+    await waitFor(() => expect(map.listTileOverlays()).not.toEqual([]))
+
+    map.pressAt(HERON_RESERVOIR_POSITION)
+
+    expect(await screen.findByText(/^Charted \d+–\d+ ft/)).toBeOnTheScreen()
+  })
+
   it('gives only the charted depth when the gauge is stale', async () => {
     const map = await openChartedMap(OSPREY_LAKE_POSITION)
 

@@ -26,7 +26,8 @@ export function useDepthPoint(): DepthSelection {
     const lake = findLakesInBounds(Object.values(lakesById), getEnclosingBounds([position])).find(candidate => {
       const boundary = boundariesByLakeId[candidate.id]
 
-      return hasDepthChart(candidate) && boundary && getDistanceToWaterMeters(boundary, position) === 0
+      // The chart can be on the map before the boundary has arrived.
+      return hasDepthChart(candidate) && (!boundary || getDistanceToWaterMeters(boundary, position) === 0)
     })
     setPoint(lake && { lake, position })
   }
