@@ -100,6 +100,14 @@ test('lake search', async ({ backend, openApp, page, saveScreenshot, updateSimul
   await pressButton(page, 'Clear search')
   await waitForText(page, 'Loon Pond')
   await saveScreenshot('lake-search')
+  const distancesKm = await page.getByText(/^[\d.]+ km$/).evaluateAll(labels =>
+    // The list recycles its rows, so their order in the document is not that on the screen.
+    labels
+      .toSorted((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map(label => parseFloat(label.textContent))
+  )
+  expect(distancesKm.length).toBeGreaterThan(5)
+  expect(distancesKm).toEqual(distancesKm.toSorted((first, second) => first - second))
   await updateSimulation({ isOnline: false })
   await waitForText(page, 'showing lakes saved on this phone')
   await saveScreenshot('lake-search-offline')

@@ -12,7 +12,9 @@ import { useStore } from 'zustand'
 
 const DEBOUNCE_DELAY_MS = 200
 // About 10 km, which orders lakes of the same name without revealing where the user is.
-const POSITION_DECIMAL_COUNT = 1
+const SENT_POSITION_DECIMAL_COUNT = 1
+// About 1 km, so that the rows do not change places with each GPS fix.
+const SORT_POSITION_DECIMAL_COUNT = 2
 
 type LakeSearchResult = {
   error: Error | null
@@ -26,10 +28,11 @@ type LakeSearchResult = {
 export function useLakeSearch(searchText: string): LakeSearchResult {
   const { api, lakeRepository } = useDependencies()
   const isOnline = useIsOnline()
-  const position = useRoundedPosition(POSITION_DECIMAL_COUNT)
+  const sentPosition = useRoundedPosition(SENT_POSITION_DECIMAL_COUNT)
+  const position = useRoundedPosition(SORT_POSITION_DECIMAL_COUNT)
   const lakesById = useStore(lakeRepository, state => state.lakesById)
   const debouncedText = useDebouncedValue(searchText.trim(), DEBOUNCE_DELAY_MS)
-  const query = { ...position, query: debouncedText || undefined }
+  const query = { ...sentPosition, query: debouncedText || undefined }
 
   const { data, error, isPending, refetch } = useQuery({
     gcTime: 0,
