@@ -104,7 +104,7 @@ describe('Fish ID', () => {
     await backend.setIdentifier('unavailable')
     await openFishId()
     await submitPhoto()
-    await screen.findByText(/We couldn't check that photo/)
+    await screen.findByText(/We couldn’t check that photo/)
 
     await backend.setIdentifier('none')
     await pressButton('Try again')

@@ -63,7 +63,7 @@ describe('sign-in', () => {
 
     await enterText('6-digit code', String(999_999 - Number(code)).padStart(6, '0'))
 
-    expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen()
+    expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen()
   })
 
   it('keeps the email when there is no connection', async () => {

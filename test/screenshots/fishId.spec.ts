@@ -31,7 +31,7 @@ test('fish ID', async ({ backend, openApp, page, saveScreenshot }) => {
   await saveScreenshot('fish-id-photo')
   await backend.setIdentifier('unavailable')
   await pressButton(page, 'Identify')
-  await waitForText(page, "We couldn't check that photo")
+  await waitForText(page, 'We couldn’t check that photo')
   await saveScreenshot('fish-id-failed')
   await backend.setIdentifier('none')
   await pressButton(page, 'Try again')

@@ -41,13 +41,13 @@ class UnauthorizedError(ApiError):
 class ForbiddenError(ApiError):
     status_code = HTTPStatus.FORBIDDEN
     code = "forbidden"
-    message = "You don't have permission to do that."
+    message = "You don’t have permission to do that."
 
 
 class NotFoundError(ApiError):
     status_code = HTTPStatus.NOT_FOUND
     code = "not_found"
-    message = "We couldn't find that."
+    message = "We couldn’t find that."
 
 
 class ConflictError(ApiError):

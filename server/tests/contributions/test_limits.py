@@ -32,7 +32,7 @@ async def test_response_names_the_limit(other_user_client, hazard, add_contribut
 
     response = await post_vote(other_user_client, hazard, "confirm")
 
-    assert response.json()["message"] == "You've reached the limit of 300 reports and votes an hour. Try again later."
+    assert response.json()["message"] == "You’ve reached the limit of 300 reports and votes an hour. Try again later."
 
 
 async def test_response_says_when_to_retry(other_user_client, clock, hazard, add_contributions):

@@ -62,8 +62,8 @@ async def test_chosen_series_without_readings_is_not_replaced_by_another(post_ga
 @pytest.mark.parametrize(
     ("rows", "expected_message"),
     [
-        ([], "USGS has no usable reading for this site and parameter."),
-        ([build_row(unit_of_measure="degC")], "This series isn't in feet or meters. Its unit is degC."),
+        ([], "USGS has no usable reading for this site and measurement."),
+        ([build_row(unit_of_measure="degC")], "This series isn’t in feet or meters. Its unit is degC."),
     ],
 )
 async def test_unusable_gauge_says_why(post_gauge_test, rows, expected_message):

@@ -16,7 +16,7 @@ async def test_gauge_without_data_says_so(moderator_client, curation_path, put_g
     await put_gauge(parameterCode="62615")
 
     gauge = (await moderator_client.get(curation_path)).json()["gauge"]
-    assert gauge["ingestionError"] == "USGS has no usable reading for this site and parameter."
+    assert gauge["ingestionError"] == "USGS has no usable reading for this site and measurement."
 
 
 async def test_new_offset_shifts_the_whole_series(client, lake, put_gauge):

@@ -53,7 +53,7 @@ async def test_pro_user_is_told_of_the_reset_after_fifty_ids(pro_client, create_
 
     response = await post_fish_id(pro_client)
 
-    assert response.json()["message"] == "You've used all 50 fish IDs this month. Your quota resets on the 1st."
+    assert response.json()["message"] == "You’ve used all 50 fish IDs this month. Your quota resets on the 1st."
 
 
 async def test_remaining_quota_is_zero_after_a_lapse(pro_client, create_attempts):

@@ -98,9 +98,9 @@ async def test_optional_field_is_normalized_and_stored(author_client, field_name
 @pytest.mark.parametrize(
     ("field_name", "value", "expected_message"),
     [
-        ("clientId", "not-a-uuid", "This value isn't valid."),
+        ("clientId", "not-a-uuid", "This value isn’t valid."),
         ("type", "shark", "Choose one of the options."),
-        ("type", "\ud83d", "This value isn't valid."),
+        ("type", "\ud83d", "This value isn’t valid."),
         ("lat", 90.1, "Enter 90 or less."),
         ("lat", float("nan"), "Enter a number."),
         ("lat", None, "Enter a number."),
@@ -110,8 +110,8 @@ async def test_optional_field_is_normalized_and_stored(author_client, field_name
         ("depthFt", 200.1, "Enter 200 or less."),
         ("depthFt", float("nan"), "Enter a number."),
         pytest.param("note", "x" * 281, "Use 280 characters or fewer.", id="long note"),
-        ("note", "a\x00b", "Remove the characters that can't be saved."),
-        ("note", "\ud83d", "Remove the characters that can't be saved."),
+        ("note", "a\x00b", "Remove the characters that can’t be saved."),
+        ("note", "\ud83d", "Remove the characters that can’t be saved."),
         ("observedAt", "2026-06-01T08:00:00", "Enter a valid date and time."),
         ("observedAt", "0001-01-01T00:00:00+14:00", "Enter a valid date and time."),
         ("observedAt", "yesterday", "Enter a valid date and time."),

@@ -197,7 +197,7 @@ async def test_outage_is_recorded_for_every_gauge_of_the_batch(session, other_la
     await run_ingestion()
 
     errors = await session.scalars(select(LakeGauge.ingestion_error))
-    assert list(errors) == ["USGS didn't send readings. We'll try again within an hour."] * 2
+    assert list(errors) == ["USGS didn’t send readings. We’ll try again within an hour."] * 2
 
 
 async def test_site_with_a_malformed_row_does_not_stop_the_others(client, lake, other_lake, run_ingestion, transport):
@@ -216,7 +216,7 @@ async def test_failure_is_recorded_for_moderators(session, lake, run_ingestion, 
 
     await run_ingestion()
 
-    assert await load_ingestion_error(session, lake) == "USGS didn't send readings. We'll try again within an hour."
+    assert await load_ingestion_error(session, lake) == "USGS didn’t send readings. We’ll try again within an hour."
 
 
 async def test_success_clears_the_recorded_failure(session, lake, run_ingestion, transport):

@@ -13,7 +13,7 @@ OUT_OF_RANGE_SORT_KEY = f'{{"revision":-1,"timestamp":"0001-01-01T00:00:00+14:00
 async def test_unknown_route_is_an_error_response(client):
     response = await client.get("/v1/unknown")
 
-    assert (response.status_code, response.json()) == (404, {"code": "not_found", "message": "We couldn't find that."})
+    assert (response.status_code, response.json()) == (404, {"code": "not_found", "message": "We couldn’t find that."})
 
 
 async def test_unsupported_method_is_an_error_response(client):
@@ -31,7 +31,7 @@ async def test_missing_fields_are_named_in_camel_case(author_client):
 
 
 async def test_malformed_path_parameter_is_named_in_camel_case(client):
-    assert (await client.get("/v1/hazards/abc%00")).json()["fieldErrors"] == {"hazardId": "This value isn't valid."}
+    assert (await client.get("/v1/hazards/abc%00")).json()["fieldErrors"] == {"hazardId": "This value isn’t valid."}
 
 
 @pytest.mark.parametrize(

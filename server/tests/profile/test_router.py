@@ -19,7 +19,7 @@ async def test_display_name_of_2_to_30_code_points_is_accepted(author_client, di
     [
         (" A ", "Use at least 2 characters."),
         ("x" * 31, "Use 30 characters or fewer."),
-        ("Two\nlines", "Remove the characters that can't be saved."),
+        ("Two\nlines", "Remove the characters that can’t be saved."),
     ],
 )
 async def test_invalid_display_name_gets_a_field_error(author_client, display_name, expected_message):

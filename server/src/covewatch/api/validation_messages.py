@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails
 
-DEFAULT_MESSAGE = "This value isn't valid."
+DEFAULT_MESSAGE = "This value isn’t valid."
 NUMBER_MESSAGE = "Enter a number."
 WHOLE_NUMBER_MESSAGE = "Enter a whole number."
 TIMESTAMP_MESSAGE = "Enter a valid date and time."
@@ -21,7 +21,7 @@ MESSAGE_TEMPLATES_BY_ERROR_TYPE = {
     "string_too_short": "Use at least {min_length} characters.",
     "string_too_long": "Use {max_length} characters or fewer.",
     "too_long": "Use {max_length} or fewer.",
-    "unstorable_character": "Remove the characters that can't be saved.",
+    "unstorable_character": "Remove the characters that can’t be saved.",
     "greater_than_equal": "Enter {ge:,.10g} or more.",
     "less_than_equal": "Enter {le:,.10g} or less.",
     "finite_number": NUMBER_MESSAGE,

@@ -23,7 +23,7 @@ LIMIT_WINDOW = timedelta(hours=1)
 
 class IncorrectCodeError(InvalidInputError):
     code = "sign_in_code_incorrect"
-    message = "That code isn't right. Check the latest email and try again."
+    message = "That code isn’t right. Check the latest email and try again."
 
 
 class ExpiredCodeError(InvalidInputError):

@@ -3,7 +3,7 @@ from covewatch.errors import ConflictError, ForbiddenError, ServiceUnavailableEr
 
 class BillingNotConfiguredError(ServiceUnavailableError):
     code = "billing_not_configured"
-    message = "Subscriptions aren't available yet."
+    message = "Subscriptions aren’t available yet."
 
 
 class ProRequiredError(ForbiddenError):
@@ -18,7 +18,7 @@ class AlreadySubscribedError(ConflictError):
 
 class NoSubscriptionError(ConflictError):
     code = "no_subscription"
-    message = "You don't have a subscription to manage."
+    message = "You don’t have a subscription to manage."
 
 
 class InvalidSignatureError(ForbiddenError):

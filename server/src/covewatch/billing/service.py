@@ -52,7 +52,7 @@ async def apply_billing_event(
     """The caller must have verified the signature of `event`."""
     if (event.occurred_at - now).total_seconds() > MAX_CLOCK_SKEW_SECONDS:
         # Such an event would supersede every real event until its time.
-        raise InvalidInputError(field_errors={"occurredAt": "This can't be in the future."})
+        raise InvalidInputError(field_errors={"occurredAt": "This can’t be in the future."})
     if not await try_lock_user(session, user_id=event.user_id):
         return BillingEventOutcome.UNKNOWN_USER
 

@@ -4,7 +4,7 @@ from covewatch.errors import ForbiddenError, GoneError, NotFoundError
 
 class CatchNotFoundError(NotFoundError):
     code = "catch_not_found"
-    message = "We couldn't find that catch."
+    message = "We couldn’t find that catch."
 
 
 class CatchDeletedError(GoneError):

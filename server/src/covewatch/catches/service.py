@@ -89,7 +89,7 @@ def build_attachment(
 
 async def _validate_catch(session: AsyncSession, catch: Catch | CatchCreate, now: datetime) -> None:
     if catch.caught_at > now + MAX_CLOCK_SKEW:
-        raise InvalidFieldError("caughtAt", "Choose a time that isn't in the future.")
+        raise InvalidFieldError("caughtAt", "Choose a time that isn’t in the future.")
     check_coordinate_pair(lat=catch.lat, lng=catch.lng)
     if catch.lake_id is not None:
         await load_lake(session, lake_id=catch.lake_id)

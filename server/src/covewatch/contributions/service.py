@@ -30,5 +30,5 @@ async def record_contribution(session: AsyncSession, *, user_id: UUID, kind: Con
 
 
 def _check_limit(contribution_times: Sequence[datetime], *, limit: int, noun: str, now: datetime) -> None:
-    message = f"You've reached the limit of {limit} {noun} an hour. Try again later."
+    message = f"You’ve reached the limit of {limit} {noun} an hour. Try again later."
     check_rate_limit(contribution_times, limit=limit, window=LIMIT_WINDOW, message=message, now=now)

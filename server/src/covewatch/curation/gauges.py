@@ -30,7 +30,7 @@ MISSING_SERIES_MESSAGE = "The chosen sensor has no readings. Choose another."
 
 class LevelsUnavailableError(ServiceUnavailableError):
     code = "levels_unavailable"
-    message = "USGS didn't answer. Check the site ID, or try again in a moment."
+    message = "USGS didn’t answer. Check the site ID, or try again in a moment."
 
 
 async def run_gauge_test(*, usgs: UsgsAdapter, lake: Lake, candidate: GaugeUpdate, now: datetime) -> GaugeTest:

@@ -82,5 +82,5 @@ async def _check_no_fish_limit(session: AsyncSession, user_id: UUID, now: dateti
     )
     attempt_times = (await session.scalars(statement)).all()
     limit = rules.MAX_NO_FISH_COUNT
-    message = f"You've reached the limit of {limit} photos without a fish in a day. Try again later."
+    message = f"You’ve reached the limit of {limit} photos without a fish in a day. Try again later."
     check_rate_limit(attempt_times, limit=limit, window=rules.NO_FISH_LIMIT_WINDOW, message=message, now=now)

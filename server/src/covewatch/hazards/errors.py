@@ -3,7 +3,7 @@ from covewatch.errors import ForbiddenError, GoneError, InvalidInputError, NotFo
 
 class HazardNotFoundError(NotFoundError):
     code = "hazard_not_found"
-    message = "This hazard isn't on the map."
+    message = "This hazard isn’t on the map."
 
 
 class HazardDeletedError(GoneError):
@@ -23,4 +23,4 @@ class NotHazardAuthorError(ForbiddenError):
 
 class OwnHazardVoteError(ForbiddenError):
     code = "own_hazard_vote"
-    message = "You can't confirm, mark gone or flag your own report."
+    message = "You can’t confirm, mark gone or flag your own report."

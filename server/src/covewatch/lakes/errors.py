@@ -3,4 +3,4 @@ from covewatch.errors import NotFoundError
 
 class LakeNotFoundError(NotFoundError):
     code = "lake_not_found"
-    message = "We couldn't find that lake."
+    message = "We couldn’t find that lake."

@@ -26,7 +26,7 @@ async def parse_bbox(bbox: Annotated[str | None, Query(description="west,south,e
     except ValueError as error:
         raise InvalidInputError(field_errors={"bbox": "Enter west,south,east,north in degrees."}) from error
     if bounds.south > bounds.north:
-        raise InvalidInputError(field_errors={"bbox": "South can't be greater than north."})
+        raise InvalidInputError(field_errors={"bbox": "South can’t be greater than north."})
     return bounds
 
 

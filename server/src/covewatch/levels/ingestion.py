@@ -21,8 +21,8 @@ logger = logging.getLogger(__name__)
 
 GAUGE_BATCH_SIZE = 50
 MAX_GAP_WITHOUT_BACKFILL = timedelta(hours=6)
-NO_READINGS_MESSAGE = "USGS has no usable reading for this site and parameter."
-PROVIDER_FAILURE_MESSAGE = "USGS didn't send readings. We'll try again within an hour."
+NO_READINGS_MESSAGE = "USGS has no usable reading for this site and measurement."
+PROVIDER_FAILURE_MESSAGE = "USGS didn’t send readings. We’ll try again within an hour."
 
 
 async def ingest_lake_gauge(session_factory: SessionFactory, providers: Providers, *, lake_id: UUID) -> None:

@@ -79,7 +79,7 @@ def _find_live_series_ids(rows: Sequence[Observation]) -> set[str]:
 
 def _build_reading(row: Observation, gauge: LakeGauge) -> ReadingValues:
     if row.unit_of_measure not in FEET_BY_UNIT:
-        raise GaugeDataError(f"This series isn't in feet or meters. Its unit is {row.unit_of_measure or 'missing'}.")
+        raise GaugeDataError(f"This series isn’t in feet or meters. Its unit is {row.unit_of_measure or 'missing'}.")
     level_ft = _parse_value(row) * FEET_BY_UNIT[row.unit_of_measure] + gauge.datum_offset_ft
     return ReadingValues(
         read_at=row.time,

@@ -13,7 +13,7 @@ class MailMessage:
 
 class MailDeliveryError(ServiceUnavailableError):
     code = "mail_unavailable"
-    message = "We couldn't send the email. Check the address, or try again in a few minutes."
+    message = "We couldn’t send the email. Check the address, or try again in a few minutes."
 
 
 class MailSender(Protocol):

@@ -3,12 +3,12 @@ from covewatch.errors import ForbiddenError, GoneError, InvalidInputError, NotFo
 
 class MarinaNotFoundError(NotFoundError):
     code = "marina_not_found"
-    message = "We couldn't find that marina."
+    message = "We couldn’t find that marina."
 
 
 class FuelReportNotFoundError(NotFoundError):
     code = "fuel_report_not_found"
-    message = "We couldn't find that fuel price."
+    message = "We couldn’t find that fuel price."
 
 
 class FuelReportTooSoonError(InvalidInputError):
@@ -18,7 +18,7 @@ class FuelReportTooSoonError(InvalidInputError):
 
 class OwnFuelReportFlagError(ForbiddenError):
     code = "own_fuel_report_flag"
-    message = "You can't flag your own report."
+    message = "You can’t flag your own report."
 
 
 class NotFuelReportAuthorError(ForbiddenError):
@@ -28,4 +28,4 @@ class NotFuelReportAuthorError(ForbiddenError):
 
 class FuelReportReplacedError(GoneError):
     code = "fuel_report_replaced"
-    message = "You've already corrected this fuel price."
+    message = "You’ve already corrected this fuel price."

@@ -32,7 +32,7 @@ async def create_fuel_report(
 ) -> tuple[FuelReport, bool]:
     """Return the report and whether this call created it."""
     if report.replaces_id == report.client_id:
-        raise InvalidFieldError("replacesId", "A fuel price can't correct itself.")
+        raise InvalidFieldError("replacesId", "A fuel price can’t correct itself.")
     await lock_user(session, user_id=author_id)
     if existing_report := await session.scalar(_build_report_query(report.client_id)):
         if existing_report.author_id != author_id:

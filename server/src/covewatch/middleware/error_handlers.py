@@ -43,7 +43,7 @@ def register_error_handlers(app: FastAPI) -> None:
             return build_error_response(NotFoundError())
         if error.status_code == HTTPStatus.BAD_REQUEST:
             return build_error_response(InvalidInputError())
-        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message="That request isn't supported.")
+        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message="That request isn’t supported.")
         return JSONResponse(body.model_dump(exclude_none=True), status_code=error.status_code, headers=error.headers)
 
     @app.exception_handler(OperationalError)

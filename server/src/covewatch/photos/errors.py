@@ -4,12 +4,12 @@ from covewatch.photos.limits import MAX_JPEG_MEGAPIXELS, MAX_PHOTO_SIZE_MB
 
 class PhotoNotFoundError(NotFoundError):
     code = "photo_not_found"
-    message = "This photo isn't available."
+    message = "This photo isn’t available."
 
 
 class InvalidPhotoError(InvalidInputError):
     code = "invalid_photo"
-    message = "We couldn't read that photo. Choose another JPEG or PNG."
+    message = "We couldn’t read that photo. Choose another JPEG or PNG."
 
 
 class PhotoTooLargeError(PayloadTooLargeError):

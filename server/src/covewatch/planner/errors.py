@@ -4,7 +4,7 @@ from covewatch.weather.rules import DETAILED_DAY_COUNT
 
 class DayPlanNotFoundError(NotFoundError):
     code = "day_plan_not_found"
-    message = "We couldn't find that plan."
+    message = "We couldn’t find that plan."
 
 
 class DateOutOfRangeError(InvalidFieldError):

@@ -3,7 +3,7 @@ from covewatch.errors import ClientIdConflictError, InvalidFieldError, NotFoundE
 
 class ZoneNotFoundError(NotFoundError):
     code = "zone_not_found"
-    message = "We couldn't find that fishing zone."
+    message = "We couldn’t find that fishing zone."
 
 
 class ZoneIdConflictError(ClientIdConflictError):
