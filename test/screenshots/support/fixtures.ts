@@ -59,6 +59,12 @@ export const test = baseTest.extend<Fixtures>({
       await page.goto(url)
     }),
 
+  page: async ({ page }, provide) => {
+    await provide(page)
+    // A route handler that is still reading a response throws when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' })
+  },
+
   saveScreenshot: ({ page, shouldSaveImages }, provide, { project }) =>
     provide(async name => {
       if (shouldSaveImages) {
