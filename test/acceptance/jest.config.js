@@ -15,7 +15,8 @@ module.exports = {
     ...project,
     rootDir,
     roots: ['<rootDir>/test/acceptance'],
-    setupFilesAfterEnv: ['<rootDir>/test/acceptance/support/testHooks.ts']
+    setupFilesAfterEnv: ['<rootDir>/test/acceptance/support/testHooks.ts'],
+    testEnvironment: '<rootDir>/test/acceptance/support/AcceptanceEnvironment.js'
   })),
   rootDir,
   testTimeout: 120_000

@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native'
-import { setTimeout } from 'node:timers/promises'
 import { format } from 'node:util'
 import { Dimensions } from 'react-native'
 import { resetDatabase } from '../../support/testDatabase'
@@ -11,7 +10,6 @@ declare global {
   var IS_REACT_ACT_ENVIRONMENT: boolean | undefined
 }
 
-const MAX_QUERY_PERSISTER_DELAY_MS = 2000
 const PHONE_METRICS = { fontScale: 1, height: 844, scale: 3, width: 390 }
 
 const consoleErrors: string[] = []
@@ -35,6 +33,3 @@ afterEach(async () => {
     throw new Error(`Unexpected console.error:\n${consoleErrors.splice(0).join('\n\n')}`)
   }
 })
-
-// The persister's timer cannot be cancelled, and jest reports a leak if it is pending when the worker exits.
-afterAll(() => setTimeout(MAX_QUERY_PERSISTER_DELAY_MS))
